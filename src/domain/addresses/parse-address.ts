@@ -1,0 +1,57 @@
+import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
+
+export type AddressKind = 'phoneNumber' | 'shortCode' | 'header' | 'email';
+
+/** Promotional, service, transactional or government, as Indian operators mark a header. */
+export type HeaderSuffix = 'P' | 'S' | 'T' | 'G';
+
+export type Address = {
+  /** Equal for every spelling of one sender. Threads, rules and contacts are matched on it. */
+  senderKey: string;
+  kind: AddressKind;
+  /** True when an Indian operator delivered the header with its route, as in `VM-HDFCBK`. */
+  hasOperatorPrefix: boolean;
+  headerSuffix: HeaderSuffix | null;
+};
+
+const PREFIXED_HEADER_PATTERN = /^[A-Z]{2}-([A-Z0-9]{3,11})(?:-([PSTG]))?$/;
+const SUFFIXED_HEADER_PATTERN = /^([A-Z0-9]{6})-([PSTG])$/;
+const NUMBER_FORMATTING_PATTERN = /[\s()./\-\u2010-\u2015\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const NUMBER_PATTERN = /^\+?\d+$/;
+const SHORT_CODE_PATTERN = /^\+?(\d{3,6})$/;
+
+/** `countryCode` is the SIM's country, which resolves numbers that have no calling code. */
+export function parseAddress(rawAddress: string, countryCode: CountryCode): Address {
+  const address = rawAddress.trim();
+  if (address.includes('@')) {
+    return createAddress(address.toLowerCase(), 'email');
+  }
+  const number = address.replace(NUMBER_FORMATTING_PATTERN, '');
+  return NUMBER_PATTERN.test(number)
+    ? parseNumber(number, countryCode)
+    : parseHeader(address.toUpperCase());
+}
+
+function parseNumber(number: string, countryCode: CountryCode): Address {
+  const shortCode = SHORT_CODE_PATTERN.exec(number)?.[1];
+  if (shortCode !== undefined) {
+    return createAddress(shortCode, 'shortCode');
+  }
+  const phoneNumber = parsePhoneNumberFromString(number, countryCode);
+  return createAddress(phoneNumber?.isPossible() ? phoneNumber.number : number, 'phoneNumber');
+}
+
+function parseHeader(header: string): Address {
+  const prefixedMatch = PREFIXED_HEADER_PATTERN.exec(header);
+  const match = prefixedMatch ?? SUFFIXED_HEADER_PATTERN.exec(header);
+  return {
+    senderKey: match?.[1] ?? header,
+    kind: 'header',
+    hasOperatorPrefix: prefixedMatch !== null,
+    headerSuffix: (match?.[2] as HeaderSuffix | undefined) ?? null,
+  };
+}
+
+function createAddress(senderKey: string, kind: AddressKind): Address {
+  return { senderKey, kind, hasOperatorPrefix: false, headerSuffix: null };
+}

@@ -1,0 +1,29 @@
+export type TokenizedText = {
+  /** The body in NFKC form without invisible characters, in its original letter case. */
+  text: string;
+  /** `text` in lower case. An offset into one is valid in the other. */
+  lowerCaseText: string;
+  /**
+   * Substrings of `lowerCaseText`: runs of letters, numbers with their inner `,` and `.`, line
+   * breaks, and single symbols. "Rs.1,250.00 A/c XX12" gives `rs . 1,250.00 a / c xx 12`.
+   */
+  tokens: string[];
+};
+
+const NON_ASCII_PATTERN = /[^\n\r -~]/;
+const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+const ASCII_TOKEN_PATTERN = /[a-z]+|\d+(?:[,.]\d+)*|[^ \r]/g;
+const UNICODE_TOKEN_PATTERN = /[\p{L}\p{M}]+|\d+(?:[,.]\d+)*|\n|\S/gu;
+
+export function tokenizeText(body: string): TokenizedText {
+  const isAscii = !NON_ASCII_PATTERN.test(body);
+  const text = isAscii ? body : normalizeText(body);
+  const lowerCaseText = text.toLowerCase();
+  const tokens = lowerCaseText.match(isAscii ? ASCII_TOKEN_PATTERN : UNICODE_TOKEN_PATTERN) ?? [];
+  return { text, lowerCaseText, tokens };
+}
+
+function normalizeText(body: string): string {
+  // U+0130 is the only character whose lower case is longer, which would shift offsets.
+  return body.normalize('NFKC').replace(INVISIBLE_PATTERN, '').replaceAll('\u0130', 'I');
+}
