@@ -1,0 +1,135 @@
+import type { Generated, Kysely } from 'kysely';
+
+import type { Category, ContentCategory } from '../domain/classification/category';
+import type { Attachment } from '../domain/messages/attachment';
+import type { DownloadFailure, DownloadState } from '../domain/messages/download';
+import type { MessageStatus, SendFailure } from '../domain/messages/message-status';
+import type { ScheduledMessageState } from '../domain/messages/scheduled-message';
+import type { PendingDownload } from '../domain/messages/system-message';
+import type { RuleScope } from '../domain/threads/sender-rule';
+import type { CategorySource, Contact, ThreadKind } from '../domain/threads/thread';
+import type { Flag } from './flag';
+
+export type ThreadsTable = {
+  id: Generated<number>;
+  participantsKey: string;
+  kind: ThreadKind;
+  category: Category;
+  categorySource: Generated<CategorySource>;
+  name: string | null;
+  subId: number | null;
+  lastMessageId: number | null;
+  /** Of the newest message, draft or schedule. Null hides an empty thread from every list. */
+  lastActivityAtMs: number | null;
+  /** Maintained by triggers on `messages`. */
+  unreadCount: Generated<number>;
+  isPinned: Generated<Flag>;
+  isStarred: Generated<Flag>;
+  isMuted: Generated<Flag>;
+  isArchived: Generated<Flag>;
+};
+
+export type MessagesTable = {
+  /** Derived from `dateMs`, so every index, the search index included, is in time order. */
+  id: number;
+  threadId: number;
+  /** Null until the message is in the system store. */
+  systemId: string | null;
+  /** The author. Null for an outgoing message. */
+  senderKey: string | null;
+  /** The author as the network spelled it, which re-analysis and spam reports need. */
+  senderAddress: string | null;
+  body: string;
+  subject: string | null;
+  dateMs: number;
+  status: MessageStatus;
+  subId: number | null;
+  isMms: Flag;
+  isRead: Flag;
+  isStarred: Generated<Flag>;
+  /** Arrived from a blocked sender or with a blocked phrase. */
+  isBlocked: Generated<Flag>;
+  /** From sender and body alone; rules and contacts decide the thread. Null when outgoing. */
+  category: ContentCategory | null;
+  /** Comma-separated `Reason` values. */
+  reasons: Generated<string>;
+  oneTimeCode: string | null;
+  analyzerVersion: number | null;
+};
+
+/** The latest attempt to send a message. */
+type SendsTable = {
+  messageId: number;
+  startedAtMs: number;
+  /** JSON `number[]` */
+  sentPartIndexes: Generated<string>;
+  failure: SendFailure | null;
+  isFailureNotified: Generated<Flag>;
+  mmsMessageId: string | null;
+};
+
+type MmsDownloadsTable = PendingDownload & {
+  messageId: number;
+  state: Generated<DownloadState>;
+  startedAtMs: number | null;
+  failure: DownloadFailure | null;
+};
+
+type DraftsTable = {
+  threadId: number;
+  body: string;
+  /** JSON `Attachment[]` */
+  attachments: string;
+  updatedAtMs: number;
+};
+
+export type ScheduledMessagesTable = {
+  id: Generated<number>;
+  threadId: number;
+  body: string;
+  /** JSON `Attachment[]` */
+  attachments: string;
+  subId: number | null;
+  sendAtMs: number;
+  createdAtMs: number;
+  state: ScheduledMessageState;
+  /** The outgoing message, once the schedule has been claimed. */
+  messageId: number | null;
+};
+
+type SenderRulesTable = {
+  senderKey: string;
+  scope: RuleScope;
+  category: Category;
+  isBlocked: Flag;
+  reportedAtMs: number | null;
+};
+
+export type Schema = {
+  threads: ThreadsTable;
+  messages: MessagesTable;
+  /** Contentless FTS5 index; `rowid` is the message's id. */
+  messageSearch: { rowid: number; text: string };
+  attachments: Attachment & { id: Generated<number>; messageId: number };
+  sends: SendsTable;
+  mmsDownloads: MmsDownloadsTable;
+  /** The unread messages that belong in the notification shade. */
+  notifications: { messageId: number; isPosted: Generated<Flag> };
+  drafts: DraftsTable;
+  scheduledMessages: ScheduledMessagesTable;
+  senderRules: SenderRulesTable;
+  blockedPhrases: { phrase: string };
+  /** A mirror of the phone's contacts. Empty without the contacts permission. */
+  contacts: Contact & { senderKey: string };
+  /** The checksum that each range of the system store had when it was last imported. */
+  importedRanges: { rangeKey: string; checksum: string };
+  processedEvents: { id: Generated<number>; eventId: string };
+  /** `value` is JSON. */
+  settings: { key: string; value: string };
+};
+
+/**
+ * The connection or a transaction on it. Inside a transaction use only the transaction: the
+ * connection waits until the transaction ends.
+ */
+export type Database = Kysely<Schema>;

@@ -1,0 +1,8 @@
+export type Attachment = {
+  /** A `content:` URI of the system store, or a `file:` URI until the message is stored there. */
+  uri: string;
+  contentType: string;
+  /** For display only. It comes from the sender, so it must never become part of a path. */
+  fileName: string | null;
+  sizeBytes: number;
+};

@@ -1,0 +1,42 @@
+import type { AlarmScheduler } from './alarm-scheduler';
+import type { AppActivity } from './app-activity';
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { Contacts } from './contacts';
+import type { DatabaseFile } from './database-file';
+import type { DeviceInfo } from './device-info';
+import type { Documents } from './documents';
+import type { EventQueue } from './event-queue';
+import type { Files } from './files';
+import type { Intents } from './intents';
+import type { MessageStore } from './message-store';
+import type { MmsTransport } from './mms-transport';
+import type { Notifier } from './notifier';
+import type { Permissions } from './permissions';
+import type { Popup } from './popup';
+import type { SecureStore } from './secure-store';
+import type { SmsRole } from './sms-role';
+import type { Telephony } from './telephony';
+
+/** What receiving, storing and sending messages needs from Android. */
+export type MessagingServices = {
+  alarmScheduler: AlarmScheduler;
+  appActivity: AppActivity;
+  clipboard: Clipboard;
+  clock: Clock;
+  contacts: Contacts;
+  databaseFile: DatabaseFile;
+  deviceInfo: DeviceInfo;
+  documents: Documents;
+  eventQueue: EventQueue;
+  files: Files;
+  intents: Intents;
+  messageStore: MessageStore;
+  mmsTransport: MmsTransport;
+  notifier: Notifier;
+  permissions: Permissions;
+  popup: Popup;
+  secureStore: SecureStore;
+  smsRole: SmsRole;
+  telephony: Telephony;
+};
