@@ -1,0 +1,51 @@
+import { createTagSet, findNextIndex, getTermLength, type Tag, type Terms } from '../terms/terms';
+
+const UPI_REFERENCE_LENGTH = 12;
+const MIN_LABELLED_LENGTH = 4;
+const MIN_UNLABELLED_LENGTH = 9;
+const LABEL_FILLER_TAGS = createTagSet(
+  ...(['colon', 'dash', 'slash', 'stop', 'symbol', 'mask', 'numberLabel', 'auxiliary'] as const),
+  ...(['reference', 'channel', 'debit', 'credit'] as const),
+);
+const IDENTIFIER_PATTERN = /(?:id[ :.-]+)?([a-z]{0,12}\d[a-z\d]{0,34})/y;
+
+/** Returns the UPI reference, UTR, RRN or confirmation number, in upper case. */
+export function findReferenceNumber(terms: Terms): string | null {
+  return (
+    findIdentifierAfter(terms, 'reference', MIN_LABELLED_LENGTH) ??
+    findIdentifierAfter(terms, 'channel', MIN_UNLABELLED_LENGTH) ??
+    findNarrationReference(terms)
+  );
+}
+
+function findIdentifierAfter(terms: Terms, labelTag: Tag, minLength: number): string | null {
+  const { tags, lowerCaseText, startOffsets } = terms;
+  for (
+    let index = tags.indexOf(labelTag);
+    index !== -1;
+    index = tags.indexOf(labelTag, index + 1)
+  ) {
+    const valueIndex = findNextIndex(tags, index, LABEL_FILLER_TAGS);
+    const valueTag = tags[valueIndex];
+    if (valueTag === undefined || valueTag === 'amount' || valueTag === 'upiAddress') {
+      continue;
+    }
+    IDENTIFIER_PATTERN.lastIndex = startOffsets[valueIndex]!;
+    const identifier = IDENTIFIER_PATTERN.exec(lowerCaseText)?.[1];
+    if (identifier !== undefined && identifier.length >= minLength) {
+      return identifier.toUpperCase();
+    }
+  }
+  return null;
+}
+
+/** Reads the number in "UPI/NIMBUS/607042918835". */
+function findNarrationReference(terms: Terms): string | null {
+  const { tags, text, startOffsets, endOffsets } = terms;
+  for (let index = tags.indexOf('slash'); index !== -1; index = tags.indexOf('slash', index + 1)) {
+    if (tags[index + 1] === 'number' && getTermLength(terms, index + 1) === UPI_REFERENCE_LENGTH) {
+      return text.slice(startOffsets[index + 1], endOffsets[index + 1]);
+    }
+  }
+  return null;
+}
