@@ -1,0 +1,48 @@
+// Hermes has no Intl.PluralRules, and without it i18next applies English rules to every language.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import { createInstance } from 'i18next';
+
+import { english } from './english';
+import { LANGUAGE_LOADERS } from './language-loaders';
+import type { Language } from './languages';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+const REGION_PATTERN = /-([A-Z]{2})(?:-|$)/;
+
+export const i18n = createInstance();
+
+void i18n.init({
+  fallbackLng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+  lng: 'en',
+  resources: { en: { translation: english } },
+});
+
+/**
+ * Takes effect synchronously. The region of the first of `phoneLanguageTags` selects the date and
+ * number conventions, so `i18n.language` is a locale such as `en-IN`.
+ */
+export function setLanguage(language: Language, phoneLanguageTags: string[] = []): void {
+  const loader = LANGUAGE_LOADERS[language];
+  if (loader !== undefined && !i18n.hasResourceBundle(language, 'translation')) {
+    loader.loadPluralRules();
+    i18n.addResourceBundle(language, 'translation', loader.loadStrings());
+  }
+
+  const region = REGION_PATTERN.exec(phoneLanguageTags[0] ?? '')?.[1];
+  const locale = region === undefined ? language : `${language}-${region}`;
+  if (locale !== i18n.language) {
+    void i18n.changeLanguage(locale);
+  }
+}
+
+export function getLanguage(): Language {
+  return i18n.language.slice(0, 2) as Language;
+}

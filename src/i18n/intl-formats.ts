@@ -1,0 +1,29 @@
+import { i18n } from './i18n';
+
+// Constructing an Intl object costs far more than formatting with one.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
+
+export function getNumberFormat(
+  options: Intl.NumberFormatOptions,
+  locale: string = i18n.language,
+): Intl.NumberFormat {
+  const key = locale + JSON.stringify(options);
+  const format =
+    numberFormats.get(key) ?? new Intl.NumberFormat(selectLatinDigits(locale), options);
+  numberFormats.set(key, format);
+  return format;
+}
+
+export function getDateTimeFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const key = i18n.language + JSON.stringify(options);
+  const format =
+    dateTimeFormats.get(key) ?? new Intl.DateTimeFormat(selectLatinDigits(i18n.language), options);
+  dateTimeFormats.set(key, format);
+  return format;
+}
+
+/** Codes, phone numbers and bank messages use 0-9, so the figures beside them do too. */
+function selectLatinDigits(locale: string): string {
+  return `${locale}-u-ca-gregory-nu-latn`;
+}
