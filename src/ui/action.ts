@@ -1,0 +1,1 @@
+export type Action = { label: string; onPress: () => void };

@@ -1,0 +1,93 @@
+import backIcon from '@iconify-icons/material-symbols/arrow-back-rounded';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { SIZE } from './theme';
+
+export type AppBarProps = {
+  title?: string;
+  subtitle?: string;
+  /** The default is a BackButton. Null makes a top-level bar, which has a larger title. */
+  navigation?: ReactNode;
+  avatar?: ReactNode;
+  actions?: ReactNode;
+};
+
+const MAX_FONT_SCALE = 1.4;
+
+export function AppBar({
+  title,
+  subtitle,
+  navigation = <BackButton />,
+  avatar,
+  actions,
+}: AppBarProps): ReactNode {
+  const isTopLevel = navigation === null;
+  const nestedVariant = subtitle === undefined && !avatar ? 'titleLarge' : 'title';
+  return (
+    <View style={styles.bar}>
+      {navigation}
+      {avatar}
+      <View
+        style={[
+          styles.titles,
+          isTopLevel && styles.topLevelTitles,
+          Boolean(avatar) && styles.titlesAfterAvatar,
+        ]}
+      >
+        {title !== undefined && (
+          <Text
+            role="heading"
+            variant={isTopLevel ? 'headline' : nestedVariant}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text
+            variant="label"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={1}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+export function BackButton({ onPress = navigateBack }: { onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return <IconButton icon={backIcon} isDirectional label={t('common.back')} onPress={onPress} />;
+}
+
+/** A screen that a deep link opened has no history, and returns to the inbox. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    minHeight: SIZE.appBar,
+    paddingEnd: 8,
+    paddingStart: 4,
+  },
+  titles: { flex: 1, paddingEnd: 4, paddingStart: 4 },
+  topLevelTitles: { paddingStart: 16 },
+  titlesAfterAvatar: { paddingStart: 12 },
+});

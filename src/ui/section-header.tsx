@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Action } from './action';
+import { Button } from './button';
+import { Text } from './text';
+import { SIZE } from './theme';
+
+type Props = { title: string; action?: Action };
+
+export function SectionHeader({ title, action }: Props): ReactNode {
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      {action && <Button {...action} variant="text" />}
+    </View>
+  );
+}
+
+/** A small caption above a run of rows, such as a day or a result count. */
+export function ListCaption({ title }: { title: string }): ReactNode {
+  return (
+    <Text role="heading" variant="label" color="onSurfaceVariant" style={styles.caption}>
+      {title}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    marginTop: 4,
+    minHeight: SIZE.touchTarget,
+    paddingEnd: 4,
+    paddingStart: 16,
+  },
+  title: { flex: 1 },
+  caption: { paddingBottom: 4, paddingHorizontal: 16, paddingTop: 12 },
+});

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconSource } from './icon';
+import { RowText } from './row-text';
+import { SwitchIndicator } from './switch-indicator';
+import { RADIUS } from './theme';
+import { Touchable } from './touchable';
+import { createThemedStyles } from './use-theme';
+
+type ContentProps = {
+  label: string;
+  description?: string;
+  icon?: IconSource;
+  isDanger?: boolean;
+  isDisabled?: boolean;
+  trailing?: ReactNode;
+};
+
+type SettingsRowProps = ContentProps & { onPress?: () => void };
+
+type SwitchRowProps = Omit<ContentProps, 'trailing'> & {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+};
+
+export function SettingsRow({ onPress, ...contentProps }: SettingsRowProps): ReactNode {
+  const styles = useStyles();
+  if (onPress === undefined) {
+    return (
+      <View style={styles.row}>
+        <RowContent {...contentProps} />
+      </View>
+    );
+  }
+  return (
+    <Touchable disabled={contentProps.isDisabled} onPress={onPress} style={styles.row}>
+      <RowContent {...contentProps} />
+    </Touchable>
+  );
+}
+
+export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      disabled={contentProps.isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
+      <RowContent {...contentProps} trailing={<SwitchIndicator isOn={isOn} />} />
+    </Touchable>
+  );
+}
+
+function RowContent({
+  label,
+  description,
+  icon,
+  isDanger = false,
+  isDisabled = false,
+  trailing,
+}: ContentProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.content, isDisabled && styles.disabled]}>
+      {icon && <Icon source={icon} color={isDanger ? 'error' : 'onSurfaceVariant'} />}
+      <RowText
+        label={label}
+        description={description}
+        weight="medium"
+        color={isDanger ? 'error' : 'onSurface'}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { backgroundColor: colors.surface, borderRadius: RADIUS.groupedCorner },
+  content: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 16,
+    minHeight: 66,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+  disabled: { opacity: 0.38 },
+}));

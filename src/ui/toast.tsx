@@ -1,0 +1,106 @@
+import { atom, useAtom, useSetAtom } from 'jotai';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SECOND_MS } from '../domain/time/durations';
+import type { Action } from './action';
+import { Text } from './text';
+import { DURATION_MS, RADIUS, SIZE } from './theme';
+import { Touchable } from './touchable';
+import { createThemedStyles } from './use-theme';
+
+type Toast = { message: string; action?: Action };
+
+const TIMEOUT_MS = 4 * SECOND_MS;
+const TIMEOUT_WITH_ACTION_MS = 8 * SECOND_MS;
+
+const toastAtom = atom<Toast | null>(null);
+const showToastAtom = atom(null, (_get, set, message: string, action?: Action) =>
+  set(toastAtom, { message, action }),
+);
+
+/** Returns `showToast`. A new toast replaces the current one, and outlives the calling screen. */
+export function useToast(): (message: string, action?: Action) => void {
+  return useSetAtom(showToastAtom);
+}
+
+/** Shows the toast above the tab bar or the composer, and above the keyboard. */
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useAtom(toastAtom);
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const keyboardStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: keyboardOffset.value }],
+  }));
+
+  useEffect(() => {
+    if (toast === null) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, setToast]);
+
+  function runAction(): void {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.host, { marginBottom: insets.bottom }]}>
+      <Animated.View aria-live="polite" style={keyboardStyle}>
+        {toast && (
+          <Animated.View
+            role="alert"
+            entering={FadeIn.duration(DURATION_MS.short)}
+            style={styles.toast}
+          >
+            <Text variant="bodySmall" color="onInverseSurface" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.action && (
+              <Touchable onPress={runAction} style={styles.action}>
+                <Text variant="bodySmall" weight="semibold" color="inversePrimary">
+                  {toast.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </Animated.View>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  host: {
+    justifyContent: 'flex-end',
+    paddingBottom: SIZE.navigationBar + 12,
+    paddingHorizontal: 12,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    alignItems: 'center',
+    backgroundColor: colors.inverseSurface,
+    borderRadius: RADIUS.field,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    padding: 6,
+  },
+  message: { flexBasis: 180, flexGrow: 1, paddingHorizontal: 12, paddingVertical: 10 },
+  action: {
+    borderRadius: RADIUS.chip,
+    justifyContent: 'center',
+    minHeight: SIZE.touchTarget,
+    paddingHorizontal: 14,
+  },
+}));
