@@ -6,8 +6,8 @@ import { getAmountRole } from './terms/get-amount-role';
 import { markAmounts, resolveCurrency, type Amount } from './terms/mark-amounts';
 import { createPhraseTrie, listPhraseTags, splitPhrases } from './terms/phrase-trie';
 import { scanTerms } from './terms/scan-terms';
-import { createTagSet, findPreviousIndex, findSentence, type Tag, type Terms } from './terms/terms';
-import { findAccounts } from './transaction/find-accounts';
+import { findPreviousIndex, findSentence, type Tag, type Terms } from './terms/terms';
+import { findAccounts } from './terms/find-accounts';
 
 type BillContext = { dateMs: number; defaultCurrency: Currency };
 
@@ -27,7 +27,7 @@ const KIND_TRIE = createPhraseTrie<BillKind>({
   phone: 'mobile, postpaid, wireless, phone, landline, t-mobile, verizon, at&t',
   water: 'water, sewer, jal, bwssb',
 });
-const FEE_FILLER_TAGS = createTagSet('of', 'colon', 'article', 'threshold', 'auxiliary');
+const FEE_FILLER_TAGS = new Set<Tag>(['of', 'colon', 'article', 'threshold', 'auxiliary']);
 
 /** Returns the bill that a reminder asks the user to pay, or that a biller's receipt confirms. */
 export function parseBill(

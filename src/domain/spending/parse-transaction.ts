@@ -1,17 +1,15 @@
 import type { TokenizedText } from '../text/tokenize-text';
 import type { Currency, ParsedTransaction } from './parsed-transaction';
-import { getAmountRole } from './terms/get-amount-role';
-import { markAmounts, resolveCurrency, type Amount } from './terms/mark-amounts';
+import { isCard, type Account } from './terms/find-accounts';
+import { markAmounts, resolveCurrency } from './terms/mark-amounts';
 import { scanTerms } from './terms/scan-terms';
-import { findSentence, type Terms } from './terms/terms';
-import type { Alert, Direction } from './transaction/alert';
-import { classifyMovement, isCard } from './transaction/classify-movement';
-import { findAccounts, type Account } from './transaction/find-accounts';
+import { classifyMovement } from './transaction/classify-movement';
+import { findBalance } from './transaction/find-balance';
 import { findCounterparty } from './transaction/find-counterparty';
 import { findDirection } from './transaction/find-direction';
 import { findReferenceNumber } from './transaction/find-reference-number';
 import { hasMoneyMoved } from './transaction/has-money-moved';
-import { markNames } from './transaction/mark-names';
+import { readAlert, type Direction } from './transaction/read-alert';
 
 /**
  * Returns the payment that a bank alert reports, or null when no money moved.
@@ -21,12 +19,9 @@ export function parseTransaction(
   text: TokenizedText,
   defaultCurrency: Currency,
 ): ParsedTransaction | null {
-  const terms = scanTerms(text);
+  const terms = scanTerms(text, 'footer');
   const amounts = markAmounts(terms);
-  if (amounts.length === 0) {
-    return null;
-  }
-  const alert = readAlert(terms, amounts);
+  const alert = amounts.length === 0 ? null : readAlert(terms, amounts);
   if (alert === null || !hasMoneyMoved(alert)) {
     return null;
   }
@@ -41,79 +36,35 @@ export function parseTransaction(
     return null;
   }
 
-  const account = findOwnAccount(alert.accounts, direction);
-  const otherAccount = alert.accounts.find(
-    (other) => other !== account && other.suffix !== null && other.tag !== 'debitCard',
-  );
+  const [account, otherAccount] = rankAccounts(alert.accounts, direction);
   return {
     type: movement.type,
     amountMinor: alert.amount.amountMinor,
     currency,
     merchant: movement.purpose === 'cashWithdrawal' ? null : merchant,
     accountSuffix: account?.suffix ?? null,
-    accountKind: account === null ? null : getAccountKind(account),
-    counterpartySuffix: otherAccount?.suffix ?? null,
-    balanceMinor: findBalanceMinor(terms, amounts, alert.amount, currency),
+    accountKind: account === undefined ? null : getAccountKind(account),
+    // A debit card draws on the same account, so it is not the other side.
+    counterpartySuffix:
+      account?.tag === 'debitCard' || otherAccount?.tag === 'debitCard'
+        ? null
+        : (otherAccount?.suffix ?? null),
+    // The "available balance" of a credit card is its unused limit.
+    balanceMinor: account?.tag === 'creditCard' ? null : findBalance(alert, amounts, currency),
     referenceNumber: findReferenceNumber(terms),
     purpose: movement.purpose,
   };
 }
 
-function readAlert(messageTerms: Terms, amounts: Amount[]): Alert | null {
-  const footerIndex = messageTerms.tags.indexOf('footer', amounts[0]!.endIndex);
-  const tags = messageTerms.tags.slice(0, footerIndex === -1 ? undefined : footerIndex);
-  const terms = { ...messageTerms, tags };
-  const names = markNames(terms);
-  const amount = findTransactionAmount(terms, amounts);
-  if (amount === null) {
-    return null;
+/** Orders `accounts` by how certainly each is the user's side of a payment in `direction`. */
+function rankAccounts(accounts: Account[], direction: Direction): Account[] {
+  if (accounts.length < 2) {
+    return accounts;
   }
-  const sentence = findSentence(tags, amount.startIndex);
-  return {
-    terms,
-    amount,
-    sentence,
-    sentenceTags: new Set(tags.slice(sentence.startIndex, sentence.endIndex)),
-    messageTags: new Set(tags),
-    accounts: findAccounts(terms),
-    names,
-  };
-}
-
-/** Returns the first amount that has no other role, or its billed equivalent if it is foreign. */
-function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount | null {
-  const isCandidate = (amount: Amount): boolean =>
-    amount.amountMinor > 0 &&
-    amount.startIndex < terms.tags.length &&
-    getAmountRole(terms, amount) === 'transaction';
-  const index = amounts.findIndex(isCandidate);
-  if (index === -1) {
-    return null;
-  }
-  const amount = amounts[index]!;
-  const nextAmount = amounts[index + 1];
-  if (amount.currency !== 'foreignCurrency' || nextAmount === undefined) {
-    return amount;
-  }
-  const isFee = terms.tags.slice(amount.endIndex, nextAmount.endIndex + 1).includes('fee');
-  return isCandidate(nextAmount) && !isFee ? nextAmount : amount;
-}
-
-function findOwnAccount(accounts: Account[], direction: Direction): Account | null {
   const otherSide = direction === 'debit' ? 'destination' : 'source';
-  let bestAccount = null;
-  let bestScore = -1;
-  for (const account of accounts) {
-    const score =
-      (account.side === otherSide ? 0 : 2) +
-      (account.suffix === null ? 0 : 3) +
-      (account.isOwned ? 2 : 0);
-    if (score > bestScore) {
-      bestAccount = account;
-      bestScore = score;
-    }
-  }
-  return bestAccount;
+  const scoreAccount = ({ side, suffix, isOwned }: Account): number =>
+    (side === otherSide ? 0 : 2) + (suffix === null ? 0 : 3) + (isOwned ? 1 : 0);
+  return [...accounts].sort((first, second) => scoreAccount(second) - scoreAccount(first));
 }
 
 function getAccountKind(account: Account): ParsedTransaction['accountKind'] {
@@ -121,31 +72,4 @@ function getAccountKind(account: Account): ParsedTransaction['accountKind'] {
     return 'card';
   }
   return account.tag === 'wallet' ? 'wallet' : 'bankAccount';
-}
-
-function findBalanceMinor(
-  terms: Terms,
-  amounts: Amount[],
-  transactionAmount: Amount,
-  currency: Currency,
-): number | null {
-  const balance = amounts.find(
-    (amount) =>
-      amount !== transactionAmount &&
-      (amount.currency ?? currency) === currency &&
-      getAmountRole(terms, amount) === 'balance',
-  );
-  if (balance === undefined) {
-    return null;
-  }
-  return isOverdrawn(terms, balance) ? -balance.amountMinor : balance.amountMinor;
-}
-
-/** Reads "-$52.17", "Rs -52.17" and "Rs 52.17 Dr". The dash in "Bal-Rs 52.17" is not a sign. */
-function isOverdrawn({ lowerCaseText, startOffsets, endOffsets }: Terms, balance: Amount): boolean {
-  const context = lowerCaseText.slice(
-    startOffsets[balance.startIndex]! - 1,
-    endOffsets[balance.endIndex - 1]! + 4,
-  );
-  return /^-\$|^\D*[ $.]-\d|\d ?dr\b/.test(context);
 }

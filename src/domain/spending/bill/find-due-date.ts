@@ -2,14 +2,23 @@ import { addDays, differenceInCalendarDays, isExists, lightFormat } from 'date-f
 import { minBy } from 'es-toolkit';
 
 import type { Currency } from '../parsed-transaction';
-import { createTagSet, findPreviousIndex, getLowerCaseText, type Terms } from '../terms/terms';
+import { findPreviousIndex, getLowerCaseText, type Tag, type Terms } from '../terms/terms';
 
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const WEEKDAY_PREFIXES = 'sun mon tue wed thu fri sat'.split(' ');
-const CUE_FILLER_TAGS = createTagSet(
-  ...(['on', 'auxiliary', 'colon', 'dash', 'of', 'for', 'article', 'word', 'conjunction'] as const),
-  ...(['payment', 'separator'] as const),
-);
+const CUE_FILLER_TAGS = new Set<Tag>([
+  'on',
+  'auxiliary',
+  'colon',
+  'dash',
+  'of',
+  'for',
+  'article',
+  'word',
+  'conjunction',
+  'payment',
+  'separator',
+]);
 const DAY_COUNT_PATTERN = /\b(?:due|pay) (?:with)?in (\d\d?) days?/;
 const WEEKDAY_PATTERN = /\bdue (?:on |by |this )?(sun|mon|tue|wed|thu|fri|sat)(?:[a-z]{0,3}day)?\b/;
 const DAY_OF_MONTH_PATTERN = /\b(?:due|due on|by|before) (?:the )?(\d\d?)(?:st|nd|rd|th)\b/;

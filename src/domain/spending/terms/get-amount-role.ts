@@ -1,62 +1,50 @@
 import type { Amount } from './mark-amounts';
-import { createTagSet, findNextIndex, isCapitalized, type Tag, type Terms } from './terms';
+import { NOUN_TAGS, VERB_TAGS } from './tag-groups';
+import { findNextIndex, findPreviousIndex, isCapitalized, type Tag, type Terms } from './terms';
 
 export type AmountRole = 'transaction' | 'balance' | 'limit' | 'due' | 'minimum' | 'threshold';
 
 const MAX_LABEL_DISTANCE = 20;
-const LABEL_FILLER_TAGS = createTagSet('auxiliary', 'colon', 'dash', 'of', 'amountLabel');
-const MINIMUM_FILLER_TAGS = createTagSet(...LABEL_FILLER_TAGS, 'due', 'payment');
-const VERB_TAGS = createTagSet('debited', 'credited', 'paid', 'received', 'reversed');
+const LABEL_FILLER_TAGS = new Set<Tag>(['auxiliary', 'colon', 'dash', 'of', 'amountLabel']);
+const MINIMUM_FILLER_TAGS = new Set<Tag>([...LABEL_FILLER_TAGS, 'due', 'payment', 'balance']);
 /** A label before one of these tags describes something other than the amount after it. */
-const LABEL_BOUNDARY_TAGS = createTagSet(
-  ...VERB_TAGS,
-  ...(['stop', 'amount', 'youPaid', 'paidYou', 'debit', 'credit', 'payment'] as const),
-  ...(['transaction', 'refund', 'income', 'fee', 'cash', 'instalment'] as const),
-);
+const LABEL_BOUNDARY_TAGS = new Set<Tag>([...VERB_TAGS, ...NOUN_TAGS, 'stop', 'amount']);
 
 /** Decides what `amount` states from the label before it, or else from the label after it. */
-export function getAmountRole(terms: Terms, amount: Amount): AmountRole {
+export function getAmountRole(terms: Terms, { startIndex, endIndex }: Amount): AmountRole {
   const { tags } = terms;
-  const nextIndex = findNextIndex(tags, amount.endIndex - 1, LABEL_FILLER_TAGS);
-  // "Cr." after a balance is its sign, whereas "Rs 50 debited" is a movement despite any label.
-  const isSubject =
-    VERB_TAGS.has(tags[nextIndex]!) && terms.text[terms.endOffsets[nextIndex]! - 1] !== '.';
-  const role = getPrecedingRole(tags, amount.startIndex);
-  if (role !== null) {
-    return isSubject && role !== 'threshold' && !isCapitalized(terms, nextIndex)
-      ? 'transaction'
-      : role;
+  if (tags[findPreviousIndex(tags, startIndex, MINIMUM_FILLER_TAGS)] === 'minimum') {
+    return 'minimum';
   }
-  return getFollowingRole(terms, nextIndex) ?? 'transaction';
+  const nextIndex = findNextIndex(tags, endIndex - 1, LABEL_FILLER_TAGS);
+  const role = getPrecedingRole(tags, startIndex);
+  if (role === null) {
+    return getFollowingRole(tags, nextIndex) ?? 'transaction';
+  }
+  // "Balance of Rs 230 used at" is a payment. A capitalized verb starts another statement.
+  const isSubject = VERB_TAGS.has(tags[nextIndex]!) && !isCapitalized(terms, nextIndex);
+  return isSubject && role !== 'threshold' ? 'transaction' : role;
 }
 
 function getPrecedingRole(tags: Tag[], amountIndex: number): AmountRole | null {
   const minIndex = Math.max(0, amountIndex - MAX_LABEL_DISTANCE);
-  let index = amountIndex - 1;
-  while (index >= minIndex && MINIMUM_FILLER_TAGS.has(tags[index]!)) {
-    index--;
-  }
-  if (index >= 0 && tags[index] === 'minimum') {
-    return 'minimum';
-  }
-  for (index = amountIndex - 1; index >= minIndex; index--) {
+  for (let index = amountIndex - 1; index >= minIndex; index--) {
     const tag = tags[index]!;
+    if (LABEL_BOUNDARY_TAGS.has(tag)) {
+      return null;
+    }
     if (tag === 'balance' || tag === 'limit' || tag === 'due') {
       return tag;
     }
     if (tag === 'threshold' && amountIndex - index <= 2) {
       return tag;
     }
-    if (LABEL_BOUNDARY_TAGS.has(tag)) {
-      return null;
-    }
   }
   return null;
 }
 
 /** Reads "$10.12 bal", "$25 alert limit" and "$41 is due". */
-function getFollowingRole(terms: Terms, nextIndex: number): AmountRole | null {
-  const { tags } = terms;
+function getFollowingRole(tags: Tag[], nextIndex: number): AmountRole | null {
   const labelIndex = tags[nextIndex] === 'word' ? nextIndex + 1 : nextIndex;
   const tag = tags[labelIndex];
   if (tag !== 'balance' && tag !== 'limit' && tag !== 'due' && tag !== 'minimum') {

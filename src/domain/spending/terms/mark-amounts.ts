@@ -1,19 +1,21 @@
 import type { Currency } from '../parsed-transaction';
+import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from './tag-groups';
 import {
-  createTagSet,
+  endsInUpperCase,
   findNextIndex,
   findPreviousIndex,
   getLowerCaseText,
+  getTermLength,
   isAttached,
+  setTags,
   type Tag,
+  type TermRange,
   type Terms,
 } from './terms';
 
 type CurrencyTag = Currency | 'foreignCurrency';
 
-export type Amount = {
-  startIndex: number;
-  endIndex: number;
+export type Amount = TermRange & {
   amountMinor: number;
   /** Null when no currency mark is beside the number. */
   currency: CurrencyTag | null;
@@ -21,32 +23,30 @@ export type Amount = {
 
 const MAX_AMOUNT_MINOR = 1e13;
 const MAX_UNMARKED_INTEGER_LENGTH = 6;
-const AMOUNT_CUE_TAGS = createTagSet('debited', 'credited', 'amountLabel', 'balance');
-const DECIMAL_CUE_TAGS = createTagSet(
-  ...AMOUNT_CUE_TAGS,
-  ...(['debit', 'credit', 'payment', 'transaction', 'paid', 'youPaid', 'received'] as const),
-  ...(['due', 'bill', 'instalment', 'income', 'refund', 'cash'] as const),
-);
-const CUE_FILLER_TAGS = createTagSet('by', 'with', 'for', 'of', 'colon', 'auxiliary');
-const AUXILIARY_TAGS = createTagSet('auxiliary');
+const INTEGER_CUE_TAGS = new Set<Tag>(['debited', 'credited', 'amountLabel', 'balance']);
+const DECIMAL_CUE_TAGS = new Set<Tag>([
+  ...VERB_TAGS,
+  ...NOUN_TAGS,
+  'amountLabel',
+  'balance',
+  'due',
+  'bill',
+]);
+const CUE_FILLER_TAGS = new Set<Tag>(['by', 'with', 'for', 'of', 'colon', 'auxiliary']);
 
 /** Returns every amount of money, and changes the tags of its terms to 'amount'. */
 export function markAmounts(terms: Terms): Amount[] {
   const { tags } = terms;
   const amounts: Amount[] = [];
-  for (
-    let index = tags.indexOf('number');
-    index !== -1;
-    index = tags.indexOf('number', index + 1)
-  ) {
+  let index = tags.indexOf('number');
+  while (index !== -1) {
     const amount = readAmount(terms, index);
     // The comparison also rejects NaN, which a version or an IP address gives.
     if (amount !== null && amount.amountMinor < MAX_AMOUNT_MINOR) {
       amounts.push(amount);
-      for (let termIndex = amount.startIndex; termIndex < amount.endIndex; termIndex++) {
-        tags[termIndex] = 'amount';
-      }
+      setTags(tags, amount, 'amount');
     }
+    index = tags.indexOf('number', index + 1);
   }
   return amounts;
 }
@@ -54,76 +54,86 @@ export function markAmounts(terms: Terms): Amount[] {
 function readAmount(terms: Terms, numberIndex: number): Amount | null {
   const { tags } = terms;
   const previousTag = tags[numberIndex - 1];
-  const nextTag = tags[numberIndex + 1];
+  if (previousTag === 'mask' || previousTag === 'reference' || previousTag === 'numberLabel') {
+    return null;
+  }
   const hasPunctuation =
     previousTag === 'colon' || previousTag === 'stop' || previousTag === 'dash';
   const prefixIndex = numberIndex - (hasPunctuation ? 2 : 1);
-  const prefixTag = tags[prefixIndex];
-
-  let currency: CurrencyTag | null = null;
-  let startIndex = numberIndex;
-  if (isCurrencyTag(prefixTag) && !isInsideIdentifier(terms, prefixIndex)) {
-    currency = prefixTag;
-    startIndex = prefixIndex;
-  }
-  const hasSuffix = isCurrencyTag(nextTag) && !precedesNumber(tags, numberIndex + 1);
-  if (hasSuffix) {
-    currency = nextTag;
-  }
-  if (currency === null && (previousTag === 'mask' || !isUnmarkedAmount(terms, numberIndex))) {
+  const prefix = readCurrencyPrefix(terms, prefixIndex);
+  const suffix = readCurrencySuffix(tags, numberIndex + 1);
+  if (prefix === null && suffix === null && !isUnmarkedAmount(terms, numberIndex)) {
     return null;
-  }
-  if (currency === 'USD' && tags[prefixIndex - 1] === 'word' && isAttached(terms, prefixIndex)) {
-    // "S$", "C$" and "R$" are other countries' currencies.
-    currency = getLowerCaseText(terms, prefixIndex - 1).length <= 2 ? 'foreignCurrency' : 'USD';
   }
 
   const digits = getLowerCaseText(terms, numberIndex).replaceAll(',', '');
-  const isFraction = previousTag === 'stop' && prefixTag === 'USD' && !digits.includes('.');
+  const isFraction = previousTag === 'stop' && prefix !== null && !digits.includes('.');
+  const hasSuffix = suffix !== null || tags[numberIndex + 1] === 'amountSuffix';
   return {
-    startIndex,
-    endIndex: numberIndex + (hasSuffix || nextTag === 'amountSuffix' ? 2 : 1),
+    startIndex: prefix === null ? numberIndex : prefixIndex,
+    endIndex: numberIndex + (hasSuffix ? 2 : 1),
     amountMinor: Math.round(Number(isFraction ? `.${digits}` : digits) * 100),
-    currency,
+    currency: suffix ?? prefix,
   };
+}
+
+function readCurrencyPrefix(terms: Terms, index: number): CurrencyTag | null {
+  const { tags } = terms;
+  const tag = tags[index];
+  if (!isCurrencyTag(tag)) {
+    return null;
+  }
+  if (!isAttached(terms, index)) {
+    return tag;
+  }
+  if (tag === 'USD' && tags[index - 1] !== 'bank' && getTermLength(terms, index - 1) === 1) {
+    // "S$", "C$" and "R$" are other countries' currencies.
+    return endsInUpperCase(terms, index - 1) ? 'foreignCurrency' : tag;
+  }
+  // The "RS" of "8RS41977" is a part of a reference.
+  const isInsideIdentifier =
+    tags[index - 1] === 'number' &&
+    isAttached(terms, index + 1) &&
+    getLowerCaseText(terms, index) === 'rs';
+  return isInsideIdentifier ? null : tag;
+}
+
+function readCurrencySuffix(tags: Tag[], index: number): CurrencyTag | null {
+  const tag = tags[index];
+  if (!isCurrencyTag(tag)) {
+    return null;
+  }
+  const nextTag = tags[index + (tags[index + 1] === 'colon' ? 2 : 1)];
+  return nextTag === 'number' || isCurrencyTag(nextTag) ? null : tag;
 }
 
 function isCurrencyTag(tag: Tag | undefined): tag is CurrencyTag {
   return tag === 'INR' || tag === 'USD' || tag === 'foreignCurrency';
 }
 
-function precedesNumber(tags: Tag[], index: number): boolean {
-  return tags[index + (tags[index + 1] === 'colon' ? 2 : 1)] === 'number';
-}
-
-/** True for the "RS" of a reference such as "8RS41977". */
-function isInsideIdentifier(terms: Terms, index: number): boolean {
-  return (
-    terms.tags[index - 1] === 'number' &&
-    isAttached(terms, index) &&
-    isAttached(terms, index + 1) &&
-    getLowerCaseText(terms, index) === 'rs'
-  );
-}
-
+/** A number without a currency mark is an amount only beside a word about money. */
 function isUnmarkedAmount(terms: Terms, index: number): boolean {
   const { tags } = terms;
   const nextTag = tags[index + 1];
   if (nextTag === 'amountSuffix') {
     return true;
   }
-  const cueTag = tags[findPreviousIndex(tags, index, CUE_FILLER_TAGS)]!;
-  const digits = getLowerCaseText(terms, index);
-  if (!digits.includes('.')) {
-    // A following word is a unit, as in "credited with 500 points".
-    const hasUnit = nextTag === 'word' || nextTag === 'offer' || nextTag === 'symbol';
-    return AMOUNT_CUE_TAGS.has(cueTag) && digits.length <= MAX_UNMARKED_INTEGER_LENGTH && !hasUnit;
+  if (nextTag === 'reward' || nextTag === 'symbol' || nextTag === 'holding' || nextTag === 'unit') {
+    return false;
   }
-  if (DECIMAL_CUE_TAGS.has(cueTag)) {
-    return nextTag !== 'symbol' && nextTag !== 'offer';
+  const digits = getLowerCaseText(terms, index);
+  const isInteger = !digits.includes('.');
+  if (isInteger && (digits.length > MAX_UNMARKED_INTEGER_LENGTH || nextTag === 'word')) {
+    return false;
+  }
+  const cueTag = tags[findPreviousIndex(tags, index, CUE_FILLER_TAGS)]!;
+  if (isInteger) {
+    return INTEGER_CUE_TAGS.has(cueTag);
   }
   const verbTag = tags[findNextIndex(tags, index, AUXILIARY_TAGS)]!;
-  return DECIMAL_CUE_TAGS.has(verbTag) && tags[index - 1] !== 'word';
+  return (
+    DECIMAL_CUE_TAGS.has(cueTag) || (DECIMAL_CUE_TAGS.has(verbTag) && tags[index - 1] !== 'word')
+  );
 }
 
 /** An amount without a currency mark takes that of another amount, or else `defaultCurrency`. */

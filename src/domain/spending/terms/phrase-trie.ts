@@ -42,33 +42,37 @@ function insertPhrase<Tag>(trie: PhraseTrie<Tag>, phrase: string, tag: Tag): voi
   node.tag = tag;
 }
 
-/** Returns the node of the longest phrase that starts at `tokens[startIndex]`. */
-export function matchPhrase<Tag>(
-  trie: PhraseTrie<Tag>,
+/** Follows `firstNode`, the node of `tokens[startIndex]`, to the longest phrase that matches. */
+export function findLongestPhrase<Tag>(
+  firstNode: PhraseNode<Tag>,
   tokens: string[],
   startIndex: number,
-): PhraseNode<Tag> | null {
-  let match = null;
-  let node = trie.get(tokens[startIndex]!);
+): PhraseNode<Tag> {
+  let phrase = firstNode;
+  let index = startIndex + 1;
+  let node = firstNode.children?.get(tokens[index]!);
   while (node !== undefined) {
     if (node.tag !== null) {
-      match = node;
+      phrase = node;
     }
-    node = node.children?.get(tokens[startIndex + node.tokenCount] ?? '');
+    node = node.children?.get(tokens[++index]!);
   }
-  return match;
+  return phrase;
 }
 
 /** Returns the tags of the non-overlapping phrases in `tokens`, in order. */
 export function listPhraseTags<Tag>(trie: PhraseTrie<Tag>, tokens: string[]): Tag[] {
   const tags: Tag[] = [];
-  let index = 0;
-  while (index < tokens.length) {
-    const match = matchPhrase(trie, tokens, index);
-    if (match !== null) {
-      tags.push(match.tag!);
+  for (let index = 0; index < tokens.length; index++) {
+    const node = trie.get(tokens[index]!);
+    if (node === undefined) {
+      continue;
     }
-    index += match?.tokenCount ?? 1;
+    const { tag, tokenCount } = findLongestPhrase(node, tokens, index);
+    if (tag !== null) {
+      tags.push(tag);
+      index += tokenCount - 1;
+    }
   }
   return tags;
 }

@@ -1,99 +1,123 @@
 import type { TokenizedText } from '../../text/tokenize-text';
 import { LEXICON } from './lexicon';
-import { createPhraseTrie, matchPhrase } from './phrase-trie';
-import { getTermLength, isAttached, type Tag, type Terms } from './terms';
+import { createPhraseTrie, findLongestPhrase, splitPhrases } from './phrase-trie';
+import { endsInUpperCase, getTermLength, isAttached, type Tag, type Terms } from './terms';
 
 const TRIE = createPhraseTrie<Tag>(LEXICON);
 
-const MONTH = `(?:${LEXICON.month.split(/,\s+/).join('|')})(?![a-z])`;
+const MONTH = `(?:${splitPhrases(LEXICON.month).join('|')})(?![a-z])`;
 const DAY = String.raw`\d\d?(?:st|nd|rd|th)?`;
-const YEAR = String.raw`(?:,? ?20\d\d|[-/' ]?(?:20)?\d\d(?!:\d\d\b(?!:\d\d:)))`;
+const YEAR = String.raw`(?:[-/,]? ?20\d\d|[-/' ]?'?\d\d(?![:.]\d))`;
 const DATE_OR_TIME_PATTERN = new RegExp(
   `(?:${[
     String.raw`\d\d?[-/]\d\d?(?:[-/](?:20)?\d\d)?`,
     String.raw`\d\d?(?::\d\d){1,2}(?: ?[ap]m\b)?`,
     String.raw`\d\d?\.\d\d?\.(?:20)?\d\d`,
     String.raw`20\d\d[-/]\d\d[-/]\d\d`,
-    `${DAY}[-/ ]?${MONTH}${YEAR}?`,
-    String.raw`[a-z]+\.?[- ]${DAY}(?:,? 20\d\d)?`,
+    `${DAY}(?:[-/ ]| of )?${MONTH}${YEAR}?`,
+    String.raw`[a-z]+\.?[- ]${DAY}(?:(?:,? |[,-])20\d\d)?`,
   ].join('|')})(?!\\d)`,
   'y',
 );
 const MAX_UPI_ADDRESS_TERM_COUNT = 30;
 
-/** Groups the tokens of `text` into tagged terms. The result can be changed by its caller. */
-export function scanTerms({ text, lowerCaseText, tokens }: TokenizedText): Terms {
+/**
+ * Groups the tokens of a message into tagged terms. Scanning ends at the first term with `endTag`
+ * that follows a statement about money.
+ */
+export function scanTerms({ text, lowerCaseText, tokens }: TokenizedText, endTag?: Tag): Terms {
   const tags: Tag[] = [];
   const startOffsets: number[] = [];
   const endOffsets: number[] = [];
   const terms = { text, lowerCaseText, tags, startOffsets, endOffsets };
-  let offset = 0;
-  let termEndOffset = 0;
+  const tokenCount = tokens.length;
+  let tokenEndOffset = 0;
+  let endOffset = 0;
 
-  for (let index = 0; index < tokens.length; index++) {
+  for (let index = 0; index < tokenCount; index++) {
     const token = tokens[index]!;
-    let startOffset = lowerCaseText.indexOf(token, offset);
-    offset = startOffset + token.length;
-    if (startOffset < termEndOffset) {
+    let startOffset = lowerCaseText.indexOf(token, tokenEndOffset);
+    tokenEndOffset = startOffset + token.length;
+    if (startOffset < endOffset) {
       continue;
     }
 
-    let tag: Tag = 'number';
-    if (token[0]! > '9' || token[0]! < '0') {
-      const phrase = matchPhrase(TRIE, tokens, index);
-      tag = phrase?.tag ?? getUnlistedTag(token);
-      for (let count = phrase?.tokenCount ?? 1; count > 1; count--) {
+    let tag: Tag;
+    const node = TRIE.get(token);
+    if (node === undefined) {
+      tag = getUnlistedTag(token);
+    } else if (node.children === null) {
+      tag = node.tag!;
+    } else {
+      const phrase = findLongestPhrase(node, tokens, index);
+      tag = phrase.tag ?? 'word';
+      for (let count = phrase.tokenCount; count > 1; count--) {
         const nextToken = tokens[++index]!;
-        offset = lowerCaseText.indexOf(nextToken, offset) + nextToken.length;
+        tokenEndOffset = lowerCaseText.indexOf(nextToken, tokenEndOffset) + nextToken.length;
       }
     }
-    termEndOffset = offset;
+    endOffset = tokenEndOffset;
 
-    if (tag === 'month' || (tag === 'number' && canStartDate(terms, token))) {
+    if (tag === 'number' ? canStartDate(tags, token) : tag === 'month') {
       DATE_OR_TIME_PATTERN.lastIndex = startOffset;
       if (DATE_OR_TIME_PATTERN.test(lowerCaseText)) {
         tag = 'date';
-        termEndOffset = DATE_OR_TIME_PATTERN.lastIndex;
+        endOffset = DATE_OR_TIME_PATTERN.lastIndex;
       }
     } else if (tag === 'stop' && followsInitial(terms, startOffset)) {
       tag = 'symbol';
     } else if (tag === 'link') {
-      termEndOffset = findWordEndOffset(lowerCaseText, offset);
+      endOffset = findWordEndOffset(lowerCaseText, endOffset);
     } else if (tag === 'atSign' && isInsideUpiAddress(terms, startOffset)) {
       tag = 'upiAddress';
       startOffset = popUpiUserName(terms);
-      termEndOffset += tokens[index + 1]!.length;
+      endOffset += tokens[index + 1]!.length;
+    } else if (tag === endTag && hasStatement(tags)) {
+      break;
     }
     tags.push(tag);
     startOffsets.push(startOffset);
-    endOffsets.push(termEndOffset);
+    endOffsets.push(endOffset);
   }
   return terms;
 }
 
-function getUnlistedTag(token: string): Tag {
-  if (token === '\n') {
-    return 'lineBreak';
-  }
-  return token[1] === 'x' && token.startsWith('xxx') ? 'mask' : 'word';
+function hasStatement(tags: Tag[]): boolean {
+  return (
+    tags.includes('INR') ||
+    tags.includes('USD') ||
+    (tags.includes('number') && (tags.includes('debited') || tags.includes('credited')))
+  );
 }
 
-function canStartDate({ tags }: Terms, token: string): boolean {
-  const previousTag = tags[tags.length - 1];
-  if (previousTag === 'INR' || previousTag === 'USD' || previousTag === 'mask') {
+function getUnlistedTag(token: string): Tag {
+  const firstCharacter = token[0]!;
+  if (firstCharacter > '9') {
+    return firstCharacter === 'x' && token.startsWith('xxx') ? 'mask' : 'word';
+  }
+  if (firstCharacter >= '0') {
+    return 'number';
+  }
+  return token === '\n' ? 'lineBreak' : 'symbol';
+}
+
+function canStartDate(tags: Tag[], token: string): boolean {
+  if (token.length > 2 && token[2] !== '.' && !token.startsWith('20')) {
     return false;
   }
-  return token.length <= 2 || token[2] === '.' || token.startsWith('20');
+  const previousTag = tags.at(-1);
+  return previousTag !== 'INR' && previousTag !== 'USD' && previousTag !== 'mask';
 }
 
 /** The full stop in "K.P. OPTICALS" or "U.S. Bank" does not end a sentence. */
 function followsInitial(terms: Terms, offset: number): boolean {
-  const index = terms.tags.length - 1;
+  const { tags, text } = terms;
+  const index = tags.length - 1;
   return (
-    (terms.tags[index] === 'word' || terms.tags[index] === 'article') &&
+    (tags[index] === 'word' || tags[index] === 'article') &&
     getTermLength(terms, index) === 1 &&
-    terms.text[offset] === '.' &&
-    (!isAttached(terms, index) || terms.text[offset - 2] === '.')
+    text[offset] === '.' &&
+    (!isAttached(terms, index) || text[offset - 2] === '.')
   );
 }
 
@@ -105,11 +129,12 @@ function findWordEndOffset(text: string, offset: number): number {
   return endOffset;
 }
 
+/** False for the "@" of "spent @NIMBUS" and "spent@NIMBUS", which means "at". */
 function isInsideUpiAddress({ lowerCaseText, tags }: Terms, atSignOffset: number): boolean {
   const nextCharacter = lowerCaseText[atSignOffset + 1] ?? '';
   const previousCharacter = lowerCaseText[atSignOffset - 1] ?? '';
-  const isPreposition = tags.at(-1) === 'debited';
-  return previousCharacter > ' ' && nextCharacter >= 'a' && nextCharacter <= 'z' && !isPreposition;
+  const followsVerb = tags.at(-1) === 'debited';
+  return previousCharacter > ' ' && nextCharacter >= 'a' && nextCharacter <= 'z' && !followsVerb;
 }
 
 /** Removes the terms before the "@" of a UPI address and returns the offset of the first. */
@@ -117,7 +142,7 @@ function popUpiUserName(terms: Terms): number {
   const { tags, startOffsets, endOffsets } = terms;
   const minIndex = tags.length - MAX_UPI_ADDRESS_TERM_COUNT;
   let index = tags.length - 1;
-  while (index > minIndex && isAttached(terms, index) && !endsLabel(tags, index - 1)) {
+  while (index > minIndex && isAttached(terms, index) && !precedesUpiAddress(terms, index - 1)) {
     index--;
   }
   const startOffset = startOffsets[index]!;
@@ -125,10 +150,11 @@ function popUpiUserName(terms: Terms): number {
   return startOffset;
 }
 
-function endsLabel(tags: Tag[], index: number): boolean {
-  const tag = tags[index];
+/** The dash of "UPI-asha@ybl" precedes the address, and that of "asha-1@ybl" is a part of it. */
+function precedesUpiAddress(terms: Terms, index: number): boolean {
+  const tag = terms.tags[index];
   if (tag === 'dash') {
-    return tags[index - 1] === 'channel' || tags[index - 1] === 'nameLabel';
+    return index === 0 || endsInUpperCase(terms, index - 1);
   }
   return tag === 'colon' || tag === 'slash' || tag === 'separator' || tag === 'lineBreak';
 }

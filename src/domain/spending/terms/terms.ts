@@ -67,6 +67,17 @@ export function findPreviousIndex(tags: Tag[], index: number, skippedTags: Set<T
   return previousIndex;
 }
 
+/** Returns the indexes of the terms with one of `searchedTags`, in the order of `searchedTags`. */
+export function listIndexes(tags: Tag[], searchedTags: readonly Tag[]): number[] {
+  const indexes: number[] = [];
+  searchedTags.forEach((tag) => {
+    for (let index = tags.indexOf(tag); index !== -1; index = tags.indexOf(tag, index + 1)) {
+      indexes.push(index);
+    }
+  });
+  return indexes;
+}
+
 export function findSentence(tags: Tag[], index: number): TermRange {
   const stopIndex = tags.indexOf('stop', index);
   return {
@@ -75,6 +86,8 @@ export function findSentence(tags: Tag[], index: number): TermRange {
   };
 }
 
-export function createTagSet(...tags: Tag[]): Set<Tag> {
-  return new Set(tags);
+export function setTags(tags: Tag[], { startIndex, endIndex }: TermRange, tag: Tag): void {
+  for (let index = startIndex; index < endIndex; index++) {
+    tags[index] = tag;
+  }
 }

@@ -1,12 +1,14 @@
 import type { ParsedTransaction } from '../parsed-transaction';
-import type { Alert, Direction } from './alert';
-import type { Account } from './find-accounts';
+import { isCard } from '../terms/find-accounts';
+import { hasIdentifier, hasName, type Alert, type Direction } from './read-alert';
 
 type Movement = Pick<ParsedTransaction, 'type' | 'purpose'>;
 
+const CARD_BILL_PAYMENT: Movement = { type: 'transfer', purpose: 'cardBillPayment' };
+const OWN_ACCOUNT_TRANSFER: Movement = { type: 'transfer', purpose: null };
 /** Payees that only collect card bills. */
 const CARD_BILL_PAYEE_PATTERN =
-  /^cred(?:$|[ .]?club|@|\.cc)|credit ?ca?rd|\bcc ?(?:bill|pay)|card (?:bill|payment|pmt|e-?pay|autopay)|^sbi ?cards?\b|^amex epayment/i;
+  /^(?:cred(?:$|[ .]?club|@|[ .]?cc)|sbi ?cards?\b|amex e?payment|(?:\w+ ){0,3}(?:credit ?ca?rd|cc ?(?:bill|pay)|card (?:bill|payment|pmt|e-?pay|autopay)))/i;
 
 /**
  * Separates transfers from spending and income. Returns null for a receipt, whose payment the
@@ -17,117 +19,153 @@ export function classifyMovement(
   direction: Direction,
   merchant: string | null,
 ): Movement | null {
-  const { sentenceTags, messageTags } = alert;
-  if (direction === 'credit' && (messageTags.has('reversed') || messageTags.has('refund'))) {
-    return { type: 'credit', purpose: 'refund' };
-  }
-  if (isCardBillPayment(alert, direction, merchant)) {
-    return { type: 'transfer', purpose: 'cardBillPayment' };
+  return direction === 'debit' ? classifyDebit(alert, merchant) : classifyCredit(alert);
+}
+
+function classifyDebit(alert: Alert, merchant: string | null): Movement | null {
+  if (
+    (merchant !== null && CARD_BILL_PAYEE_PATTERN.test(merchant)) ||
+    paysCardBill(alert, merchant)
+  ) {
+    return CARD_BILL_PAYMENT;
   }
   if (isOwnAccountTransfer(alert)) {
-    return { type: 'transfer', purpose: null };
+    return OWN_ACCOUNT_TRANSFER;
   }
-  if (isBeneficiaryReceipt(alert, direction) || isBillerReceipt(alert, direction)) {
+  if (!alert.sentenceTags.includes('debited') && isPayeeConfirmation(alert, merchant)) {
     return null;
   }
-  if (direction === 'credit') {
-    return { type: 'credit', purpose: messageTags.has('income') ? 'income' : null };
-  }
-  if (sentenceTags.has('fee') && merchant === null) {
+  if (merchant === null && alert.sentenceTags.includes('fee')) {
     return { type: 'debit', purpose: 'fee' };
   }
-  const isCash =
-    messageTags.has('cash') ||
-    (alert.terms.lowerCaseText.includes('withdrawn') && alert.accounts.some(isCard));
-  return { type: 'debit', purpose: isCash ? 'cashWithdrawal' : null };
+  return { type: 'debit', purpose: isCashWithdrawal(alert) ? 'cashWithdrawal' : null };
 }
 
-export function isCard({ tag }: Account): boolean {
-  return tag === 'card' || tag === 'creditCard' || tag === 'debitCard';
-}
-
-function isCardBillPayment(alert: Alert, direction: Direction, merchant: string | null): boolean {
-  const { accounts, names, sentenceTags } = alert;
-  if (direction === 'debit' && merchant !== null && CARD_BILL_PAYEE_PATTERN.test(merchant)) {
-    return true;
+function classifyCredit(alert: Alert): Movement | null {
+  const { messageTags } = alert;
+  if (messageTags.includes('reversed') || messageTags.includes('refund')) {
+    return { type: 'credit', purpose: 'refund' };
   }
+  if (isCardPaymentReceipt(alert)) {
+    return CARD_BILL_PAYMENT;
+  }
+  if (isOwnAccountTransfer(alert)) {
+    return OWN_ACCOUNT_TRANSFER;
+  }
+  if (isBeneficiaryReceipt(alert) || isBillerReceipt(alert) || isStoreCredit(alert)) {
+    return null;
+  }
+  return { type: 'credit', purpose: messageTags.includes('income') ? 'income' : null };
+}
+
+function isCashWithdrawal({ terms, messageTags, accounts }: Alert): boolean {
+  return (
+    messageTags.includes('cash') ||
+    (terms.lowerCaseText.includes('withdrawn') && accounts.some(isCard))
+  );
+}
+
+function paysCardBill(alert: Alert, merchant: string | null): boolean {
+  const { accounts, sentenceTags } = alert;
   const card = accounts.find(({ tag }) => tag === 'creditCard' || tag === 'card');
-  if (card === undefined) {
-    return false;
-  }
-  const isPayment =
-    sentenceTags.has('payment') ||
-    sentenceTags.has('paid') ||
-    sentenceTags.has('youPaid') ||
-    sentenceTags.has('receipt');
-  if (direction === 'credit') {
-    return isPayment || sentenceTags.has('received') || alert.messageTags.has('payment');
-  }
   if (
-    sentenceTags.has('fee') ||
-    names.some(({ introducerTag }) => introducerTag === 'at' || introducerTag === 'to')
+    card === undefined ||
+    hasName(alert, 'at') ||
+    hasName(alert, 'to') ||
+    sentenceTags.includes('fee')
   ) {
     return false;
   }
-  const isFromBankAccount = card.tag === 'creditCard' && accounts[0]?.tag === 'account';
+  if (card.tag === 'creditCard' && !isCard(accounts[0]!)) {
+    return true;
+  }
+  const isPayment = mentionsPayment(alert) || sentenceTags.includes('youPaid');
+  const isAboutBill =
+    merchant === null && (card.tag === 'creditCard' || sentenceTags.includes('bill'));
+  return isPayment && (card.side === 'destination' || isAboutBill);
+}
+
+function isCardPaymentReceipt(alert: Alert): boolean {
+  const { accounts, sentenceTags, messageTags } = alert;
   return (
-    isFromBankAccount ||
-    (isPayment &&
-      (card.side === 'destination' ||
-        (merchant === null && (card.tag === 'creditCard' || sentenceTags.has('bill')))))
+    accounts.some(({ tag }) => tag === 'creditCard' || tag === 'card') &&
+    (mentionsPayment(alert) || sentenceTags.includes('received') || messageTags.includes('payment'))
+  );
+}
+
+function mentionsPayment({ sentenceTags }: Alert): boolean {
+  return (
+    sentenceTags.includes('payment') ||
+    sentenceTags.includes('paid') ||
+    sentenceTags.includes('receipt')
   );
 }
 
 function isOwnAccountTransfer({ accounts, sentenceTags, messageTags }: Alert): boolean {
-  if (messageTags.has('ownTransfer')) {
+  if (messageTags.includes('ownTransfer')) {
     return true;
   }
-  if (sentenceTags.has('termDeposit')) {
-    return !sentenceTags.has('income');
+  if (sentenceTags.includes('termDeposit')) {
+    return !sentenceTags.includes('income');
+  }
+  if (accounts.length < 2) {
+    return false;
   }
   const source = accounts.find(({ side }) => side === 'source');
   const destination = accounts.find(({ side }) => side === 'destination');
   if (source === undefined || destination === undefined || destination.tag === 'loan') {
     return false;
   }
-  return destination.tag === 'wallet' || (source.isOwned && destination.isOwned);
-}
-
-/** "Rs 500 was credited to beneficiary" confirms a debit that was reported earlier. */
-function isBeneficiaryReceipt({ accounts, sentenceTags }: Alert, direction: Direction): boolean {
+  const areNamedAccounts = source.tag === 'namedAccount' && destination.tag === 'namedAccount';
   return (
-    direction === 'credit' &&
-    sentenceTags.has('beneficiary') &&
-    !accounts.some(({ isOwned }) => isOwned)
+    destination.tag === 'wallet' || areNamedAccounts || (source.isOwned && destination.isOwned)
   );
 }
 
-/** "We received your payment" is not income, and counting it as spending would count it twice. */
-function isBillerReceipt(
-  { terms, accounts, names, sentenceTags, messageTags }: Alert,
-  direction: Direction,
-): boolean {
-  if (direction === 'debit') {
-    return messageTags.has('receipt') && !sentenceTags.has('debited') && !sentenceTags.has('name');
+/** "Thanks for your payment" and a fund's allotment notice name no payee and no paying account. */
+function isPayeeConfirmation({ accounts, messageTags }: Alert, merchant: string | null): boolean {
+  if (messageTags.includes('holding') || (merchant === null && messageTags.includes('receipt'))) {
+    return !accounts.some(({ side }) => side === 'source');
   }
+  return false;
+}
+
+/** "Rs 500 was credited to beneficiary" confirms a debit that was reported earlier. */
+function isBeneficiaryReceipt(alert: Alert): boolean {
+  const { accounts, sentenceTags } = alert;
+  if (sentenceTags.includes('beneficiary')) {
+    return !accounts.some(({ isOwned }) => isOwned);
+  }
+  return accounts.length === 0 && sentenceTags.includes('credited') && hasName(alert, 'to');
+}
+
+/** "We received your payment" is not income, and counting it as spending would count it twice. */
+function isBillerReceipt(alert: Alert): boolean {
+  const { accounts, sentenceTags, messageTags } = alert;
   if (accounts[0]?.tag === 'loan' && accounts[0].side === 'destination') {
     return true;
   }
-  const isPayment =
-    sentenceTags.has('payment') ||
-    sentenceTags.has('bill') ||
-    sentenceTags.has('instalment') ||
-    sentenceTags.has('order') ||
-    messageTags.has('receipt');
-  if (!isPayment) {
-    return (
-      terms.lowerCaseText.includes('we have received') ||
-      terms.lowerCaseText.includes('we received')
-    );
+  const isAboutPayment =
+    (['payment', 'bill', 'instalment', 'order', 'holding', 'receipt', 'fee'] as const).some((tag) =>
+      sentenceTags.includes(tag),
+    ) || messageTags.includes('receipt');
+  if (!isAboutPayment && !(sentenceTags.includes('we') && sentenceTags.includes('received'))) {
+    return false;
   }
-  const hasPayer =
-    names.some(({ introducerTag }) => introducerTag === 'from') || sentenceTags.has('paidYou');
+  const hasPayer = hasName(alert, 'from') || sentenceTags.includes('paidYou');
   const isBankCredit =
-    sentenceTags.has('credited') && accounts.some(({ suffix }) => suffix !== null);
+    sentenceTags.includes('credited') && accounts.some(({ suffix }) => suffix !== null);
   return !hasPayer && !isBankCredit;
+}
+
+/** A shop's "Rs 500 added to your wallet" has no payer, reference or balance. */
+function isStoreCredit(alert: Alert): boolean {
+  const { accounts, sentenceTags, messageTags } = alert;
+  return (
+    accounts[0]?.tag === 'wallet' &&
+    sentenceTags.includes('credited') &&
+    !hasIdentifier(alert) &&
+    !hasName(alert, 'from') &&
+    !messageTags.includes('balance')
+  );
 }

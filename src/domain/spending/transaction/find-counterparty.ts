@@ -1,20 +1,22 @@
+import { AUXILIARY_TAGS } from '../terms/tag-groups';
 import {
-  createTagSet,
   endsInUpperCase,
   findPreviousIndex,
+  getLowerCaseText,
   getRangeText,
   isCapitalized,
   type Tag,
   type TermRange,
+  type Terms,
 } from '../terms/terms';
-import type { Alert, Direction } from './alert';
 import { findNarrationName } from './find-narration-name';
-import { findNameEndIndex } from './mark-names';
+import { findNameEndIndex, type Name } from './mark-names';
+import type { Alert, Direction } from './read-alert';
 
 const MAX_SUBJECT_TERM_COUNT = 8;
 /** In order of preference. */
 const STRONG_INTRODUCERS: Record<Direction, Tag[]> = {
-  debit: ['at', 'atSign', 'to', 'youPaid', 'nameLabel', 'beneficiary', 'towards'],
+  debit: ['at', 'to', 'youPaid', 'nameLabel', 'beneficiary', 'towards', 'atSign'],
   credit: ['from', 'nameLabel', 'by'],
 };
 /** These also introduce ordinary phrases, so the name must be capitalized. */
@@ -26,74 +28,104 @@ const SUBJECT_VERBS: Record<Direction, Tag[]> = {
   debit: ['credited', 'received', 'debited'],
   credit: ['paidYou', 'paid', 'reversed'],
 };
-const AUXILIARY_TAGS = createTagSet('auxiliary');
-const SUBJECT_TAGS = createTagSet(
-  ...(['word', 'name', 'upiAddress', 'symbol', 'article', 'month', 'offer', 'order'] as const),
-  ...(['threshold', 'of', 'bill', 'payment'] as const),
-);
-const FIELD_BOUNDARY_TAGS = createTagSet('lineBreak', 'separator', 'stop', 'dash');
+const SUBJECT_TAGS = new Set<Tag>([
+  'word',
+  'name',
+  'upiAddress',
+  'symbol',
+  'article',
+  'month',
+  'offer',
+  'reward',
+  'order',
+  'threshold',
+  'of',
+  'bill',
+  'bank',
+  'foreignCurrency',
+]);
+const FIELD_BOUNDARY_TAGS = new Set<Tag>(['lineBreak', 'separator', 'stop', 'dash']);
 
 /** Returns the payee of a debit or the payer of a credit, as the message writes it. */
 export function findCounterparty(alert: Alert, direction: Direction): string | null {
-  const { terms } = alert;
-  const name = findIntroducedName(alert.names, STRONG_INTRODUCERS[direction]);
-  if (name !== null) {
-    const text = getRangeText(terms, name);
-    return terms.tags[name.endIndex] === 'request' ? text.replace(/['’]s$/, '') : text;
+  const { terms, names, sentence } = alert;
+  const isProperName = (name: Name): boolean =>
+    isCapitalized(terms, name.startIndex) || isCapitalized(terms, name.endIndex - 1);
+  const strongName = findBestName(
+    names,
+    STRONG_INTRODUCERS[direction],
+    (name) =>
+      (name.startIndex >= sentence.startIndex && name.startIndex < sentence.endIndex) ||
+      isProperName(name),
+  );
+  if (strongName !== null) {
+    const text = getRangeText(terms, strongName);
+    return terms.tags[strongName.endIndex] === 'request' ? text.replace(/['’]s$/, '') : text;
   }
   const narrationName = findNarrationName(terms);
   if (narrationName !== null) {
     return narrationName;
   }
-  const capitalizedNames = alert.names.filter(({ startIndex }) => isCapitalized(terms, startIndex));
   const range =
-    findSubject(alert, SUBJECT_VERBS[direction]) ??
-    findIntroducedName(capitalizedNames, WEAK_INTRODUCERS[direction]) ??
+    findSubject(terms, SUBJECT_VERBS[direction]) ??
+    findBestName(
+      names,
+      WEAK_INTRODUCERS[direction],
+      (name) => isProperName(name) || getRangeText(terms, name).includes('@'),
+    ) ??
     findUnlabelledName(alert);
   return range === null ? null : getRangeText(terms, range);
 }
 
-function findIntroducedName(names: Alert['names'], introducerTags: Tag[]): TermRange | null {
-  let bestName = null;
+function findBestName(
+  names: Name[],
+  introducerTags: Tag[],
+  isAcceptable: (name: Name) => boolean,
+): Name | null {
+  let bestName: Name | null = null;
   let bestRank = introducerTags.length;
-  for (const name of names) {
+  names.forEach((name) => {
     const rank = introducerTags.indexOf(name.introducerTag);
-    if (rank !== -1 && rank < bestRank) {
+    if (rank !== -1 && rank < bestRank && isAcceptable(name)) {
       bestName = name;
       bestRank = rank;
     }
-  }
+  });
   return bestName;
 }
 
-/** Reads "MALHAR SWEETS credited" and "Jolene Park ($jolene) sent you". */
-function findSubject({ terms }: Alert, verbTags: Tag[]): TermRange | null {
-  const { tags, text, startOffsets } = terms;
+function findSubject(terms: Terms, verbTags: Tag[]): TermRange | null {
   for (const verbTag of verbTags) {
-    const verbIndex = tags.indexOf(verbTag);
-    if (verbIndex < 1) {
-      continue;
-    }
-    let lastIndex = findPreviousIndex(tags, verbIndex, AUXILIARY_TAGS);
-    if (text[startOffsets[lastIndex]!] === ')') {
-      lastIndex = tags.lastIndexOf('separator', lastIndex - 1) - 1;
-    }
-    const startIndex = findPreviousIndex(tags, lastIndex + 1, SUBJECT_TAGS) + 1;
-    const termCount = lastIndex + 1 - startIndex;
-    const isActiveVoice =
-      verbTag !== 'debited' ||
-      (lastIndex === verbIndex - 1 && text.startsWith('charged', startOffsets[verbIndex]));
-    if (
-      termCount > 0 &&
-      termCount <= MAX_SUBJECT_TERM_COUNT &&
-      isActiveVoice &&
-      tags[startIndex - 1] !== 'your' &&
-      tags[lastIndex] !== 'payment'
-    ) {
-      return { startIndex, endIndex: lastIndex + 1 };
+    const verbIndex = terms.tags.indexOf(verbTag);
+    if (verbIndex > 0 && (verbTag !== 'debited' || isActiveCharge(terms, verbIndex))) {
+      return readSubject(terms, verbIndex);
     }
   }
   return null;
+}
+
+/** The subject of "ALPINE TIRE charged" is the payee, and that of "Card was charged" is not. */
+function isActiveCharge(terms: Terms, verbIndex: number): boolean {
+  return (
+    getLowerCaseText(terms, verbIndex) === 'charged' && terms.tags[verbIndex - 1] !== 'auxiliary'
+  );
+}
+
+/** Reads "MALHAR SWEETS credited" and "Jolene Park ($jolene) sent you". */
+function readSubject(terms: Terms, verbIndex: number): TermRange | null {
+  const { tags } = terms;
+  let endIndex = findPreviousIndex(tags, verbIndex, AUXILIARY_TAGS) + 1;
+  if (endIndex > 1 && getLowerCaseText(terms, endIndex - 1) === ')') {
+    endIndex = tags.lastIndexOf('separator', endIndex - 2);
+  }
+  let startIndex = findPreviousIndex(tags, endIndex, SUBJECT_TAGS) + 1;
+  if (tags[startIndex - 1] === 'your' || endIndex - startIndex > MAX_SUBJECT_TERM_COUNT) {
+    return null;
+  }
+  if (tags[startIndex] === 'symbol') {
+    startIndex++;
+  }
+  return startIndex < endIndex ? { startIndex, endIndex } : null;
 }
 
 /** Reads a UPI address anywhere, or a name that fills a line or a comma-separated field. */
@@ -103,26 +135,22 @@ function findUnlabelledName({ terms, sentence }: Alert): TermRange | null {
   if (addressIndex !== -1) {
     return { startIndex: addressIndex, endIndex: addressIndex + 1 };
   }
-  for (
-    let startIndex = Math.max(1, sentence.startIndex);
-    startIndex < sentence.endIndex;
-    startIndex++
-  ) {
-    if (tags[startIndex] !== 'word' || !FIELD_BOUNDARY_TAGS.has(tags[startIndex - 1]!)) {
-      continue;
+  let startIndex = tags.indexOf('word', Math.max(1, sentence.startIndex));
+  while (startIndex !== -1 && startIndex < sentence.endIndex) {
+    if (startsNameField(terms, startIndex)) {
+      const endIndex = findNameEndIndex(terms, startIndex);
+      if (FIELD_BOUNDARY_TAGS.has(tags[endIndex]!) && tags[endIndex - 1] !== 'bank') {
+        return { startIndex, endIndex };
+      }
     }
-    const endIndex = findNameEndIndex(terms, startIndex);
-    const isName =
-      endsInUpperCase(terms, startIndex) ||
-      (tags[startIndex - 1] === 'lineBreak' && isCapitalized(terms, startIndex));
-    if (
-      isName &&
-      FIELD_BOUNDARY_TAGS.has(tags[endIndex]!) &&
-      endIndex < tags.length - 1 &&
-      tags[endIndex - 1] !== 'bank'
-    ) {
-      return { startIndex, endIndex };
-    }
+    startIndex = tags.indexOf('word', startIndex + 1);
   }
   return null;
+}
+
+function startsNameField(terms: Terms, index: number): boolean {
+  const previousTag = terms.tags[index - 1]!;
+  return previousTag === 'lineBreak'
+    ? isCapitalized(terms, index)
+    : FIELD_BOUNDARY_TAGS.has(previousTag) && endsInUpperCase(terms, index);
 }

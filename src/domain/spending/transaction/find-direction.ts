@@ -1,170 +1,150 @@
-import { createTagSet, findNextIndex, type Tag } from '../terms/terms';
-import type { Alert, Direction } from './alert';
-import type { Account } from './find-accounts';
-import { isCompletedRefund } from './has-money-moved';
+import type { Account } from '../terms/find-accounts';
+import { findNextIndex, type Tag } from '../terms/terms';
+import { hasIdentifier, hasName, type Alert, type Direction } from './read-alert';
 
-const MAX_ACCOUNT_DISTANCE = 9;
-const OBJECT_FILLER_TAGS = createTagSet('amount', 'with', 'for', 'by', 'on', 'date', 'colon');
+const MAX_OBJECT_DISTANCE = 8;
+const OBJECT_FILLER_TAGS = new Set<Tag>(['amount', 'with', 'for', 'by', 'on', 'date', 'colon']);
 
 /** Returns the direction for the user's own account, or null when the message states none. */
 export function findDirection(alert: Alert): Direction | null {
-  if (isCompletedRefund(alert)) {
+  if (alert.isCompletedRefund) {
     return 'credit';
   }
-  return (
-    getVerbDirection(alert, alert.sentenceTags) ??
-    getNounDirection(alert, alert.sentenceTags) ??
-    (isDescribedElsewhere(alert)
-      ? (getVerbDirection(alert, alert.messageTags) ?? getNounDirection(alert, alert.messageTags))
-      : null)
-  );
+  const { sentenceTags, messageTags } = alert;
+  const direction = getVerbDirection(alert, sentenceTags) ?? getNounDirection(alert, sentenceTags);
+  if (direction !== null || !isDescribedElsewhere(alert)) {
+    return direction;
+  }
+  return getVerbDirection(alert, messageTags) ?? getNounDirection(alert, messageTags);
 }
 
 /** True for an amount in a sentence of its own: "A deposit posted to account 77. Amount: $9." */
 function isDescribedElsewhere({ accounts, sentenceTags, messageTags }: Alert): boolean {
+  const hasDetail =
+    accounts.length > 0 || sentenceTags.includes('amountLabel') || sentenceTags.includes('name');
   return (
-    (accounts.length > 0 || sentenceTags.has('amountLabel') || sentenceTags.has('name')) &&
-    !messageTags.has('future') &&
-    !messageTags.has('due') &&
-    !messageTags.has('setup')
+    hasDetail &&
+    !(['future', 'due', 'setup', 'offer'] as const).some((tag) => messageTags.includes(tag))
   );
 }
 
-function getVerbDirection(alert: Alert, tags: Set<Tag>): Direction | null {
-  if (tags.has('youPaid')) {
-    return 'debit';
-  }
-  if (tags.has('paidYou')) {
+function getVerbDirection(alert: Alert, tags: Tag[]): Direction | null {
+  if (tags.includes('paidYou')) {
     return 'credit';
   }
-  if (tags.has('debited')) {
-    return tags.has('credited') ? resolveTwoVerbs(alert) : 'debit';
+  if (tags.includes('debited')) {
+    return tags.includes('credited') ? resolveTwoVerbs(alert) : 'debit';
   }
-  if (tags.has('credited') || tags.has('received')) {
-    return getOwnSide(alert.accounts.filter(({ isOwned }) => isOwned)) === 'source'
-      ? 'debit'
-      : 'credit';
+  if (tags.includes('youPaid')) {
+    return 'debit';
   }
-  if (tags.has('paid')) {
-    return isIncoming(alert) ? 'credit' : 'debit';
+  if (tags.includes('credited') || tags.includes('received')) {
+    const isFromUser = alert.accounts.some(({ isOwned, side }) => isOwned && side === 'source');
+    return isFromUser ? 'debit' : 'credit';
+  }
+  if (tags.includes('paid')) {
+    return isUserDestination(alert) ? 'credit' : 'debit';
   }
   return null;
 }
 
-function getNounDirection(alert: Alert, tags: Set<Tag>): Direction | null {
-  const isCompleted = tags.has('completed');
-  const hasMerchant = alert.names.some(
-    ({ introducerTag }) =>
-      introducerTag === 'at' || introducerTag === 'nameLabel' || introducerTag === 'with',
-  );
-  if (
-    !isCompleted &&
-    !hasMerchant &&
-    !alert.messageTags.has('reference') &&
-    !alert.accounts.some(({ suffix }) => suffix !== null)
-  ) {
+/** A noun is weaker evidence than a verb, so the message must also look like an alert. */
+function getNounDirection(alert: Alert, tags: Tag[]): Direction | null {
+  const isCompleted = tags.includes('completed');
+  const hasMerchant = hasName(alert, 'at') || hasName(alert, 'with') || hasName(alert, 'nameLabel');
+  if (!isCompleted && !hasMerchant && !hasIdentifier(alert) && !hasName(alert, 'from')) {
     return null;
   }
-  if (tags.has('refund')) {
+  if (tags.includes('refund')) {
     return 'credit';
   }
-  if (tags.has('debit') || tags.has('credit')) {
-    const firstTag = alert.terms.tags.find((tag) => tag === 'debit' || tag === 'credit');
-    return firstTag === 'credit' ? 'credit' : 'debit';
+  const explicitTag = tags.find((tag) => tag === 'debit' || tag === 'credit');
+  if (explicitTag !== undefined) {
+    return explicitTag;
   }
-  if (tags.has('cash') || (tags.has('fee') && isCompleted)) {
+  if (tags.includes('cash') || (tags.includes('fee') && isCompleted)) {
     return 'debit';
   }
-  if (tags.has('income') && isCompleted) {
+  if (tags.includes('income') && (isCompleted || hasName(alert, 'from'))) {
     return 'credit';
   }
   const isPayment =
-    tags.has('payment') ||
-    tags.has('transaction') ||
-    (isCompleted && (tags.has('channel') || tags.has('mandate') || tags.has('instalment'))) ||
+    tags.includes('payment') ||
+    tags.includes('transaction') ||
+    (isCompleted &&
+      (tags.includes('channel') || tags.includes('mandate') || tags.includes('instalment'))) ||
     (hasMerchant && alert.accounts.length > 0);
   if (!isPayment) {
     return null;
   }
-  return !hasMerchant && isIncomingTransfer(alert) ? 'credit' : 'debit';
-}
-
-/** Returns the side of the only listed side, preferring the source. */
-function getOwnSide(accounts: Account[]): Account['side'] {
-  if (accounts.some(({ side }) => side === 'source')) {
-    return 'source';
-  }
-  return accounts.some(({ side }) => side === 'destination') ? 'destination' : null;
+  // A transaction that "posted to" an account is a debit, unless it has a payer or lands "in" it.
+  const isIncoming =
+    !hasMerchant && isUserDestination(alert) && (tags.includes('from') || tags.includes('in'));
+  return isIncoming ? 'credit' : 'debit';
 }
 
 /** "Paid", "sent" and "transferred" are credits when the user's account is the destination. */
-function isIncoming({ accounts, names, sentenceTags }: Alert): boolean {
-  const ownedAccounts = accounts.filter(({ isOwned }) => isOwned);
-  if (ownedAccounts.length > 0) {
-    return getOwnSide(ownedAccounts) === 'destination';
+function isUserDestination(alert: Alert): boolean {
+  const { accounts, sentenceTags } = alert;
+  const source = accounts.find(({ side }) => side === 'source');
+  const destination = accounts.find(({ side }) => side === 'destination');
+  if (source !== undefined) {
+    return !source.isOwned && destination?.isOwned === true;
   }
-  return (
-    getOwnSide(accounts) === 'destination' &&
-    (sentenceTags.has('income') || names.some(({ introducerTag }) => introducerTag === 'from'))
-  );
-}
-
-/** A transaction that "posted to" an account is a debit, unless it has a payer or lands "in" it. */
-function isIncomingTransfer(alert: Alert): boolean {
-  const { sentenceTags } = alert;
-  return isIncoming(alert) && (sentenceTags.has('from') || sentenceTags.has('in'));
+  if (destination === undefined) {
+    return sentenceTags.includes('refund');
+  }
+  return destination.isOwned || sentenceTags.includes('income') || hasName(alert, 'from');
 }
 
 /** With both "debited" and "credited", the verb of the user's account wins, or else the first. */
 function resolveTwoVerbs(alert: Alert): Direction {
-  const { tags } = alert.terms;
-  const debitedIndex = tags.indexOf('debited');
-  const creditedIndex = tags.indexOf('credited');
-  const debitScore = scoreOwnership(findVerbAccount(alert, debitedIndex));
-  const creditScore = scoreOwnership(findVerbAccount(alert, creditedIndex));
+  const { messageTags, sentence } = alert;
+  const debitedIndex = messageTags.indexOf('debited', sentence.startIndex);
+  const creditedIndex = messageTags.indexOf('credited', sentence.startIndex);
+  const debitScore = scoreVerb(alert, debitedIndex, creditedIndex);
+  const creditScore = scoreVerb(alert, creditedIndex, debitedIndex);
   if (debitScore === creditScore) {
     return debitedIndex < creditedIndex ? 'debit' : 'credit';
   }
   return debitScore > creditScore ? 'debit' : 'credit';
 }
 
+/** Scores how certainly the verb at `verbIndex` is about the user's account. */
+function scoreVerb(alert: Alert, verbIndex: number, otherVerbIndex: number): number {
+  const { messageTags, amount } = alert;
+  const isBalanceSign = messageTags[verbIndex - 1] === 'amount' && verbIndex !== amount.endIndex;
+  if (isBalanceSign) {
+    return -1;
+  }
+  const account = findVerbAccount(alert, verbIndex, otherVerbIndex);
+  if (account?.isOwned) {
+    return 2;
+  }
+  return account === undefined || account.suffix === null ? 0 : 1;
+}
+
 /** Returns the object of "debited from A/c", or else the subject of "A/c is debited". */
 function findVerbAccount(
-  { terms: { tags }, accounts }: Alert,
+  { messageTags, accounts }: Alert,
   verbIndex: number,
+  otherVerbIndex: number,
 ): Account | undefined {
-  const prepositionIndex = findNextIndex(tags, verbIndex, OBJECT_FILLER_TAGS);
-  const prepositionTag = tags[prepositionIndex];
+  const prepositionIndex = findNextIndex(messageTags, verbIndex, OBJECT_FILLER_TAGS);
+  const prepositionTag = messageTags[prepositionIndex];
   const hasObject =
-    tags[verbIndex] === 'debited'
+    messageTags[verbIndex] === 'debited'
       ? prepositionTag === 'from'
       : prepositionTag === 'to' || prepositionTag === 'in';
-  if (hasObject) {
+  if (hasObject || prepositionTag === 'account') {
     return accounts.find(
-      ({ index, side }) =>
-        side !== null &&
-        index > prepositionIndex &&
-        index - prepositionIndex < MAX_ACCOUNT_DISTANCE,
+      ({ index }) => index >= prepositionIndex && index <= prepositionIndex + MAX_OBJECT_DISTANCE,
     );
   }
   const subject = accounts.findLast(({ index }) => index < verbIndex);
-  const otherVerbIndex = tags.lastIndexOf(
-    tags[verbIndex] === 'debited' ? 'credited' : 'debited',
-    verbIndex,
-  );
   const belongsToOtherVerb =
     subject !== undefined &&
-    otherVerbIndex !== -1 &&
+    otherVerbIndex < verbIndex &&
     (subject.index < otherVerbIndex || subject.side !== null);
   return belongsToOtherVerb ? undefined : subject;
-}
-
-function scoreOwnership(account: Account | undefined): number {
-  if (account === undefined) {
-    return 0;
-  }
-  if (account.isOwned) {
-    return 2;
-  }
-  return account.suffix === null ? 0 : 1;
 }

@@ -1,9 +1,9 @@
 import { splitPhrases } from '../terms/phrase-trie';
-import { createTagSet, isAttached, type Terms } from '../terms/terms';
+import { isAttached, type Tag, type Terms } from '../terms/terms';
 
 const MAX_NARRATION_TERM_COUNT = 40;
-const DELIMITER_TAGS = createTagSet('slash', 'dash', 'mask');
-const END_TAGS = createTagSet(
+const DELIMITER_TAGS = new Set<Tag>(['slash', 'dash', 'mask']);
+const END_TAGS = new Set<Tag>([
   'stop',
   'lineBreak',
   'separator',
@@ -11,7 +11,7 @@ const END_TAGS = createTagSet(
   'limit',
   'on',
   'reference',
-);
+]);
 const FIELD_DELIMITER_PATTERN = /[-/*:]/;
 const NAME_FIELD_PATTERN = /^\D*[a-z]{2}\D*\d{0,4}\D*$|@/i;
 /** Fields that name a payment rail, a direction or a bank. */
@@ -19,7 +19,7 @@ const CODE_WORDS = new Set(
   splitPhrases(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom, p2a, p2m, p2p, p2v,
     dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs, mb, mob, ib, inb,
     ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, debit, credit, transfer, payment, cash, wdl,
-    atm, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb`),
+    atm, ind, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb`),
 );
 
 /** Reads the name from a narration such as "UPI/P2M/6070/NIMBUS" or "Info: ACH D- SURYA-12". */
@@ -60,10 +60,17 @@ function findLabelIndex(terms: Terms): number {
     return labelIndex;
   }
   let index = tags.indexOf('channel');
-  while (index !== -1 && !(DELIMITER_TAGS.has(tags[index + 1]!) && isAttached(terms, index + 1))) {
+  while (index !== -1 && !precedesDelimiter(terms, index)) {
     index = tags.indexOf('channel', index + 1);
   }
   return index;
+}
+
+/** True for "UPI/" and "NEFT Cr-". */
+function precedesDelimiter(terms: Terms, channelIndex: number): boolean {
+  const nextTag = terms.tags[channelIndex + 1];
+  const index = channelIndex + (nextTag === 'debit' || nextTag === 'credit' ? 2 : 1);
+  return DELIMITER_TAGS.has(terms.tags[index]!) && isAttached(terms, index);
 }
 
 /** True at the dash of "NIMBUS PHARMA - Axis Bank". */

@@ -1,12 +1,22 @@
-import { createTagSet, findNextIndex, getTermLength, type Tag, type Terms } from '../terms/terms';
+import { findNextIndex, getTermLength, type Tag, type Terms } from '../terms/terms';
 
 const UPI_REFERENCE_LENGTH = 12;
 const MIN_LABELLED_LENGTH = 4;
 const MIN_UNLABELLED_LENGTH = 9;
-const LABEL_FILLER_TAGS = createTagSet(
-  ...(['colon', 'dash', 'slash', 'stop', 'symbol', 'mask', 'numberLabel', 'auxiliary'] as const),
-  ...(['reference', 'channel', 'debit', 'credit'] as const),
-);
+const LABEL_FILLER_TAGS = new Set<Tag>([
+  'colon',
+  'dash',
+  'slash',
+  'stop',
+  'symbol',
+  'mask',
+  'numberLabel',
+  'auxiliary',
+  'reference',
+  'channel',
+  'debit',
+  'credit',
+]);
 const IDENTIFIER_PATTERN = /(?:id[ :.-]+)?([a-z]{0,12}\d[a-z\d]{0,34})/y;
 
 /** Returns the UPI reference, UTR, RRN or confirmation number, in upper case. */

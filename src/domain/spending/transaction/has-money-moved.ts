@@ -1,128 +1,106 @@
-import { createTagSet, findNextIndex, type Tag } from '../terms/terms';
-import type { Alert } from './alert';
+import { VERB_TAGS } from '../terms/tag-groups';
+import { findNextIndex, type Tag } from '../terms/terms';
+import { hasIdentifier, type Alert } from './read-alert';
 
-const AUXILIARY_TAGS = createTagSet('auxiliary', 'word');
-const NEGATABLE_TAGS = createTagSet(
-  'debited',
-  'credited',
-  'paid',
-  'received',
-  'reversed',
-  'completed',
-);
+const NEGATION_FILLER_TAGS = new Set<Tag>(['auxiliary', 'word']);
 
 /** False for codes, requests, reminders, future debits, declined payments, summaries and offers. */
 export function hasMoneyMoved(alert: Alert): boolean {
-  const { sentenceTags, messageTags } = alert;
-  const isAsserted = hasPastVerb(sentenceTags);
   if (isOffer(alert) || isFuture(alert) || isNegated(alert)) {
     return false;
   }
-  if (isCompletedRefund(alert)) {
+  if (alert.isCompletedRefund) {
     return true;
   }
-  if (messageTags.has('failure') || isSummary(alert) || isUnconfirmed(alert, isAsserted)) {
-    return false;
-  }
-  return isAsserted || !describesPlannedPayment(alert);
+  return !(isFailure(alert) || isSummary(alert) || awaitsUser(alert) || isPlanned(alert));
 }
 
-function hasPastVerb(tags: Set<Tag>): boolean {
-  return (
-    tags.has('debited') ||
-    tags.has('credited') ||
-    tags.has('paid') ||
-    tags.has('youPaid') ||
-    tags.has('paidYou') ||
-    (tags.has('received') && !tags.has('request') && !tags.has('mandate'))
-  );
-}
-
-/** A refund reports money that moved even when it mentions the failed payment that caused it. */
-export function isCompletedRefund({ terms: { tags }, messageTags }: Alert): boolean {
-  const isRefund = messageTags.has('refund') && !messageTags.has('debited');
-  if (!isRefund && !messageTags.has('reversed')) {
-    return false;
-  }
-  const verbIndex = tags.findIndex(
-    (tag) => tag === 'reversed' || (isRefund && (tag === 'credited' || tag === 'received')),
-  );
-  return (
-    verbIndex !== -1 && tags.lastIndexOf('future', verbIndex) <= tags.lastIndexOf('stop', verbIndex)
-  );
-}
-
-function hasAccountNumber({ accounts }: Alert): boolean {
-  return accounts.some((account) => account.suffix !== null);
-}
-
-/** Marketing never quotes the number of the account that it claims to have paid. */
 function isOffer(alert: Alert): boolean {
-  const { terms, amount, sentenceTags, messageTags } = alert;
-  if (!messageTags.has('offer')) {
+  const { sentenceTags, messageTags } = alert;
+  if (!messageTags.includes('offer') && !messageTags.includes('reward')) {
     return false;
   }
-  if (hasAccountNumber(alert) || messageTags.has('reference')) {
-    const isIntroducedByOffer =
-      terms.tags.lastIndexOf('offer', amount.endIndex) >= alert.sentence.startIndex;
-    return isIntroducedByOffer && !hasPastVerb(sentenceTags) && !sentenceTags.has('completed');
+  const isCompleted = sentenceTags.includes('completed');
+  if (hasIdentifier(alert)) {
+    const offerIndex = sentenceTags.indexOf('offer');
+    const introducesAmount = offerIndex !== -1 && sentenceTags[offerIndex + 1] === 'amount';
+    return introducesAmount || (offerIndex !== -1 && !alert.hasPastVerb && !isCompleted);
   }
+  const isSpending =
+    sentenceTags.includes('debited') ||
+    sentenceTags.includes('paid') ||
+    sentenceTags.includes('youPaid');
   return (
-    sentenceTags.has('offer') ||
-    !(
-      sentenceTags.has('debited') ||
-      sentenceTags.has('paid') ||
-      sentenceTags.has('youPaid') ||
-      sentenceTags.has('completed')
-    )
+    sentenceTags.includes('offer') ||
+    !(isSpending || isCompleted || sentenceTags.includes('paidYou'))
   );
 }
 
 /** True when "will be" or the like comes before any past verb in the amount's sentence. */
-function isFuture({ terms: { tags }, sentence, sentenceTags }: Alert): boolean {
-  if (!sentenceTags.has('future')) {
-    return false;
-  }
-  const futureIndex = tags.indexOf('future', sentence.startIndex);
-  const precedingTags = new Set(tags.slice(sentence.startIndex, futureIndex));
-  return !hasPastVerb(precedingTags);
-}
-
-function isNegated({ terms: { tags }, sentence, sentenceTags }: Alert): boolean {
-  if (!sentenceTags.has('negation')) {
-    return false;
-  }
-  const negationIndex = tags.indexOf('negation', sentence.startIndex);
-  return NEGATABLE_TAGS.has(tags[findNextIndex(tags, negationIndex, AUXILIARY_TAGS)]!);
-}
-
-function isSummary({ sentenceTags }: Alert): boolean {
-  return sentenceTags.has('summary') && !sentenceTags.has('credited') && !sentenceTags.has('fee');
-}
-
-/** True when the message asks the user to approve, confirm or pay. */
-function isUnconfirmed({ sentenceTags, messageTags }: Alert, isAsserted: boolean): boolean {
-  if (sentenceTags.has('question') || sentenceTags.has('code')) {
-    return true;
-  }
-  if (isAsserted) {
-    return false;
-  }
+function isFuture({ sentenceTags }: Alert): boolean {
+  const futureIndex = sentenceTags.indexOf('future');
   return (
-    messageTags.has('question') ||
-    (!sentenceTags.has('completed') && (messageTags.has('code') || messageTags.has('request')))
+    futureIndex !== -1 && !sentenceTags.slice(0, futureIndex).some((tag) => VERB_TAGS.has(tag))
   );
 }
 
-/** For a sentence without a past verb: a mandate, a hold, a reminder or a pending payment. */
-function describesPlannedPayment({ sentenceTags, messageTags }: Alert): boolean {
-  if (sentenceTags.has('setup') || sentenceTags.has('hold')) {
+function isNegated({ sentenceTags }: Alert): boolean {
+  const negationIndex = sentenceTags.indexOf('negation');
+  if (negationIndex === -1) {
+    return false;
+  }
+  const negatedTag =
+    sentenceTags[findNextIndex(sentenceTags, negationIndex, NEGATION_FILLER_TAGS)]!;
+  return VERB_TAGS.has(negatedTag) || negatedTag === 'completed';
+}
+
+/** The fee for a failed payment is money that moved. */
+function isFailure({ sentenceTags, messageTags }: Alert): boolean {
+  return (
+    messageTags.includes('failure') &&
+    !(sentenceTags.includes('fee') && sentenceTags.includes('debited'))
+  );
+}
+
+function isSummary({ sentenceTags }: Alert): boolean {
+  return (
+    sentenceTags.includes('summary') &&
+    !sentenceTags.includes('credited') &&
+    !sentenceTags.includes('fee')
+  );
+}
+
+/** True when the message asks the user to approve, confirm or pay. */
+function awaitsUser({ terms, sentenceTags, messageTags, hasPastVerb }: Alert): boolean {
+  if (sentenceTags.includes('question') || sentenceTags.includes('code')) {
     return true;
   }
-  if (sentenceTags.has('refund') && messageTags.has('future')) {
+  if (hasPastVerb) {
+    return false;
+  }
+  // The scanner drops "If this was you, reply YES" as a footer.
+  if (messageTags.includes('question') || terms.lowerCaseText.includes('reply yes')) {
     return true;
   }
   return (
-    !sentenceTags.has('completed') && (sentenceTags.has('due') || sentenceTags.has('initiated'))
+    !sentenceTags.includes('completed') &&
+    (messageTags.includes('code') || messageTags.includes('request'))
+  );
+}
+
+/** True for a mandate, a hold, a reminder or a payment that has only been started. */
+function isPlanned({ sentenceTags, messageTags, hasPastVerb }: Alert): boolean {
+  if (hasPastVerb) {
+    return false;
+  }
+  if (sentenceTags.includes('setup') || sentenceTags.includes('hold')) {
+    return true;
+  }
+  if (sentenceTags.includes('refund') && messageTags.includes('future')) {
+    return true;
+  }
+  return (
+    !sentenceTags.includes('completed') &&
+    (sentenceTags.includes('due') || sentenceTags.includes('initiated'))
   );
 }

@@ -1,10 +1,12 @@
+import { ACCOUNT_TAGS } from '../terms/tag-groups';
 import {
-  createTagSet,
   endsInUpperCase,
   findNextIndex,
   getTermLength,
   isAttached,
   isCapitalized,
+  listIndexes,
+  setTags,
   type Tag,
   type TermRange,
   type Terms,
@@ -14,19 +16,73 @@ import {
 export type Name = TermRange & { introducerTag: Tag };
 
 const MAX_NAME_TERM_COUNT = 16;
-const INTRODUCER_TAGS = createTagSet(
-  ...(['at', 'atSign', 'to', 'towards', 'from', 'by', 'for', 'on', 'with', 'of'] as const),
-  ...(['nameLabel', 'beneficiary', 'youPaid'] as const),
-);
-const PREFIX_TAGS = createTagSet('colon', 'dash', 'nameLabel', 'beneficiary');
-const ACCOUNT_TAGS = createTagSet('account', 'card', 'debitCard', 'creditCard', 'wallet');
-/** Keywords that also occur in names, as in "CREDIT CORNER" and "THE DEPOSIT BAR". */
-const AMBIGUOUS_TAGS = createTagSet(
-  ...(['article', 'month', 'bank', 'debit', 'credit', 'payment', 'refund', 'income'] as const),
-  ...(['fee', 'bill', 'instalment', 'loan', 'offer', 'order', 'code', 'threshold'] as const),
-  ...(['minimum', 'foreignCurrency', 'INR', 'USD', 'wallet'] as const),
-);
-const CONNECTOR_TAGS = createTagSet('and', 'of', 'symbol', 'mask', 'dash', 'slash', 'stop');
+const MAX_STORE_NUMBER_LENGTH = 5;
+const INTRODUCER_TAGS: Tag[] = [
+  'at',
+  'to',
+  'from',
+  'towards',
+  'by',
+  'with',
+  'nameLabel',
+  'youPaid',
+  'beneficiary',
+  'atSign',
+  'on',
+  'for',
+  'of',
+];
+const PREFIX_TAGS = new Set<Tag>(['colon', 'dash', 'nameLabel', 'beneficiary', 'symbol', 'mask']);
+/** Keywords that are a part of a name when capitalized, as in "Credit Corner". */
+const CAPITALIZED_NAME_TAGS = new Set<Tag>([
+  'article',
+  'month',
+  'bank',
+  'debit',
+  'credit',
+  'payment',
+  'refund',
+  'income',
+  'fee',
+  'bill',
+  'instalment',
+  'loan',
+  'offer',
+  'reward',
+  'order',
+  'holding',
+  'unit',
+  'code',
+  'threshold',
+  'minimum',
+  'foreignCurrency',
+  'INR',
+  'USD',
+]);
+/** Keywords that are a part of a name when in upper case, as in "at IN-N-OUT". */
+const UPPER_CASE_NAME_TAGS = new Set<Tag>([
+  'in',
+  'on',
+  'to',
+  'for',
+  'by',
+  'at',
+  'balance',
+  'mandate',
+  'relativeDate',
+  'nameLabel',
+  'wallet',
+]);
+const CONNECTOR_TAGS = new Set<Tag>(['and', 'of', 'symbol', 'mask', 'dash', 'slash', 'stop']);
+const FIRST_TAGS = new Set<Tag>([
+  ...PREFIX_TAGS,
+  ...CAPITALIZED_NAME_TAGS,
+  ...UPPER_CASE_NAME_TAGS,
+  'word',
+  'number',
+  'upiAddress',
+]);
+const AMOUNT_PREFIX_TAGS = new Set<Tag>(['colon', 'dash', 'auxiliary']);
 
 /**
  * Returns the names that follow a preposition or a label, and changes the tags of their terms to
@@ -35,36 +91,33 @@ const CONNECTOR_TAGS = createTagSet('and', 'of', 'symbol', 'mask', 'dash', 'slas
 export function markNames(terms: Terms): Name[] {
   const { tags } = terms;
   const names: Name[] = [];
-  for (let index = 0; index < tags.length; index++) {
+  listIndexes(tags, INTRODUCER_TAGS).forEach((index) => {
     const introducerTag = tags[index]!;
-    if (!INTRODUCER_TAGS.has(introducerTag)) {
-      continue;
+    if (!FIRST_TAGS.has(tags[index + 1]!) || introducerTag === 'name') {
+      return;
     }
     const startIndex = findNextIndex(tags, index, PREFIX_TAGS);
     const endIndex = findNameEndIndex(terms, startIndex);
     if (endIndex > startIndex && (introducerTag === 'at' || !namesAccount(tags, endIndex))) {
-      names.push({ introducerTag, startIndex, endIndex });
-      for (index = startIndex; index < endIndex; index++) {
-        tags[index] = 'name';
-      }
-      index--;
+      const name = { startIndex, endIndex, introducerTag };
+      names.push(name);
+      setTags(tags, name, 'name');
     }
-  }
+  });
   return names;
 }
 
-/** True for the "HDFC Bank" of "from HDFC Bank A/c" and "from HDFC Bank XX1234". */
+/** True for the "Canara" of "from Canara Bank A/c" and "from Canara Bank XX1234". */
 function namesAccount(tags: Tag[], endIndex: number): boolean {
-  const lastTag = tags[endIndex - 1];
-  const nextTag = tags[endIndex]!;
-  if (lastTag === 'upiAddress') {
+  if (tags[endIndex - 1] === 'upiAddress') {
     return false;
   }
+  const nextIndex = tags[endIndex] === 'bank' ? endIndex + 1 : endIndex;
+  const nextTag = tags[nextIndex]!;
   return (
-    ACCOUNT_TAGS.has(nextTag) ||
-    lastTag === 'wallet' ||
+    ACCOUNT_TAGS.includes(nextTag) ||
     nextTag === 'numberLabel' ||
-    (nextTag === 'mask' && lastTag === 'bank')
+    (nextTag === 'mask' && tags[nextIndex - 1] === 'bank')
   );
 }
 
@@ -74,15 +127,16 @@ export function findNameEndIndex(terms: Terms, startIndex: number): number {
   if (tags[startIndex] === 'upiAddress') {
     return startIndex + 1;
   }
+  const maxIndex = startIndex + MAX_NAME_TERM_COUNT;
   let endIndex = startIndex;
   let hasWord = false;
-  for (let index = startIndex; index < startIndex + MAX_NAME_TERM_COUNT; index++) {
+  for (let index = startIndex; index < maxIndex; index++) {
     const tag = tags[index]!;
-    if (tag === 'word' || tag === 'name') {
+    if (tag === 'word') {
       hasWord = true;
       endIndex = index + 1;
     } else if (CONNECTOR_TAGS.has(tag)) {
-      if (index === startIndex || !joinsName(terms, index)) {
+      if (!joinsName(terms, index)) {
         break;
       }
     } else if (isNamePart(terms, index, startIndex)) {
@@ -98,39 +152,52 @@ function isNamePart(terms: Terms, index: number, startIndex: number): boolean {
   const { tags } = terms;
   const tag = tags[index]!;
   if (tag === 'number') {
-    // A longer number on its own is a reference or a phone number.
-    return getTermLength(terms, index) <= 5 || (index > startIndex && isAttached(terms, index));
+    const isStoreNumber = getTermLength(terms, index) <= MAX_STORE_NUMBER_LENGTH;
+    return isStoreNumber || (index > startIndex && isAttached(terms, index));
   }
-  if (!AMBIGUOUS_TAGS.has(tag) || !isCapitalized(terms, index)) {
+  if (CAPITALIZED_NAME_TAGS.has(tag)) {
+    // The change of letter case in "NIMBUS Payment" ends the name.
+    const changesCase =
+      tags[index - 1] === 'word' &&
+      endsInUpperCase(terms, index - 1) &&
+      !endsInUpperCase(terms, index);
+    return isCapitalized(terms, index) && !changesCase;
+  }
+  if (tags[index - 1] === 'stop' || tags[index - 1] === 'dash') {
+    // "Amazon.in", "T-Mobile" and "Drive-In".
+    return tag === 'in' || (tag === 'channel' && getTermLength(terms, index - 2) === 1);
+  }
+  return UPPER_CASE_NAME_TAGS.has(tag) && isUpperCaseNamePart(terms, index, startIndex);
+}
+
+function isUpperCaseNamePart(terms: Terms, index: number, startIndex: number): boolean {
+  if (!endsInUpperCase(terms, index) || endsInUpperCase(terms, startIndex - 1)) {
     return false;
   }
-  return (
-    index === startIndex ||
-    tags[index - 1] !== 'word' ||
-    endsInUpperCase(terms, index) ||
-    !endsInUpperCase(terms, index - 1)
-  );
+  const nextTag = terms.tags[findNextIndex(terms.tags, index, AMOUNT_PREFIX_TAGS)];
+  return nextTag !== 'amount' && nextTag !== 'date';
 }
 
 function joinsName(terms: Terms, index: number): boolean {
   const { tags } = terms;
-  const isTight = isAttached(terms, index) && isAttached(terms, index + 1);
-  switch (tags[index]) {
-    case 'stop':
-      // "Amazon.in" continues a name, and "AMAZON.Avl Bal" starts a sentence.
-      return isTight && isCapitalized(terms, index + 1) === endsInUpperCase(terms, index + 1);
-    case 'dash':
-      return isTight && !isSignature(tags, index + 1);
-    case 'slash':
-      return isTight && tags[index + 1] === 'word';
-    case 'mask':
-      return terms.text[terms.startOffsets[index]!] === '*' || tags[index + 1] !== 'number';
-    default:
-      return true;
+  const tag = tags[index];
+  if (tag === 'mask') {
+    return tags[index + 1] !== 'number' || isAttached(terms, index);
   }
+  if (tag !== 'stop' && tag !== 'dash' && tag !== 'slash') {
+    return true;
+  }
+  if (!isAttached(terms, index + 1) || !isAttached(terms, index)) {
+    return false;
+  }
+  if (tag === 'stop') {
+    // "Amazon.in" continues a name, and "AMAZON.Thank you" starts a sentence.
+    return isCapitalized(terms, index + 1) === endsInUpperCase(terms, index + 1);
+  }
+  return tag === 'dash' ? !isSignature(tags, index + 1) : tags[index + 1] === 'word';
 }
 
 /** True for the "Canara Bank" of "to ORCHID-Canara Bank". */
 function isSignature(tags: Tag[], index: number): boolean {
-  return tags[index] === 'bank' || tags[index + 1] === 'bank' || tags[index + 2] === 'bank';
+  return tags.slice(index, index + 3).includes('bank');
 }

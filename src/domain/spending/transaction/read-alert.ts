@@ -1,0 +1,111 @@
+import { findAccounts, type Account } from '../terms/find-accounts';
+import { getAmountRole } from '../terms/get-amount-role';
+import type { Amount } from '../terms/mark-amounts';
+import { findSentence, type Tag, type TermRange, type Terms } from '../terms/terms';
+import { markNames, type Name } from './mark-names';
+
+export type Direction = 'debit' | 'credit';
+
+/** A message that has a transaction amount, with everything that the rules read from it. */
+export type Alert = {
+  terms: Terms;
+  amount: Amount;
+  /** The sentence that contains `amount`. */
+  sentence: TermRange;
+  sentenceTags: Tag[];
+  messageTags: Tag[];
+  /** True when the sentence has a verb such as "debited" or "sent". */
+  hasPastVerb: boolean;
+  /** True when money has come back, whatever the message says about the original payment. */
+  isCompletedRefund: boolean;
+  accounts: Account[];
+  names: Name[];
+};
+
+/** Returns null when each of `amounts` is a balance, a limit, a threshold or an amount due. */
+export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
+  const { tags } = terms;
+  const names = markNames(terms);
+  const amount = findTransactionAmount(terms, amounts);
+  if (amount === null) {
+    return null;
+  }
+  const sentence = findSentence(tags, amount.startIndex);
+  const sentenceTags = tags.slice(sentence.startIndex, sentence.endIndex);
+  return {
+    terms,
+    amount,
+    sentence,
+    sentenceTags,
+    messageTags: tags,
+    hasPastVerb: hasPastVerb(sentenceTags),
+    isCompletedRefund: isCompletedRefund(tags),
+    accounts: findAccounts(terms),
+    names,
+  };
+}
+
+export function hasName({ names }: Alert, introducerTag: Tag): boolean {
+  return names.some((name) => name.introducerTag === introducerTag);
+}
+
+/** True when the message quotes an account's digits or a reference, which marketing rarely does. */
+export function hasIdentifier({ accounts, messageTags }: Alert): boolean {
+  return messageTags.includes('reference') || accounts.some(({ suffix }) => suffix !== null);
+}
+
+/** Returns the first amount that has no other role, unless the next amount restates it. */
+function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount | null {
+  const isCandidate = (amount: Amount): boolean =>
+    amount.amountMinor > 0 && getAmountRole(terms, amount) === 'transaction';
+  const index = amounts.findIndex(isCandidate);
+  if (index === -1) {
+    return null;
+  }
+  const amount = amounts[index]!;
+  const nextAmount = amounts[index + 1];
+  return nextAmount !== undefined &&
+    isRestatedBy(terms.tags, amount, nextAmount) &&
+    isCandidate(nextAmount)
+    ? nextAmount
+    : amount;
+}
+
+/** True for "EUR 42 (billed as INR 3,918)" and "order of Rs 900: refund of Rs 300". */
+function isRestatedBy(tags: Tag[], amount: Amount, nextAmount: Amount): boolean {
+  if (amount.currency === 'foreignCurrency') {
+    return !tags.slice(amount.endIndex, nextAmount.endIndex + 1).includes('fee');
+  }
+  return (
+    tags[nextAmount.startIndex - 2] === 'refund' &&
+    tags.indexOf('refund') > amount.startIndex &&
+    !hasPastVerb(tags.slice(0, nextAmount.startIndex)) &&
+    !tags.slice(0, nextAmount.startIndex).includes('completed')
+  );
+}
+
+function hasPastVerb(tags: Tag[]): boolean {
+  return (
+    tags.includes('debited') ||
+    tags.includes('credited') ||
+    tags.includes('paid') ||
+    tags.includes('youPaid') ||
+    tags.includes('paidYou') ||
+    (tags.includes('received') && !tags.includes('request') && !tags.includes('mandate'))
+  );
+}
+
+function isCompletedRefund(tags: Tag[]): boolean {
+  let verbIndex = tags.indexOf('reversed');
+  if (
+    verbIndex === -1 &&
+    tags.includes('refund') &&
+    !tags.includes('debited') &&
+    tags.indexOf('refund') < findSentence(tags, tags.indexOf('amount')).endIndex
+  ) {
+    verbIndex = tags.indexOf('credited');
+  }
+  return (
+    verbIndex !== -1 && tags.lastIndexOf('future', verbIndex) <= tags.lastIndexOf('stop', verbIndex)
+  );
+}
