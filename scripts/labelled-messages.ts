@@ -1,0 +1,37 @@
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { readJsonLines } from './read-json-lines';
+
+const rowSchema = z.object({
+  sender: z.string().nullable(),
+  body: z.string(),
+  label: z.enum(['personal', 'transactions', 'promotions', 'spam', 'promotions_or_spam', 'not_spam']),
+  /** Absent when the source does not label codes. */
+  oneTimeCode: z.string().nullish(),
+});
+
+export type LabelledMessage = z.infer<typeof rowSchema>;
+
+export type Label = LabelledMessage['label'];
+
+/** The messages of one file. `name` is the file's name without its extension. */
+export type Source = { name: string; messages: LabelledMessage[] };
+
+export const PROJECT_DATA_DIRECTORY = path.join(__dirname, '../data');
+
+export async function readSources(directory: string): Promise<Source[]> {
+  const fileNames = existsSync(directory) ? readdirSync(directory) : [];
+  const sourceFileNames = fileNames.filter((fileName) => fileName.endsWith('.jsonl')).sort();
+  if (sourceFileNames.length === 0) {
+    throw new Error(`No .jsonl file found: directory=${directory}`);
+  }
+  return Promise.all(
+    sourceFileNames.map(async (fileName) => ({
+      name: path.basename(fileName, '.jsonl'),
+      messages: await readJsonLines(path.join(directory, fileName), rowSchema),
+    })),
+  );
+}

@@ -1,0 +1,41 @@
+import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
+
+import type { ZodType } from 'zod';
+
+/** Yields each non-blank line as it arrives. An error names the line and never quotes its text. */
+export async function* streamJsonLines<Row>(
+  input: Readable,
+  inputName: string,
+  rowSchema: ZodType<Row>,
+): AsyncGenerator<Row> {
+  let lineNumber = 0;
+  for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+    lineNumber += 1;
+    // trim() also removes a byte order mark.
+    const json = line.trim();
+    if (json !== '') {
+      yield parseRow(json, `${inputName}, line ${lineNumber}`, rowSchema);
+    }
+  }
+}
+
+export function readJsonLines<Row>(filePath: string, rowSchema: ZodType<Row>): Promise<Row[]> {
+  return Array.fromAsync(streamJsonLines(createReadStream(filePath), filePath, rowSchema));
+}
+
+function parseRow<Row>(json: string, location: string, rowSchema: ZodType<Row>): Row {
+  let value: unknown;
+  try {
+    value = JSON.parse(json);
+  } catch {
+    throw new Error(`${location}: invalid JSON; expected one JSON object per line, in UTF-8`);
+  }
+  const result = rowSchema.safeParse(value);
+  if (!result.success) {
+    const problems = result.error.issues.map(({ path, message }) => [...path, message].join(': '));
+    throw new Error(`${location}: ${problems.join('; ')}`);
+  }
+  return result.data;
+}

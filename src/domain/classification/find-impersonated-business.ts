@@ -1,0 +1,42 @@
+import { findAssessedLinks, type AssessedLink } from '../links/find-assessed-links';
+import type { Business } from '../senders/business';
+import { BUSINESSES } from '../senders/directory';
+import { tokenizeText } from '../text/tokenize-text';
+
+type Brand = { tokens: string[]; business: Business };
+
+const BRANDS_BY_FIRST_TOKEN = indexBrands();
+
+/** Returns the business that `body` names while it links to a domain of someone else. */
+export function findImpersonatedBusiness(body: string): Business | null {
+  const { tokens, lowerCaseText } = tokenizeText(body);
+  return findMismatchedBusiness(tokens, findAssessedLinks(lowerCaseText));
+}
+
+export function findMismatchedBusiness(tokens: string[], links: AssessedLink[]): Business | null {
+  if (links.every((link) => link.kind === 'trusted')) {
+    return null;
+  }
+  for (let index = 0; index < tokens.length; index += 1) {
+    const brand = BRANDS_BY_FIRST_TOKEN.get(tokens[index])?.find((candidate) =>
+      candidate.tokens.every((token, offset) => token === tokens[index + offset]),
+    );
+    if (brand !== undefined) {
+      return brand.business;
+    }
+  }
+  return null;
+}
+
+function indexBrands(): Map<string | undefined, Brand[]> {
+  const brands = BUSINESSES.flatMap((business) =>
+    business.brandNames.map((name) => ({ tokens: tokenizeText(name).tokens, business })),
+  );
+  // Longest first, so that "amazon pay" is matched before "amazon".
+  brands.sort((first, second) => second.tokens.length - first.tokens.length);
+  const index = new Map<string | undefined, Brand[]>();
+  for (const brand of brands) {
+    index.set(brand.tokens[0], [...(index.get(brand.tokens[0]) ?? []), brand]);
+  }
+  return index;
+}

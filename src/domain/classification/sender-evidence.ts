@@ -1,0 +1,102 @@
+import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
+
+import type { Address } from '../addresses/parse-address';
+import { findBusiness } from '../senders/directory';
+import type { Evidence } from './evidence';
+
+const TOLL_FREE_PATTERN = /^\+18(?:00|33|44|55|66|77|88)/;
+const NUMERIC_HEADER_PATTERN = /^\d+$/;
+
+/**
+ * The wording model is calibrated for an ordinary phone number. Public corpora have no senders, so
+ * these adjustments are set by hand from how each kind of sender is obtained and used.
+ */
+const SENDER_EVIDENCE = {
+  knownBusiness: {
+    scores: { transactions: 12, promotions: 11.5, spam: 4 },
+    reasons: { transactions: ['knownSender'], promotions: ['knownSender'] },
+  },
+  governmentHeader: {
+    scores: { transactions: 14, promotions: 9, spam: 4 },
+    reasons: { transactions: ['governmentSender'] },
+  },
+  serviceHeader: {
+    scores: { transactions: 12, promotions: 11, spam: 4.5 },
+    reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
+  },
+  promotionalHeader: {
+    scores: { transactions: 8, promotions: 14, spam: 7 },
+    reasons: { transactions: ['registeredSender'], promotions: ['promotionalSender'] },
+  },
+  registeredHeader: {
+    scores: { transactions: 12, promotions: 12, spam: 6 },
+    reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
+  },
+  senderName: {
+    scores: { transactions: 8, promotions: 8, spam: 5 },
+    reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
+  },
+  shortCode: {
+    scores: { transactions: 8, promotions: 8, spam: 3 },
+    reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
+  },
+  tollFreeNumber: {
+    scores: { transactions: 4, promotions: 4, spam: 2.5 },
+    reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
+  },
+  localNumber: { scores: { transactions: 0, promotions: 0, spam: 0 }, reasons: {} },
+  foreignNumber: {
+    scores: { transactions: -1, promotions: -1, spam: 2 },
+    reasons: { spam: ['foreignSender'] },
+  },
+  email: {
+    scores: { transactions: -1, promotions: -1, spam: 3 },
+    reasons: { spam: ['emailSender'] },
+  },
+} satisfies Record<string, Evidence>;
+
+type SenderKind = keyof typeof SENDER_EVIDENCE;
+
+export function getSenderEvidence(sender: Address, countryCode: CountryCode): Evidence {
+  return SENDER_EVIDENCE[getSenderKind(sender, countryCode)];
+}
+
+function getSenderKind(sender: Address, countryCode: CountryCode): SenderKind {
+  if (sender.kind === 'email') {
+    return 'email';
+  }
+  if (sender.kind === 'phoneNumber') {
+    return getPhoneNumberKind(sender.senderKey, countryCode);
+  }
+  if (isPromotionalHeader(sender)) {
+    return 'promotionalHeader';
+  }
+  if (sender.headerSuffix === 'G') {
+    return 'governmentHeader';
+  }
+  if (findBusiness(sender.senderKey) !== null) {
+    return 'knownBusiness';
+  }
+  if (sender.kind === 'shortCode') {
+    return 'shortCode';
+  }
+  if (sender.headerSuffix !== null) {
+    return 'serviceHeader';
+  }
+  return sender.hasOperatorPrefix ? 'registeredHeader' : 'senderName';
+}
+
+function isPromotionalHeader({ senderKey, headerSuffix, hasOperatorPrefix }: Address): boolean {
+  if (headerSuffix !== null) {
+    return headerSuffix === 'P';
+  }
+  return hasOperatorPrefix && NUMERIC_HEADER_PATTERN.test(senderKey);
+}
+
+function getPhoneNumberKind(number: string, countryCode: CountryCode): SenderKind {
+  if (TOLL_FREE_PATTERN.test(number)) {
+    return 'tollFreeNumber';
+  }
+  const isForeign = number.startsWith('+') && !number.startsWith(getCountryCallingCode(countryCode), 1);
+  return isForeign ? 'foreignNumber' : 'localNumber';
+}

@@ -1,0 +1,65 @@
+import { splitWords } from '../text/split-words';
+
+/**
+ * Words with one meaning for sorting. The model has a weight for each topic and each pair of topics,
+ * so what it learns about "suspended" also applies to "frozen". A word has at most one topic.
+ * Run `npm run train-classifier` after a change.
+ */
+const TOPIC_WORDS = {
+  account: `account accounts acct acc ac acount accnt card cards banking netbanking wallet profile
+    subscription membership sim service services connection electricity खाता खाते khata`,
+  threat: `suspend suspended suspension block blocked blocking lock locked restricted restriction
+    restrict disabled disable deactivated deactivate deactivation terminated termination frozen
+    freeze disconnect disconnected disconnection closure compromised revoked inactive banned
+    interruption deleted flagged hacked infected बंद ब्लॉक`,
+  suspicion: `unusual suspicious unauthorized unauthorised unrecognized unrecognised irregular
+    abnormal detected noticed attempt attempts attempted payee`,
+  failure: `unable failed failure unsuccessful incomplete incorrect invalid missing missed held hold
+    undeliverable undelivered declined problem error damaged`,
+  urgency: `urgent urgently immediately immediate asap final promptly avoid prevent otherwise expire
+    expires expired expiring deadline required mandatory turant तुरंत`,
+  verification: `verify reverify confirm validate update updating reactivate restore unlock unblock
+    authenticate recover resolve rectify submit provide fill reschedule rebook regain`,
+  identity: `kyc ekyc pan pancard aadhaar aadhar adhar ssn identity credentials cvv details
+    information documents document billing केवाईसी`,
+  navigation: 'click clicking clik tap visit link login logon follow download install क्लिक लिंक',
+  callback: 'call contact dial helpline whatsapp telegram officer संपर्क कॉल',
+  prize: `won winner winners winning prize prizes lottery jackpot lucky congratulations congrats
+    congratulation awarded award selected chosen draw giveaway reward rewards gift claim redeem
+    unclaimed inaam इनाम लॉटरी बधाई`,
+  job: `job jobs hiring recruiter recruiting recruitment vacancy position remote earn earning
+    earnings income commission tasks resume hr wfh naukri नौकरी`,
+  investment: `invest investment investing investors trading trader stocks crypto cryptocurrency
+    bitcoin btc usdt eth forex profit profits returns guaranteed निवेश`,
+  loan: 'loan loans lender cibil preapproved sanctioned debt forgiveness लोन',
+  refund: `refund refunds rebate reimbursement compensation grant stimulus owed entitled eligible
+    inheritance overpaid overcharged payout रिफंड`,
+  penalty: `penalty penalties fines legal arrest warrant court lawsuit prosecution violation police
+    customs citation enforcement cbi`,
+  payment: 'pay settle fee fees unpaid owe toll tolls भुगतान',
+  bill: 'bill bills due overdue outstanding statement invoice premium emi autopay बिल',
+  movement: `debited credited spent withdrawn withdrawal deposited deducted transferred txn trxn
+    transaction purchase charged reversed refunded paid received payment disbursed posted जमा`,
+  ledger: 'avl avbl avlbl bal balance ref refno utr rrn upi imps neft rtgs vpa ending atm pos ach nach',
+  currency: 'rs inr ₹ $ usd £ gbp € eur rupees dollars pounds lakh lakhs lac crore रु रुपये',
+  delivery: `parcel package packages shipment delivery deliver delivered redelivery courier shipped
+    shipping dispatched order tracking awb warehouse depot postal पार्सल ऑर्डर`,
+  booking: 'appointment appt booking booked reservation pnr flight boarding ticket tickets scheduled',
+  code: `otp code passcode pin password verification otac tac token 2fa ओटीपी कोड código codigo kode
+    codice код`,
+  offer: `sale off offer offers discount discounts coupon deal deals promo cashback save savings
+    free flat upto exclusive shop bonus voucher bogo clearance ऑफर छूट`,
+  optOut: 'stop unsubscribe optout opt unsub tnc',
+  family: 'mum mom mummy mommy mam mama dad daddy grandma grandpa',
+  phone: 'phone number mobile',
+  salutation: 'dear customer user valued member cardholder consumer प्रिय ग्राहक',
+  link: '<link>',
+};
+
+export type Topic = keyof typeof TOPIC_WORDS;
+
+export const TOPICS = Object.keys(TOPIC_WORDS) as Topic[];
+
+export function listTopicWords(topic: Topic): string[] {
+  return splitWords(TOPIC_WORDS[topic]);
+}

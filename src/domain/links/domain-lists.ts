@@ -1,0 +1,60 @@
+import { splitWords } from '../text/split-words';
+
+/** Redirection services that anyone can use. */
+export const SHORTENER_DOMAINS = new Set(
+  splitWords(`bit.ly bitly.com bitly.ws bit.do j.mp tinyurl.com tiny.cc tiny.one t.co goo.gl goo.su
+    ow.ly is.gd v.gd buff.ly rebrand.ly rb.gy cutt.ly cutt.us shorturl.at shorturl.ac short.gy t.ly
+    s.id u.to x.co qrco.de lnkd.in linktr.ee surl.li clck.ru shrtco.de soo.gd urlz.fr 2ly.link
+    did.li gg.gg lc.cx tr.ee n9.cl reurl.cc ln.run page.link snip.ly bl.ink ouo.io adf.ly`),
+);
+
+export const CHAT_HOSTNAMES = new Set(
+  splitWords(`wa.me wa.link api.whatsapp.com chat.whatsapp.com t.me telegram.me telegram.dog line.me
+    signal.me`),
+);
+
+/** Domains on which anyone can publish a page, so that the owner's reputation does not apply. */
+export const FREE_HOSTING_DOMAINS = new Set(
+  splitWords(`web.app firebaseapp.com herokuapp.com netlify.app vercel.app pages.dev workers.dev
+    r2.dev github.io glitch.me repl.co replit.app onrender.com ngrok.io ngrok.app ngrok-free.app
+    trycloudflare.com duckdns.org ddns.net 000webhostapp.com weebly.com weeblysite.com wixsite.com
+    blogspot.com wordpress.com webnode.com godaddysites.com webflow.io azurewebsites.net
+    amazonaws.com appspot.com`),
+);
+
+/** Hosts of a trusted domain whose pages and forms are written by its users. */
+export const USER_CONTENT_HOSTNAMES = new Set(
+  splitWords('sites.google.com script.google.com forms.gle forms.office.com'),
+);
+
+/** Sites that people share with each other, and services that small businesses send links to. */
+export const POPULAR_DOMAINS = new Set(
+  splitWords(`youtube.com youtu.be google.com g.co g.page apple.com icloud.com instagram.com
+    facebook.com fb.me fb.watch x.com twitter.com tiktok.com reddit.com linkedin.com pinterest.com
+    pin.it spotify.com spotify.link wikipedia.org imdb.com github.com zoom.us microsoft.com
+    dropbox.com yelp.com zillow.com redfin.com airbnb.com etsy.com eventbrite.com evite.com
+    partiful.com calendly.com opentable.com resy.com nytimes.com cnn.com bbc.com bbc.co.uk espn.com
+    npr.org theguardian.com washingtonpost.com ndtv.com thehindu.com indiatimes.com cricbuzz.com
+    espncricinfo.com allrecipes.com alltrails.com strava.com splitwise.com signupgenius.com
+    gofundme.com squareup.com toasttab.com stripe.com docusign.net imgur.com twitch.tv vimeo.com`),
+);
+
+export const POPULAR_HOSTNAMES = new Set(splitWords('maps.app.goo.gl photos.app.goo.gl'));
+
+/** Suffixes whose registry verifies that the owner is a government, a bank or a school. */
+export const RESTRICTED_SUFFIXES = splitWords(
+  '.gov .mil .edu .bank .sbi .gov.in .nic.in .bank.in .ac.in .edu.in .gov.uk .nhs.uk .gov.au .gov.sg',
+);
+
+/** Cheap top-level domains that abuse reports list most often. */
+export const ABUSED_TOP_LEVEL_DOMAINS = new Set(
+  splitWords(`xyz top vip icu cfd sbs cyou cc tk ml ga cf gq pw ru cn su ws buzz click link live
+    work rest bond win xin monster quest lol mom cam fit loan men date bid stream site online
+    website space fun world life today help support info biz club ink pro asia best autos beauty
+    hair skin homes pics boats digital services center email cloud one ltd wang ren qpon`),
+);
+
+/** Words that phishing hostnames use to look official. */
+export const PHISHING_HOSTNAME_WORDS = splitWords(`secur verif login logon signin account update
+  confirm auth alert support helpdesk refund claim reward prize redeliver resched parcel unlock
+  restore recover billing kyc toll payee cancel review notice`);

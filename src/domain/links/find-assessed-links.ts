@@ -1,0 +1,77 @@
+import { BUSINESSES } from '../senders/directory';
+import {
+  ABUSED_TOP_LEVEL_DOMAINS,
+  CHAT_HOSTNAMES,
+  FREE_HOSTING_DOMAINS,
+  PHISHING_HOSTNAME_WORDS,
+  POPULAR_DOMAINS,
+  POPULAR_HOSTNAMES,
+  RESTRICTED_SUFFIXES,
+  SHORTENER_DOMAINS,
+  USER_CONTENT_HOSTNAMES,
+} from './domain-lists';
+import { findLinks, type Link } from './find-links';
+import { isLookalikeHostname } from './is-lookalike-hostname';
+
+export type LinkKind =
+  | 'trusted'
+  | 'ordinary'
+  | 'shortened'
+  | 'chat'
+  | 'unusual'
+  | 'lookalike'
+  | 'ipAddress'
+  | 'appDownload';
+
+export type AssessedLink = Link & { kind: LinkKind };
+
+const BUSINESS_DOMAINS = new Set(BUSINESSES.flatMap((business) => business.domains));
+const APK_PATH_PATTERN = /\.apk\b/;
+
+export function findAssessedLinks(lowerCaseText: string): AssessedLink[] {
+  return findLinks(lowerCaseText).map((link) => ({ ...link, kind: getLinkKind(link) }));
+}
+
+function getLinkKind(link: Link): LinkKind {
+  if (link.isIpAddress) {
+    return 'ipAddress';
+  }
+  if (APK_PATH_PATTERN.test(link.path)) {
+    return 'appDownload';
+  }
+  if (CHAT_HOSTNAMES.has(link.hostname)) {
+    return 'chat';
+  }
+  if (POPULAR_HOSTNAMES.has(link.hostname)) {
+    return 'trusted';
+  }
+  if (SHORTENER_DOMAINS.has(link.domain)) {
+    return 'shortened';
+  }
+  if (USER_CONTENT_HOSTNAMES.has(link.hostname)) {
+    return 'ordinary';
+  }
+  if (isTrusted(link)) {
+    return 'trusted';
+  }
+  if (isLookalikeHostname(link)) {
+    return 'lookalike';
+  }
+  return isUnusual(link) ? 'unusual' : 'ordinary';
+}
+
+function isTrusted({ hostname, domain }: Link): boolean {
+  return (
+    BUSINESS_DOMAINS.has(domain) ||
+    POPULAR_DOMAINS.has(domain) ||
+    RESTRICTED_SUFFIXES.some((suffix) => hostname.endsWith(suffix))
+  );
+}
+
+function isUnusual({ domain }: Link): boolean {
+  return (
+    FREE_HOSTING_DOMAINS.has(domain) ||
+    ABUSED_TOP_LEVEL_DOMAINS.has(domain.slice(domain.lastIndexOf('.') + 1)) ||
+    (domain.includes('-') && PHISHING_HOSTNAME_WORDS.some((word) => domain.includes(word)))
+  );
+}

@@ -1,0 +1,124 @@
+import { parse } from 'tldts';
+
+import { splitWords } from '../text/split-words';
+
+export type Link = {
+  hostname: string;
+  /** The registrable domain, such as `example.co.in`, or `hostname` for an IP address. */
+  domain: string;
+  isIpAddress: boolean;
+  /** Everything after `hostname`. */
+  path: string;
+  startOffset: number;
+  endOffset: number;
+};
+
+// Chat omits the space after a full stop ("home.call me"), and many words are top-level domains.
+const UNAMBIGUOUS_SUFFIXES = new Set(
+  splitWords(`com net org gov edu info biz xyz top vip icu cfd sbs cyou io ly cc tk ml ga cf gq pw
+    ru cn site online shop store club app sbi example`),
+);
+const MAX_HOSTNAME_LENGTH = 253;
+const HOSTNAME_CHARACTERS = String.raw`a-z0-9\u00df-\u024f\u0370-\u052f`;
+const LINK_PATTERN = new RegExp(
+  String.raw`(https?:\/{1,2}(?:[^\s/@]{1,64}@)?)?` +
+    String.raw`([${HOSTNAME_CHARACTERS}][${HOSTNAME_CHARACTERS}-]{0,62}(?:\.[${HOSTNAME_CHARACTERS}-]{1,63}){1,8})` +
+    String.raw`((?::\d{2,5})?(?:\/\S*|\?\w+=\S*)?)`,
+  'y',
+);
+const SCHEME_PATTERN = /https?:\/{1,2}$/;
+
+/** Finds web addresses, with or without a scheme, in time linear in the text's length. */
+export function findLinks(lowerCaseText: string): Link[] {
+  const links: Link[] = [];
+  let scannedOffset = 0;
+  let dotOffset = lowerCaseText.indexOf('.');
+  while (dotOffset !== -1) {
+    if (canBeInsideHostname(lowerCaseText, dotOffset)) {
+      LINK_PATTERN.lastIndex = findLinkStart(lowerCaseText, dotOffset, scannedOffset);
+      const match = LINK_PATTERN.exec(lowerCaseText);
+      scannedOffset = Math.max(LINK_PATTERN.lastIndex, dotOffset + 1);
+      const link = match && parseLink(match);
+      if (link) {
+        links.push(link);
+      }
+    }
+    dotOffset = lowerCaseText.indexOf('.', Math.max(scannedOffset, dotOffset + 1));
+  }
+  return links;
+}
+
+/** Rejects full stops and decimal points without running a regular expression. */
+function canBeInsideHostname(text: string, dotOffset: number): boolean {
+  if (!isHostnameCharacter(text.charAt(dotOffset - 1))) {
+    return false;
+  }
+  let offset = dotOffset + 1;
+  while (text.charAt(offset) >= '0' && text.charAt(offset) <= '9') {
+    offset += 1;
+  }
+  const isNumberBeforeDot = offset > dotOffset + 1 && text.charAt(offset) === '.';
+  return isHostnameCharacter(text.charAt(isNumberBeforeDot ? offset + 1 : offset));
+}
+
+function isHostnameCharacter(character: string): boolean {
+  return (
+    (character >= 'a' && character <= 'z') ||
+    (character >= '0' && character <= '9') ||
+    character === '-' ||
+    (character >= '\u00df' && character <= '\u052f')
+  );
+}
+
+function findLinkStart(text: string, dotOffset: number, minOffset: number): number {
+  let offset = dotOffset;
+  while (offset > minOffset && isHostnameCharacter(text.charAt(offset - 1))) {
+    offset -= 1;
+  }
+  while (text.charAt(offset) === '-') {
+    offset += 1;
+  }
+  if (text.charAt(offset - 1) !== '/') {
+    return offset;
+  }
+  const prefix = text.slice(Math.max(minOffset, offset - 'https://'.length), offset);
+  return offset - (SCHEME_PATTERN.exec(prefix)?.[0].length ?? 0);
+}
+
+function parseLink(match: RegExpExecArray): Link | null {
+  const [text, scheme, candidate = '', path = ''] = match;
+  if (candidate.length > MAX_HOSTNAME_LENGTH) {
+    return null;
+  }
+  const hostname = path === '' ? removeNextSentence(candidate) : candidate;
+  const { domain, publicSuffix, isIcann, isIp } = parse(hostname, { extractHostname: false });
+  const isExplicit = scheme !== undefined || hostname.startsWith('www.');
+  const hasLinkSyntax = path !== '' || hostname.includes('-') || publicSuffix?.includes('.');
+  const isLink =
+    isExplicit ||
+    UNAMBIGUOUS_SUFFIXES.has(publicSuffix ?? '') ||
+    ((isIcann || isIp) && hasLinkSyntax);
+  if (!isLink) {
+    return null;
+  }
+  return {
+    hostname,
+    domain: domain ?? hostname,
+    isIpAddress: isIp === true,
+    path,
+    startOffset: match.index,
+    endOffset: match.index + text.length,
+  };
+}
+
+/** "hdfcbank.com.thanks" is a hostname followed by a sentence with no space between them. */
+function removeNextSentence(hostname: string): string {
+  const { isIcann, isIp } = parse(hostname, { extractHostname: false });
+  const shorterHostname = hostname.slice(0, hostname.lastIndexOf('.'));
+  const hasExtraLabel =
+    !isIcann &&
+    !isIp &&
+    shorterHostname.includes('.') &&
+    parse(shorterHostname, { extractHostname: false }).isIcann;
+  return hasExtraLabel ? shorterHostname : hostname;
+}
