@@ -8,7 +8,14 @@ import { readJsonLines } from './read-json-lines';
 const rowSchema = z.object({
   sender: z.string().nullable(),
   body: z.string(),
-  label: z.enum(['personal', 'transactions', 'promotions', 'spam', 'promotions_or_spam', 'not_spam']),
+  label: z.enum([
+    'personal',
+    'transactions',
+    'promotions',
+    'spam',
+    'promotions_or_spam',
+    'not_spam',
+  ]),
   /** Absent when the source does not label codes. */
   oneTimeCode: z.string().nullish(),
 });

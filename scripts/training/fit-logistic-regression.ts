@@ -49,13 +49,19 @@ function applyGradient(classes: ClassParameters[], example: Example, learningRat
   const featureValue = getFeatureValue(featureIndexes.length);
   const predicted = normalizeSum(
     classes.map(({ bias, weights }) =>
-      Math.exp(bias + featureValue * featureIndexes.reduce((total, index) => total + (weights[index] ?? 0), 0)),
+      Math.exp(
+        bias +
+          featureValue * featureIndexes.reduce((total, index) => total + (weights[index] ?? 0), 0),
+      ),
     ),
   );
   // A label can allow several classes, so the target is the prediction conditioned on the label.
-  const target = normalizeSum(predicted.map((value, index) => value * (labelLikelihoods[index] ?? 0)));
+  const target = normalizeSum(
+    predicted.map((value, index) => value * (labelLikelihoods[index] ?? 0)),
+  );
   classes.forEach((parameters, classIndex) => {
-    const step = learningRate * importance * ((target[classIndex] ?? 0) - (predicted[classIndex] ?? 0));
+    const step =
+      learningRate * importance * ((target[classIndex] ?? 0) - (predicted[classIndex] ?? 0));
     parameters.bias += step * BIAS_LEARNING_RATE_RATIO;
     for (const index of featureIndexes) {
       parameters.weights[index] = (parameters.weights[index] ?? 0) + step * featureValue;

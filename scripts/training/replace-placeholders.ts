@@ -4,7 +4,14 @@ import type { GetRandomInteger } from './create-random';
 const PLACEHOLDERS: { pattern: RegExp; replacements: string[] }[] = [
   {
     pattern: /2025550100/g,
-    replacements: ['9812345670', '+919812345670', '202-555-0147', '(202) 555-0147', '0800 555 0147', '48291736'],
+    replacements: [
+      '9812345670',
+      '+919812345670',
+      '202-555-0147',
+      '(202) 555-0147',
+      '0800 555 0147',
+      '48291736',
+    ],
   },
   { pattern: /192\.0\.2\.1/g, replacements: [' '] },
   { pattern: /<#>/g, replacements: ['5', '20', '45', '300', '1500', '9812345670'] },

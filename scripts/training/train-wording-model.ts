@@ -41,7 +41,10 @@ export function trainWordingModel(sources: Source[]): SerializedWordingModel {
   const messages = sources
     .filter(isTrainingSource)
     .flatMap((source) => source.messages)
-    .map(({ body, label }) => ({ label, words: listWords(replacePlaceholders(body, getRandomInteger)) }));
+    .map(({ body, label }) => ({
+      label,
+      words: listWords(replacePlaceholders(body, getRandomInteger)),
+    }));
   const words = selectVocabularyWords(messages.map((message) => message.words));
   const vocabulary = createVocabulary(words);
   const examples = messages.map((message) => ({
@@ -74,7 +77,10 @@ function selectVocabularyWords(messages: string[][]): string[] {
 
 /** Expresses each class relative to 'personal', with one signed byte per weight. */
 function quantizeParameters(classes: ClassParameters[]): Omit<SerializedWordingModel, 'words'> {
-  const { personal, ...others } = mapValues(CLASS_INDEXES, (index) => classes[index] as ClassParameters);
+  const { personal, ...others } = mapValues(
+    CLASS_INDEXES,
+    (index) => classes[index] as ClassParameters,
+  );
   const weights = mapValues(others, (parameters) =>
     parameters.weights.map((weight, index) => weight - (personal.weights[index] ?? 0)),
   );

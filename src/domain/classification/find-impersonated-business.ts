@@ -1,6 +1,6 @@
 import { findAssessedLinks, type AssessedLink } from '../links/find-assessed-links';
 import type { Business } from '../senders/business';
-import { BUSINESSES } from '../senders/directory';
+import { BUSINESSES } from '../links/pending-directory';
 import { tokenizeText } from '../text/tokenize-text';
 
 type Brand = { tokens: string[]; business: Business };

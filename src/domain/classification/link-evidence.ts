@@ -28,5 +28,8 @@ export function getLinkEvidence(tokens: string[], links: AssessedLink[]): Eviden
     reasons.push(risk.reason);
     spamScore += risk.spamScore;
   }
-  return { scores: { transactions: 0, promotions: 0, spam: spamScore }, reasons: { spam: reasons } };
+  return {
+    scores: { transactions: 0, promotions: 0, spam: spamScore },
+    reasons: { spam: reasons },
+  };
 }

@@ -1,7 +1,7 @@
 import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
 
 import type { Address } from '../addresses/parse-address';
-import { findBusiness } from '../senders/directory';
+import { findBusiness } from '../links/pending-directory';
 import type { Evidence } from './evidence';
 
 const TOLL_FREE_PATTERN = /^\+18(?:00|33|44|55|66|77|88)/;
@@ -97,6 +97,7 @@ function getPhoneNumberKind(number: string, countryCode: CountryCode): SenderKin
   if (TOLL_FREE_PATTERN.test(number)) {
     return 'tollFreeNumber';
   }
-  const isForeign = number.startsWith('+') && !number.startsWith(getCountryCallingCode(countryCode), 1);
+  const isForeign =
+    number.startsWith('+') && !number.startsWith(getCountryCallingCode(countryCode), 1);
   return isForeign ? 'foreignNumber' : 'localNumber';
 }

@@ -40,11 +40,13 @@ const TOPIC_WORDS = {
   bill: 'bill bills due overdue outstanding statement invoice premium emi autopay बिल',
   movement: `debited credited spent withdrawn withdrawal deposited deducted transferred txn trxn
     transaction purchase charged reversed refunded paid received payment disbursed posted जमा`,
-  ledger: 'avl avbl avlbl bal balance ref refno utr rrn upi imps neft rtgs vpa ending atm pos ach nach',
+  ledger:
+    'avl avbl avlbl bal balance ref refno utr rrn upi imps neft rtgs vpa ending atm pos ach nach',
   currency: 'rs inr ₹ $ usd £ gbp € eur rupees dollars pounds lakh lakhs lac crore रु रुपये',
   delivery: `parcel package packages shipment delivery deliver delivered redelivery courier shipped
     shipping dispatched order tracking awb warehouse depot postal पार्सल ऑर्डर`,
-  booking: 'appointment appt booking booked reservation pnr flight boarding ticket tickets scheduled',
+  booking:
+    'appointment appt booking booked reservation pnr flight boarding ticket tickets scheduled',
   code: `otp code passcode pin password verification otac tac token 2fa ओटीपी कोड código codigo kode
     codice код`,
   offer: `sale off offer offers discount discounts coupon deal deals promo cashback save savings

@@ -49,7 +49,10 @@ export function getTokenShape(token: string): string {
 }
 
 /** Replaces the tokens of each link with one placeholder, since a URL's spelling is not wording. */
-export function maskLinks({ tokens, lowerCaseText }: TokenizedText, links: AssessedLink[]): string[] {
+export function maskLinks(
+  { tokens, lowerCaseText }: TokenizedText,
+  links: AssessedLink[],
+): string[] {
   if (links.length === 0) {
     return tokens;
   }
@@ -80,7 +83,9 @@ export function extractWordingFeatures(words: string[], vocabulary: Vocabulary):
     }
     const term = vocabulary.get(word) ?? vocabulary.get(getTokenShape(word)) ?? START_TERM;
     indexes.add(WORD_OFFSET + term.index);
-    indexes.add((previousTerm.index * WORD_PAIR_HASH_MULTIPLIER + term.index) % WORD_PAIR_BUCKET_COUNT);
+    indexes.add(
+      (previousTerm.index * WORD_PAIR_HASH_MULTIPLIER + term.index) % WORD_PAIR_BUCKET_COUNT,
+    );
     if (term.topicIndex !== null && !topicIndexes.includes(term.topicIndex)) {
       topicIndexes.push(term.topicIndex);
     }
