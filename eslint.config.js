@@ -54,7 +54,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**'],
+    ignores: ['**/*.{integration,test}.{ts,tsx}', 'e2e/**', 'test/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
@@ -62,7 +62,7 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'modules/**/*.ts', 'src/**/*.{ts,tsx}'],
-    ignores: ['**/*.test.{ts,tsx}'],
+    ignores: ['**/*.{integration,test}.{ts,tsx}'],
     rules: {
       // Message text, addresses and amounts must never reach a log.
       'no-console': 'error',

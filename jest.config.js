@@ -14,18 +14,19 @@ const roots = ['dev', 'modules', 'plugins', 'scripts', 'src', 'test'].map(
   (directory) => `<rootDir>/${directory}`,
 );
 const [presetPattern, ...otherPresetPatterns] = androidPreset.transformIgnorePatterns;
+const nodeProject = {
+  roots,
+  transform: { '\\.[jt]s$': '@swc/jest' },
+  transformIgnorePatterns: [`/node_modules/(?!${esmPackages})`],
+};
 
 module.exports = {
   // The first test that renders the app transforms every route.
   testTimeout: 180_000,
   projects: [
-    {
-      displayName: 'logic',
-      roots,
-      testMatch: ['**/*.test.ts'],
-      transform: { '\\.[jt]s$': '@swc/jest' },
-      transformIgnorePatterns: [`/node_modules/(?!${esmPackages})`],
-    },
+    { ...nodeProject, displayName: 'logic', testMatch: ['**/*.test.ts'] },
+    // These call tshark, rclone and 7-Zip.
+    { ...nodeProject, displayName: 'integration', testMatch: ['**/*.integration.ts'] },
     {
       displayName: 'screens',
       preset: 'jest-expo/android',
