@@ -9,6 +9,7 @@ import type { PendingDownload } from '../domain/messages/system-message';
 import type { RuleScope } from '../domain/threads/sender-rule';
 import type { CategorySource, Contact, ThreadKind } from '../domain/threads/thread';
 import type { Flag } from './flag';
+import type { SpendingSchema } from './spending/spending-schema';
 
 export type ThreadsTable = {
   id: Generated<number>;
@@ -93,7 +94,7 @@ export type ScheduledMessagesTable = {
   sendAtMs: number;
   createdAtMs: number;
   state: ScheduledMessageState;
-  /** The outgoing message, once the schedule has been claimed. */
+  /** The outgoing message, once the schedule is claimed. A trigger copies its status to `state`. */
   messageId: number | null;
 };
 
@@ -105,7 +106,7 @@ type SenderRulesTable = {
   reportedAtMs: number | null;
 };
 
-export type Schema = {
+export type Schema = SpendingSchema & {
   threads: ThreadsTable;
   messages: MessagesTable;
   /** Contentless FTS5 index; `rowid` is the message's id. */

@@ -28,6 +28,6 @@ export type MessageStore = {
    */
   insertMessages(messages: NewSystemMessage[]): Promise<SystemMessage[]>;
   setSendState(systemId: string, state: SendState): Promise<void>;
-  markRead(systemIds: string[]): Promise<void>;
+  setRead(systemIds: string[], isRead: boolean): Promise<void>;
   deleteMessages(systemIds: string[]): Promise<void>;
 };

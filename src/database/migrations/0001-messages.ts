@@ -100,6 +100,10 @@ export const MESSAGES_MIGRATION: string[] = [
     messageId INTEGER PRIMARY KEY REFERENCES messages (id) ON DELETE CASCADE,
     isPosted INTEGER NOT NULL DEFAULT 0
   ) STRICT`,
+  `CREATE TRIGGER deleteReadNotification AFTER UPDATE OF isRead ON messages
+    WHEN new.isRead = 1 BEGIN
+    DELETE FROM notifications WHERE messageId = new.id;
+  END`,
 
   `CREATE TABLE drafts (
     threadId INTEGER PRIMARY KEY REFERENCES threads (id) ON DELETE CASCADE,
@@ -122,6 +126,12 @@ export const MESSAGES_MIGRATION: string[] = [
   `CREATE INDEX scheduledMessagesByState ON scheduledMessages (state, sendAtMs)`,
   `CREATE INDEX scheduledMessagesByThread ON scheduledMessages (threadId)`,
   `CREATE INDEX scheduledMessagesByMessage ON scheduledMessages (messageId)`,
+  `CREATE TRIGGER updateScheduledState AFTER UPDATE OF status ON messages BEGIN
+    UPDATE scheduledMessages
+    SET state = CASE new.status
+      WHEN 'queued' THEN 'sending' WHEN 'delivered' THEN 'sent' ELSE new.status END
+    WHERE messageId = new.id;
+  END`,
 
   `CREATE TABLE senderRules (
     senderKey TEXT NOT NULL,

@@ -19,10 +19,28 @@ const SUFFIXED_HEADER_PATTERN = /^([A-Z0-9]{6})-([PSTG])$/;
 const NUMBER_FORMATTING_PATTERN = /[\s()./\-\u2010-\u2015\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const NUMBER_PATTERN = /^\+?\d+$/;
 const SHORT_CODE_PATTERN = /^\+?(\d{3,6})$/;
+/** India extends its five-digit short codes with up to four more digits. */
+const INDIAN_SHORT_CODE_PATTERN = /^\+?(\d{3,6}|5\d{6,8})$/;
+const MAX_CACHE_SIZE = 5000;
+
+// An import meets the same few thousand senders repeatedly, and parsing a number is slow.
+const addressCache = new Map<string, Address>();
 
 /** `countryCode` is the SIM's country, which resolves numbers that have no calling code. */
 export function parseAddress(rawAddress: string, countryCode: CountryCode): Address {
-  const address = rawAddress.trim();
+  const cacheKey = countryCode + rawAddress;
+  let address = addressCache.get(cacheKey);
+  if (address === undefined) {
+    if (addressCache.size === MAX_CACHE_SIZE) {
+      addressCache.clear();
+    }
+    address = parseTrimmedAddress(rawAddress.trim(), countryCode);
+    addressCache.set(cacheKey, address);
+  }
+  return address;
+}
+
+function parseTrimmedAddress(address: string, countryCode: CountryCode): Address {
   if (address.includes('@')) {
     return createAddress(address.toLowerCase(), 'email');
   }
@@ -33,7 +51,8 @@ export function parseAddress(rawAddress: string, countryCode: CountryCode): Addr
 }
 
 function parseNumber(number: string, countryCode: CountryCode): Address {
-  const shortCode = SHORT_CODE_PATTERN.exec(number)?.[1];
+  const shortCodePattern = countryCode === 'IN' ? INDIAN_SHORT_CODE_PATTERN : SHORT_CODE_PATTERN;
+  const shortCode = shortCodePattern.exec(number)?.[1];
   if (shortCode !== undefined) {
     return createAddress(shortCode, 'shortCode');
   }

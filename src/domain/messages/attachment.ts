@@ -6,3 +6,15 @@ export type Attachment = {
   fileName: string | null;
   sizeBytes: number;
 };
+
+export type AttachmentKind = 'image' | 'video' | 'audio' | 'contact' | 'file';
+
+export function getAttachmentKind({
+  contentType,
+}: Pick<Attachment, 'contentType'>): AttachmentKind {
+  const [type, subtype] = contentType.toLowerCase().split('/');
+  if (type === 'image' || type === 'video' || type === 'audio') {
+    return type;
+  }
+  return subtype?.includes('vcard') ? 'contact' : 'file';
+}

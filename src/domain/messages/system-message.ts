@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../time/durations';
 import type { Attachment } from './attachment';
 
 export type MessageBox = 'inbox' | 'sent' | 'draft' | 'outbox' | 'failed' | 'queued';
@@ -40,3 +41,30 @@ export type SystemMessage = NewSystemMessage & {
   /** `<sms|mms>:<row id>:<dateMs>`. Android reuses row ids, so the date is part of the identity. */
   systemId: string;
 };
+
+/** Completes `fields` with the values of a plain SMS. */
+export function createSystemMessage(
+  fields: Pick<NewSystemMessage, 'box' | 'body' | 'dateMs'> & Partial<NewSystemMessage>,
+): NewSystemMessage {
+  return {
+    isMms: false,
+    sender: null,
+    recipients: [],
+    subject: null,
+    subId: null,
+    isRead: fields.box !== 'inbox',
+    deliveryStatus: 'none',
+    attachments: [],
+    mmsMessageId: null,
+    pendingDownload: null,
+    ...fields,
+  };
+}
+
+/** The `dateMs` that the system store reports for a message after storing it. */
+export function toStoredDateMs({
+  isMms,
+  dateMs,
+}: Pick<NewSystemMessage, 'isMms' | 'dateMs'>): number {
+  return isMms ? Math.floor(dateMs / SECOND_MS) * SECOND_MS : dateMs;
+}

@@ -19,6 +19,8 @@ export type Settings = z.infer<typeof portableSettingsSchema> & {
   isOnboardingComplete: boolean;
   /** Null follows Android's default SIM for SMS. */
   defaultSubId: number | null;
+  /** The `ANALYZER_VERSION` that every stored message is known to have. */
+  completedAnalyzerVersion: number;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -30,4 +32,5 @@ export const DEFAULT_SETTINGS: Settings = {
   monthlyBudgetsMinor: {},
   isOnboardingComplete: false,
   defaultSubId: null,
+  completedAnalyzerVersion: 0,
 };

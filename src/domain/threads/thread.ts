@@ -41,8 +41,10 @@ export function toSenderKeys(participantsKey: string): string[] {
 }
 
 /** A header or short code has one thread per category; any other sender has a single thread. */
+export const THREAD_PER_CATEGORY_KINDS: ThreadKind[] = ['header', 'shortCode'];
+
 export function hasThreadPerCategory(kind: ThreadKind): boolean {
-  return kind === 'header' || kind === 'shortCode';
+  return THREAD_PER_CATEGORY_KINDS.includes(kind);
 }
 
 export function canReceiveReplies(kind: ThreadKind): boolean {

@@ -1,0 +1,52 @@
+import { createSystemMessage } from '../../src/domain/messages/system-message';
+import type { DatabaseFile } from '../../src/services/database-file';
+import {
+  createFakeMessagingServices,
+  type FakeMessagingServices,
+} from './create-fake-messaging-services';
+import type { FakeClock } from './fake-clock';
+
+/** `subId` defaults to the first SIM. */
+export type IncomingSms = { address: string | null; body: string; subId?: number };
+
+/** The `PlatformServices` of a simulated phone, with controls for what happens to it. */
+export type FakePhone = FakeMessagingServices & {
+  /** Without the SMS role, another app stores the message and this app gets no event. */
+  receiveSms(sms: IncomingSms): Promise<void>;
+  rebootPhone(): Promise<void>;
+  /** Grants the SMS role and the permissions that onboarding asks for. */
+  grantMessagingAccess(): void;
+};
+
+/** The app is freshly installed: it has no role and no permission. */
+export function createFakePhone(clock: FakeClock, databaseFile: DatabaseFile): FakePhone {
+  const services = createFakeMessagingServices(clock, databaseFile);
+  const { alarmScheduler, eventQueue, messageStore, notifier, permissions, smsRole, telephony } =
+    services;
+
+  return {
+    ...services,
+    receiveSms: async ({ address, body, subId: receivingSubId }) => {
+      const subId = receivingSubId ?? telephony.network.sims[0]?.subId ?? null;
+      const timestamp = clock.getTimeMs();
+      const { systemId } = messageStore.addMessage(
+        createSystemMessage({ box: 'inbox', sender: address, body, dateMs: timestamp, subId }),
+      );
+      if (await smsRole.isHeld()) {
+        eventQueue.queueEvent({ type: 'smsReceived', address, body, timestamp, subId, systemId });
+      }
+    },
+    rebootPhone: async () => {
+      await alarmScheduler.cancelAlarm();
+      notifier.clearShade();
+      clock.recordBoot();
+      eventQueue.queueEvent({ type: 'restarted' });
+    },
+    grantMessagingAccess: () => {
+      smsRole.setHeld(true);
+      permissions.setStatus('contacts', 'granted');
+      permissions.setStatus('phone', 'granted');
+      permissions.setStatus('notifications', 'granted');
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { ContactNumber, Contacts } from '../../src/services/contacts';
+import type { FakePermissions } from './fake-permissions';
+
+/** Android's lookup ignores formatting and prefixes by comparing trailing digits. */
+const MATCHED_DIGIT_COUNT = 9;
+
+export type FakeContacts = Contacts & {
+  /** The addresses for which the app opened the contact editor. */
+  editedAddresses: string[];
+  addContact(contact: Pick<ContactNumber, 'name' | 'address'> & Partial<ContactNumber>): void;
+  removeContact(name: string): void;
+};
+
+export function createFakeContacts(permissions: FakePermissions): FakeContacts {
+  const editedAddresses: string[] = [];
+  let numbers: ContactNumber[] = [];
+  const listReadableNumbers = (): ContactNumber[] =>
+    permissions.isGranted('contacts') ? numbers : [];
+
+  return {
+    editedAddresses,
+    listContactNumbers: async () => listReadableNumbers(),
+    findContactNumber: async (address) =>
+      listReadableNumbers().find(
+        (number) => getTrailingDigits(number.address) === getTrailingDigits(address),
+      ) ?? null,
+    openContactEditor: async (address) => void editedAddresses.push(address),
+    addContact: (contact) => {
+      numbers = [...numbers, { label: 'Mobile', photoUri: null, ...contact }];
+    },
+    removeContact: (name) => {
+      numbers = numbers.filter((number) => number.name !== name);
+    },
+  };
+}
+
+function getTrailingDigits(address: string): string {
+  return address.replace(/\D/g, '').slice(-MATCHED_DIGIT_COUNT);
+}

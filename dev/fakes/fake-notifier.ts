@@ -1,0 +1,85 @@
+import type {
+  AlertNotification,
+  NotificationChannel,
+  NotificationLabels,
+  Notifier,
+  ThreadNotification,
+} from '../../src/services/notifier';
+import { createEmitter, type Emitter } from './create-emitter';
+import type { FakePermissions } from './fake-permissions';
+
+export type FakeNotifierState = {
+  labels: NotificationLabels | null;
+  silentSenderKeys: string[];
+  /** What the notification shade shows now. */
+  threadNotifications: ThreadNotification[];
+  alerts: AlertNotification[];
+  shortcutThreadIds: number[];
+  openedChannel: NotificationChannel | null;
+};
+
+export type FakeNotifier = Notifier & {
+  /** Every thread notification that was posted, including replaced and cancelled ones. */
+  postedNotifications: ThreadNotification[];
+  getState(): FakeNotifierState;
+  clearShade(): void;
+  subscribe: Emitter['subscribe'];
+};
+
+export function createFakeNotifier(permissions: FakePermissions): FakeNotifier {
+  const { subscribe, emitChange } = createEmitter();
+  const postedNotifications: ThreadNotification[] = [];
+  let state: FakeNotifierState = {
+    labels: null,
+    silentSenderKeys: [],
+    threadNotifications: [],
+    alerts: [],
+    shortcutThreadIds: [],
+    openedChannel: null,
+  };
+
+  function updateState(changes: Partial<FakeNotifierState>): void {
+    state = { ...state, ...changes };
+    emitChange();
+  }
+  const listOtherThreadNotifications = (threadId: number): ThreadNotification[] =>
+    state.threadNotifications.filter((notification) => notification.threadId !== threadId);
+  const listOtherAlerts = (alertKey: string): AlertNotification[] =>
+    state.alerts.filter((alert) => alert.alertKey !== alertKey);
+
+  return {
+    subscribe,
+    postedNotifications,
+    getState: () => state,
+    clearShade: () => updateState({ threadNotifications: [], alerts: [] }),
+    setLabels: async (labels) => updateState({ labels }),
+    setSilentSenders: async (silentSenderKeys) => updateState({ silentSenderKeys }),
+    postThreadNotification: async (notification) => {
+      if (!permissions.isGranted('notifications')) {
+        return;
+      }
+      const { threadId, content } = notification;
+      postedNotifications.push(notification);
+      updateState({
+        threadNotifications: [notification, ...listOtherThreadNotifications(threadId)],
+      });
+      if (content !== null) {
+        updateState({ shortcutThreadIds: [...new Set([...state.shortcutThreadIds, threadId])] });
+      }
+    },
+    cancelThreadNotification: async (threadId) =>
+      updateState({ threadNotifications: listOtherThreadNotifications(threadId) }),
+    postAlert: async (alert) => {
+      if (permissions.isGranted('notifications')) {
+        updateState({ alerts: [alert, ...listOtherAlerts(alert.alertKey)] });
+      }
+    },
+    cancelAlert: async (alertKey) => updateState({ alerts: listOtherAlerts(alertKey) }),
+    removeShortcuts: async (threadIds) =>
+      updateState({
+        shortcutThreadIds:
+          threadIds === null ? [] : state.shortcutThreadIds.filter((id) => !threadIds.includes(id)),
+      }),
+    openChannelSettings: async (openedChannel) => updateState({ openedChannel }),
+  };
+}

@@ -1,0 +1,41 @@
+import type { RuleScope, SenderRule } from '../domain/threads/sender-rule';
+import { toFlag } from './flag';
+import { selectValues } from './json-parameters';
+import type { Database } from './schema';
+
+/** Lists the rules of `senderKeys`, or of every sender. */
+export async function listSenderRules(
+  database: Database,
+  senderKeys?: string[],
+): Promise<SenderRule[]> {
+  let query = database.selectFrom('senderRules').selectAll();
+  if (senderKeys !== undefined) {
+    query = query.where('senderKey', 'in', selectValues(senderKeys));
+  }
+  const rows = await query.execute();
+  return rows.map((row) => ({ ...row, isBlocked: row.isBlocked === 1 }));
+}
+
+/** A rule with the scope 'all' replaces every rule of its sender. */
+export async function saveSenderRule(database: Database, rule: SenderRule): Promise<void> {
+  if (rule.scope === 'all') {
+    await database.deleteFrom('senderRules').where('senderKey', '=', rule.senderKey).execute();
+  }
+  await database
+    .insertInto('senderRules')
+    .orReplace()
+    .values({ ...rule, isBlocked: toFlag(rule.isBlocked) })
+    .execute();
+}
+
+export async function deleteSenderRule(
+  database: Database,
+  senderKey: string,
+  scope: RuleScope,
+): Promise<void> {
+  await database
+    .deleteFrom('senderRules')
+    .where('senderKey', '=', senderKey)
+    .where('scope', '=', scope)
+    .execute();
+}

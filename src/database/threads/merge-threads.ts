@@ -1,0 +1,42 @@
+import { getDraft, saveDraft } from '../drafts';
+import type { Database } from '../schema';
+
+/** Moves the content and the user's marks of `sourceId` to `targetId`, and deletes `sourceId`. */
+export async function mergeThreads(
+  database: Database,
+  sourceId: number,
+  targetId: number,
+): Promise<void> {
+  for (const table of ['messages', 'scheduledMessages'] as const) {
+    await database
+      .updateTable(table)
+      .set({ threadId: targetId })
+      .where('threadId', '=', sourceId)
+      .execute();
+  }
+  const drafts = [await getDraft(database, targetId), await getDraft(database, sourceId)];
+  const source = await database
+    .deleteFrom('threads')
+    .where('id', '=', sourceId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  await database
+    .updateTable('threads')
+    .set((builder) => ({
+      name: builder.fn.coalesce('name', builder.val(source.name)),
+      isPinned: builder('isPinned', '|', source.isPinned),
+      isStarred: builder('isStarred', '|', source.isStarred),
+      isArchived: builder('isArchived', '&', source.isArchived),
+    }))
+    .where('id', '=', targetId)
+    .execute();
+  const mergedDraft = {
+    body: drafts
+      .map(({ body }) => body)
+      .join('\n')
+      .trim(),
+    attachments: drafts.flatMap(({ attachments }) => attachments),
+  };
+  await saveDraft(database, targetId, mergedDraft, source.lastActivityAtMs ?? 0);
+}

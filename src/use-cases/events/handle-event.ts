@@ -1,0 +1,35 @@
+import type { TelephonyEvent } from '../../services/event-queue';
+import type { Services } from '../../services/services';
+import { repostNotifications } from '../notifications/post-notifications';
+import { receiveSms } from '../receiving/receive-message';
+import { queueCallReply, queueNotificationReply } from '../sending/queue-reply';
+import { recordSmsDeliveryResult, recordSmsSendResult } from '../sending/record-send-result';
+import { queueRetry } from '../sending/retry-message';
+import { markThreadsRead } from '../threads/set-read-state';
+
+/**
+ * Runs inside the transaction that records `event` as processed. A handler only queues what it wants
+ * sent, so that a rollback and replay cannot send twice.
+ */
+export async function handleEvent(services: Services, event: TelephonyEvent): Promise<void> {
+  switch (event.type) {
+    case 'smsReceived':
+      return receiveSms(services, event);
+    case 'smsSendResult':
+      return recordSmsSendResult(services, event);
+    case 'smsDeliveryResult':
+      return recordSmsDeliveryResult(services, event);
+    case 'replyRequested':
+      return queueNotificationReply(services, event);
+    case 'callReplyRequested':
+      return queueCallReply(services, event);
+    case 'markReadRequested':
+      return markThreadsRead(services, [event.threadId]);
+    case 'retryRequested':
+      return queueRetry(services, event.messageId, null);
+    case 'restarted':
+      return repostNotifications(services);
+    case 'wakeUp':
+      return; // Every run of the background task checks the timed jobs.
+  }
+}

@@ -1,0 +1,42 @@
+import type { SenderContext } from '../../database/sender-context';
+import { analyzeMessage } from '../../domain/analysis/analyze-message';
+import type { MessageAnalysis } from '../../domain/analysis/message-analysis';
+import { containsBlockedPhrase } from '../../domain/blocking/contains-blocked-phrase';
+import type { AddressedMessage } from './addressed-message';
+
+const BLOCKED_PHRASE_ANALYSIS: MessageAnalysis = {
+  category: 'spam',
+  reasons: ['blockedPhrase'],
+  oneTimeCode: null,
+  transaction: null,
+  bill: null,
+  parcel: null,
+};
+
+type Classification = { analysis: MessageAnalysis | null; isBlocked: boolean };
+
+/** Analyzes an incoming message and applies the user's blocks to it. */
+export function classifyMessage(
+  { source: { body, dateMs }, countryCode, sender, participants }: AddressedMessage,
+  { findRule, isContact, isMovedToTransactions }: SenderContext,
+  blockedPhrases: string[],
+): Classification {
+  if (sender === null) {
+    return { analysis: null, isBlocked: false };
+  }
+  if (!isContact(sender.senderKey) && containsBlockedPhrase(body, blockedPhrases)) {
+    return { analysis: BLOCKED_PHRASE_ANALYSIS, isBlocked: true };
+  }
+  const analysis = analyzeMessage({
+    sender,
+    body,
+    dateMs,
+    countryCode,
+    isMovedToTransactions: isMovedToTransactions(sender.senderKey),
+  });
+  const isBlocked =
+    findRule(sender.senderKey, analysis.category)?.isBlocked === true ||
+    (participants.kind === 'group' &&
+      findRule(participants.participantsKey, 'all')?.isBlocked === true);
+  return { analysis, isBlocked };
+}

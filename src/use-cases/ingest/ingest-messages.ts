@@ -1,0 +1,81 @@
+import { memoize } from 'es-toolkit';
+
+import { listBlockedPhrases } from '../../database/blocked-phrases';
+import { insertMessages, type MessageSource } from '../../database/messages/insert-messages';
+import { reconcileMessages } from '../../database/messages/reconcile-messages';
+import { loadSenderContext } from '../../database/sender-context';
+import { createMissingThreads, resolveRoute } from '../../database/threads/route-messages';
+import { parseAddress } from '../../domain/addresses/parse-address';
+import { getImportedStatus } from '../../domain/messages/message-status';
+import { resolveParticipants } from '../../domain/threads/resolve-participants';
+import type { Services } from '../../services/services';
+import { runInTransaction } from '../concurrency/run-in-transaction';
+import type { AddressedMessage } from './addressed-message';
+import { classifyMessage } from './classify-message';
+import { learnOwnSenderKeys } from './learn-own-sender-keys';
+import { linkKnownMessages } from './link-known-messages';
+
+/**
+ * The write path of import, catch-up, live receive and restore. It is idempotent on `systemId`, and
+ * never notifies or sends. Resolves to the ids of the messages that were new.
+ */
+export function ingestMessages(services: Services, sources: MessageSource[]): Promise<number[]> {
+  return runInTransaction(services, async (transactionServices) => {
+    const { database } = transactionServices;
+    const nonDraftSources = sources.filter(({ box }) => box !== 'draft');
+    const newSources = await reconcileMessages(database, nonDraftSources);
+    if (newSources.length === 0) {
+      return [];
+    }
+    const messages = await resolveAddresses(transactionServices, newSources);
+    return insertNewMessages(transactionServices, await linkKnownMessages(database, messages));
+  });
+}
+
+async function resolveAddresses(
+  services: Services,
+  sources: MessageSource[],
+): Promise<AddressedMessage[]> {
+  const ownSenderKeys = await learnOwnSenderKeys(services, sources);
+  const getCountryCode = memoize((subId: number | null) =>
+    services.telephony.getCountryCode(subId),
+  );
+  return sources.map((source) => {
+    const countryCode = getCountryCode(source.subId);
+    const sender = source.box === 'inbox' ? parseAddress(source.sender ?? '', countryCode) : null;
+    const participants = resolveParticipants(sender, source.recipients, countryCode, ownSenderKeys);
+    return { source, countryCode, sender, participants };
+  });
+}
+
+async function insertNewMessages(
+  { database }: Services,
+  messages: AddressedMessage[],
+): Promise<number[]> {
+  const blockedPhrases = await listBlockedPhrases(database);
+  const senderContext = await loadSenderContext(database, [
+    ...messages.map(({ participants }) => participants.participantsKey),
+    ...messages.map(({ sender }) => sender?.senderKey ?? ''),
+  ]);
+  const routedMessages = messages.map((message) => {
+    const { analysis, isBlocked } = classifyMessage(message, senderContext, blockedPhrases);
+    const route = resolveRoute(message.participants, analysis?.category ?? null, senderContext);
+    return { message, analysis, isBlocked, route };
+  });
+  const getThreadId = await createMissingThreads(
+    database,
+    routedMessages.map(({ route }) => route),
+  );
+  return insertMessages(
+    database,
+    routedMessages.map(({ message: { source, sender }, analysis, isBlocked, route }) => ({
+      source,
+      dateMs: source.dateMs,
+      threadId: getThreadId(route),
+      status: getImportedStatus(source),
+      senderKey: sender?.senderKey ?? null,
+      analysis,
+      isBlocked,
+    })),
+  );
+}

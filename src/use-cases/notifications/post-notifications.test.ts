@@ -1,0 +1,119 @@
+import { createTestPhone } from '../../../test/create-test-phone';
+import {
+  BANK_ADDRESS,
+  DEBIT_BODY,
+  OFFER_BODY,
+  PERSON_ADDRESS,
+  receiveSms,
+  SCAM_BODY,
+  sendSms,
+} from '../../../test/messaging-steps';
+import { updateSettings } from '../../database/settings';
+import { runBackgroundTask } from '../events/run-background-task';
+import { syncMessages } from '../sync/sync-messages';
+import { markThreadsRead } from '../threads/set-read-state';
+import { updateThreads } from '../threads/update-threads';
+import { focusedThreadIdAtom } from '../threads/visible-thread';
+
+test.each([
+  ['people', PERSON_ADDRESS, 'Dinner?'],
+  ['transactions', BANK_ADDRESS, DEBIT_BODY],
+  ['unknown', '+919800000002', 'Hello'],
+])('notifies on the %s channel', async (channel, address, body) => {
+  const phone = await createTestPhone();
+  phone.contacts.addContact({ name: 'Ananya', address: PERSON_ADDRESS });
+
+  await receiveSms(phone, address, body);
+
+  expect(phone.notifier.postedNotifications).toMatchObject([{ channel, isSilent: false }]);
+});
+
+test('does not notify for an offer', async () => {
+  const phone = await createTestPhone();
+
+  await receiveSms(phone, BANK_ADDRESS, OFFER_BODY);
+
+  expect(phone.notifier.postedNotifications).toEqual([]);
+});
+
+test('does not notify for a scam inside a People thread', async () => {
+  const phone = await createTestPhone();
+  await sendSms(phone, PERSON_ADDRESS, 'Hello');
+
+  await receiveSms(phone, PERSON_ADDRESS, SCAM_BODY);
+
+  expect(phone.notifier.postedNotifications).toEqual([]);
+});
+
+test('does not notify for a muted thread', async () => {
+  const phone = await createTestPhone();
+  const { thread } = await sendSms(phone, PERSON_ADDRESS, 'Hello');
+  await updateThreads(phone, [thread.id], { isMuted: true });
+
+  await receiveSms(phone, PERSON_ADDRESS, 'Hi');
+
+  expect(phone.notifier.postedNotifications).toEqual([]);
+});
+
+test('offers to copy a one-time code', async () => {
+  const phone = await createTestPhone();
+
+  await receiveSms(phone, BANK_ADDRESS, '730154 is your OTP. Never share it.');
+
+  expect(phone.notifier.postedNotifications[0].content.copyAction.text).toBe('730154');
+});
+
+test('notifies when catch-up imports the message before its event', async () => {
+  const phone = await createTestPhone();
+  await phone.receiveSms({ address: PERSON_ADDRESS, body: 'Hello' });
+  await syncMessages(phone);
+
+  await runBackgroundTask(phone);
+
+  expect(phone.notifier.postedNotifications).toHaveLength(1);
+});
+
+test.each([
+  ['marks a message read in the visible thread', true, 0],
+  ['notifies for the open thread while the screen is off', false, 1],
+])('%s', async (_description, isActive, expectedCount) => {
+  const phone = await createTestPhone();
+  const { message } = await sendSms(phone, PERSON_ADDRESS, 'Hello');
+  phone.store.set(focusedThreadIdAtom, message.threadId);
+  phone.appActivity.setActive(isActive);
+
+  const { thread } = await receiveSms(phone, PERSON_ADDRESS, 'Hi');
+
+  expect(thread.unreadCount).toBe(expectedCount);
+  expect(phone.notifier.postedNotifications).toHaveLength(expectedCount);
+});
+
+test('clears the notification when its thread is read', async () => {
+  const phone = await createTestPhone();
+  const { thread } = await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+
+  await markThreadsRead(phone, [thread.id]);
+
+  expect(phone.notifier.getState().threadNotifications).toEqual([]);
+});
+
+test('silently restores notifications after a reboot', async () => {
+  const phone = await createTestPhone();
+  await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+
+  await phone.rebootPhone();
+  await runBackgroundTask(phone);
+
+  expect(phone.notifier.getState().threadNotifications).toMatchObject([{ isSilent: true }]);
+});
+
+test('shows the pop-up while another app is in front', async () => {
+  const phone = await createTestPhone();
+  phone.permissions.setStatus('overlay', 'granted');
+  await updateSettings(phone.database, { isPopupEnabled: true });
+  phone.appActivity.setActive(false);
+
+  await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+
+  expect(phone.popup.getMessage()).toMatchObject({ content: { text: 'Hello', canReply: true } });
+});

@@ -1,0 +1,48 @@
+import { findMessage, findMessageId } from '../../database/messages/get-messages';
+import type { MessageSource } from '../../database/messages/insert-messages';
+import { insertNotification } from '../../database/notifications';
+import { findThread } from '../../database/threads/get-threads';
+import { setThreadFlags } from '../../database/threads/set-thread-flags';
+import { isSpam, shouldNotify } from '../../domain/messages/message-sorting';
+import { createSystemMessage } from '../../domain/messages/system-message';
+import type { TelephonyEventOf } from '../../services/event-queue';
+import type { Services } from '../../services/services';
+import { ingestMessages } from '../ingest/ingest-messages';
+import { syncContact } from '../sync/sync-contacts';
+
+export async function receiveSms(
+  services: Services,
+  { address, body, timestamp, subId, systemId }: TelephonyEventOf<'smsReceived'>,
+): Promise<void> {
+  const message = createSystemMessage({
+    box: 'inbox',
+    sender: address,
+    body,
+    dateMs: timestamp,
+    subId,
+  });
+  await receiveMessage(services, { ...message, systemId });
+}
+
+/** Stores a message that has just arrived, and records its notification. */
+export async function receiveMessage(services: Services, source: MessageSource): Promise<void> {
+  const { database } = services;
+  if (source.sender !== null) {
+    await syncContact(services, source.sender);
+  }
+  const [newMessageId] = await ingestMessages(services, [source]);
+  // Catch-up may have imported the row before its event was processed.
+  const messageId = newMessageId ?? (await findMessageId(database, source.systemId ?? ''));
+  const message = messageId === null ? null : await findMessage(database, messageId);
+  const thread = message && (await findThread(database, message.threadId));
+  if (message === null || thread === null) {
+    return;
+  }
+
+  if (thread.isArchived && !thread.isMuted && !isSpam(thread, message)) {
+    await setThreadFlags(database, [thread.id], { isArchived: false });
+  }
+  if (!message.isRead && shouldNotify(thread, message)) {
+    await insertNotification(database, message.id);
+  }
+}

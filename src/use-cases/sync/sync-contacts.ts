@@ -1,0 +1,62 @@
+import { isEqual, union } from 'es-toolkit';
+
+import { getContacts, replaceContacts } from '../../database/contacts';
+import { listSenderThreadIds } from '../../database/threads/get-threads';
+import { rerouteThread } from '../../database/threads/reroute-thread';
+import { parseAddress } from '../../domain/addresses/parse-address';
+import type { Contact } from '../../domain/threads/thread';
+import type { ContactNumber } from '../../services/contacts';
+import type { Services } from '../../services/services';
+import { runInTransaction } from '../concurrency/run-in-transaction';
+
+type ContactServices = Pick<Services, 'contacts' | 'database' | 'telephony'>;
+
+/** Mirrors the phone's contacts, and moves the threads of added and removed ones. */
+export async function syncContacts(services: ContactServices): Promise<void> {
+  const contacts = await indexBySenderKey(services, await services.contacts.listContactNumbers());
+  await runInTransaction(services, async (transactionServices) =>
+    applyChanges(transactionServices, await getContacts(transactionServices.database), contacts),
+  );
+}
+
+/** Mirrors one sender, who may have been saved since the app was last open. */
+export async function syncContact(services: ContactServices, address: string): Promise<void> {
+  const contactNumber = await services.contacts.findContactNumber(address);
+  if (contactNumber !== null) {
+    const contacts = await indexBySenderKey(services, [contactNumber]);
+    const storedContacts = await getContacts(services.database, [...contacts.keys()]);
+    await applyChanges(services, storedContacts, contacts);
+  }
+}
+
+/** A number saved without a calling code gets a key for the country of each SIM. */
+async function indexBySenderKey(
+  { telephony }: ContactServices,
+  contactNumbers: ContactNumber[],
+): Promise<Map<string, Contact>> {
+  const subIds = (await telephony.listSubscriptions()).map(({ subId }) => subId);
+  const countryCodes = new Set([null, ...subIds].map((subId) => telephony.getCountryCode(subId)));
+  const contacts = new Map<string, Contact>();
+  for (const countryCode of countryCodes) {
+    for (const { address, name, label, photoUri } of contactNumbers) {
+      contacts.set(parseAddress(address, countryCode).senderKey, { name, label, photoUri });
+    }
+  }
+  return contacts;
+}
+
+async function applyChanges(
+  { database }: ContactServices,
+  storedContacts: Map<string, Contact>,
+  contacts: Map<string, Contact>,
+): Promise<void> {
+  const changedKeys = union([...storedContacts.keys()], [...contacts.keys()]).filter(
+    (senderKey) => !isEqual(storedContacts.get(senderKey), contacts.get(senderKey)),
+  );
+  if (changedKeys.length > 0) {
+    await replaceContacts(database, changedKeys, contacts);
+    for (const threadId of await listSenderThreadIds(database, changedKeys)) {
+      await rerouteThread(database, threadId);
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import { sumBy } from 'es-toolkit';
+
+import { getImportedChecksums, saveImportedChecksum } from '../../database/imported-ranges';
+import type { MessageRange } from '../../services/message-store';
+import type { Services } from '../../services/services';
+import { createProcessLock } from '../concurrency/create-process-lock';
+import { runInTransaction } from '../concurrency/run-in-transaction';
+import { ingestMessages } from '../ingest/ingest-messages';
+import { syncStatusAtom } from './sync-status';
+
+/** A range is one transaction, so this bounds how long a send or a screen waits for an import. */
+const RANGE_SIZE = 200;
+
+const runExclusively = createProcessLock();
+
+/**
+ * Imports, newest first, each range of the system store that changed since it was last read. That
+ * covers the first import, its resumption and catch-up. It never deletes, because Android also hides
+ * rows that still exist.
+ */
+export function syncMessages(services: Services): Promise<void> {
+  return runExclusively(services, async () => {
+    try {
+      await importRanges(services, await listChangedRanges(services));
+      services.store.set(syncStatusAtom, { state: 'idle' });
+    } catch (error) {
+      services.store.set(syncStatusAtom, { state: 'failed' });
+      throw error;
+    }
+  });
+}
+
+async function listChangedRanges({
+  database,
+  messageStore,
+  permissions,
+}: Services): Promise<MessageRange[]> {
+  if ((await permissions.getStatus('sms')) !== 'granted') {
+    return [];
+  }
+  const ranges = await messageStore.listRanges(RANGE_SIZE);
+  const importedChecksums = await getImportedChecksums(database);
+  return ranges
+    .filter(({ rangeKey, checksum }) => importedChecksums.get(rangeKey) !== checksum)
+    .sort((first, second) => second.newestDateMs - first.newestDateMs);
+}
+
+async function importRanges(services: Services, ranges: MessageRange[]): Promise<void> {
+  const totalCount = sumBy(ranges, ({ messageCount }) => messageCount);
+  let importedCount = 0;
+  for (const { rangeKey, checksum, messageCount } of ranges) {
+    services.store.set(syncStatusAtom, { state: 'importing', importedCount, totalCount });
+    await runInTransaction(services, async (transactionServices) => {
+      // Reading inside the transaction keeps a message that the user deletes from coming back.
+      await ingestMessages(transactionServices, await services.messageStore.listMessages(rangeKey));
+      await saveImportedChecksum(transactionServices.database, rangeKey, checksum);
+    });
+    importedCount += messageCount;
+  }
+}

@@ -1,0 +1,57 @@
+import { chunk } from 'es-toolkit';
+
+import { deleteEmptyThreads, deleteMessageRows } from '../../database/messages/delete-message-rows';
+import {
+  listReferences,
+  listThreadReferences,
+  toSystemIds,
+} from '../../database/messages/message-references';
+import type { Services } from '../../services/services';
+import { runInTransaction } from '../concurrency/run-in-transaction';
+import { refreshThreadNotifications } from '../notifications/post-notifications';
+import { syncMessages } from '../sync/sync-messages';
+import { syncStatusAtom } from '../sync/sync-status';
+
+const BATCH_SIZE = 200;
+
+/** Without the role the system store keeps its rows, and catch-up would import them again. */
+export type DeleteResult = 'deleted' | 'notDefaultApp';
+
+export async function deleteMessages(
+  services: Services,
+  messageIds: number[],
+): Promise<DeleteResult> {
+  if (!(await services.smsRole.isHeld())) {
+    return 'notDefaultApp';
+  }
+  for (const batchIds of chunk(messageIds, BATCH_SIZE)) {
+    await runInTransaction(services, async (transactionServices) => {
+      const references = await listReferences(transactionServices.database, batchIds);
+      await deleteMessageRows(transactionServices.database, batchIds);
+      await services.messageStore.deleteMessages(toSystemIds(references));
+      const threadIds = new Set(references.map(({ threadId }) => threadId));
+      await refreshThreadNotifications(transactionServices, [...threadIds]);
+    });
+  }
+  return 'deleted';
+}
+
+/** Deletes the threads with their drafts and schedules. A message that arrives meanwhile stays. */
+export async function deleteThreads(
+  services: Services,
+  threadIds: number[],
+): Promise<DeleteResult> {
+  if (services.store.get(syncStatusAtom).state === 'importing') {
+    await syncMessages(services); // The rest of the import would bring the threads back.
+  }
+  const references = await listThreadReferences(services.database, threadIds);
+  const result = await deleteMessages(
+    services,
+    references.map(({ id }) => id),
+  );
+  if (result === 'deleted') {
+    await deleteEmptyThreads(services.database, threadIds);
+    await services.notifier.removeShortcuts(threadIds);
+  }
+  return result;
+}

@@ -1,0 +1,14 @@
+import { atom } from 'jotai/vanilla';
+
+import type { Services } from '../../services/services';
+
+/** Set by the thread screen while it has the focus and the app is unlocked. */
+export const focusedThreadIdAtom = atom<number | null>(null);
+
+/** A focused thread is not visible while the screen is off or another app is in front. */
+export function isThreadVisible(
+  { appActivity, store }: Pick<Services, 'appActivity' | 'store'>,
+  threadId: number,
+): boolean {
+  return appActivity.isActive() && store.get(focusedThreadIdAtom) === threadId;
+}

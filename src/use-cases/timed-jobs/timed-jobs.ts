@@ -1,0 +1,5 @@
+import { sendTimeoutJob } from '../sending/send-timeout-job';
+import type { TimedJob } from './timed-job';
+
+/** In the order in which due jobs run: the slowest is last. */
+export const TIMED_JOBS: TimedJob[] = [sendTimeoutJob];
