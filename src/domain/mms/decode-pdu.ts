@@ -1,0 +1,167 @@
+import { decodeBody } from './decode-body';
+import { MalformedPduError } from './malformed-pdu-error';
+import { HEADER_CODES, MESSAGE_TYPES, STATUS_OK, type Expiry, type Pdu } from './pdu';
+import { HIGH_BIT, WspReader, type WspValue } from './wsp-reader';
+import { toInteger, toText, toToken } from './wsp-values';
+
+const MAX_MESSAGE_TYPE = 151;
+const MAX_HEADER_COUNT = 2000;
+const ADDRESS_PRESENT_TOKEN = 128;
+const RELATIVE_TIME_TOKEN = 129;
+
+/** The fields without which a PDU cannot be acted on. Carriers omit other mandatory headers. */
+const REQUIRED_FIELDS: Record<number, (keyof Pdu)[]> = {
+  [MESSAGE_TYPES.sendConfirmation]: ['responseStatus'],
+  [MESSAGE_TYPES.notification]: ['contentLocation'],
+  [MESSAGE_TYPES.notificationResponse]: ['transactionId', 'status'],
+  [MESSAGE_TYPES.acknowledgement]: ['transactionId'],
+  [MESSAGE_TYPES.deliveryReport]: ['messageId', 'status'],
+  [MESSAGE_TYPES.outgoingReadReport]: ['messageId'],
+  [MESSAGE_TYPES.incomingReadReport]: ['messageId'],
+};
+
+/** Decodes a PDU of any type in linear time. Throws only `MalformedPduError`. */
+export function decodePdu(bytes: Uint8Array): Pdu {
+  const reader = new WspReader(bytes);
+  const pdu = createEmptyPdu(readMessageType(reader));
+  for (let headerCount = 0; reader.hasBytes(); headerCount += 1) {
+    if (headerCount > MAX_HEADER_COUNT) {
+      throw reader.createError(`header count exceeds ${MAX_HEADER_COUNT}`);
+    }
+    if (reader.peekByte() === 0) {
+      // Some carriers pad a notification with null bytes.
+      break;
+    }
+    const header = toToken(reader.readValue());
+    const value = reader.readValue();
+    if (header === HEADER_CODES.contentType) {
+      // Content-Type is always the last header.
+      return checkRequiredFields({ ...pdu, parts: decodeBody(value, reader) });
+    }
+    setHeader(pdu, header, value);
+  }
+  if (isBodyRequired(pdu)) {
+    throw reader.createError('data ends before the Content-Type header');
+  }
+  return checkRequiredFields(pdu);
+}
+
+/** Like `decodePdu`, but returns null for a malformed PDU. */
+export function tryDecodePdu(bytes: Uint8Array): Pdu | null {
+  try {
+    return decodePdu(bytes);
+  } catch (error) {
+    if (error instanceof MalformedPduError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+function readMessageType(reader: WspReader): number {
+  if (reader.readByte() !== HIGH_BIT + HEADER_CODES.messageType) {
+    throw new MalformedPduError('first header is not X-Mms-Message-Type');
+  }
+  const messageType = reader.readByte();
+  if (messageType < MESSAGE_TYPES.sendRequest || messageType > MAX_MESSAGE_TYPE) {
+    throw new MalformedPduError(`unknown messageType=${messageType}`);
+  }
+  return messageType;
+}
+
+function createEmptyPdu(messageType: number): Pdu {
+  return {
+    messageType,
+    transactionId: null,
+    messageId: null,
+    from: null,
+    to: [],
+    cc: [],
+    subject: null,
+    contentLocation: null,
+    messageSizeBytes: null,
+    expiry: null,
+    status: null,
+    responseStatus: null,
+    retrieveStatus: null,
+    parts: [],
+  };
+}
+
+function setHeader(pdu: Pdu, header: string | number, value: WspValue): void {
+  switch (header) {
+    case HEADER_CODES.transactionId:
+      pdu.transactionId = toText(value);
+      break;
+    case HEADER_CODES.messageId:
+      pdu.messageId = toText(value);
+      break;
+    case HEADER_CODES.from:
+      pdu.from = toSender(value);
+      break;
+    case HEADER_CODES.to:
+      pdu.to.push(toText(value));
+      break;
+    case HEADER_CODES.cc:
+      pdu.cc.push(toText(value));
+      break;
+    case HEADER_CODES.subject:
+      pdu.subject = toText(value);
+      break;
+    case HEADER_CODES.contentLocation:
+      pdu.contentLocation = toText(value) || null;
+      break;
+    case HEADER_CODES.messageSize:
+      pdu.messageSizeBytes = toInteger(value);
+      break;
+    case HEADER_CODES.expiry:
+      pdu.expiry = toExpiry(value);
+      break;
+    case HEADER_CODES.status:
+      pdu.status = toOctet(value);
+      break;
+    case HEADER_CODES.responseStatus:
+      pdu.responseStatus = toOctet(value);
+      break;
+    case HEADER_CODES.retrieveStatus:
+      pdu.retrieveStatus = toOctet(value);
+      break;
+  }
+}
+
+/** Returns null for the Insert-address-token, which asks the carrier to fill in the sender. */
+function toSender(value: WspValue): string | null {
+  if (value.form !== 'data') {
+    return toText(value) || null;
+  }
+  const { reader } = value;
+  const hasAddress = reader.hasBytes() && reader.readByte() === ADDRESS_PRESENT_TOKEN;
+  return hasAddress && reader.hasBytes() ? toText(reader.readValue()) : null;
+}
+
+function toExpiry(value: WspValue): Expiry | null {
+  if (value.form !== 'data' || !value.reader.hasBytes()) {
+    return null;
+  }
+  const isRelative = value.reader.readByte() === RELATIVE_TIME_TOKEN;
+  return { isRelative, seconds: toInteger(value.reader.readValue()) };
+}
+
+function toOctet(value: WspValue): number | null {
+  return value.form === 'octet' ? value.octet : null;
+}
+
+function isBodyRequired({ messageType, retrieveStatus }: Pdu): boolean {
+  if (messageType === MESSAGE_TYPES.retrieveConfirmation) {
+    return (retrieveStatus ?? STATUS_OK) === STATUS_OK;
+  }
+  return messageType === MESSAGE_TYPES.sendRequest;
+}
+
+function checkRequiredFields(pdu: Pdu): Pdu {
+  const missingField = REQUIRED_FIELDS[pdu.messageType]?.find((field) => pdu[field] === null);
+  if (missingField !== undefined) {
+    throw new MalformedPduError(`${missingField} is missing from messageType=${pdu.messageType}`);
+  }
+  return pdu;
+}

@@ -1,0 +1,54 @@
+import { partition, sortBy } from 'es-toolkit';
+
+import { decodeText } from './charsets';
+import { SMIL_CONTENT_TYPE, TEXT_CONTENT_TYPE } from './content-types';
+import type { Pdu, PduPart } from './pdu';
+import { decodeEncodedWords } from './transfer-encoding';
+
+const SMIL_SOURCE_PATTERN = /\bsrc\s*=\s*["'](?:cid:)?([^"']*)/gi;
+/** What phones and carriers write when the sender typed no subject. */
+const DEFAULT_SUBJECT_PATTERN = /^[(<[]?no ?subject[)>\]]?$/i;
+
+export type MmsAttachment = { contentType: string; fileName: string | null; bytes: Uint8Array };
+
+export type MmsContent = { subject: string | null; body: string; attachments: MmsAttachment[] };
+
+/** Extracts what the user sees, in the order of the SMIL presentation. */
+export function getMessageContent(pdu: Pdu): MmsContent {
+  const [smilParts, contentParts] = partition(pdu.parts, (part) => hasType(part, SMIL_CONTENT_TYPE));
+  const [textParts, mediaParts] = partition(sortByPresentation(contentParts, smilParts[0]), (part) =>
+    hasType(part, TEXT_CONTENT_TYPE),
+  );
+  const subject = decodeEncodedWords(pdu.subject ?? '').trim();
+  return {
+    subject: subject === '' || DEFAULT_SUBJECT_PATTERN.test(subject) ? null : subject,
+    body: textParts.map((part) => decodeText(part.bytes, part.charset)).join('\n'),
+    attachments: mediaParts.map(toAttachment),
+  };
+}
+
+function hasType(part: PduPart, contentType: string): boolean {
+  return part.contentType.toLowerCase() === contentType;
+}
+
+/** Parts that the presentation does not name come last. */
+function sortByPresentation(parts: PduPart[], smilPart: PduPart | undefined): PduPart[] {
+  const smil = smilPart === undefined ? '' : decodeText(smilPart.bytes, smilPart.charset);
+  const sources = Array.from(smil.matchAll(SMIL_SOURCE_PATTERN), (match) => match[1]);
+
+  function getSourceIndex({ contentId, contentLocation, fileName }: PduPart): number {
+    const names = [contentId?.replace(/^<|>$/g, ''), contentLocation ?? fileName];
+    const index = sources.findIndex((source) => names.includes(source));
+    return index === -1 ? sources.length : index;
+  }
+
+  return sortBy(parts, [getSourceIndex]);
+}
+
+function toAttachment({ contentType, fileName, contentLocation, bytes }: PduPart): MmsAttachment {
+  return {
+    contentType: contentType.toLowerCase(),
+    fileName: decodeEncodedWords(fileName ?? contentLocation ?? '') || null,
+    bytes,
+  };
+}
