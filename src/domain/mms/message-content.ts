@@ -34,15 +34,19 @@ function hasType(part: PduPart, contentType: string): boolean {
 /** Parts that the presentation does not name come last. */
 function sortByPresentation(parts: PduPart[], smilPart: PduPart | undefined): PduPart[] {
   const smil = smilPart === undefined ? '' : decodeText(smilPart.bytes, smilPart.charset);
-  const sources = Array.from(smil.matchAll(SMIL_SOURCE_PATTERN), (match) => match[1]);
+  const offsetsBySource = new Map<string | null | undefined, number>(
+    Array.from(smil.matchAll(SMIL_SOURCE_PATTERN), (match) => [match[1], match.index]),
+  );
 
-  function getSourceIndex({ contentId, contentLocation, fileName }: PduPart): number {
-    const names = [contentId?.replace(/^<|>$/g, ''), contentLocation ?? fileName];
-    const index = sources.findIndex((source) => names.includes(source));
-    return index === -1 ? sources.length : index;
+  function getSourceOffset({ contentId, contentLocation, fileName }: PduPart): number {
+    return (
+      offsetsBySource.get(contentId?.replace(/^<|>$/g, '')) ??
+      offsetsBySource.get(contentLocation ?? fileName) ??
+      smil.length
+    );
   }
 
-  return sortBy(parts, [getSourceIndex]);
+  return sortBy(parts, [getSourceOffset]);
 }
 
 function toAttachment({ contentType, fileName, contentLocation, bytes }: PduPart): MmsAttachment {

@@ -1,0 +1,162 @@
+import { buildBytes, buildData, buildPart, buildRetrieveConfirmation } from '../../../test/pdu-builders';
+import { decodePdu } from './decode-pdu';
+
+const TEXT_PLAIN = 0x83;
+const IMAGE_JPEG = 0x9e;
+const MULTIPART_MIXED = 0xa3;
+const NOTIFICATION = buildBytes(0x8c, 0x82, 0x98, 'T1\0', 0x8d, 0x92, 0x83, 'http://mms.example/1\0');
+
+function decodeHeaders(...headers) {
+  return decodePdu(buildRetrieveConfirmation(headers));
+}
+
+function decodeParts(...parts) {
+  return decodePdu(buildRetrieveConfirmation([], parts)).parts;
+}
+
+describe('headers', () => {
+  test('decodes a notification', () => {
+    const bytes = buildBytes(NOTIFICATION, 0x89, buildData(0x80, '+1555/TYPE=PLMN\0'), 0x8e, buildData(1, 2));
+
+    expect(decodePdu(bytes)).toMatchObject({
+      messageType: 130,
+      transactionId: 'T1',
+      contentLocation: 'http://mms.example/1',
+      from: '+1555/TYPE=PLMN',
+      messageSizeBytes: 258,
+    });
+  });
+
+  test.each([
+    [0x80, false],
+    [0x81, true],
+  ])('decodes expiry token %i as isRelative=%s', (token, isRelative) => {
+    const bytes = buildBytes(NOTIFICATION, 0x88, buildData(token, buildData(1, 0)));
+
+    expect(decodePdu(bytes).expiry).toEqual({ isRelative, seconds: 256 });
+  });
+
+  test('ignores null padding after the last header', () => {
+    expect(decodePdu(buildBytes(NOTIFICATION, 0x81, 0, 0))).toEqual(decodePdu(NOTIFICATION));
+  });
+
+  test('decodes the insert-address token as no sender', () => {
+    expect(decodeHeaders(0x89, buildData(0x81)).from).toBeNull();
+  });
+
+  test('collects repeated To and Cc headers', () => {
+    expect(decodeHeaders(0x97, 'a\0', 0x82, 'b\0', 0x97, 'c\0')).toMatchObject({ to: ['a', 'c'], cc: ['b'] });
+  });
+
+  test.each([
+    ['an octet', [0xbf, 0x81]],
+    ['text', [0xb7, 'com.example\0']],
+    ['data with a long length', [0xa0, buildData('x'.repeat(40))]],
+    ['a textual name', ['X-Carrier\0', 'value\0']],
+  ])('skips an unknown header with %s', (_form, header) => {
+    expect(decodeHeaders(...header, 0x96, 'Hi\0').subject).toBe('Hi');
+  });
+
+  test.each([
+    ['quoted UTF-8', buildData(0xea, 0x7f, 'नमस्ते\0'), 'नमस्ते'],
+    ['UTF-8 without a charset', buildBytes(0x7f, 'Привет\0'), 'Привет'],
+    ['a length without a charset', buildData('Hi\0'), 'Hi'],
+    ['any-charset', buildData(0x80, 'Hi\0'), 'Hi'],
+    ['a charset name', buildData('ISO-8859-1\0', 'caf', 0xe9, 0), 'café'],
+    ['UCS-2', buildData(buildData(0x03, 0xe8), 0, 'H', 0, 'i', 0), 'Hi'],
+    ['little-endian UTF-16', buildData(buildData(0x03, 0xf7), 0x7f, 0xff, 0xfe, 'H\0i\0\0\0'), 'Hi'],
+    ['no text', buildData(0xea, 0), ''],
+  ])('decodes a subject in %s', (_form, value, expected) => {
+    expect(decodeHeaders(0x96, value).subject).toBe(expected);
+  });
+
+  test('accepts a retrieve error without a body', () => {
+    expect(decodePdu(buildBytes(0x8c, 0x84, 0x99, 0xe2)).retrieveStatus).toBe(226);
+  });
+});
+
+describe('parts', () => {
+  test.each([
+    ['a short integer', IMAGE_JPEG, 'image/jpeg'],
+    ['a long integer', buildData(buildData(0x20)), 'image/png'],
+    ['an unassigned number', 0xfe, 'application/octet-stream'],
+    ['text', 'video/mp4\0', 'video/mp4'],
+    ['text with parameters', 'audio/amr; rate=8000\0', 'audio/amr'],
+  ])('decodes a content type written as %s', (_form, value, expected) => {
+    expect(decodeParts(buildPart([value], 'x'))).toMatchObject([{ contentType: expected }]);
+  });
+
+  test.each([
+    ['the name parameter', [buildData(IMAGE_JPEG, 0x85, 'a.jpg\0')]],
+    ['the WSP 1.4 filename parameter', [buildData(IMAGE_JPEG, 0x98, '"a.jpg"\0')]],
+    ['an untyped parameter', [buildData(IMAGE_JPEG, 'Name\0', 'a.jpg\0')]],
+    ['a parameter after a Q-value', [buildData(IMAGE_JPEG, 0x80, 0x33, 0x85, 'a.jpg\0')]],
+    ['Content-Disposition', [IMAGE_JPEG, 0xae, buildData(0x81, 0x86, 'a.jpg\0')]],
+    ['a textual header', [IMAGE_JPEG, 'Content-Disposition\0', 'inline; filename="a.jpg"\0']],
+  ])('reads the file name from %s', (_source, headers) => {
+    expect(decodeParts(buildPart(headers, 'x'))).toMatchObject([{ fileName: 'a.jpg' }]);
+  });
+
+  test('keeps the data of a part with a malformed header', () => {
+    const [part] = decodeParts(buildPart([IMAGE_JPEG, 0x8e, 'unterminated'], 'photo'));
+
+    expect(part.bytes).toEqual(buildBytes('photo'));
+  });
+
+  test.each([
+    ['base64', 'Y2Fm\r\nw6k='],
+    ['Quoted-Printable', 'ca=\r\nf=C3=a9'],
+    ['8bit', 'café'],
+  ])('applies the transfer encoding %s', (encoding, data) => {
+    const [part] = decodeParts(buildPart([TEXT_PLAIN, 'Content-Transfer-Encoding\0', encoding, 0], data));
+
+    expect(part.bytes).toEqual(buildBytes('café'));
+  });
+
+  test('flattens a nested multipart', () => {
+    const nestedPart = buildPart([MULTIPART_MIXED], buildBytes(1, buildPart([IMAGE_JPEG], 'x')));
+
+    expect(decodeParts(nestedPart, buildPart([TEXT_PLAIN], 'y'))).toMatchObject([
+      { contentType: 'image/jpeg' },
+      { contentType: 'text/plain' },
+    ]);
+  });
+
+  test('reads to the end when the entry count is zero', () => {
+    const bytes = buildBytes(buildRetrieveConfirmation([]), buildPart([TEXT_PLAIN], 'x'));
+
+    expect(decodePdu(bytes).parts).toHaveLength(1);
+  });
+
+  test('decodes a body that is not a multipart as one part', () => {
+    expect(decodePdu(buildBytes(0x8c, 0x84, 0x84, TEXT_PLAIN, 'Hi')).parts).toMatchObject([
+      { contentType: 'text/plain', bytes: buildBytes('Hi') },
+    ]);
+  });
+});
+
+describe('errors', () => {
+  const BODY_START = buildBytes(0x8c, 0x84, 0x84, MULTIPART_MIXED);
+
+  test.each([
+    ['data ends inside a value at offset=0', buildBytes()],
+    ['first header is not X-Mms-Message-Type', buildBytes('<html>')],
+    ['unknown messageType=255', buildBytes(0x8c, 0xff)],
+    ['contentLocation is missing', buildBytes(0x8c, 0x82)],
+    ['data ends before the Content-Type header', buildBytes(0x8c, 0x84)],
+    ['uintvar exceeds 5 bytes', buildBytes(BODY_START, new Uint8Array(6).fill(0xff))],
+    ['byteCount=4294967295 exceeds', buildBytes(BODY_START, 1, 1, 0x8f, 0xff, 0xff, 0xff, 0x7f, TEXT_PLAIN)],
+    ['part count exceeds 1000', buildBytes(BODY_START, 0, ...Array(1001).fill(buildPart([TEXT_PLAIN], '')))],
+  ])('reports "%s"', (expected, bytes) => {
+    expect(() => decodePdu(bytes)).toThrow(expected);
+  });
+
+  test('refuses multiparts nested more than 8 levels deep', () => {
+    let part = buildPart([TEXT_PLAIN], 'x');
+    for (let depth = 0; depth < 8; depth += 1) {
+      part = buildPart([MULTIPART_MIXED], buildBytes(1, part));
+    }
+
+    expect(() => decodeParts(part)).toThrow('multipart nesting exceeds 8 levels');
+  });
+});

@@ -1,0 +1,99 @@
+import { applyReactions } from './apply-reactions';
+
+const MAYA = '+14155550101';
+const OMAR = '+14155550102';
+const PHOTO = { uri: 'content://mms/part/1', contentType: 'image/jpeg', fileName: null, sizeBytes: 1 };
+
+function buildMessage(body, overrides = {}) {
+  return { body, senderKey: MAYA, status: 'received', attachments: [], ...overrides };
+}
+
+function applyToBodies(...bodies) {
+  return applyReactions(bodies.map((body) => buildMessage(body)));
+}
+
+test.each([
+  ['Loved “See you at 7”', '❤️'],
+  ['Liked "See you at 7"', '👍'],
+  ['Disliked “See you at 7”', '👎'],
+  ['Laughed at “See you at 7”', '😂'],
+  ['Emphasised “See you at 7”', '‼️'],
+  ['Questioned “See you at 7”', '❓'],
+  ['Reacted 👩🏽‍🚀 to “See you at 7”', '👩🏽‍🚀'],
+  ['Reacted 🇮🇳 to “See you at 7”', '🇮🇳'],
+  ['\u200a\u200b👍\u200b to “\u200aSee you at 7\u200a”\u200a', '👍'],
+  ['Loved “See you…”', '❤️'],
+  ['😮 to "See you ..."', '😮'],
+])('moves %j onto the quoted message', (reactionText, emoji) => {
+  expect(applyToBodies('See you at 7', reactionText)).toMatchObject([
+    { body: 'See you at 7', reactions: [{ emoji, senderKey: MAYA }] },
+  ]);
+});
+
+test.each([
+  'Loved “Another message”',
+  'Loved “See you”',
+  'Loved “…”',
+  'Reply to “See you at 7”',
+  'Removed Sam from “See you at 7”',
+  'Loved “See you at 7” so much',
+  'Loved an image',
+])('keeps %j as a message', (text) => {
+  expect(applyToBodies('See you at 7', text)).toMatchObject([{ reactions: [] }, { body: text }]);
+});
+
+test.each([
+  ['Loved “Hi”', 'Removed a heart from “Hi”'],
+  ['Reacted 🎉 to “Hi”', 'Removed 🎉 from “Hi”'],
+  ['\u200b👍\u200b to “Hi”', '\u200aRemoved \u200c👍\u200c from “\u200aHi\u200a”\u200a'],
+])('removes %j after %j', (reactionText, removalText) => {
+  expect(applyToBodies('Hi', reactionText, removalText)).toMatchObject([{ reactions: [] }]);
+});
+
+test('keeps a new reaction when the removal of the old one arrives after it', () => {
+  const [message] = applyToBodies('Hi', 'Liked “Hi”', 'Loved “Hi”', 'Removed a like from “Hi”');
+
+  expect(message.reactions).toEqual([{ emoji: '❤️', senderKey: MAYA }]);
+});
+
+test('keeps one reaction for each sender', () => {
+  const [message] = applyReactions([
+    buildMessage('Hi'),
+    buildMessage('Liked “Hi”'),
+    buildMessage('Liked “Hi”', { senderKey: OMAR }),
+    buildMessage('Loved “Hi”'),
+  ]);
+
+  expect(message.reactions).toEqual([
+    { emoji: '👍', senderKey: OMAR },
+    { emoji: '❤️', senderKey: MAYA },
+  ]);
+});
+
+test('selects the newest earlier message with the quoted body', () => {
+  const messages = applyToBodies('OK', 'OK', 'Liked “OK”', 'OK');
+
+  expect(messages.map(({ reactions }) => reactions.length)).toEqual([0, 1, 0]);
+});
+
+test('matches a quote with line breaks and quotation marks', () => {
+  expect(applyToBodies('She said\n“yes”', 'Loved “She said\n“yes””')).toHaveLength(1);
+});
+
+test('moves a reaction to an image onto the photo directly before it', () => {
+  const messages = applyReactions([buildMessage('', { attachments: [PHOTO] }), buildMessage('Loved an image')]);
+
+  expect(messages).toMatchObject([{ reactions: [{ emoji: '❤️' }] }]);
+});
+
+test('keeps a reaction to an image as a message after two photos', () => {
+  const photoMessage = buildMessage('', { attachments: [PHOTO] });
+
+  expect(applyReactions([photoMessage, photoMessage, buildMessage('Loved an image')])).toHaveLength(3);
+});
+
+test('keeps a failed outgoing message that reads like a reaction', () => {
+  const failedMessage = buildMessage('Loved “Hi”', { senderKey: null, status: 'failed' });
+
+  expect(applyReactions([buildMessage('Hi'), failedMessage])).toHaveLength(2);
+});
