@@ -2,7 +2,12 @@ import { encodeMessage, encodePdu } from '../../src/domain/mms/encode-pdu';
 import type { MmsContent } from '../../src/domain/mms/message-content';
 import { HEADER_CODES, MESSAGE_TYPES, STATUS_OK } from '../../src/domain/mms/pdu';
 import { toPduAddress } from '../../src/domain/mms/pdu-address';
-import { encodeField, encodeText, encodeTextWithCharset, encodeWithLength } from '../../src/domain/mms/wsp-writer';
+import {
+  encodeField,
+  encodeText,
+  encodeTextWithCharset,
+  encodeWithLength,
+} from '../../src/domain/mms/wsp-writer';
 
 const ADDRESS_PRESENT_TOKEN = 128;
 const RELATIVE_TIME_TOKEN = 129;
@@ -28,7 +33,10 @@ export function encodeNotification(transactionId: string, notification: Notifica
   ]);
 }
 
-export function encodeRetrieveConfirmation(transactionId: string, message: CarrierMessage): Uint8Array {
+export function encodeRetrieveConfirmation(
+  transactionId: string,
+  message: CarrierMessage,
+): Uint8Array {
   return encodePdu(MESSAGE_TYPES.retrieveConfirmation, transactionId, [
     encodeField(HEADER_CODES.messageId, encodeText(`${transactionId}@mms.example`)),
     encodeField(HEADER_CODES.retrieveStatus, [STATUS_OK]),
@@ -43,14 +51,22 @@ export function encodeRetrieveError(transactionId: string, retrieveStatus: numbe
   ]);
 }
 
-export function encodeSendConfirmation(transactionId: string, responseStatus: number, mmsMessageId: string): Uint8Array {
+export function encodeSendConfirmation(
+  transactionId: string,
+  responseStatus: number,
+  mmsMessageId: string,
+): Uint8Array {
   return encodePdu(MESSAGE_TYPES.sendConfirmation, transactionId, [
     encodeField(HEADER_CODES.responseStatus, [responseStatus]),
     encodeField(HEADER_CODES.messageId, encodeText(mmsMessageId)),
   ]);
 }
 
-export function encodeDeliveryReport(mmsMessageId: string, recipient: string, status: number): Uint8Array {
+export function encodeDeliveryReport(
+  mmsMessageId: string,
+  recipient: string,
+  status: number,
+): Uint8Array {
   return encodePdu(MESSAGE_TYPES.deliveryReport, mmsMessageId, [
     encodeField(HEADER_CODES.messageId, encodeText(mmsMessageId)),
     encodeField(HEADER_CODES.to, encodeTextWithCharset(toPduAddress(recipient))),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { encodeNotification, encodeRetrieveConfirmation } from '../../../dev/fakes/carrier-pdus';
 import { decodePdu, tryDecodePdu } from './decode-pdu';
@@ -14,7 +14,13 @@ const headerText = fc
   .filter((text) => text === text.trim() && !text.includes('"'));
 const address = fc.oneof(fc.stringMatching(/^\+\d{7,14}$/), fc.emailAddress());
 const attachment = fc.record({
-  contentType: fc.constantFrom('image/jpeg', 'video/mp4', 'audio/amr', 'text/x-vcard', 'application/pdf'),
+  contentType: fc.constantFrom(
+    'image/jpeg',
+    'video/mp4',
+    'audio/amr',
+    'text/x-vcard',
+    'application/pdf',
+  ),
   fileName: headerText,
   bytes: fc.oneof(
     fc.uint8Array({ maxLength: 300, size: 'max' }),
@@ -22,7 +28,9 @@ const attachment = fc.record({
   ),
 });
 const sendRequest = fc.record({
-  transactionId: fc.tuple(fc.maxSafeNat(), fc.maxSafeNat()).map((fields) => createTransactionId(...fields)),
+  transactionId: fc
+    .tuple(fc.maxSafeNat(), fc.maxSafeNat())
+    .map((fields) => createTransactionId(...fields)),
   recipients: fc.array(address, { minLength: 1, maxLength: 20 }),
   subject: fc.option(headerText),
   body: fc.string({ unit: 'grapheme', maxLength: 200 }),
@@ -31,10 +39,21 @@ const sendRequest = fc.record({
 const validPdu = fc.oneof(
   sendRequest.map(encodeSendRequest),
   sendRequest.map((request) =>
-    encodeRetrieveConfirmation('T1', { ...request, attachments: [], from: '+14155550101', to: request.recipients }),
+    encodeRetrieveConfirmation('T1', {
+      ...request,
+      attachments: [],
+      from: '+14155550101',
+      to: request.recipients,
+    }),
   ),
   fc
-    .record({ from: address, subject: headerText, contentLocation: headerText, sizeBytes: fc.nat(), expirySeconds: fc.nat() })
+    .record({
+      from: address,
+      subject: headerText,
+      contentLocation: headerText,
+      sizeBytes: fc.nat(),
+      expirySeconds: fc.nat(),
+    })
     .map((notification) => encodeNotification('T1', notification)),
 );
 /** Headers are in the first kilobyte; a change to attachment data would test nothing. */
@@ -53,7 +72,10 @@ function toComparableContent({ subject, body, attachments }) {
   return {
     subject,
     body,
-    attachments: attachments.map((item) => ({ ...item, bytes: Buffer.from(item.bytes).toString('hex') })),
+    attachments: attachments.map((item) => ({
+      ...item,
+      bytes: Buffer.from(item.bytes).toString('hex'),
+    })),
   };
 }
 
@@ -68,16 +90,23 @@ test('a send request round-trips its content', async () => {
 
 test('a send request round-trips its recipients', async () => {
   const property = fc.property(sendRequest, (request) => {
-    expect(decodePdu(encodeSendRequest(request)).to.map(fromPduAddress)).toEqual(request.recipients);
+    expect(decodePdu(encodeSendRequest(request)).to.map(fromPduAddress)).toEqual(
+      request.recipients,
+    );
   });
   await fc.assert(property, PARAMETERS);
 });
 
 test('getEncodedSizeBytes equals the length of the encoded request', async () => {
   const property = fc.property(sendRequest, (request) => {
-    const attachments = request.attachments.map(({ bytes, ...item }) => ({ ...item, sizeBytes: bytes.length }));
+    const attachments = request.attachments.map(({ bytes, ...item }) => ({
+      ...item,
+      sizeBytes: bytes.length,
+    }));
 
-    expect(getEncodedSizeBytes({ ...request, attachments })).toBe(encodeSendRequest(request).length);
+    expect(getEncodedSizeBytes({ ...request, attachments })).toBe(
+      encodeSendRequest(request).length,
+    );
   });
   await fc.assert(property, PARAMETERS);
 });

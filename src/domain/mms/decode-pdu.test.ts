@@ -1,10 +1,24 @@
-import { buildBytes, buildData, buildPart, buildRetrieveConfirmation } from '../../../test/pdu-builders';
+import {
+  buildBytes,
+  buildData,
+  buildPart,
+  buildRetrieveConfirmation,
+} from '../../../test/pdu-builders';
 import { decodePdu } from './decode-pdu';
 
 const TEXT_PLAIN = 0x83;
 const IMAGE_JPEG = 0x9e;
 const MULTIPART_MIXED = 0xa3;
-const NOTIFICATION = buildBytes(0x8c, 0x82, 0x98, 'T1\0', 0x8d, 0x92, 0x83, 'http://mms.example/1\0');
+const NOTIFICATION = buildBytes(
+  0x8c,
+  0x82,
+  0x98,
+  'T1\0',
+  0x8d,
+  0x92,
+  0x83,
+  'http://mms.example/1\0',
+);
 
 function decodeHeaders(...headers) {
   return decodePdu(buildRetrieveConfirmation(headers));
@@ -16,7 +30,13 @@ function decodeParts(...parts) {
 
 describe('headers', () => {
   test('decodes a notification', () => {
-    const bytes = buildBytes(NOTIFICATION, 0x89, buildData(0x80, '+1555/TYPE=PLMN\0'), 0x8e, buildData(1, 2));
+    const bytes = buildBytes(
+      NOTIFICATION,
+      0x89,
+      buildData(0x80, '+1555/TYPE=PLMN\0'),
+      0x8e,
+      buildData(1, 2),
+    );
 
     expect(decodePdu(bytes)).toMatchObject({
       messageType: 130,
@@ -45,7 +65,10 @@ describe('headers', () => {
   });
 
   test('collects repeated To and Cc headers', () => {
-    expect(decodeHeaders(0x97, 'a\0', 0x82, 'b\0', 0x97, 'c\0')).toMatchObject({ to: ['a', 'c'], cc: ['b'] });
+    expect(decodeHeaders(0x97, 'a\0', 0x82, 'b\0', 0x97, 'c\0')).toMatchObject({
+      to: ['a', 'c'],
+      cc: ['b'],
+    });
   });
 
   test.each([
@@ -64,7 +87,11 @@ describe('headers', () => {
     ['any-charset', buildData(0x80, 'Hi\0'), 'Hi'],
     ['a charset name', buildData('ISO-8859-1\0', 'caf', 0xe9, 0), 'café'],
     ['UCS-2', buildData(buildData(0x03, 0xe8), 0, 'H', 0, 'i', 0), 'Hi'],
-    ['little-endian UTF-16', buildData(buildData(0x03, 0xf7), 0x7f, 0xff, 0xfe, 'H\0i\0\0\0'), 'Hi'],
+    [
+      'little-endian UTF-16',
+      buildData(buildData(0x03, 0xf7), 0x7f, 0xff, 0xfe, 'H\0i\0\0\0'),
+      'Hi',
+    ],
     ['no text', buildData(0xea, 0), ''],
   ])('decodes a subject in %s', (_form, value, expected) => {
     expect(decodeHeaders(0x96, value).subject).toBe(expected);
@@ -108,7 +135,9 @@ describe('parts', () => {
     ['Quoted-Printable', 'ca=\r\nf=C3=a9'],
     ['8bit', 'café'],
   ])('applies the transfer encoding %s', (encoding, data) => {
-    const [part] = decodeParts(buildPart([TEXT_PLAIN, 'Content-Transfer-Encoding\0', encoding, 0], data));
+    const [part] = decodeParts(
+      buildPart([TEXT_PLAIN, 'Content-Transfer-Encoding\0', encoding, 0], data),
+    );
 
     expect(part.bytes).toEqual(buildBytes('café'));
   });
@@ -145,8 +174,14 @@ describe('errors', () => {
     ['contentLocation is missing', buildBytes(0x8c, 0x82)],
     ['data ends before the Content-Type header', buildBytes(0x8c, 0x84)],
     ['uintvar exceeds 5 bytes', buildBytes(BODY_START, new Uint8Array(6).fill(0xff))],
-    ['byteCount=4294967295 exceeds', buildBytes(BODY_START, 1, 1, 0x8f, 0xff, 0xff, 0xff, 0x7f, TEXT_PLAIN)],
-    ['part count exceeds 1000', buildBytes(BODY_START, 0, ...Array(1001).fill(buildPart([TEXT_PLAIN], '')))],
+    [
+      'byteCount=4294967295 exceeds',
+      buildBytes(BODY_START, 1, 1, 0x8f, 0xff, 0xff, 0xff, 0x7f, TEXT_PLAIN),
+    ],
+    [
+      'part count exceeds 1000',
+      buildBytes(BODY_START, 0, ...Array(1001).fill(buildPart([TEXT_PLAIN], ''))),
+    ],
   ])('reports "%s"', (expected, bytes) => {
     expect(() => decodePdu(bytes)).toThrow(expected);
   });

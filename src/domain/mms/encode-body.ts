@@ -4,7 +4,13 @@ import type { MmsAttachment } from './message-content';
 import { PARAMETER_CODES, PART_HEADER_CODES } from './part-headers';
 import { HEADER_CODES } from './pdu';
 import { buildSmil } from './smil';
-import { encodeField, encodeShortInteger, encodeText, encodeUintvar, encodeWithLength } from './wsp-writer';
+import {
+  encodeField,
+  encodeShortInteger,
+  encodeText,
+  encodeUintvar,
+  encodeWithLength,
+} from './wsp-writer';
 
 const RELATED_CONTENT_TYPE = 'application/vnd.wap.multipart.related';
 const SMIL_LOCATION = 'smil.xml';
@@ -17,7 +23,11 @@ export function encodeBody(body: string, attachments: MmsAttachment[]): ArrayLik
   const mediaParts = attachments.map(toMediaPart);
   const textParts = body === '' ? [] : [createTextPart(TEXT_CONTENT_TYPE, TEXT_LOCATION, body)];
   const smil = buildSmil(mediaParts, body === '' ? null : TEXT_LOCATION);
-  const parts = [createTextPart(SMIL_CONTENT_TYPE, SMIL_LOCATION, smil), ...mediaParts, ...textParts];
+  const parts = [
+    createTextPart(SMIL_CONTENT_TYPE, SMIL_LOCATION, smil),
+    ...mediaParts,
+    ...textParts,
+  ];
   const contentType = encodeWithLength([
     ...encodeContentType(RELATED_CONTENT_TYPE),
     ...encodeField(PARAMETER_CODES.start, encodeText(`<${SMIL_LOCATION}>`)),

@@ -5,7 +5,13 @@ import { encodeBody } from './encode-body';
 import type { MmsContent } from './message-content';
 import { toPduAddress } from './pdu-address';
 import { HEADER_CODES, MESSAGE_TYPES } from './pdu';
-import { encodeField, encodeShortInteger, encodeText, encodeTextWithCharset, encodeUintvar } from './wsp-writer';
+import {
+  encodeField,
+  encodeShortInteger,
+  encodeText,
+  encodeTextWithCharset,
+  encodeUintvar,
+} from './wsp-writer';
 
 const MMS_VERSION_1_2 = 0x12;
 const PERSONAL_MESSAGE_CLASS = 128;
@@ -44,7 +50,10 @@ export function getEncodedSizeBytes(draft: MmsDraft): number {
   const emptyRequest = encodeSendRequest({
     ...draft,
     transactionId: createTransactionId(0, 0),
-    attachments: draft.attachments.map((attachment) => ({ ...attachment, bytes: new Uint8Array() })),
+    attachments: draft.attachments.map((attachment) => ({
+      ...attachment,
+      bytes: new Uint8Array(),
+    })),
   });
   const dataSizeBytes = sumBy(
     draft.attachments,
@@ -69,14 +78,20 @@ export function encodeAcknowledgement(transactionId: string): Uint8Array {
 export function encodeMessage(recipients: string[], content: MmsContent): ArrayLike<number>[] {
   const { subject, body, attachments } = content;
   return [
-    ...recipients.map((address) => encodeField(HEADER_CODES.to, encodeTextWithCharset(toPduAddress(address)))),
+    ...recipients.map((address) =>
+      encodeField(HEADER_CODES.to, encodeTextWithCharset(toPduAddress(address))),
+    ),
     subject === null ? [] : encodeField(HEADER_CODES.subject, encodeTextWithCharset(subject)),
     ...encodeBody(body, attachments),
   ];
 }
 
 /** Joins `chunks` after the three headers that start a PDU, in their required order. */
-export function encodePdu(messageType: number, transactionId: string, chunks: ArrayLike<number>[]): Uint8Array {
+export function encodePdu(
+  messageType: number,
+  transactionId: string,
+  chunks: ArrayLike<number>[],
+): Uint8Array {
   const allChunks = [
     encodeField(HEADER_CODES.messageType, [messageType]),
     encodeField(HEADER_CODES.transactionId, encodeText(transactionId)),

@@ -1,4 +1,9 @@
-import { buildBytes, buildData, buildPart, buildRetrieveConfirmation } from '../../../test/pdu-builders';
+import {
+  buildBytes,
+  buildData,
+  buildPart,
+  buildRetrieveConfirmation,
+} from '../../../test/pdu-builders';
 import { decodePdu } from './decode-pdu';
 import { getMessageContent } from './message-content';
 
@@ -16,7 +21,10 @@ test('joins text parts in the order of the presentation', () => {
     buildPart(['application/smil\0'], '<smil><text src="cid:a"/><text src="b.txt"/></smil>'),
   ];
 
-  expect(decodeContent([], parts)).toMatchObject({ body: 'first\nsecond\nunnamed', attachments: [] });
+  expect(decodeContent([], parts)).toMatchObject({
+    body: 'first\nsecond\nunnamed',
+    attachments: [],
+  });
 });
 
 test('decodes a text part with its charset', () => {

@@ -15,9 +15,12 @@ export type MmsContent = { subject: string | null; body: string; attachments: Mm
 
 /** Extracts what the user sees, in the order of the SMIL presentation. */
 export function getMessageContent(pdu: Pdu): MmsContent {
-  const [smilParts, contentParts] = partition(pdu.parts, (part) => hasType(part, SMIL_CONTENT_TYPE));
-  const [textParts, mediaParts] = partition(sortByPresentation(contentParts, smilParts[0]), (part) =>
-    hasType(part, TEXT_CONTENT_TYPE),
+  const [smilParts, contentParts] = partition(pdu.parts, (part) =>
+    hasType(part, SMIL_CONTENT_TYPE),
+  );
+  const [textParts, mediaParts] = partition(
+    sortByPresentation(contentParts, smilParts[0]),
+    (part) => hasType(part, TEXT_CONTENT_TYPE),
   );
   const subject = decodeEncodedWords(pdu.subject ?? '').trim();
   return {

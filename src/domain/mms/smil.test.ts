@@ -1,7 +1,10 @@
 import { buildSmil } from './smil';
 
 test('puts the text on the slide of the last image', () => {
-  const media = ['part1.jpg', 'part2.jpg'].map((contentLocation) => ({ contentType: 'image/jpeg', contentLocation }));
+  const media = ['part1.jpg', 'part2.jpg'].map((contentLocation) => ({
+    contentType: 'image/jpeg',
+    contentLocation,
+  }));
 
   expect(buildSmil(media, 'text.txt')).toContain(
     '<body><par dur="5000ms"><img src="part1.jpg" region="Image"/></par>' +
@@ -10,5 +13,7 @@ test('puts the text on the slide of the last image', () => {
 });
 
 test('sets no duration on a video slide', () => {
-  expect(buildSmil([{ contentType: 'video/mp4', contentLocation: 'part1.mp4' }], null)).toContain('<par><video ');
+  expect(buildSmil([{ contentType: 'video/mp4', contentLocation: 'part1.mp4' }], null)).toContain(
+    '<par><video ',
+  );
 });

@@ -21,7 +21,9 @@ export function buildSmil(media: SmilMedia[], textLocation: string | null): stri
 /** Without a duration, a slide lasts as long as its audio or video. */
 function buildSlide(elements: string): string {
   const isTimedByMedia = /^<(audio|video)/.test(elements);
-  return isTimedByMedia ? `<par>${elements}</par>` : `<par dur="${SLIDE_DURATION}">${elements}</par>`;
+  return isTimedByMedia
+    ? `<par>${elements}</par>`
+    : `<par dur="${SLIDE_DURATION}">${elements}</par>`;
 }
 
 function buildMediaElement({ contentType, contentLocation }: SmilMedia): string {

@@ -17,13 +17,16 @@ export function decodeTransferEncoding(bytes: Uint8Array, encoding: string | nul
 
 /** Decodes RFC 2047 words such as `=?utf-8?B?SGk=?=`, which e-mail gateways leave in headers. */
 export function decodeEncodedWords(text: string): string {
-  return text.replace(ENCODED_WORD_PATTERN, (_word, charset: string, encoding: string, data: string) => {
-    const bytes =
-      encoding.toLowerCase() === 'b'
-        ? decodeBase64(data)
-        : decodeQuotedPrintable(new TextEncoder().encode(data.replaceAll('_', ' ')));
-    return decodeText(bytes, charset.toLowerCase());
-  });
+  return text.replace(
+    ENCODED_WORD_PATTERN,
+    (_word, charset: string, encoding: string, data: string) => {
+      const bytes =
+        encoding.toLowerCase() === 'b'
+          ? decodeBase64(data)
+          : decodeQuotedPrintable(new TextEncoder().encode(data.replaceAll('_', ' ')));
+      return decodeText(bytes, charset.toLowerCase());
+    },
+  );
 }
 
 /** RFC 2045 ignores characters outside the alphabet, which `atob` rejects. */

@@ -2,7 +2,12 @@ import { applyReactions } from './apply-reactions';
 
 const MAYA = '+14155550101';
 const OMAR = '+14155550102';
-const PHOTO = { uri: 'content://mms/part/1', contentType: 'image/jpeg', fileName: null, sizeBytes: 1 };
+const PHOTO = {
+  uri: 'content://mms/part/1',
+  contentType: 'image/jpeg',
+  fileName: null,
+  sizeBytes: 1,
+};
 
 function buildMessage(body, overrides = {}) {
   return { body, senderKey: MAYA, status: 'received', attachments: [], ...overrides };
@@ -81,7 +86,10 @@ test('matches a quote with line breaks and quotation marks', () => {
 });
 
 test('moves a reaction to an image onto the photo directly before it', () => {
-  const messages = applyReactions([buildMessage('', { attachments: [PHOTO] }), buildMessage('Loved an image')]);
+  const messages = applyReactions([
+    buildMessage('', { attachments: [PHOTO] }),
+    buildMessage('Loved an image'),
+  ]);
 
   expect(messages).toMatchObject([{ reactions: [{ emoji: '❤️' }] }]);
 });
@@ -89,7 +97,9 @@ test('moves a reaction to an image onto the photo directly before it', () => {
 test('keeps a reaction to an image as a message after two photos', () => {
   const photoMessage = buildMessage('', { attachments: [PHOTO] });
 
-  expect(applyReactions([photoMessage, photoMessage, buildMessage('Loved an image')])).toHaveLength(3);
+  expect(applyReactions([photoMessage, photoMessage, buildMessage('Loved an image')])).toHaveLength(
+    3,
+  );
 });
 
 test('keeps a failed outgoing message that reads like a reaction', () => {

@@ -23,7 +23,9 @@ const SHORTENED_QUOTE_PATTERN = /^(.*\S) ?(?:…|\.{3})$/;
  * Moves each reaction text in `messages` (oldest first) onto the newest earlier message that it
  * quotes. A sender has one reaction per message. A reaction without a match stays a message.
  */
-export function applyReactions<Message extends ReactableMessage>(messages: Message[]): WithReactions<Message>[] {
+export function applyReactions<Message extends ReactableMessage>(
+  messages: Message[],
+): WithReactions<Message>[] {
   const visibleMessages: WithReactions<Message>[] = [];
   const normalizeBody = memoize(normalizeQuote);
 
@@ -62,7 +64,9 @@ function findAttachmentTarget<Message extends ReactableMessage>(
 ): Message | undefined {
   const candidate = earlierMessages
     .slice(-2)
-    .find(({ attachments }) => attachments.some(({ contentType }) => contentType.startsWith(contentTypePrefix)));
+    .find(({ attachments }) =>
+      attachments.some(({ contentType }) => contentType.startsWith(contentTypePrefix)),
+    );
   return candidate === earlierMessages.at(-1) ? candidate : undefined;
 }
 
@@ -72,7 +76,12 @@ function updateReactions(
   senderKey: string | null,
 ): Reaction[] {
   if (isRemoval) {
-    return reactions.filter((reaction) => reaction.senderKey !== senderKey || reaction.emoji !== emoji);
+    return reactions.filter(
+      (reaction) => reaction.senderKey !== senderKey || reaction.emoji !== emoji,
+    );
   }
-  return [...reactions.filter((reaction) => reaction.senderKey !== senderKey), { emoji, senderKey }];
+  return [
+    ...reactions.filter((reaction) => reaction.senderKey !== senderKey),
+    { emoji, senderKey },
+  ];
 }

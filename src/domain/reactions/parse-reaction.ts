@@ -11,7 +11,11 @@ const TAPBACKS = [
   { emoji: '👍', verbs: ['Liked'], nouns: ['a like'] },
   { emoji: '👎', verbs: ['Disliked'], nouns: ['a dislike'] },
   { emoji: '😂', verbs: ['Laughed at'], nouns: ['a laugh'] },
-  { emoji: '‼️', verbs: ['Emphasized', 'Emphasised'], nouns: ['an exclamation', 'an exclamation mark'] },
+  {
+    emoji: '‼️',
+    verbs: ['Emphasized', 'Emphasised'],
+    nouns: ['an exclamation', 'an exclamation mark'],
+  },
   { emoji: '❓', verbs: ['Questioned'], nouns: ['a question mark'] },
 ];
 
@@ -28,7 +32,8 @@ const ATTACHMENT_NAMES = Object.keys(CONTENT_TYPE_PREFIXES).join('|');
 const REACTION_PATTERN = new RegExp(`^([^“"\\n]{1,40}) (?:[“"]([^]+)[”"]|(${ATTACHMENT_NAMES}))$`);
 const ADDED_EMOJI_PATTERN = /^(?:Reacted (?:with )?)?(\S+) to$/;
 const REMOVAL_PATTERN = /^Removed (.+) from$/;
-const EMOJI_PATTERN = /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator}|[\d#*]\ufe0f?\u20e3)\P{L}*$/u;
+const EMOJI_PATTERN =
+  /^(?:\p{Extended_Pictographic}|\p{Regional_Indicator}|[\d#*]\ufe0f?\u20e3)\P{L}*$/u;
 /** Google Messages surrounds the emoji and the quote with hair spaces and zero-width characters. */
 const MARKER_PATTERN = /[\u200a-\u200c]/g;
 
@@ -46,7 +51,8 @@ export function parseReaction(body: string): ParsedReaction | null {
   const [, phrase = '', quote, attachmentName] = match;
   const removedName = REMOVAL_PATTERN.exec(phrase)?.[1];
   const emoji =
-    TAPBACKS.find(({ verbs, nouns }) => verbs.includes(phrase) || nouns.includes(removedName ?? ''))?.emoji ??
+    TAPBACKS.find(({ verbs, nouns }) => verbs.includes(phrase) || nouns.includes(removedName ?? ''))
+      ?.emoji ??
     removedName ??
     ADDED_EMOJI_PATTERN.exec(phrase)?.[1];
   if (emoji === undefined || !EMOJI_PATTERN.test(emoji)) {
@@ -54,7 +60,10 @@ export function parseReaction(body: string): ParsedReaction | null {
   }
   const target =
     quote === undefined
-      ? { contentTypePrefix: CONTENT_TYPE_PREFIXES[attachmentName as keyof typeof CONTENT_TYPE_PREFIXES] }
+      ? {
+          contentTypePrefix:
+            CONTENT_TYPE_PREFIXES[attachmentName as keyof typeof CONTENT_TYPE_PREFIXES],
+        }
       : { quote: normalizeQuote(quote) };
   return { emoji, isRemoval: removedName !== undefined, target };
 }
