@@ -2,10 +2,11 @@ import { sql } from 'kysely';
 
 import { MESSAGES_MIGRATION } from './migrations/0001-messages';
 import { SPENDING_MIGRATION } from './migrations/0002-spending';
+import { MMS_MIGRATION } from './migrations/0003-mms';
 import type { Database } from './schema';
 
 /** Each is a list of single statements. Append new migrations; never edit a released one. */
-const MIGRATIONS: string[][] = [MESSAGES_MIGRATION, SPENDING_MIGRATION];
+const MIGRATIONS: string[][] = [MESSAGES_MIGRATION, SPENDING_MIGRATION, MMS_MIGRATION];
 
 /** Applies the pending migrations and the new `user_version` in one transaction. */
 export async function migrateDatabase(

@@ -9,6 +9,7 @@ import type { PendingDownload } from '../domain/messages/system-message';
 import type { RuleScope } from '../domain/threads/sender-rule';
 import type { CategorySource, Contact, ThreadKind } from '../domain/threads/thread';
 import type { Flag } from './flag';
+import type { MmsSchema } from './mms/mms-schema';
 import type { SpendingSchema } from './spending/spending-schema';
 
 export type ThreadsTable = {
@@ -106,7 +107,9 @@ type SenderRulesTable = {
   reportedAtMs: number | null;
 };
 
-export type Schema = SpendingSchema & {
+export type Schema = MessagingSchema & MmsSchema & SpendingSchema;
+
+type MessagingSchema = {
   threads: ThreadsTable;
   messages: MessagesTable;
   /** Contentless FTS5 index; `rowid` is the message's id. */

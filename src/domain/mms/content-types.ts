@@ -95,3 +95,11 @@ export const WELL_KNOWN_CONTENT_TYPES = [
 export const BINARY_CONTENT_TYPE = 'application/octet-stream';
 export const SMIL_CONTENT_TYPE = 'application/smil';
 export const TEXT_CONTENT_TYPE = 'text/plain';
+
+/** Describes a raw PDU as a file that the user can save. */
+export const PDU_FILE = { contentType: 'application/vnd.wap.mms-message', fileName: 'message.mms' };
+
+/** The system store and other phones would merge a text/plain file into the message's body. */
+export function withPartContentType<File extends { contentType: string }>(file: File): File {
+  return file.contentType === TEXT_CONTENT_TYPE ? { ...file, contentType: BINARY_CONTENT_TYPE } : file;
+}

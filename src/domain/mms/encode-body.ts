@@ -1,5 +1,5 @@
 import { UTF_8_MIB_ENUM } from './charsets';
-import { SMIL_CONTENT_TYPE, TEXT_CONTENT_TYPE, WELL_KNOWN_CONTENT_TYPES } from './content-types';
+import { SMIL_CONTENT_TYPE, TEXT_CONTENT_TYPE, WELL_KNOWN_CONTENT_TYPES, withPartContentType } from './content-types';
 import type { MmsAttachment } from './message-content';
 import { PARAMETER_CODES, PART_HEADER_CODES } from './part-headers';
 import { HEADER_CODES } from './pdu';
@@ -20,7 +20,7 @@ type OutgoingPart = MmsAttachment & { contentLocation: string; isUtf8: boolean }
 
 /** Encodes the Content-Type header and a multipart body: SMIL, `attachments`, then `body`. */
 export function encodeBody(body: string, attachments: MmsAttachment[]): ArrayLike<number>[] {
-  const mediaParts = attachments.map(toMediaPart);
+  const mediaParts = attachments.map(withPartContentType).map(toMediaPart);
   const textParts = body === '' ? [] : [createTextPart(TEXT_CONTENT_TYPE, TEXT_LOCATION, body)];
   const smil = buildSmil(mediaParts, body === '' ? null : TEXT_LOCATION);
   const parts = [

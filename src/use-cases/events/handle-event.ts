@@ -1,5 +1,8 @@
 import type { TelephonyEvent } from '../../services/event-queue';
 import type { Services } from '../../services/services';
+import { receiveMmsPush } from '../mms/receive-mms-push';
+import { recordDownloadResult } from '../mms/record-download-result';
+import { recordMmsSendResult } from '../mms/record-mms-send-result';
 import { repostNotifications } from '../notifications/post-notifications';
 import { receiveSms } from '../receiving/receive-message';
 import { queueCallReply, queueNotificationReply } from '../sending/queue-reply';
@@ -19,6 +22,12 @@ export async function handleEvent(services: Services, event: TelephonyEvent): Pr
       return recordSmsSendResult(services, event);
     case 'smsDeliveryResult':
       return recordSmsDeliveryResult(services, event);
+    case 'mmsPushReceived':
+      return receiveMmsPush(services, event);
+    case 'mmsDownloadResult':
+      return recordDownloadResult(services, event);
+    case 'mmsSendResult':
+      return recordMmsSendResult(services, event);
     case 'replyRequested':
       return queueNotificationReply(services, event);
     case 'callReplyRequested':

@@ -7,9 +7,11 @@ import { loadSenderContext } from '../../database/sender-context';
 import { createMissingThreads, resolveRoute } from '../../database/threads/route-messages';
 import { parseAddress } from '../../domain/addresses/parse-address';
 import { getImportedStatus } from '../../domain/messages/message-status';
-import { resolveParticipants } from '../../domain/threads/resolve-participants';
+import { isGroupEcho, resolveParticipants } from '../../domain/threads/resolve-participants';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
+import { inferOwnNumbers } from '../groups/infer-own-numbers';
+import { deleteReplacedPlaceholders } from '../mms/delete-replaced-placeholders';
 import type { AddressedMessage } from './addressed-message';
 import { classifyMessage } from './classify-message';
 import { learnOwnSenderKeys } from './learn-own-sender-keys';
@@ -28,7 +30,11 @@ export function ingestMessages(services: Services, sources: MessageSource[]): Pr
       return [];
     }
     const messages = await resolveAddresses(transactionServices, newSources);
-    return insertNewMessages(transactionServices, await linkKnownMessages(database, messages));
+    const newMessages = await linkKnownMessages(database, messages);
+    await deleteReplacedPlaceholders(transactionServices, newMessages);
+    const messageIds = await insertNewMessages(transactionServices, newMessages);
+    await inferOwnNumbers(transactionServices, newMessages);
+    return messageIds;
   });
 }
 
@@ -40,9 +46,12 @@ async function resolveAddresses(
   const getCountryCode = memoize((subId: number | null) =>
     services.telephony.getCountryCode(subId),
   );
-  return sources.map((source) => {
+  return sources.flatMap((source) => {
     const countryCode = getCountryCode(source.subId);
     const sender = source.box === 'inbox' ? parseAddress(source.sender ?? '', countryCode) : null;
+    if (isGroupEcho(sender, source.recipients, countryCode, ownSenderKeys)) {
+      return [];
+    }
     const participants = resolveParticipants(sender, source.recipients, countryCode, ownSenderKeys);
     return { source, countryCode, sender, participants };
   });

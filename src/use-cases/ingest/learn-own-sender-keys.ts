@@ -1,27 +1,28 @@
-import { union } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 
-import { getSettings, updateSettings } from '../../database/settings';
+import { listRejectedOwnNumbers } from '../../database/groups/own-number-evidence';
+import { getSettings } from '../../database/settings';
 import { parseAddress } from '../../domain/addresses/parse-address';
 import type { NewSystemMessage } from '../../domain/messages/system-message';
 import type { Services } from '../../services/services';
+import { addOwnNumbers } from '../groups/add-own-numbers';
 
 /** Resolves to the user's own numbers: those known so far, and those that the SIMs report. */
 export async function learnOwnSenderKeys(
-  { database, telephony }: Pick<Services, 'database' | 'telephony'>,
+  services: Services,
   messages: Pick<NewSystemMessage, 'box' | 'recipients' | 'subId'>[],
 ): Promise<string[]> {
+  const { database, telephony } = services;
   const { ownSenderKeys: knownKeys } = await getSettings(database);
-  if (messages.every(({ recipients }) => recipients.length <= 1)) {
+  if (messages.every(({ recipients }) => recipients.length === 0)) {
     return knownKeys;
   }
   const simKeys = (await telephony.listSubscriptions()).flatMap(({ phoneNumber, subId }) =>
-    phoneNumber === null
-      ? []
-      : parseAddress(phoneNumber, telephony.getCountryCode(subId)).senderKey,
+    phoneNumber === null ? [] : parseAddress(phoneNumber, telephony.getCountryCode(subId)).senderKey,
   );
-  const ownSenderKeys = union(knownKeys, simKeys);
-  if (ownSenderKeys.length > knownKeys.length) {
-    await updateSettings(database, { ownSenderKeys });
+  const newKeys = difference(simKeys, [...knownKeys, ...(await listRejectedOwnNumbers(database))]);
+  if (newKeys.length > 0) {
+    await addOwnNumbers(services, newKeys);
   }
-  return ownSenderKeys;
+  return [...knownKeys, ...newKeys];
 }

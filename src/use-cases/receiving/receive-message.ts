@@ -33,7 +33,14 @@ export async function receiveMessage(services: Services, source: MessageSource):
   const [newMessageId] = await ingestMessages(services, [source]);
   // Catch-up may have imported the row before its event was processed.
   const messageId = newMessageId ?? (await findMessageId(database, source.systemId ?? ''));
-  const message = messageId === null ? null : await findMessage(database, messageId);
+  if (messageId !== null) {
+    await announceMessage(services, messageId);
+  }
+}
+
+/** Unarchives the thread of an incoming message, and records its notification. */
+export async function announceMessage({ database }: Pick<Services, 'database'>, messageId: number): Promise<void> {
+  const message = await findMessage(database, messageId);
   const thread = message && (await findThread(database, message.threadId));
   if (message === null || thread === null) {
     return;

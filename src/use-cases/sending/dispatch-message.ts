@@ -5,10 +5,12 @@ import { findThread } from '../../database/threads/get-threads';
 import type { Message } from '../../domain/messages/message';
 import type { SendFailure } from '../../domain/messages/message-status';
 import { createSystemMessage } from '../../domain/messages/system-message';
+import { withPartContentType } from '../../domain/mms/content-types';
 import { toSenderKeys } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { ingestMessages } from '../ingest/ingest-messages';
+import { transmitMms } from '../mms/transmit-mms';
 import { recordSendResult } from './record-send-result';
 import { resolveSim } from './resolve-sim';
 
@@ -32,6 +34,9 @@ export async function dispatchMessage(services: Services, messageId: number): Pr
 }
 
 function transmitMessage(services: Services, message: OutgoingMessage): Promise<void> {
+  if (message.isMms) {
+    return transmitMms(services, message);
+  }
   return services.telephony.sendSms(message.recipients, message.body, message.subId, message.id);
 }
 
@@ -69,7 +74,8 @@ async function findPreconditionFailure(
 
 async function storeMessage(services: Services, message: OutgoingMessage): Promise<void> {
   const { database, messageStore } = services;
-  const { id, isMms, recipients, body, attachments, dateMs, subId } = message;
+  const { id, isMms, recipients, body, dateMs, subId } = message;
+  const attachments = message.attachments.map(withPartContentType);
   // Links the row that an interrupted attempt may have stored.
   await ingestMessages(services, await messageStore.listMessagesAt(dateMs));
   if ((await findMessage(database, id))?.systemId !== null) {

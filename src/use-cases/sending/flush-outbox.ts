@@ -2,18 +2,24 @@ import { listUnfinishedSends } from '../../database/sends';
 import type { Services } from '../../services/services';
 import { createProcessLock } from '../concurrency/create-process-lock';
 import { runAllSteps } from '../concurrency/run-all-steps';
+import { sendQueuedResponses } from '../mms/send-responses';
+import { startQueuedDownloads } from '../mms/start-downloads';
+import { deleteOrphanedPdus } from '../mms/undecodable-pdus';
 import { notifySendFailures } from '../notifications/notify-send-failures';
 import { registerNextAlarm } from '../timed-jobs/register-next-alarm';
 import { dispatchMessage } from './dispatch-message';
 
 const runExclusively = createProcessLock();
 
-/** Sends the queued messages in order, reports failures, and sets the alarm for their timeout. */
+/** Starts the queued sends and downloads, reports failures, and sets the alarm for timeouts. */
 export function flushOutbox(services: Services): Promise<void> {
   return runExclusively(services, async () => {
     const sends = await listUnfinishedSends(services.database, 'queued');
     await runAllSteps([
       ...sends.map((send) => () => dispatchMessage(services, send.messageId)),
+      () => startQueuedDownloads(services),
+      () => sendQueuedResponses(services),
+      () => deleteOrphanedPdus(services),
       () => notifySendFailures(services),
       () => registerNextAlarm(services),
     ]);

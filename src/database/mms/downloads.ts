@@ -1,0 +1,34 @@
+import type { Selectable, Updateable } from 'kysely';
+
+import type { DownloadState } from '../../domain/messages/download';
+import type { PendingDownload } from '../../domain/messages/system-message';
+import type { Database, Schema } from '../schema';
+
+/** The download of a placeholder, with the SIM and the date of its notification. */
+export type DownloadRow = Selectable<Schema['mmsDownloads']> & { subId: number | null; dateMs: number };
+
+export function listDownloads(database: Database, states: DownloadState[]): Promise<DownloadRow[]> {
+  return database
+    .selectFrom('mmsDownloads')
+    .crossJoin('messages') // A cross join keeps SQLite from scanning the larger table.
+    .selectAll('mmsDownloads')
+    .select(['subId', 'dateMs'])
+    .whereRef('messages.id', '=', 'messageId')
+    .where('state', 'in', states)
+    .orderBy('messageId')
+    .execute();
+}
+
+export async function findPlaceholderId(database: Database, { contentLocation, transactionId }: PendingDownload): Promise<number | null> {
+  const row = await database
+    .selectFrom('mmsDownloads')
+    .select('messageId')
+    .where('contentLocation', '=', contentLocation)
+    .where('transactionId', '=', transactionId)
+    .executeTakeFirst();
+  return row?.messageId ?? null;
+}
+
+export async function updateDownload(database: Database, messageId: number, changes: Updateable<Schema['mmsDownloads']>): Promise<void> {
+  await database.updateTable('mmsDownloads').set(changes).where('messageId', '=', messageId).execute();
+}
