@@ -32,10 +32,20 @@ export async function receiveMms(phone: TestPhone, mms: Partial<IncomingMms> = {
 }
 
 /** Sends a message, processes the carrier's replies, and resolves to it and its thread. */
-export async function sendMms(phone: TestPhone, recipients: string[], request: Partial<SendRequest> = {}) {
+export async function sendMms(
+  phone: TestPhone,
+  recipients: string[],
+  request: Partial<SendRequest> = {},
+) {
   phone.clock.advanceTime(SECOND_MS);
   const threadId = await openThread(phone, recipients);
-  await sendMessage(phone, { threadId, body: 'Hello', attachments: [], chosenSubId: null, ...request });
+  await sendMessage(phone, {
+    threadId,
+    body: 'Hello',
+    attachments: [],
+    chosenSubId: null,
+    ...request,
+  });
   await processAllEvents(phone);
   return getNewestMessage(phone);
 }

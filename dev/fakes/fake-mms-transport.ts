@@ -6,7 +6,13 @@ import type { Clock } from '../../src/services/clock';
 import type { Files } from '../../src/services/files';
 import type { MmsCarrierConfig, MmsTransport } from '../../src/services/mms-transport';
 import type { SmsRole } from '../../src/services/sms-role';
-import { encodeDeliveryReport, encodeNotification, encodeRetrieveConfirmation, encodeSendConfirmation, type CarrierMessage } from './carrier-pdus';
+import {
+  encodeDeliveryReport,
+  encodeNotification,
+  encodeRetrieveConfirmation,
+  encodeSendConfirmation,
+  type CarrierMessage,
+} from './carrier-pdus';
 import type { FakeEventQueue } from './fake-event-queue';
 import type { FakeTelephony } from './fake-telephony';
 
@@ -35,7 +41,12 @@ export type IncomingMms = Partial<Omit<CarrierMessage, 'to'>> & {
 };
 
 /** Replace `pdu` before the download to make the server return other bytes. */
-type WaitingMms = { pdu: Uint8Array; notificationPdu: Uint8Array; subId: number | null; expiresAtMs: number };
+type WaitingMms = {
+  pdu: Uint8Array;
+  notificationPdu: Uint8Array;
+  subId: number | null;
+  expiresAtMs: number;
+};
 
 export type FakeMmsTransport = MmsTransport & {
   carrier: FakeCarrier;
@@ -48,7 +59,13 @@ export type FakeMmsTransport = MmsTransport & {
   pushPdu(pdu: Uint8Array, subId: number | null): Promise<void>;
 };
 
-type Dependencies = { clock: Clock; eventQueue: FakeEventQueue; files: Files; smsRole: SmsRole; telephony: FakeTelephony };
+type Dependencies = {
+  clock: Clock;
+  eventQueue: FakeEventQueue;
+  files: Files;
+  smsRole: SmsRole;
+  telephony: FakeTelephony;
+};
 
 /** A carrier's MMS server, which exchanges real PDU bytes with the app. */
 export function createFakeMmsTransport(dependencies: Dependencies): FakeMmsTransport {
@@ -91,7 +108,13 @@ export function createFakeMmsTransport(dependencies: Dependencies): FakeMmsTrans
     const sim = sims.find(({ subId }) => subId === mms.subId) ?? sims[0];
     const to = [sim?.phoneNumber ?? UNREPORTED_OWN_NUMBER, ...otherRecipients];
     const transactionId = `N${waitingMessagesByUrl.size + 1}`;
-    const pdu = encodeRetrieveConfirmation(`R${transactionId}`, { from, to, subject, body, attachments });
+    const pdu = encodeRetrieveConfirmation(`R${transactionId}`, {
+      from,
+      to,
+      subject,
+      body,
+      attachments,
+    });
     const notificationPdu = encodeNotification(transactionId, {
       from,
       subject,
@@ -99,14 +122,29 @@ export function createFakeMmsTransport(dependencies: Dependencies): FakeMmsTrans
       sizeBytes: pdu.length,
       expirySeconds: EXPIRY_MS / SECOND_MS,
     });
-    const waitingMms = { pdu, notificationPdu, subId: sim?.subId ?? null, expiresAtMs: clock.getTimeMs() + EXPIRY_MS };
+    const waitingMms = {
+      pdu,
+      notificationPdu,
+      subId: sim?.subId ?? null,
+      expiresAtMs: clock.getTimeMs() + EXPIRY_MS,
+    };
     waitingMessagesByUrl.set(SERVER_URL + transactionId, waitingMms);
     await pushPdu(notificationPdu, waitingMms.subId);
     return waitingMms;
   }
 
-  async function downloadMms(locationUrl: string, subId: number | null, messageId: number): Promise<void> {
-    const result = { type: 'mmsDownloadResult', messageId, pduUri: null, error: getTransportError(), httpStatus: null } as const;
+  async function downloadMms(
+    locationUrl: string,
+    subId: number | null,
+    messageId: number,
+  ): Promise<void> {
+    const result = {
+      type: 'mmsDownloadResult',
+      messageId,
+      pduUri: null,
+      error: getTransportError(),
+      httpStatus: null,
+    } as const;
     const waitingMms = waitingMessagesByUrl.get(locationUrl);
     if (result.error !== null) {
       eventQueue.queueEvent(result);
@@ -125,7 +163,8 @@ export function createFakeMmsTransport(dependencies: Dependencies): FakeMmsTrans
     }
     const { transactionId, to } = decodePdu(pdu);
     const { deliveryStatus, maxMessageSizeBytes } = carrier;
-    const status = pdu.length > maxMessageSizeBytes ? CONTENT_NOT_ACCEPTED_STATUS : carrier.responseStatus;
+    const status =
+      pdu.length > maxMessageSizeBytes ? CONTENT_NOT_ACCEPTED_STATUS : carrier.responseStatus;
     const mmsMessageId = `${transactionId}@mms.example`;
     if (status === STATUS_OK) {
       sentMessages.push({ pdu, subId });
@@ -133,7 +172,9 @@ export function createFakeMmsTransport(dependencies: Dependencies): FakeMmsTrans
     if (!telephony.network.isReportingResults) {
       return;
     }
-    const pduUri = await writePdu(encodeSendConfirmation(transactionId ?? '', status, mmsMessageId));
+    const pduUri = await writePdu(
+      encodeSendConfirmation(transactionId ?? '', status, mmsMessageId),
+    );
     eventQueue.queueEvent({ type: 'mmsSendResult', messageId, pduUri, error: null });
     if (status === STATUS_OK && deliveryStatus !== null) {
       for (const recipient of to) {

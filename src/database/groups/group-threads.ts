@@ -8,12 +8,24 @@ import { refreshThreads } from '../threads/refresh-threads';
 import { setThreadFlags } from '../threads/set-thread-flags';
 
 /** A blank `name` restores the list of members as the title. */
-export async function setGroupName(database: Database, threadId: number, name: string): Promise<void> {
-  await database.updateTable('threads').set({ name: name.trim() || null }).where('id', '=', threadId).execute();
+export async function setGroupName(
+  database: Database,
+  threadId: number,
+  name: string,
+): Promise<void> {
+  await database
+    .updateTable('threads')
+    .set({ name: name.trim() || null })
+    .where('id', '=', threadId)
+    .execute();
 }
 
 /** Resolves to the group's id afterwards, which differs when `participants` already had a thread. */
-export async function changeParticipants(database: Database, group: Thread, participants: Participants): Promise<number> {
+export async function changeParticipants(
+  database: Database,
+  group: Thread,
+  participants: Participants,
+): Promise<number> {
   const existingThread = await database
     .selectFrom('threads')
     .select('id')

@@ -17,7 +17,10 @@ const IS_ECHO: RawBuilder<boolean> = sql`EXISTS (
     AND sent.id BETWEEN messages.id - ${ECHO_ID_WINDOW} AND messages.id + ${ECHO_ID_WINDOW}
 )`;
 
-export async function addRecipientCounts(database: Database, counts: RecipientCount[]): Promise<void> {
+export async function addRecipientCounts(
+  database: Database,
+  counts: RecipientCount[],
+): Promise<void> {
   // `WHERE true` tells SQLite's parser that ON CONFLICT is not a join constraint.
   await sql`
     INSERT INTO recipientCounts (subId, senderKey, messageCount, isSoleRecipient, isSelfAddressed)
@@ -35,7 +38,10 @@ export function listRecipientCounts(database: Database): Promise<RecipientCount[
   return database.selectFrom('recipientCounts').selectAll().execute();
 }
 
-export async function getNumberActivity(database: Database, senderKey: string): Promise<NumberActivity> {
+export async function getNumberActivity(
+  database: Database,
+  senderKey: string,
+): Promise<NumberActivity> {
   const threadIds = await listSenderThreadIds(database, [senderKey]);
   const hasMessage = (condition: RawBuilder<unknown>): RawBuilder<boolean> =>
     sql`EXISTS (SELECT 1 FROM messages WHERE threadId IN ${selectValues(threadIds)} AND ${condition})`;
@@ -52,7 +58,11 @@ export async function getNumberActivity(database: Database, senderKey: string): 
   return rows[0]?.activity ?? 'none';
 }
 
-export async function listEchoIds(database: Database, threadId: number, ownSenderKeys: string[]): Promise<number[]> {
+export async function listEchoIds(
+  database: Database,
+  threadId: number,
+  ownSenderKeys: string[],
+): Promise<number[]> {
   const rows = await database
     .selectFrom('messages')
     .select('id')
@@ -68,6 +78,9 @@ export async function listRejectedOwnNumbers(database: Database): Promise<string
   return rows.map(({ senderKey }) => senderKey);
 }
 
-export async function insertRejectedOwnNumber(database: Database, senderKey: string): Promise<void> {
+export async function insertRejectedOwnNumber(
+  database: Database,
+  senderKey: string,
+): Promise<void> {
   await database.insertInto('rejectedOwnNumbers').orIgnore().values({ senderKey }).execute();
 }

@@ -5,7 +5,10 @@ import type { PendingDownload } from '../../domain/messages/system-message';
 import type { Database, Schema } from '../schema';
 
 /** The download of a placeholder, with the SIM and the date of its notification. */
-export type DownloadRow = Selectable<Schema['mmsDownloads']> & { subId: number | null; dateMs: number };
+export type DownloadRow = Selectable<Schema['mmsDownloads']> & {
+  subId: number | null;
+  dateMs: number;
+};
 
 export function listDownloads(database: Database, states: DownloadState[]): Promise<DownloadRow[]> {
   return database
@@ -19,7 +22,10 @@ export function listDownloads(database: Database, states: DownloadState[]): Prom
     .execute();
 }
 
-export async function findPlaceholderId(database: Database, { contentLocation, transactionId }: PendingDownload): Promise<number | null> {
+export async function findPlaceholderId(
+  database: Database,
+  { contentLocation, transactionId }: PendingDownload,
+): Promise<number | null> {
   const row = await database
     .selectFrom('mmsDownloads')
     .select('messageId')
@@ -29,6 +35,14 @@ export async function findPlaceholderId(database: Database, { contentLocation, t
   return row?.messageId ?? null;
 }
 
-export async function updateDownload(database: Database, messageId: number, changes: Updateable<Schema['mmsDownloads']>): Promise<void> {
-  await database.updateTable('mmsDownloads').set(changes).where('messageId', '=', messageId).execute();
+export async function updateDownload(
+  database: Database,
+  messageId: number,
+  changes: Updateable<Schema['mmsDownloads']>,
+): Promise<void> {
+  await database
+    .updateTable('mmsDownloads')
+    .set(changes)
+    .where('messageId', '=', messageId)
+    .execute();
 }

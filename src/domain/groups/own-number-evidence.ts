@@ -33,8 +33,11 @@ export function selectOwnNumber(
   sim: { reportsNumber: boolean },
 ): string | null {
   // An echo makes the user an 'author' until its original is imported, which misleads elimination.
-  const requiresEcho = sim.reportsNumber || candidates.some(({ isSelfAddressed }) => isSelfAddressed === 1);
-  const rankedActivities: NumberActivity[] = requiresEcho ? ['echo'] : ['echo', 'none', 'addressee'];
+  const requiresEcho =
+    sim.reportsNumber || candidates.some(({ isSelfAddressed }) => isSelfAddressed === 1);
+  const rankedActivities: NumberActivity[] = requiresEcho
+    ? ['echo']
+    : ['echo', 'none', 'addressee'];
   const bestCandidates = rankedActivities
     .map((activity) => candidates.filter((candidate) => candidate.activity === activity))
     .find((matches) => matches.length > 0);

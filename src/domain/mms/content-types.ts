@@ -101,5 +101,7 @@ export const PDU_FILE = { contentType: 'application/vnd.wap.mms-message', fileNa
 
 /** The system store and other phones would merge a text/plain file into the message's body. */
 export function withPartContentType<File extends { contentType: string }>(file: File): File {
-  return file.contentType === TEXT_CONTENT_TYPE ? { ...file, contentType: BINARY_CONTENT_TYPE } : file;
+  return file.contentType === TEXT_CONTENT_TYPE
+    ? { ...file, contentType: BINARY_CONTENT_TYPE }
+    : file;
 }

@@ -13,7 +13,8 @@ const MAX_RETRY_DELAY_MS = 2 * HOUR_MS;
 export function toPendingDownload(notification: Pdu, receivedAtMs: number): PendingDownload {
   const { contentLocation, transactionId, messageSizeBytes, expiry } = notification;
   const expiryBaseMs = expiry?.isRelative === false ? 0 : receivedAtMs;
-  const expiresAtMs = expiryBaseMs + (expiry === null ? DEFAULT_EXPIRY_MS : expiry.seconds * SECOND_MS);
+  const expiresAtMs =
+    expiryBaseMs + (expiry === null ? DEFAULT_EXPIRY_MS : expiry.seconds * SECOND_MS);
   return {
     contentLocation: contentLocation ?? '',
     transactionId: transactionId ?? '',
@@ -27,7 +28,9 @@ export function toPendingDownload(notification: Pdu, receivedAtMs: number): Pend
  * When a running download times out, or a failed one is tried again. The delay between attempts
  * doubles, because it equals the time from the notification (`dateMs`) to the last attempt.
  */
-export function getDownloadDeadlineMs(download: Download & { dateMs: number; startedAtMs: number | null }): number | null {
+export function getDownloadDeadlineMs(
+  download: Download & { dateMs: number; startedAtMs: number | null },
+): number | null {
   const { state, failure, dateMs, startedAtMs, expiresAtMs } = download;
   if (startedAtMs === null) {
     return null;
@@ -35,7 +38,8 @@ export function getDownloadDeadlineMs(download: Download & { dateMs: number; sta
   if (state === 'downloading') {
     return startedAtMs + DOWNLOAD_TIMEOUT_MS;
   }
-  const retryAtMs = startedAtMs + clamp(startedAtMs - dateMs, MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
+  const retryAtMs =
+    startedAtMs + clamp(startedAtMs - dateMs, MIN_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
   const isPermanent = failure === 'expired' || failure === 'malformed';
   return state === 'failed' && !isPermanent && retryAtMs < expiresAtMs ? retryAtMs : null;
 }

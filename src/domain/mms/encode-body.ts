@@ -1,5 +1,10 @@
 import { UTF_8_MIB_ENUM } from './charsets';
-import { SMIL_CONTENT_TYPE, TEXT_CONTENT_TYPE, WELL_KNOWN_CONTENT_TYPES, withPartContentType } from './content-types';
+import {
+  SMIL_CONTENT_TYPE,
+  TEXT_CONTENT_TYPE,
+  WELL_KNOWN_CONTENT_TYPES,
+  withPartContentType,
+} from './content-types';
 import type { MmsAttachment } from './message-content';
 import { PARAMETER_CODES, PART_HEADER_CODES } from './part-headers';
 import { HEADER_CODES } from './pdu';

@@ -38,7 +38,12 @@ export function resolveParticipants(
 }
 
 /** True for the copy that comes back when the user's group message lists their own number. */
-export function isGroupEcho(sender: Address | null, recipients: string[], countryCode: CountryCode, ownSenderKeys: string[]): boolean {
+export function isGroupEcho(
+  sender: Address | null,
+  recipients: string[],
+  countryCode: CountryCode,
+  ownSenderKeys: string[],
+): boolean {
   return (
     sender !== null &&
     recipients.length > 1 &&

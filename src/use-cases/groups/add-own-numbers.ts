@@ -26,7 +26,11 @@ export function addOwnNumbers(services: Services, senderKeys: string[]): Promise
   });
 }
 
-async function removeOwnMembers(services: Services, group: Thread, ownSenderKeys: string[]): Promise<void> {
+async function removeOwnMembers(
+  services: Services,
+  group: Thread,
+  ownSenderKeys: string[],
+): Promise<void> {
   const { database, notifier, telephony } = services;
   await deleteMessageRows(database, await listEchoIds(database, group.id, ownSenderKeys));
   const memberKeys = toSenderKeys(group.participantsKey);

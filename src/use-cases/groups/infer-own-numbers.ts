@@ -1,7 +1,16 @@
 import { toFlag } from '../../database/flag';
-import { addRecipientCounts, getNumberActivity, listRecipientCounts, listRejectedOwnNumbers } from '../../database/groups/own-number-evidence';
+import {
+  addRecipientCounts,
+  getNumberActivity,
+  listRecipientCounts,
+  listRejectedOwnNumbers,
+} from '../../database/groups/own-number-evidence';
 import { getSettings } from '../../database/settings';
-import { listCandidateSets, selectOwnNumber, type RecipientCount } from '../../domain/groups/own-number-evidence';
+import {
+  listCandidateSets,
+  selectOwnNumber,
+  type RecipientCount,
+} from '../../domain/groups/own-number-evidence';
 import { OWN_ADDRESS_TOKEN, parseRecipients } from '../../domain/threads/resolve-participants';
 import { toSenderKeys } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
@@ -14,7 +23,10 @@ const UNKNOWN_SUB_ID = -1;
  * Learns the user's numbers from the history, after `newMessages` were inserted. All the evidence is
  * in the database, so it may arrive in any order and in separate batches.
  */
-export async function inferOwnNumbers(services: Services, newMessages: AddressedMessage[]): Promise<void> {
+export async function inferOwnNumbers(
+  services: Services,
+  newMessages: AddressedMessage[],
+): Promise<void> {
   const { database } = services;
   const newCounts = newMessages.flatMap(countRecipients);
   if (newCounts.length > 0) {
@@ -50,7 +62,11 @@ function countRecipients({ source, sender, countryCode }: AddressedMessage): Rec
     }));
 }
 
-async function resolveCandidateSet(services: Services, candidateSet: RecipientCount[], subId: number): Promise<void> {
+async function resolveCandidateSet(
+  services: Services,
+  candidateSet: RecipientCount[],
+  subId: number,
+): Promise<void> {
   const { database, telephony } = services;
   const { ownSenderKeys } = await getSettings(database);
   if (candidateSet.some(({ senderKey }) => ownSenderKeys.includes(senderKey))) {
@@ -62,7 +78,9 @@ async function resolveCandidateSet(services: Services, candidateSet: RecipientCo
     candidates.push({ ...count, activity: await getNumberActivity(database, count.senderKey) });
   }
   const subscriptions = await telephony.listSubscriptions();
-  const reportsNumber = subscriptions.some((sim) => sim.subId === subId && sim.phoneNumber !== null);
+  const reportsNumber = subscriptions.some(
+    (sim) => sim.subId === subId && sim.phoneNumber !== null,
+  );
   const ownSenderKey = selectOwnNumber(candidates, { reportsNumber });
   if (ownSenderKey !== null) {
     await addOwnNumbers(services, [ownSenderKey]);

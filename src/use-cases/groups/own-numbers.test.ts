@@ -27,7 +27,12 @@ const MESSAGES = {
 /** Imports each of `names` in a separate batch. */
 async function importMessages(phone, names, subId = US_SIM.subId) {
   for (const name of names) {
-    addSystemMessage(phone, { isMms: true, subId, dateMs: TEST_TIME_MS - HOUR_MS, ...MESSAGES[name] });
+    addSystemMessage(phone, {
+      isMms: true,
+      subId,
+      dateMs: TEST_TIME_MS - HOUR_MS,
+      ...MESSAGES[name],
+    });
     await syncMessages(phone);
   }
 }
@@ -38,7 +43,11 @@ async function listGroupMembers(phone) {
 }
 
 function listPermutations(items) {
-  return items.length === 0 ? [[]] : items.flatMap((item, index) => listPermutations(items.toSpliced(index, 1)).map((rest) => [item, ...rest]));
+  return items.length === 0
+    ? [[]]
+    : items.flatMap((item, index) =>
+        listPermutations(items.toSpliced(index, 1)).map((rest) => [item, ...rest]),
+      );
 }
 
 const HISTORIES = [
@@ -49,13 +58,16 @@ const HISTORIES = [
   ['fromMaya', 'toGroupAndSelf', 'echo'],
 ].flatMap(listPermutations);
 
-test.each(HISTORIES.map((names) => [names]))('keeps one group without the user after importing %j', async (names) => {
-  const phone = await createTestPhone();
+test.each(HISTORIES.map((names) => [names]))(
+  'keeps one group without the user after importing %j',
+  async (names) => {
+    const phone = await createTestPhone();
 
-  await importMessages(phone, names);
+    await importMessages(phone, names);
 
-  expect(await listGroupMembers(phone)).toEqual([[MAYA, OMAR]]);
-});
+    expect(await listGroupMembers(phone)).toEqual([[MAYA, OMAR]]);
+  },
+);
 
 test.each([
   ['two recipients are equally likely', ['fromMaya'], US_SIM],
@@ -83,7 +95,12 @@ test('hides the echo of a reply that was sent before the number was known', asyn
   const { thread } = await receiveMms(phone, { otherRecipients: [OMAR], subId: US_SIM.subId });
   await sendMms(phone, toSenderKeys(thread.participantsKey), { body: 'Nice' });
 
-  await receiveMms(phone, { from: OWN_NUMBER, otherRecipients: [MAYA, OMAR], body: 'Nice', subId: US_SIM.subId });
+  await receiveMms(phone, {
+    from: OWN_NUMBER,
+    otherRecipients: [MAYA, OMAR],
+    body: 'Nice',
+    subId: US_SIM.subId,
+  });
   await syncMessages(phone);
 
   expect(await listAllMessages(phone)).toMatchObject([{ senderKey: MAYA }, { senderKey: null }]);
@@ -100,7 +117,11 @@ test("omits the user's number from a reply", async () => {
 
 test("ignores the system store's insert-address-token", async () => {
   const phone = await createTestPhone();
-  addSystemMessage(phone, { isMms: true, sender: MAYA, recipients: ['insert-address-token', OMAR] });
+  addSystemMessage(phone, {
+    isMms: true,
+    sender: MAYA,
+    recipients: ['insert-address-token', OMAR],
+  });
 
   await syncMessages(phone);
 
@@ -117,7 +138,9 @@ test('keeps the name, mute and category of a group that is merged', async () => 
 
   await addOwnNumbers(phone, [OWN_NUMBER]);
 
-  expect(await listAllThreads(phone)).toMatchObject([{ name: 'Dinner club', isMuted: true, category: 'promotions' }]);
+  expect(await listAllThreads(phone)).toMatchObject([
+    { name: 'Dinner club', isMuted: true, category: 'promotions' },
+  ]);
 });
 
 test('restores a member when their number is removed from the own numbers', async () => {

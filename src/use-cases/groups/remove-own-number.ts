@@ -34,12 +34,20 @@ export function removeOwnNumber(services: Services, senderKey: string): Promise<
 }
 
 /** Moves `source` to the group that includes `memberKey`, if it was addressed to that group. */
-async function restoreMember(services: Services, source: SystemMessage, memberKey: string, ownSenderKeys: string[]): Promise<void> {
+async function restoreMember(
+  services: Services,
+  source: SystemMessage,
+  memberKey: string,
+  ownSenderKeys: string[],
+): Promise<void> {
   const { database, telephony } = services;
   const countryCode = telephony.getCountryCode(source.subId);
   const sender = source.box === 'inbox' ? parseAddress(source.sender ?? '', countryCode) : null;
   const participants = resolveParticipants(sender, source.recipients, countryCode, ownSenderKeys);
-  if (participants.kind !== 'group' || !toSenderKeys(participants.participantsKey).includes(memberKey)) {
+  if (
+    participants.kind !== 'group' ||
+    !toSenderKeys(participants.participantsKey).includes(memberKey)
+  ) {
     return;
   }
   const messageId = await findMessageId(database, source.systemId);

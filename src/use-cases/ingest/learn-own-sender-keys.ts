@@ -18,7 +18,9 @@ export async function learnOwnSenderKeys(
     return knownKeys;
   }
   const simKeys = (await telephony.listSubscriptions()).flatMap(({ phoneNumber, subId }) =>
-    phoneNumber === null ? [] : parseAddress(phoneNumber, telephony.getCountryCode(subId)).senderKey,
+    phoneNumber === null
+      ? []
+      : parseAddress(phoneNumber, telephony.getCountryCode(subId)).senderKey,
   );
   const newKeys = difference(simKeys, [...knownKeys, ...(await listRejectedOwnNumbers(database))]);
   if (newKeys.length > 0) {

@@ -9,7 +9,10 @@ import type { AddressedMessage } from '../ingest/addressed-message';
  * Deletes the placeholders that another SMS app has downloaded: their row is gone from the system
  * store, and `newMessages` has an MMS from the same sender.
  */
-export async function deleteReplacedPlaceholders(services: Services, newMessages: AddressedMessage[]): Promise<void> {
+export async function deleteReplacedPlaceholders(
+  services: Services,
+  newMessages: AddressedMessage[],
+): Promise<void> {
   const { database } = services;
   const senderKeys = newMessages
     .filter(({ source }) => source.isMms && source.pendingDownload === null)
@@ -20,7 +23,10 @@ export async function deleteReplacedPlaceholders(services: Services, newMessages
   const idleDownloads = await listDownloads(database, ['deferred', 'failed']);
   const placeholderIds = idleDownloads.map(({ messageId }) => messageId);
   for (const placeholder of await listMessages(database, placeholderIds)) {
-    if (senderKeys.includes(placeholder.senderKey ?? '') && !(await isStored(services, placeholder))) {
+    if (
+      senderKeys.includes(placeholder.senderKey ?? '') &&
+      !(await isStored(services, placeholder))
+    ) {
       await deleteMessageRows(database, [placeholder.id]);
     }
   }

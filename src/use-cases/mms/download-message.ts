@@ -6,7 +6,10 @@ import { registerNextAlarm } from '../timed-jobs/register-next-alarm';
 import { startQueuedDownloads } from './start-downloads';
 
 /** Downloads a placeholder's content at the user's request. Storing it needs the SMS role. */
-export function downloadMessage(services: Services, messageId: number): Promise<'started' | 'notDefaultApp'> {
+export function downloadMessage(
+  services: Services,
+  messageId: number,
+): Promise<'started' | 'notDefaultApp'> {
   return runInTransaction(services, async (transactionServices) => {
     const { database, smsRole } = transactionServices;
     if (!(await smsRole.isHeld())) {

@@ -25,10 +25,16 @@ export const downloadRetryJob: TimedJob = {
     }),
 };
 
-async function handleDeadline(services: Services, { messageId, state }: DownloadRow): Promise<void> {
+async function handleDeadline(
+  services: Services,
+  { messageId, state }: DownloadRow,
+): Promise<void> {
   if (state === 'downloading') {
     return failDownload(services, messageId, 'generic');
   }
-  const shouldRetry = (await services.smsRole.isHeld()) && (await shouldDownloadAutomatically(services, messageId));
-  await updateDownload(services.database, messageId, { state: shouldRetry ? 'queued' : 'deferred' });
+  const shouldRetry =
+    (await services.smsRole.isHeld()) && (await shouldDownloadAutomatically(services, messageId));
+  await updateDownload(services.database, messageId, {
+    state: shouldRetry ? 'queued' : 'deferred',
+  });
 }

@@ -6,7 +6,11 @@ import { postPendingNotifications } from '../notifications/post-notifications';
 import { announceMessage } from '../receiving/receive-message';
 
 /** Keeps the placeholder. Only its first failure notifies, because retries are automatic. */
-export async function failDownload(services: Services, messageId: number, failure: DownloadFailure): Promise<void> {
+export async function failDownload(
+  services: Services,
+  messageId: number,
+  failure: DownloadFailure,
+): Promise<void> {
   const placeholder = await findMessage(services.database, messageId);
   await updateDownload(services.database, messageId, { state: 'failed', failure });
   if (placeholder?.download?.failure === null) {

@@ -8,7 +8,10 @@ import { resolveSim } from '../sending/resolve-sim';
 const MAX_MMS_SIZE_BYTES = 1024 * 1024;
 
 /** The limit for a whole encoded PDU. */
-export async function getMmsLimitBytes({ mmsTransport }: Pick<Services, 'mmsTransport'>, subId: number | null): Promise<number> {
+export async function getMmsLimitBytes(
+  { mmsTransport }: Pick<Services, 'mmsTransport'>,
+  subId: number | null,
+): Promise<number> {
   const { maxMessageSizeBytes } = await mmsTransport.getCarrierConfig(subId);
   return Math.min(MAX_MMS_SIZE_BYTES, maxMessageSizeBytes);
 }

@@ -2,7 +2,14 @@ import { mapValues } from 'es-toolkit';
 
 import { createTestPhone, startProcess } from '../../../test/create-test-phone';
 import { listAllMessages } from '../../../test/messaging-steps';
-import { listResponsePdus, MAYA, OMAR, PHOTO, processAllEvents, writeAttachment } from '../../../test/mms-steps';
+import {
+  listResponsePdus,
+  MAYA,
+  OMAR,
+  PHOTO,
+  processAllEvents,
+  writeAttachment,
+} from '../../../test/mms-steps';
 import { DELIVERY_STATUSES } from '../../domain/mms/pdu';
 import { HOUR_MS } from '../../domain/time/durations';
 import { queueMessage } from '../sending/queue-message';
@@ -20,11 +27,14 @@ async function runUntilKilled(phone, callIndex) {
     (call) =>
     (...parameters) =>
       remainingCallCount-- > 0 ? call(...parameters) : new Promise(() => reportKill(true));
-  const interceptService = (service) => mapValues(service, (member) => (typeof member === 'function' ? interceptCall(member) : member));
+  const interceptService = (service) =>
+    mapValues(service, (member) => (typeof member === 'function' ? interceptCall(member) : member));
 
   const process = await startProcess({
     ...phone,
-    databaseFile: { openConnection: async () => interceptCall(await phone.databaseFile.openConnection()) },
+    databaseFile: {
+      openConnection: async () => interceptCall(await phone.databaseFile.openConnection()),
+    },
     eventQueue: interceptService(phone.eventQueue),
     files: interceptService(phone.files),
     messageStore: interceptService(phone.messageStore),
@@ -50,35 +60,51 @@ async function* generateKilledPhones(queueWork) {
 test.each([
   ['the background task', processAllEvents],
   ['catch-up', syncMessages],
-])('receives an MMS exactly once after a kill at any call, when %s runs first', async (_name, runFirst) => {
-  expect.hasAssertions();
-  const queueWork = (phone) => phone.mmsTransport.receiveMms({ from: MAYA, otherRecipients: [OMAR], body: 'Look', attachments: [PHOTO] });
+])(
+  'receives an MMS exactly once after a kill at any call, when %s runs first',
+  async (_name, runFirst) => {
+    expect.hasAssertions();
+    const queueWork = (phone) =>
+      phone.mmsTransport.receiveMms({
+        from: MAYA,
+        otherRecipients: [OMAR],
+        body: 'Look',
+        attachments: [PHOTO],
+      });
 
-  for await (const phone of generateKilledPhones(queueWork)) {
-    await runFirst(phone);
-    await processAllEvents(phone);
-    await syncMessages(phone);
+    for await (const phone of generateKilledPhones(queueWork)) {
+      await runFirst(phone);
+      await processAllEvents(phone);
+      await syncMessages(phone);
 
-    const expected = [{ body: 'Look', attachments: [{ fileName: PHOTO.fileName }] }];
-    expect(await listAllMessages(phone)).toMatchObject(expected);
-    expect(phone.messageStore.listAllMessages()).toMatchObject(expected);
-    expect(phone.notifier.getState().threadNotifications).toHaveLength(1);
-    expect(listResponsePdus(phone).at(-1)).toMatchObject({ status: DELIVERY_STATUSES.retrieved });
-  }
-});
+      const expected = [{ body: 'Look', attachments: [{ fileName: PHOTO.fileName }] }];
+      expect(await listAllMessages(phone)).toMatchObject(expected);
+      expect(phone.messageStore.listAllMessages()).toMatchObject(expected);
+      expect(phone.notifier.getState().threadNotifications).toHaveLength(1);
+      expect(listResponsePdus(phone).at(-1)).toMatchObject({ status: DELIVERY_STATUSES.retrieved });
+    }
+  },
+);
 
 test('sends an MMS once, or reports an unknown result, after a kill at any call', async () => {
   const outcomes = new Set();
   const queueWork = async (phone) => {
     const threadId = await openThread(phone, [MAYA, OMAR]);
-    await queueMessage(phone, { threadId, body: '', attachments: [await writeAttachment(phone)], chosenSubId: null });
+    await queueMessage(phone, {
+      threadId,
+      body: '',
+      attachments: [await writeAttachment(phone)],
+      chosenSubId: null,
+    });
   };
 
   for await (const phone of generateKilledPhones(queueWork)) {
     phone.clock.advanceTime(HOUR_MS);
     await processAllEvents(phone);
     await syncMessages(phone);
-    const results = (await listAllMessages(phone)).map(({ sendFailure, status }) => sendFailure ?? status);
+    const results = (await listAllMessages(phone)).map(
+      ({ sendFailure, status }) => sendFailure ?? status,
+    );
     outcomes.add(`${results.join()}, sentCount=${phone.mmsTransport.sentMessages.length}`);
   }
 

@@ -8,7 +8,10 @@ import { receiveNotification } from './receive-notification';
 import { recordDeliveryReport } from './record-mms-send-result';
 import { storeIncomingMms } from './store-incoming-mms';
 
-export async function receiveMmsPush(services: Services, event: TelephonyEventOf<'mmsPushReceived'>): Promise<void> {
+export async function receiveMmsPush(
+  services: Services,
+  event: TelephonyEventOf<'mmsPushReceived'>,
+): Promise<void> {
   const bytes = await services.files.readBytes(event.pduUri);
   const pdu = tryDecodePdu(bytes);
   if (pdu === null) {

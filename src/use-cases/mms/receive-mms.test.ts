@@ -1,8 +1,21 @@
 import { encodeRetrieveError } from '../../../dev/fakes/carrier-pdus';
 import { US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone, TEST_TIME_MS } from '../../../test/create-test-phone';
-import { addSystemMessage, getNewestMessage, listAllMessages, listAllThreads, receiveSms } from '../../../test/messaging-steps';
-import { listResponsePdus, MAYA, OMAR, PHOTO, processAllEvents, receiveMms } from '../../../test/mms-steps';
+import {
+  addSystemMessage,
+  getNewestMessage,
+  listAllMessages,
+  listAllThreads,
+  receiveSms,
+} from '../../../test/messaging-steps';
+import {
+  listResponsePdus,
+  MAYA,
+  OMAR,
+  PHOTO,
+  processAllEvents,
+  receiveMms,
+} from '../../../test/mms-steps';
 import { DELIVERY_STATUSES, MESSAGE_TYPES } from '../../domain/mms/pdu';
 import { toParticipantsKey } from '../../domain/threads/thread';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
@@ -46,7 +59,9 @@ describe('a download that succeeds', () => {
 
     const { message } = await receiveMms(phone, { otherRecipients: [OMAR], attachments: [PHOTO] });
 
-    expect(await listAllThreads(phone)).toMatchObject([{ participantsKey: toParticipantsKey([MAYA, OMAR]), unreadCount: 1 }]);
+    expect(await listAllThreads(phone)).toMatchObject([
+      { participantsKey: toParticipantsKey([MAYA, OMAR]), unreadCount: 1 },
+    ]);
     expect(message).toMatchObject({ senderKey: MAYA, body: 'Look', download: null });
     expect(await phone.files.readBytes(message.attachments[0].uri)).toEqual(PHOTO.bytes);
   });
@@ -56,7 +71,9 @@ describe('a download that succeeds', () => {
 
     await receiveMms(phone);
 
-    expect(phone.messageStore.listAllMessages()).toMatchObject([{ body: 'Look', pendingDownload: null }]);
+    expect(phone.messageStore.listAllMessages()).toMatchObject([
+      { body: 'Look', pendingDownload: null },
+    ]);
   });
 
   test('notifies once, with the content', async () => {
@@ -64,7 +81,9 @@ describe('a download that succeeds', () => {
 
     await receiveMms(phone);
 
-    expect(phone.notifier.postedNotifications).toMatchObject([{ content: { messages: [{ text: 'Look' }] } }]);
+    expect(phone.notifier.postedNotifications).toMatchObject([
+      { content: { messages: [{ text: 'Look' }] } },
+    ]);
   });
 
   test('answers the notification as retrieved', async () => {
@@ -72,7 +91,9 @@ describe('a download that succeeds', () => {
 
     await receiveMms(phone);
 
-    expect(listResponsePdus(phone)).toMatchObject([{ transactionId: 'N1', status: DELIVERY_STATUSES.retrieved }]);
+    expect(listResponsePdus(phone)).toMatchObject([
+      { transactionId: 'N1', status: DELIVERY_STATUSES.retrieved },
+    ]);
   });
 
   test('uses the receiving SIM', async () => {
@@ -90,7 +111,9 @@ describe('a download that succeeds', () => {
 
     await receiveMms(phone);
 
-    expect(phone.mmsTransport.acknowledgements).toMatchObject([{ locationUrl: 'http://mms.example/retrieve?id=N1' }]);
+    expect(phone.mmsTransport.acknowledgements).toMatchObject([
+      { locationUrl: 'http://mms.example/retrieve?id=N1' },
+    ]);
   });
 
   test('tells apart messages that share a content location', async () => {
@@ -165,7 +188,9 @@ describe('a download that fails', () => {
 
     await advanceTime(phone, MINUTE_MS);
 
-    expect(phone.notifier.getState().threadNotifications).toMatchObject([{ content: { isGroup: true } }]);
+    expect(phone.notifier.getState().threadNotifications).toMatchObject([
+      { content: { isGroup: true } },
+    ]);
   });
 
   test('does not notify again when a retry fails', async () => {
@@ -214,7 +239,10 @@ describe('a download that fails', () => {
   ])('maps Retrieve-Status %i to the failure %s', async (retrieveStatus, failure) => {
     const phone = await createTestPhone();
 
-    const { message } = await receiveWithServerResponse(phone, encodeRetrieveError('R1', retrieveStatus));
+    const { message } = await receiveWithServerResponse(
+      phone,
+      encodeRetrieveError('R1', retrieveStatus),
+    );
 
     expect(message.download).toMatchObject({ failure });
   });
@@ -227,7 +255,9 @@ describe('an undecodable PDU', () => {
     const { message } = await receiveWithServerResponse(phone, INVALID_PDU);
 
     expect(message.download).toMatchObject({ failure: 'malformed' });
-    expect(await phone.files.readBytes(getUndecodablePduUri(phone.files, message.id))).toEqual(INVALID_PDU);
+    expect(await phone.files.readBytes(getUndecodablePduUri(phone.files, message.id))).toEqual(
+      INVALID_PDU,
+    );
   });
 
   test('is deleted after its placeholder', async () => {
@@ -291,7 +321,12 @@ describe('a download waits for the user', () => {
 
 test('deletes an imported placeholder after another app downloads it', async () => {
   const phone = await createTestPhone();
-  const pendingDownload = { contentLocation: 'http://mms.example/1', transactionId: 'N1', expiresAtMs: TEST_TIME_MS, sizeBytes: 1 };
+  const pendingDownload = {
+    contentLocation: 'http://mms.example/1',
+    transactionId: 'N1',
+    expiresAtMs: TEST_TIME_MS,
+    sizeBytes: 1,
+  };
   const placeholder = addSystemMessage(phone, { isMms: true, body: '', pendingDownload });
   await syncMessages(phone);
 

@@ -1,5 +1,10 @@
 import { findPlaceholderId, updateDownload } from '../../database/mms/downloads';
-import { deleteMmsNotifications, findMmsNotification, saveMmsNotification, setResponseSent } from '../../database/mms/mms-notifications';
+import {
+  deleteMmsNotifications,
+  findMmsNotification,
+  saveMmsNotification,
+  setResponseSent,
+} from '../../database/mms/mms-notifications';
 import { toPendingDownload } from '../../domain/mms/download-policy';
 import { getMessageContent } from '../../domain/mms/message-content';
 import type { Pdu } from '../../domain/mms/pdu';
@@ -39,7 +44,8 @@ export async function receiveNotification(
   }
 
   const messageId = await findPlaceholderId(database, pendingDownload);
-  const isAutomatic = messageId !== null && (await shouldDownloadAutomatically(services, messageId));
+  const isAutomatic =
+    messageId !== null && (await shouldDownloadAutomatically(services, messageId));
   if (isAutomatic) {
     await updateDownload(database, messageId, { state: 'queued' });
   }

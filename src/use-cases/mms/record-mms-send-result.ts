@@ -15,7 +15,8 @@ export async function recordMmsSendResult(
   if (error !== null) {
     return recordSendResult(services, messageId, { type: 'failed', failure: error });
   }
-  const confirmation = pduUri === null ? null : tryDecodePdu(await services.files.readBytes(pduUri));
+  const confirmation =
+    pduUri === null ? null : tryDecodePdu(await services.files.readBytes(pduUri));
   await saveMmsMessageId(services.database, messageId, confirmation?.messageId ?? null);
   await recordSendResult(services, messageId, toSendResult(confirmation?.responseStatus ?? null));
 }

@@ -16,7 +16,11 @@ import { storeIncomingMms } from './store-incoming-mms';
 type Placeholder = Message & { download: Download };
 
 /** Stores a downloaded message with its placeholder's date, and queues the carrier's response. */
-export async function replacePlaceholder(services: Services, placeholder: Placeholder, pdu: Pdu): Promise<void> {
+export async function replacePlaceholder(
+  services: Services,
+  placeholder: Placeholder,
+  pdu: Pdu,
+): Promise<void> {
   const { database, messageStore } = services;
   const { dateMs, download, subId } = placeholder;
   const envelope = {
@@ -37,7 +41,11 @@ export async function replacePlaceholder(services: Services, placeholder: Placeh
   await queueRetrievedResponse(services, placeholder, pdu);
 }
 
-async function queueRetrievedResponse(services: Services, { download, subId }: Placeholder, pdu: Pdu): Promise<void> {
+async function queueRetrievedResponse(
+  services: Services,
+  { download, subId }: Placeholder,
+  pdu: Pdu,
+): Promise<void> {
   const downloadUrl = await getDownloadUrl(services, download, subId);
   const notification = await findMmsNotification(services.database, downloadUrl);
   const wasDeferred = notification?.response === 'deferred';

@@ -1,6 +1,14 @@
 import { createTestPhone } from '../../../test/create-test-phone';
 import { listAllMessages } from '../../../test/messaging-steps';
-import { listSentPdus, MAYA, OMAR, PHOTO, processAllEvents, sendMms, writeAttachment } from '../../../test/mms-steps';
+import {
+  listSentPdus,
+  MAYA,
+  OMAR,
+  PHOTO,
+  processAllEvents,
+  sendMms,
+  writeAttachment,
+} from '../../../test/mms-steps';
 import { updateSettings } from '../../database/settings';
 import { getMessageContent } from '../../domain/mms/message-content';
 import { DELIVERY_STATUSES } from '../../domain/mms/pdu';
@@ -27,16 +35,25 @@ test('stores a sent MMS in the system store', async () => {
 
   await sendPhoto(phone);
 
-  expect(phone.messageStore.listAllMessages()).toMatchObject([{ isMms: true, box: 'sent', attachments: [{ fileName: PHOTO.fileName }] }]);
+  expect(phone.messageStore.listAllMessages()).toMatchObject([
+    { isMms: true, box: 'sent', attachments: [{ fileName: PHOTO.fileName }] },
+  ]);
 });
 
 test('sends a text file as a file and not as the body', async () => {
   const phone = await createTestPhone();
-  const attachment = await writeAttachment(phone, { ...PHOTO, contentType: 'text/plain', fileName: 'notes.txt' });
+  const attachment = await writeAttachment(phone, {
+    ...PHOTO,
+    contentType: 'text/plain',
+    fileName: 'notes.txt',
+  });
 
   await sendMms(phone, [MAYA], { attachments: [attachment] });
 
-  expect(getMessageContent(listSentPdus(phone)[0])).toMatchObject({ body: 'Hello', attachments: [{ fileName: 'notes.txt' }] });
+  expect(getMessageContent(listSentPdus(phone)[0])).toMatchObject({
+    body: 'Hello',
+    attachments: [{ fileName: 'notes.txt' }],
+  });
 });
 
 test.each([
@@ -88,7 +105,12 @@ test('limits a message to 1 MB when the carrier allows more', async () => {
 test('measures a draft at the size that the carrier receives', async () => {
   const phone = await createTestPhone();
   const threadId = await openThread(phone, [MAYA, OMAR]);
-  const request = { threadId, body: 'नमस्ते', attachments: [await writeAttachment(phone)], chosenSubId: null };
+  const request = {
+    threadId,
+    body: 'नमस्ते',
+    attachments: [await writeAttachment(phone)],
+    chosenSubId: null,
+  };
 
   const { sizeBytes } = await measureMms(phone, request);
   await sendMms(phone, [MAYA, OMAR], request);
@@ -111,5 +133,8 @@ test('sends a photo to each member when the user prefers separate texts', async 
 
   await sendPhoto(phone, [MAYA, OMAR]);
 
-  expect(listSentPdus(phone)).toMatchObject([{ to: [`${MAYA}/TYPE=PLMN`] }, { to: [`${OMAR}/TYPE=PLMN`] }]);
+  expect(listSentPdus(phone)).toMatchObject([
+    { to: [`${MAYA}/TYPE=PLMN`] },
+    { to: [`${OMAR}/TYPE=PLMN`] },
+  ]);
 });

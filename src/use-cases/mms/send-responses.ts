@@ -16,7 +16,10 @@ export function sendQueuedResponses(services: Services): Promise<void> {
   });
 }
 
-async function sendResponse({ mmsTransport }: Services, notification: MmsNotification): Promise<void> {
+async function sendResponse(
+  { mmsTransport }: Services,
+  notification: MmsNotification,
+): Promise<void> {
   const { downloadUrl, subId } = notification;
   const { shouldAcknowledgeAtContentLocation } = await mmsTransport.getCarrierConfig(subId);
   const locationUrl = shouldAcknowledgeAtContentLocation ? downloadUrl : null;
@@ -27,6 +30,7 @@ function encodeResponse({ response, transactionId }: MmsNotification): Uint8Arra
   if (response === 'acknowledged') {
     return encodeAcknowledgement(transactionId);
   }
-  const status = response === 'retrieved' ? DELIVERY_STATUSES.retrieved : DELIVERY_STATUSES.deferred;
+  const status =
+    response === 'retrieved' ? DELIVERY_STATUSES.retrieved : DELIVERY_STATUSES.deferred;
   return encodeNotificationResponse(transactionId, status);
 }

@@ -16,9 +16,16 @@ export function startQueuedDownloads(services: Services): Promise<void> {
 async function startDownload(services: Services, download: DownloadRow): Promise<void> {
   const { clock, database, mmsTransport } = services;
   const { messageId, subId } = download;
-  await updateDownload(database, messageId, { state: 'downloading', startedAtMs: clock.getTimeMs() });
+  await updateDownload(database, messageId, {
+    state: 'downloading',
+    startedAtMs: clock.getTimeMs(),
+  });
   try {
-    await mmsTransport.downloadMms(await getDownloadUrl(services, download, subId), subId, messageId);
+    await mmsTransport.downloadMms(
+      await getDownloadUrl(services, download, subId),
+      subId,
+      messageId,
+    );
   } catch {
     await failDownload(services, messageId, 'generic');
   }

@@ -1,5 +1,9 @@
 import type { Attachment } from '../../domain/messages/attachment';
-import { createSystemMessage, type NewSystemMessage, type SystemMessage } from '../../domain/messages/system-message';
+import {
+  createSystemMessage,
+  type NewSystemMessage,
+  type SystemMessage,
+} from '../../domain/messages/system-message';
 import type { MmsContent } from '../../domain/mms/message-content';
 import type { Services } from '../../services/services';
 

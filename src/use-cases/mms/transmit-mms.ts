@@ -1,4 +1,8 @@
-import { createTransactionId, encodeSendRequest, getEncodedSizeBytes } from '../../domain/mms/encode-pdu';
+import {
+  createTransactionId,
+  encodeSendRequest,
+  getEncodedSizeBytes,
+} from '../../domain/mms/encode-pdu';
 import type { Services } from '../../services/services';
 import type { OutgoingMessage } from '../sending/dispatch-message';
 import { recordSendResult } from '../sending/record-send-result';
@@ -10,7 +14,10 @@ export async function transmitMms(services: Services, message: OutgoingMessage):
     return recordSendResult(services, message.id, { type: 'failed', failure: 'tooLarge' });
   }
   const attachments = await Promise.all(
-    message.attachments.map(async (attachment) => ({ ...attachment, bytes: await files.readBytes(attachment.uri) })),
+    message.attachments.map(async (attachment) => ({
+      ...attachment,
+      bytes: await files.readBytes(attachment.uri),
+    })),
   );
   const transactionId = createTransactionId(message.id, clock.getTimeMs());
   const pdu = encodeSendRequest({ ...message, transactionId, attachments });

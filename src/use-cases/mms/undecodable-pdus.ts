@@ -9,7 +9,10 @@ export function getUndecodablePduUri(files: Files, messageId: number): string {
   return `${getDirectoryUri(files)}${messageId}.mms`;
 }
 
-export async function deleteOrphanedPdus({ database, files }: Pick<Services, 'database' | 'files'>): Promise<void> {
+export async function deleteOrphanedPdus({
+  database,
+  files,
+}: Pick<Services, 'database' | 'files'>): Promise<void> {
   const uris = await files.listFiles(getDirectoryUri(files));
   const downloads = await listDownloads(database, ['deferred', 'queued', 'downloading', 'failed']);
   const referencedUris = downloads.map(({ messageId }) => getUndecodablePduUri(files, messageId));

@@ -39,7 +39,10 @@ export async function receiveMessage(services: Services, source: MessageSource):
 }
 
 /** Unarchives the thread of an incoming message, and records its notification. */
-export async function announceMessage({ database }: Pick<Services, 'database'>, messageId: number): Promise<void> {
+export async function announceMessage(
+  { database }: Pick<Services, 'database'>,
+  messageId: number,
+): Promise<void> {
   const message = await findMessage(database, messageId);
   const thread = message && (await findThread(database, message.threadId));
   if (message === null || thread === null) {
