@@ -12,7 +12,7 @@ export function selectValues<Value extends string | number>(
   return sql<Value>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
-/** Every row must have the same keys in the same order. */
+/** Every row must have the keys of the first. */
 export async function insertRows<Table extends keyof Schema>(
   database: Database,
   table: Table,
@@ -22,11 +22,12 @@ export async function insertRows<Table extends keyof Schema>(
   if (firstRow === undefined) {
     return;
   }
-  const columns = Object.keys(firstRow);
+  const columns = Object.keys(firstRow) as (keyof typeof firstRow)[];
+  const tuples = rows.map((row) => columns.map((column) => row[column]));
   const selections = columns.map((_, index) => `value ->> ${index}`);
   await sql`
     INSERT INTO ${sql.table(table)} (${sql.raw(columns.join())})
     SELECT ${sql.raw(selections.join())}
-    FROM jsonb_each(${JSON.stringify(rows.map(Object.values))})
+    FROM jsonb_each(${JSON.stringify(tuples)})
   `.execute(database);
 }

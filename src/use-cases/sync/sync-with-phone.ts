@@ -1,6 +1,7 @@
 import type { Services } from '../../services/services';
 import { runAllSteps } from '../concurrency/run-all-steps';
 import { configureNotifier } from '../notifications/configure-notifier';
+import { registerNextAlarm } from '../timed-jobs/register-next-alarm';
 import { reanalyzeMessages } from './reanalyze-messages';
 import { syncContacts } from './sync-contacts';
 import { syncMessages } from './sync-messages';
@@ -14,6 +15,7 @@ export async function syncWithPhone(services: Services): Promise<void> {
       () => syncContacts(services),
       () => syncMessages(services),
       () => reanalyzeMessages(services),
+      () => registerNextAlarm(services),
     ]);
   } catch {
     services.store.set(syncStatusAtom, { state: 'failed' });

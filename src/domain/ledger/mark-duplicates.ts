@@ -1,0 +1,51 @@
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import type { LedgerEntry } from './ledger-entry';
+
+/** A monthly instalment can repeat its reference number, so a match is bounded in time. */
+export const REFERENCE_WINDOW_MS = 72 * HOUR_MS;
+const UNREFERENCED_WINDOW_MS = 2 * MINUTE_MS;
+
+/** Keeps the first report of each payment. `entries` share an amount and are in time order. */
+export function markDuplicates(entries: LedgerEntry[]): LedgerEntry[] {
+  const results: LedgerEntry[] = [];
+  for (const entry of entries) {
+    const originalIndex = results.findLastIndex((earlier) => isSamePayment(earlier, entry));
+    const original = results[originalIndex];
+    if (original === undefined) {
+      results.push(entry);
+    } else {
+      results[originalIndex] = addMissingDetails(original, entry);
+      results.push({ ...entry, exclusion: 'duplicate' });
+    }
+  }
+  return results;
+}
+
+function isSamePayment(earlier: LedgerEntry, later: LedgerEntry): boolean {
+  if (earlier.exclusion !== null || earlier.type !== later.type) {
+    return false;
+  }
+  const intervalMs = later.occurredAtMs - earlier.occurredAtMs;
+  if (earlier.referenceNumber !== null && later.referenceNumber !== null) {
+    return earlier.referenceNumber === later.referenceNumber && intervalMs <= REFERENCE_WINDOW_MS;
+  }
+  const hasSameMerchant = earlier.merchantKey !== null && earlier.merchantKey === later.merchantKey;
+  return (
+    intervalMs <= UNREFERENCED_WINDOW_MS && (hasSameMerchant || earlier.senderKey === later.senderKey)
+  );
+}
+
+/** Often only one of a bank and a payment app names the merchant. */
+function addMissingDetails(original: LedgerEntry, duplicate: LedgerEntry): LedgerEntry {
+  const { sourceMerchantKey, merchantKey, merchantName, category } =
+    original.merchantKey === null && duplicate.merchantKey !== null ? duplicate : original;
+  return {
+    ...original,
+    sourceMerchantKey,
+    merchantKey,
+    merchantName,
+    category,
+    referenceNumber: original.referenceNumber ?? duplicate.referenceNumber,
+    counterpartySuffix: original.counterpartySuffix ?? duplicate.counterpartySuffix,
+  };
+}

@@ -1,0 +1,62 @@
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+
+import { excludeMarked, insertTrackerMark, listDueBills } from '../../database/spending/trackers';
+import { getThreads } from '../../database/threads/get-threads';
+import type { OpenBill } from '../../domain/trackers/list-open-bills';
+import { formatMoney } from '../../i18n/format-money';
+import { i18n } from '../../i18n/i18n';
+import { getBillTitle, getDueLabel } from '../../i18n/ledger-labels';
+import type { Services } from '../../services/services';
+import { isAppLockEnabled } from '../app-lock/is-app-lock-enabled';
+import { runInTransaction } from '../concurrency/run-in-transaction';
+import type { TimedJob } from '../timed-jobs/timed-job';
+
+const REMINDER_HOUR = 9;
+
+/** Notifies once, on the morning before a bill is due. */
+export const billReminderJob: TimedJob = {
+  async getNextRunAtMs(services) {
+    const bills = await listUnremindedBills(services);
+    return bills.length === 0 ? null : Math.min(...bills.map(getReminderAtMs));
+  },
+
+  runJob: (services) =>
+    runInTransaction(services, async (transactionServices) => {
+      for (const bill of await listUnremindedBills(transactionServices)) {
+        if (getReminderAtMs(bill) <= services.clock.getTimeMs()) {
+          await insertTrackerMark(transactionServices.database, bill.trackerKey, 'reminded');
+          await postReminder(transactionServices, bill);
+        }
+      }
+    }),
+};
+
+function getReminderAtMs({ dueAtMs }: OpenBill): number {
+  return setHours(addDays(dueAtMs, -1), REMINDER_HOUR).getTime();
+}
+
+/** A bill whose message arrived after its reminder time has just notified by itself. */
+async function listUnremindedBills({ clock, database }: Services): Promise<OpenBill[]> {
+  const nowMs = clock.getTimeMs();
+  const bills = await excludeMarked(database, await listDueBills(database, nowMs), 'reminded');
+  const threads = await getThreads(database, bills.map(({ threadId }) => threadId));
+  return bills.filter(
+    (bill) =>
+      bill.occurredAtMs < getReminderAtMs(bill) &&
+      nowMs < addDays(bill.dueAtMs, 1).getTime() &&
+      threads.get(bill.threadId)?.isMuted === false,
+  );
+}
+
+async function postReminder(services: Services, bill: OpenBill): Promise<void> {
+  const isLocked = await isAppLockEnabled(services);
+  await services.notifier.postAlert({
+    alertKey: `bill:${bill.messageId}`,
+    channel: 'reminders',
+    title: isLocked ? i18n.t('spending.billReminder') : `${getBillTitle(bill)} · ${formatMoney(bill.amountMinor, bill.currency)}`,
+    text: getDueLabel(bill, services.clock.getTimeMs()),
+    path: `/thread/${bill.threadId}?messageId=${bill.messageId}`,
+    retryMessageId: null,
+  });
+}
