@@ -6,9 +6,14 @@ import { i18n } from './i18n';
 import { getSenderName } from './thread-title';
 
 /** "HDFC ··4821" */
-export function getAccountName({ senderKey, accountSuffix }: Pick<LedgerEntry, 'senderKey' | 'accountSuffix'>): string {
+export function getAccountName({
+  senderKey,
+  accountSuffix,
+}: Pick<LedgerEntry, 'senderKey' | 'accountSuffix'>): string {
   const senderName = getSenderName(senderKey, null);
-  return accountSuffix === null ? senderName : `${senderName.replace(/ Bank$/, '')} ··${accountSuffix}`;
+  return accountSuffix === null
+    ? senderName
+    : `${senderName.replace(/ Bank$/, '')} ··${accountSuffix}`;
 }
 
 export function getEntryTitle({ merchantName, purpose, type }: LedgerEntry): string {

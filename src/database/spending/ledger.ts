@@ -1,5 +1,10 @@
 import { buildLedger } from '../../domain/ledger/build-ledger';
-import type { LedgerEntry, MerchantRule, TransactionCorrection, TransactionRecord } from '../../domain/ledger/ledger-entry';
+import type {
+  LedgerEntry,
+  MerchantRule,
+  TransactionCorrection,
+  TransactionRecord,
+} from '../../domain/ledger/ledger-entry';
 import { REFERENCE_WINDOW_MS } from '../../domain/ledger/mark-duplicates';
 import type { Currency } from '../../domain/spending/parsed-transaction';
 import { toFlag } from '../flag';
@@ -20,21 +25,35 @@ const NO_DETAILS = {
 const CURRENCY_SAMPLE_SIZE = 25;
 
 /** Lists the entries from `startMs` to before `endMs`, in every currency, newest first. */
-export async function listLedgerEntries(database: Database, startMs: number, endMs: number): Promise<LedgerEntry[]> {
+export async function listLedgerEntries(
+  database: Database,
+  startMs: number,
+  endMs: number,
+): Promise<LedgerEntry[]> {
   // An entry's duplicate or other side can be just outside the range.
-  const entries = await loadLedger(database, { startMs: startMs - REFERENCE_WINDOW_MS, endMs: endMs + REFERENCE_WINDOW_MS });
+  const entries = await loadLedger(database, {
+    startMs: startMs - REFERENCE_WINDOW_MS,
+    endMs: endMs + REFERENCE_WINDOW_MS,
+  });
   return entries.filter(({ occurredAtMs }) => occurredAtMs >= startMs && occurredAtMs < endMs);
 }
 
 /** Maps messages to their entries. Duplicates and transfers are resolved only among `messageIds`. */
-export async function getMessageEntries(database: Database, messageIds: number[]): Promise<Map<number, LedgerEntry>> {
+export async function getMessageEntries(
+  database: Database,
+  messageIds: number[],
+): Promise<Map<number, LedgerEntry>> {
   const entries = await loadLedger(database, messageIds);
   return new Map(entries.map((entry) => [entry.messageId, entry]));
 }
 
 /** The most frequent currency of the latest transactions. */
 export async function findMainCurrency(database: Database): Promise<Currency | null> {
-  const latest = database.selectFrom('transactions').select('currency').orderBy('messageId', 'desc').limit(CURRENCY_SAMPLE_SIZE);
+  const latest = database
+    .selectFrom('transactions')
+    .select('currency')
+    .orderBy('messageId', 'desc')
+    .limit(CURRENCY_SAMPLE_SIZE);
   const row = await database
     .selectFrom(latest.as('latest'))
     .select('currency')
@@ -44,7 +63,11 @@ export async function findMainCurrency(database: Database): Promise<Currency | n
   return row?.currency ?? null;
 }
 
-export async function saveCorrection(database: Database, messageId: number, correction: TransactionCorrection): Promise<void> {
+export async function saveCorrection(
+  database: Database,
+  messageId: number,
+  correction: TransactionCorrection,
+): Promise<void> {
   await database
     .insertInto('transactionCorrections')
     .orReplace()
@@ -73,7 +96,14 @@ async function loadLedger(database: Database, filter: FactFilter): Promise<Ledge
     const { messageId, type, amountMinor, currency } = facts;
     records.set(messageId, {
       ...(records.get(messageId) ?? { ...NO_DETAILS, ...facts }),
-      correction: { type, amountMinor, currency, merchantName, category, isExcluded: isExcluded === 1 },
+      correction: {
+        type,
+        amountMinor,
+        currency,
+        merchantName,
+        category,
+        isExcluded: isExcluded === 1,
+      },
     });
   }
   return buildLedger([...records.values()], rules);

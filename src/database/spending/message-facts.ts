@@ -10,7 +10,10 @@ const FACT_TABLES = [
   { table: 'parcels', factName: 'parcel' },
 ] as const;
 
-export async function insertMessageFacts(database: Database, messages: AnalyzedMessage[]): Promise<void> {
+export async function insertMessageFacts(
+  database: Database,
+  messages: AnalyzedMessage[],
+): Promise<void> {
   for (const { table, factName } of FACT_TABLES) {
     const rows = [];
     for (const { messageId, analysis } of messages) {

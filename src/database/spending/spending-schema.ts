@@ -11,7 +11,10 @@ export type SpendingSchema = {
   transactions: ParsedTransaction & { messageId: number };
   bills: ParsedBill & { messageId: number };
   parcels: ParsedParcel & { messageId: number };
-  transactionCorrections: Omit<TransactionCorrection, 'isExcluded'> & { messageId: number; isExcluded: Flag };
+  transactionCorrections: Omit<TransactionCorrection, 'isExcluded'> & {
+    messageId: number;
+    isExcluded: Flag;
+  };
   merchantRules: MerchantRule;
   /** What has happened to the card of a bill or parcel. */
   trackerMarks: { trackerKey: string; mark: TrackerMark };

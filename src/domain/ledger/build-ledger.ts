@@ -1,7 +1,12 @@
 import { memoize } from 'es-toolkit';
 
 import { identifyMerchant } from '../merchants/identify-merchant';
-import type { LedgerEntry, MerchantRule, TransactionCorrection, TransactionRecord } from './ledger-entry';
+import type {
+  LedgerEntry,
+  MerchantRule,
+  TransactionCorrection,
+  TransactionRecord,
+} from './ledger-entry';
 import { markDuplicates } from './mark-duplicates';
 import { markTransfers } from './mark-transfers';
 
@@ -42,7 +47,10 @@ function createEntry(
   };
 }
 
-function applyCorrection(entry: LedgerEntry, correction: TransactionCorrection | null): LedgerEntry {
+function applyCorrection(
+  entry: LedgerEntry,
+  correction: TransactionCorrection | null,
+): LedgerEntry {
   if (correction === null) {
     return entry;
   }
@@ -52,7 +60,8 @@ function applyCorrection(entry: LedgerEntry, correction: TransactionCorrection |
     type,
     amountMinor,
     currency,
-    merchantKey: merchantName === null ? entry.merchantKey : identifyMerchantOnce(merchantName).merchantKey,
+    merchantKey:
+      merchantName === null ? entry.merchantKey : identifyMerchantOnce(merchantName).merchantKey,
     merchantName: merchantName ?? entry.merchantName,
     category: category ?? entry.category,
     exclusion: isExcluded ? 'user' : null,

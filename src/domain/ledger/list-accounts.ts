@@ -22,7 +22,9 @@ export function listAccounts(entries: LedgerEntry[], monthStartMs: number): Acco
       continue;
     }
     let account = accounts.find(
-      (other) => isSameSuffix(other.accountSuffix, accountSuffix) && isSameBusiness(other.senderKey, senderKey),
+      (other) =>
+        isSameSuffix(other.accountSuffix, accountSuffix) &&
+        isSameBusiness(other.senderKey, senderKey),
     );
     if (account === undefined) {
       account = { senderKey, threadId, accountSuffix, accountKind, balance: null, spentMinor: 0 };

@@ -30,7 +30,10 @@ export const RECURRING_HISTORY_MS = 290 * DAY_MS;
 export function listRecurringPayments(entries: LedgerEntry[], nowMs: number): RecurringPayment[] {
   const payments = entries.filter((entry) => isSpending(entry) && entry.merchantKey !== null);
   return [...Map.groupBy(payments, (entry) => entry.merchantKey).values()]
-    .flatMap((merchantPayments) => findSeries(merchantPayments, nowMs) ?? listFixedAmountSeries(merchantPayments, nowMs))
+    .flatMap(
+      (merchantPayments) =>
+        findSeries(merchantPayments, nowMs) ?? listFixedAmountSeries(merchantPayments, nowMs),
+    )
     .sort((first, second) => first.nextAtMs - second.nextAtMs);
 }
 
@@ -66,7 +69,8 @@ function followsSchedule(payments: LedgerEntry[], { interval, toleranceDays }: S
     const previous = payments[index + 1];
     return (
       previous === undefined ||
-      Math.abs(occurredAtMs - add(previous.occurredAtMs, interval).getTime()) <= toleranceDays * DAY_MS
+      Math.abs(occurredAtMs - add(previous.occurredAtMs, interval).getTime()) <=
+        toleranceDays * DAY_MS
     );
   });
 }

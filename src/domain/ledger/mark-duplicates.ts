@@ -31,7 +31,8 @@ function isSamePayment(earlier: LedgerEntry, later: LedgerEntry): boolean {
   }
   const hasSameMerchant = earlier.merchantKey !== null && earlier.merchantKey === later.merchantKey;
   return (
-    intervalMs <= UNREFERENCED_WINDOW_MS && (hasSameMerchant || earlier.senderKey === later.senderKey)
+    intervalMs <= UNREFERENCED_WINDOW_MS &&
+    (hasSameMerchant || earlier.senderKey === later.senderKey)
   );
 }
 

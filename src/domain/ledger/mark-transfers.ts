@@ -4,15 +4,21 @@ import { REFERENCE_WINDOW_MS } from './mark-duplicates';
 
 /** Pairs the two sides of a move between the user's own accounts. `entries` share an amount. */
 export function markTransfers(entries: LedgerEntry[]): LedgerEntry[] {
-  const candidates = entries.filter(({ exclusion, purpose }) => exclusion === null && purpose !== 'refund');
+  const candidates = entries.filter(
+    ({ exclusion, purpose }) => exclusion === null && purpose !== 'refund',
+  );
   const pairedEntries = new Set<LedgerEntry>();
   for (const entry of candidates) {
-    const otherSide = candidates.find((other) => !pairedEntries.has(other) && isOtherSide(entry, other));
+    const otherSide = candidates.find(
+      (other) => !pairedEntries.has(other) && isOtherSide(entry, other),
+    );
     if (otherSide !== undefined && !pairedEntries.has(entry)) {
       pairedEntries.add(entry).add(otherSide);
     }
   }
-  return entries.map((entry) => (pairedEntries.has(entry) ? { ...entry, type: 'transfer' } : entry));
+  return entries.map((entry) =>
+    pairedEntries.has(entry) ? { ...entry, type: 'transfer' } : entry,
+  );
 }
 
 /** One side can already be a 'transfer', when only its message says whose account the other is. */

@@ -6,7 +6,12 @@ import { isIncome, isSpending, type LedgerEntry } from './ledger-entry';
 
 // Every function takes entries of one currency.
 
-export type MerchantTotal = { merchantKey: string; name: string; category: SpendingCategory; spentMinor: number };
+export type MerchantTotal = {
+  merchantKey: string;
+  name: string;
+  category: SpendingCategory;
+  spentMinor: number;
+};
 
 export type CategoryTotal = { category: SpendingCategory; spentMinor: number };
 
@@ -29,7 +34,9 @@ export function sumSpentByDay(entries: LedgerEntry[], monthStartMs: number): num
 /** Largest first. */
 export function listMerchantTotals(entries: LedgerEntry[]): MerchantTotal[] {
   const totals = new Map<string, MerchantTotal>();
-  for (const { merchantKey, merchantName: name, category, amountMinor } of entries.filter(isSpending)) {
+  for (const { merchantKey, merchantName: name, category, amountMinor } of entries.filter(
+    isSpending,
+  )) {
     if (merchantKey !== null && name !== null) {
       const total = totals.get(merchantKey) ?? { merchantKey, name, category, spentMinor: 0 };
       totals.set(merchantKey, { ...total, spentMinor: total.spentMinor + amountMinor });

@@ -27,7 +27,11 @@ const OVERDUE_DAY_COUNT = 3;
 const ROUNDING_TOLERANCE_MINOR = 99;
 
 /** Lists the bills that are neither paid nor stale, soonest first. `records` are oldest first. */
-export function listOpenBills(records: BillRecord[], payments: Payment[], nowMs: number): OpenBill[] {
+export function listOpenBills(
+  records: BillRecord[],
+  payments: Payment[],
+  nowMs: number,
+): OpenBill[] {
   const bills = new Map<string, OpenBill>();
   for (const record of records) {
     const trackerKey = `bill:${record.dueDate}:${record.currency}:${record.amountMinor}`;
@@ -50,7 +54,10 @@ function isReceiptFor(bill: OpenBill, record: BillRecord): boolean {
     bill.accountSuffix !== null &&
     record.accountSuffix !== null &&
     !isSameSuffix(bill.accountSuffix, record.accountSuffix);
-  return hasSameAmount(bill, record) || (!isOtherAccount && isSameBusiness(bill.senderKey, record.senderKey));
+  return (
+    hasSameAmount(bill, record) ||
+    (!isOtherAccount && isSameBusiness(bill.senderKey, record.senderKey))
+  );
 }
 
 function isPaymentFor(bill: OpenBill, payment: Payment): boolean {
@@ -59,7 +66,9 @@ function isPaymentFor(bill: OpenBill, payment: Payment): boolean {
   }
   const isToBilledCard =
     payment.purpose === 'cardBillPayment' &&
-    [payment.accountSuffix, payment.counterpartySuffix].some((suffix) => isSameSuffix(bill.accountSuffix, suffix));
+    [payment.accountSuffix, payment.counterpartySuffix].some((suffix) =>
+      isSameSuffix(bill.accountSuffix, suffix),
+    );
   return isToBilledCard || hasSameAmount(bill, payment);
 }
 

@@ -40,7 +40,10 @@ function getReminderAtMs({ dueAtMs }: OpenBill): number {
 async function listUnremindedBills({ clock, database }: Services): Promise<OpenBill[]> {
   const nowMs = clock.getTimeMs();
   const bills = await excludeMarked(database, await listDueBills(database, nowMs), 'reminded');
-  const threads = await getThreads(database, bills.map(({ threadId }) => threadId));
+  const threads = await getThreads(
+    database,
+    bills.map(({ threadId }) => threadId),
+  );
   return bills.filter(
     (bill) =>
       bill.occurredAtMs < getReminderAtMs(bill) &&
@@ -54,7 +57,9 @@ async function postReminder(services: Services, bill: OpenBill): Promise<void> {
   await services.notifier.postAlert({
     alertKey: `bill:${bill.messageId}`,
     channel: 'reminders',
-    title: isLocked ? i18n.t('spending.billReminder') : `${getBillTitle(bill)} · ${formatMoney(bill.amountMinor, bill.currency)}`,
+    title: isLocked
+      ? i18n.t('spending.billReminder')
+      : `${getBillTitle(bill)} · ${formatMoney(bill.amountMinor, bill.currency)}`,
     text: getDueLabel(bill, services.clock.getTimeMs()),
     path: `/thread/${bill.threadId}?messageId=${bill.messageId}`,
     retryMessageId: null,

@@ -16,6 +16,10 @@ export function correctTransaction(
       return saveCorrection(database, messageId, correction);
     }
     await saveMerchantRule(database, { merchantKey, name, category });
-    await saveCorrection(database, messageId, { ...correction, merchantName: null, category: null });
+    await saveCorrection(database, messageId, {
+      ...correction,
+      merchantName: null,
+      category: null,
+    });
   });
 }

@@ -9,7 +9,18 @@ import { getAccountName, getEntryStatus } from '../../i18n/ledger-labels';
 import type { Services } from '../../services/services';
 import type { MonthSpending } from './load-month-spending';
 
-const COLUMNS = ['date', 'merchant', 'category', 'spent', 'received', 'notCounted', 'currency', 'account', 'note', 'message'] as const;
+const COLUMNS = [
+  'date',
+  'merchant',
+  'category',
+  'spent',
+  'received',
+  'notCounted',
+  'currency',
+  'account',
+  'note',
+  'message',
+] as const;
 
 /** Excel reads a CSV file as UTF-8 only when it starts with this. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -21,7 +32,10 @@ export async function exportMonthCsv(
   { database, documents, files }: Pick<Services, 'database' | 'documents' | 'files'>,
   { currency, entries, monthStartMs }: MonthSpending,
 ): Promise<'saved' | 'cancelled'> {
-  const messages = await listMessages(database, entries.map(({ messageId }) => messageId));
+  const messages = await listMessages(
+    database,
+    entries.map(({ messageId }) => messageId),
+  );
   const bodiesById = new Map(messages.map(({ id, body }) => [id, body]));
   const rows = entries.toReversed().map((entry) => toCells(entry, bodiesById.get(entry.messageId)));
   const csv = unparse(

@@ -4,12 +4,18 @@ import { partition } from 'es-toolkit';
 
 import { findMainCurrency, listLedgerEntries } from '../../database/spending/ledger';
 import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
-import { compareWithPreviousMonth, sumReceived, sumSpent, sumSpentByDay } from '../../domain/ledger/summarize-spending';
+import {
+  compareWithPreviousMonth,
+  sumReceived,
+  sumSpent,
+  sumSpentByDay,
+} from '../../domain/ledger/summarize-spending';
 import type { Currency } from '../../domain/spending/parsed-transaction';
 import type { Services } from '../../services/services';
 
 export type MonthSpending = {
   monthStartMs: number;
+  isCurrentMonth: boolean;
   currency: Currency;
   /** Newest first, including those that are in no total. */
   entries: LedgerEntry[];
@@ -20,23 +26,28 @@ export type MonthSpending = {
   changeFraction: number | null;
 };
 
-/** A null `selectedCurrency` selects the one that the user pays in most. */
 export async function loadMonthSpending(
-  { clock, database, telephony }: Pick<Services, 'clock' | 'database' | 'telephony'>,
+  services: Pick<Services, 'clock' | 'database' | 'telephony'>,
   monthStartMs: number,
   selectedCurrency: Currency | null,
 ): Promise<MonthSpending> {
-  const simCurrency = telephony.getCountryCode(null) === 'IN' ? 'INR' : 'USD';
-  const currency = selectedCurrency ?? (await findMainCurrency(database)) ?? simCurrency;
-  const allEntries = await listLedgerEntries(database, addMonths(monthStartMs, -1).getTime(), addMonths(monthStartMs, 1).getTime());
+  const { clock, database } = services;
+  const currency = selectedCurrency ?? (await getMainCurrency(services));
+  const allEntries = await listLedgerEntries(
+    database,
+    addMonths(monthStartMs, -1).getTime(),
+    addMonths(monthStartMs, 1).getTime(),
+  );
   const [entries, previousEntries] = partition(
     allEntries.filter((entry) => entry.currency === currency),
     (entry) => entry.occurredAtMs >= monthStartMs,
   );
   const today = new Date(clock.getTimeMs());
-  const lastComparedDay = isSameMonth(today, monthStartMs) ? today.getDate() : Infinity;
+  const isCurrentMonth = isSameMonth(today, monthStartMs);
+  const lastComparedDay = isCurrentMonth ? today.getDate() : Infinity;
   return {
     monthStartMs,
+    isCurrentMonth,
     currency,
     entries,
     spentMinor: sumSpent(entries),
@@ -44,4 +55,14 @@ export async function loadMonthSpending(
     dailySpentMinor: sumSpentByDay(entries, monthStartMs),
     changeFraction: compareWithPreviousMonth(entries, previousEntries, lastComparedDay),
   };
+}
+
+/** The currency that the user pays in most, or else that of the SIM's country. */
+export async function getMainCurrency({
+  database,
+  telephony,
+}: Pick<Services, 'database' | 'telephony'>): Promise<Currency> {
+  return (
+    (await findMainCurrency(database)) ?? (telephony.getCountryCode(null) === 'IN' ? 'INR' : 'USD')
+  );
 }

@@ -2,7 +2,11 @@ import { addMonths } from 'date-fns/addMonths';
 
 import { listLedgerEntries } from '../../database/spending/ledger';
 import { listAccounts, type Account } from '../../domain/ledger/list-accounts';
-import { listRecurringPayments, RECURRING_HISTORY_MS, type RecurringPayment } from '../../domain/ledger/list-recurring-payments';
+import {
+  listRecurringPayments,
+  RECURRING_HISTORY_MS,
+  type RecurringPayment,
+} from '../../domain/ledger/list-recurring-payments';
 import type { Currency } from '../../domain/spending/parsed-transaction';
 import type { Services } from '../../services/services';
 
@@ -16,7 +20,14 @@ export async function loadSpendingInsights(
 ): Promise<SpendingInsights> {
   const monthEndMs = addMonths(monthStartMs, 1).getTime();
   const referenceMs = Math.min(clock.getTimeMs(), monthEndMs);
-  const allEntries = await listLedgerEntries(database, referenceMs - RECURRING_HISTORY_MS, monthEndMs);
+  const allEntries = await listLedgerEntries(
+    database,
+    referenceMs - RECURRING_HISTORY_MS,
+    monthEndMs,
+  );
   const entries = allEntries.filter((entry) => entry.currency === currency);
-  return { accounts: listAccounts(entries, monthStartMs), recurringPayments: listRecurringPayments(entries, referenceMs) };
+  return {
+    accounts: listAccounts(entries, monthStartMs),
+    recurringPayments: listRecurringPayments(entries, referenceMs),
+  };
 }

@@ -1,0 +1,1 @@
+export { TransactionEditorScreen as default } from '../../../features/spending/transaction-editor-screen';

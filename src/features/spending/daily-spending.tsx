@@ -1,0 +1,111 @@
+import decreaseIcon from '@iconify-icons/material-symbols/trending-down-rounded';
+import increaseIcon from '@iconify-icons/material-symbols/trending-up-rounded';
+import { addDays } from 'date-fns/addDays';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { formatDate, formatMonth } from '../../i18n/format-date';
+import { formatMoney } from '../../i18n/format-money';
+import { formatNumber, formatPercent } from '../../i18n/format-number';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
+import { BarChart } from './bar-chart';
+import { SpentTotal } from './spent-total';
+
+const LABELLED_DAYS = [1, 8, 16, 24];
+
+/** The month's total above its chart. Touching a bar shows that day's total instead. */
+export function DailySpending({ month }: { month: MonthSpending }): ReactNode {
+  const { t } = useTranslation();
+  const { currency, dailySpentMinor, monthStartMs } = month;
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const highestMinor = Math.max(...dailySpentMinor);
+  const highestIndex = dailySpentMinor.indexOf(highestMinor);
+  const formatDayAt = (index: number): string =>
+    formatDate(addDays(monthStartMs, index).getTime(), monthStartMs);
+
+  return (
+    <View style={styles.section}>
+      {selectedIndex === null ? (
+        <SpentTotal
+          label={t('spending.types.debit')}
+          amountMinor={month.spentMinor}
+          currency={currency}
+        />
+      ) : (
+        <SpentTotal
+          label={t('spending.spentOnDate', { date: formatDayAt(selectedIndex) })}
+          amountMinor={dailySpentMinor[selectedIndex] ?? 0}
+          currency={currency}
+        />
+      )}
+      <MonthComparison month={month} />
+      <View style={styles.chart}>
+        <BarChart
+          values={dailySpentMinor}
+          highlightedIndex={selectedIndex ?? highestIndex}
+          height={84}
+          accessibilityLabel={t('spending.dailyChart', {
+            amount: formatMoney(highestMinor, currency),
+            date: formatDayAt(highestIndex),
+          })}
+        />
+        <View aria-hidden style={styles.days}>
+          {dailySpentMinor.map((_, index) => (
+            <Pressable
+              key={index}
+              tabIndex={-1}
+              onPress={() => setSelectedIndex(index === selectedIndex ? null : index)}
+              style={styles.day}
+            >
+              {[...LABELLED_DAYS, dailySpentMinor.length].includes(index + 1) && (
+                <Text
+                  variant="label"
+                  color="onSurfaceVariant"
+                  isCentered
+                  maxFontSizeMultiplier={1.3}
+                  style={styles.dayLabel}
+                >
+                  {formatNumber(index + 1)}
+                </Text>
+              )}
+            </Pressable>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function MonthComparison({ month }: { month: MonthSpending }): ReactNode {
+  const { t } = useTranslation();
+  const { changeFraction, isCurrentMonth, monthStartMs } = month;
+  if (changeFraction === null) {
+    return null;
+  }
+  const direction = changeFraction > 0 ? 'more' : 'less';
+  const color = direction === 'more' ? 'warning' : 'success';
+  return (
+    <View style={styles.comparison}>
+      <Icon source={direction === 'more' ? increaseIcon : decreaseIcon} size={16} color={color} />
+      <Text variant="bodySmall" weight="medium" color={color} style={styles.comparisonText}>
+        {t(isCurrentMonth ? `spending.${direction}SoFar` : `spending.${direction}ThanMonth`, {
+          percent: formatPercent(Math.abs(changeFraction)),
+          month: formatMonth(monthStartMs - 1),
+        })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 6, paddingHorizontal: 16 },
+  comparison: { alignItems: 'center', flexDirection: 'row', gap: 4, justifyContent: 'center' },
+  comparisonText: { flexShrink: 1 },
+  chart: { marginHorizontal: 2, marginTop: 6, paddingBottom: 24 },
+  days: { flexDirection: 'row', inset: 0, position: 'absolute' },
+  day: { alignItems: 'center', flex: 1, justifyContent: 'flex-end' },
+  dayLabel: { minWidth: 28 },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import type { MerchantTotal } from '../../domain/ledger/summarize-spending';
+import type { Currency } from '../../domain/spending/parsed-transaction';
+import { ProgressBar } from '../../ui/progress-bar';
+import { AmountRow } from './amount-row';
+import { CATEGORY_TILES, formatTotal } from './entry-appearance';
+import { openMerchant } from './spending-routes';
+
+type Props = { totals: MerchantTotal[]; currency: Currency };
+
+/** Each bar is scaled to the largest total. */
+export function MerchantRows({ totals, currency }: Props): ReactNode {
+  const largestMinor = Math.max(...totals.map(({ spentMinor }) => spentMinor));
+  return totals.map(({ merchantKey, name, category, spentMinor }) => (
+    <AmountRow
+      key={merchantKey}
+      tile={CATEGORY_TILES[category]}
+      title={name}
+      amount={formatTotal(spentMinor, currency)}
+      onPress={() => openMerchant(merchantKey)}
+    >
+      <ProgressBar fraction={spentMinor / largestMinor} trackColor="surfaceContainer" />
+    </AmountRow>
+  ));
+}

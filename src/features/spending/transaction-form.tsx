@@ -1,0 +1,154 @@
+import { isEqual } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { parseAmountText, toAmountText } from '../../domain/ledger/amount-text';
+import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
+import { SPENDING_CATEGORIES } from '../../domain/merchants/spending-category';
+import type { Message } from '../../domain/messages/message';
+import {
+  CURRENCIES,
+  type Currency,
+  type TransactionType,
+} from '../../domain/spending/parsed-transaction';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Chip } from '../../ui/chip';
+import { CheckboxRow } from '../../ui/choice-rows';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { correctTransaction } from '../../use-cases/spending/correct-transaction';
+import { useServices } from '../data/services-context';
+import { useAction } from '../data/use-action';
+import { useDiscardGuard } from './use-discard-guard';
+import { AmountField } from './amount-field';
+import { CATEGORY_TILES } from './entry-appearance';
+
+/** `entry` is null when no transaction was found in `message`. */
+export type EditedTransaction = {
+  message: Message;
+  entry: LedgerEntry | null;
+  defaultCurrency: Currency;
+};
+
+const TRANSACTION_TYPES: TransactionType[] = ['debit', 'credit', 'transfer'];
+const MAX_MERCHANT_LENGTH = 60;
+
+export function TransactionForm({ message, entry, defaultCurrency }: EditedTransaction): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const sourceMerchantKey = entry?.sourceMerchantKey ?? null;
+  const initialValues = {
+    type: entry?.type ?? 'debit',
+    amountText: entry === null ? '' : toAmountText(entry.amountMinor),
+    currency: entry?.currency ?? defaultCurrency,
+    merchantName: entry?.merchantName ?? '',
+    category: entry?.category ?? 'other',
+    isExcluded: entry !== null && entry.exclusion !== null,
+    isRemembered: true,
+  };
+  const [values, setValues] = useState(initialValues);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { discardDialog, leaveScreen } = useDiscardGuard(!isEqual(values, initialValues));
+  const changeValues = (changes: Partial<typeof values>): void =>
+    setValues({ ...values, ...changes });
+
+  const saveAction = useAction(async () => {
+    setIsSubmitted(true);
+    const { amountText, isRemembered, ...fields } = values;
+    const amountMinor = parseAmountText(amountText);
+    if (amountMinor !== null) {
+      const correction = {
+        ...fields,
+        amountMinor,
+        merchantName: fields.merchantName.trim() || null,
+      };
+      await correctTransaction(
+        services,
+        message.id,
+        correction,
+        isRemembered ? sourceMerchantKey : null,
+      );
+      leaveScreen();
+    }
+  });
+
+  return (
+    <View style={styles.form}>
+      <Card>
+        <Text variant="bodySmall" color="onSurfaceVariant" selectable>
+          {message.body}
+        </Text>
+      </Card>
+      <SegmentedControl
+        accessibilityLabel={t('spending.editor.type')}
+        options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`spending.types.${value}`) }))}
+        value={values.type}
+        onChange={(type) => changeValues({ type })}
+      />
+      <AmountField
+        currency={values.currency}
+        value={values.amountText}
+        onChangeText={(amountText) => changeValues({ amountText })}
+        isSubmitted={isSubmitted}
+        trailing={
+          <SegmentedControl
+            accessibilityLabel={t('spending.currency')}
+            options={CURRENCIES.map((value) => ({ value, label: value }))}
+            value={values.currency}
+            onChange={(currency) => changeValues({ currency })}
+            trackColor="surfaceContainerHigh"
+          />
+        }
+      />
+      <TextField
+        label={t('spending.columns.merchant')}
+        value={values.merchantName}
+        onChangeText={(merchantName) => changeValues({ merchantName })}
+        autoCapitalize="words"
+        maxLength={MAX_MERCHANT_LENGTH}
+      />
+      <View role="group" aria-label={t('spending.columns.category')} style={styles.categories}>
+        {SPENDING_CATEGORIES.map((category) => (
+          <Chip
+            key={category}
+            icon={CATEGORY_TILES[category].icon}
+            label={t(`spending.categories.${category}`)}
+            isSelected={category === values.category}
+            onPress={() => changeValues({ category })}
+          />
+        ))}
+      </View>
+      <View>
+        {sourceMerchantKey !== null && (
+          <CheckboxRow
+            label={t('spending.editor.remember')}
+            isChecked={values.isRemembered}
+            onPress={() => changeValues({ isRemembered: !values.isRemembered })}
+          />
+        )}
+        {values.type !== 'transfer' && (
+          <CheckboxRow
+            label={t('spending.editor.count')}
+            isChecked={!values.isExcluded}
+            onPress={() => changeValues({ isExcluded: !values.isExcluded })}
+          />
+        )}
+      </View>
+      <Button
+        size="large"
+        label={t('common.save')}
+        isBusy={saveAction.isPending}
+        onPress={saveAction.mutate}
+      />
+      {discardDialog}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: 12, padding: 16 },
+  categories: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,88 @@
+import chevronIcon from '@iconify-icons/material-symbols/chevron-right-rounded';
+import { router } from 'expo-router';
+import { useSetAtom } from 'jotai';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatMonth } from '../../i18n/format-date';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
+import { useServices } from '../data/services-context';
+import { BarChart } from '../spending/bar-chart';
+import { formatTotal } from '../spending/entry-appearance';
+import { monthOffsetAtom, useMonthSpending } from '../spending/use-month-spending';
+
+const CHART_DAY_COUNT = 8;
+
+export function MonthSummaryCard(): ReactNode {
+  const { t } = useTranslation();
+  const nowMs = useServices().clock.getTimeMs();
+  const monthQuery = useMonthSpending(0);
+  const setMonthOffset = useSetAtom(monthOffsetAtom);
+
+  function openSpending(): void {
+    setMonthOffset(0);
+    router.push('/spending');
+  }
+
+  return (
+    <Card tone="primary" onPress={openSpending} style={styles.card}>
+      <View style={styles.line}>
+        <Text variant="bodySmall" weight="medium" color="onPrimaryContainer">
+          {t('spending.spentInMonth', { month: formatMonth(nowMs) })}
+        </Text>
+        <View style={styles.link}>
+          <Text variant="bodySmall" weight="medium" color="onPrimaryContainer">
+            {t('spending.title')}
+          </Text>
+          <Icon source={chevronIcon} size={20} color="onPrimaryContainer" isDirectional />
+        </View>
+      </View>
+      {monthQuery.isSuccess && <MonthFigures month={monthQuery.data} nowMs={nowMs} />}
+      {monthQuery.isError && <Text color="onPrimaryContainer">{t('spending.loadFailed')}</Text>}
+    </Card>
+  );
+}
+
+function MonthFigures({ month, nowMs }: { month: MonthSpending; nowMs: number }): ReactNode {
+  const { t } = useTranslation();
+  const todayIndex = new Date(nowMs).getDate() - 1;
+  const firstIndex = Math.max(0, todayIndex + 1 - CHART_DAY_COUNT);
+  return (
+    <View style={styles.line}>
+      <View>
+        <Text variant="display" color="onPrimaryContainer" maxFontSizeMultiplier={1.3}>
+          {formatTotal(month.spentMinor, month.currency)}
+        </Text>
+        <Text variant="bodySmall" color="onPrimaryContainer">
+          {t('spending.amountReceived', {
+            amount: formatTotal(month.receivedMinor, month.currency),
+          })}
+        </Text>
+      </View>
+      <BarChart
+        values={month.dailySpentMinor.slice(firstIndex, firstIndex + CHART_DAY_COUNT)}
+        highlightedIndex={todayIndex - firstIndex}
+        height={52}
+        color="onPrimaryContainer"
+        style={styles.chart}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 4, marginHorizontal: 16, minHeight: 124, paddingHorizontal: 20, paddingTop: 18 },
+  line: {
+    alignItems: 'flex-end',
+    columnGap: 12,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  link: { alignItems: 'center', flexDirection: 'row', gap: 2, marginEnd: -6 },
+  chart: { flexBasis: 64, flexGrow: 1, marginBottom: 4, maxWidth: 118 },
+});

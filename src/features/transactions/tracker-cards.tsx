@@ -1,0 +1,137 @@
+import electricityIcon from '@iconify-icons/material-symbols/bolt-rounded';
+import dismissIcon from '@iconify-icons/material-symbols/close-small-rounded';
+import parcelIcon from '@iconify-icons/material-symbols/local-shipping-rounded';
+import billIcon from '@iconify-icons/material-symbols/receipt-long-rounded';
+import { useQuery } from '@tanstack/react-query';
+import { isSameDay } from 'date-fns/isSameDay';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import {
+  deleteTrackerMark,
+  insertTrackerMark,
+  listArrivingParcels,
+  listDueBills,
+} from '../../database/spending/trackers';
+import type { OpenBill } from '../../domain/trackers/list-open-bills';
+import type { OpenParcel } from '../../domain/trackers/list-open-parcels';
+import { formatMoney } from '../../i18n/format-money';
+import { getBillTitle, getDueLabel } from '../../i18n/ledger-labels';
+import { getSenderName } from '../../i18n/thread-title';
+import { Card } from '../../ui/card';
+import { Icon, type IconSource } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import type { ColorName } from '../../ui/theme';
+import { useToast } from '../../ui/toast';
+import { useServices } from '../data/services-context';
+import { useAction } from '../data/use-action';
+import { openSourceMessage } from '../spending/spending-routes';
+
+type CardProps = {
+  tracker: OpenBill | OpenParcel;
+  icon: IconSource;
+  color: ColorName;
+  status: string;
+  title: string;
+  detail: string;
+};
+
+/** The bills that are due and the parcels on their way. */
+export function TrackerCards(): ReactNode {
+  const { t } = useTranslation();
+  const { clock, database } = useServices();
+  const { data: [bills, parcels] = [[], []] } = useQuery({
+    queryKey: ['trackers'],
+    queryFn: () =>
+      Promise.all([
+        listDueBills(database, clock.getTimeMs()),
+        listArrivingParcels(database, clock.getTimeMs()),
+      ]),
+  });
+  if (bills.length + parcels.length === 0) {
+    return null;
+  }
+  const nowMs = clock.getTimeMs();
+  const isArrivingToday = ({ state, occurredAtMs }: OpenParcel): boolean =>
+    state === 'outForDelivery' && isSameDay(occurredAtMs, nowMs);
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      {bills.map((bill) => (
+        <TrackerCard
+          key={bill.trackerKey}
+          tracker={bill}
+          icon={bill.kind === 'electricity' ? electricityIcon : billIcon}
+          color={bill.dueAtMs <= nowMs ? 'error' : 'warning'}
+          status={getDueLabel(bill, nowMs)}
+          title={getBillTitle(bill)}
+          detail={formatMoney(bill.amountMinor, bill.currency, { decimals: 'auto' })}
+        />
+      ))}
+      {parcels.map((parcel) => (
+        <TrackerCard
+          key={parcel.messageId}
+          tracker={parcel}
+          icon={parcelIcon}
+          color={parcel.state === 'delayed' ? 'warning' : 'success'}
+          status={t(isArrivingToday(parcel) ? 'spending.arrivingToday' : 'spending.onItsWay')}
+          title={t('spending.parcel', { name: getSenderName(parcel.senderKey, null) })}
+          detail={t(`spending.parcelStates.${parcel.state}`)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+function TrackerCard({ tracker, icon, color, status, title, detail }: CardProps): ReactNode {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const showToast = useToast();
+  const restoreAction = useAction(() =>
+    deleteTrackerMark(database, tracker.trackerKey, 'dismissed'),
+  );
+  const dismissAction = useAction(async () => {
+    await insertTrackerMark(database, tracker.trackerKey, 'dismissed');
+    showToast(t('spending.cardDismissed'), {
+      label: t('common.undo'),
+      onPress: restoreAction.mutate,
+    });
+  });
+  return (
+    <View style={styles.item}>
+      <Card onPress={() => openSourceMessage(tracker)} style={styles.card}>
+        <View style={styles.status}>
+          <Icon source={icon} size={16} color={color} />
+          <Text variant="label" weight="semibold" color={color}>
+            {status}
+          </Text>
+        </View>
+        <Text weight="medium">{title}</Text>
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {detail}
+        </Text>
+      </Card>
+      <IconButton
+        icon={dismissIcon}
+        color="onSurfaceVariant"
+        label={t('spending.dismissCard', { title })}
+        onPress={dismissAction.mutate}
+        style={styles.dismiss}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, gap: 8, paddingHorizontal: 16 },
+  item: { flexGrow: 1, minWidth: 160 },
+  card: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: 12 },
+  status: { alignItems: 'center', flexDirection: 'row', gap: 4, marginBottom: 4, marginEnd: 28 },
+  dismiss: { end: 0, position: 'absolute', top: -3 },
+});

@@ -1,0 +1,54 @@
+import { addMonths } from 'date-fns/addMonths';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { range } from 'es-toolkit';
+
+import { listLedgerEntries } from '../../database/spending/ledger';
+import { isSpending, type LedgerEntry } from '../../domain/ledger/ledger-entry';
+import { sumSpent } from '../../domain/ledger/summarize-spending';
+import type { Currency } from '../../domain/spending/parsed-transaction';
+import type { Services } from '../../services/services';
+import { getMainCurrency } from './load-month-spending';
+
+const MONTH_COUNT = 6;
+
+/** One of the two is set. */
+export type HistoryFilter = { merchantKey?: string; category?: string };
+
+export type SpendingHistory = {
+  currency: Currency;
+  /** Newest first. */
+  entries: LedgerEntry[];
+  /** Oldest first. */
+  months: { monthStartMs: number; spentMinor: number }[];
+};
+
+/** Reads one merchant's or category's entries in the months up to that of `lastMonthStartMs`. */
+export async function loadSpendingHistory(
+  services: Pick<Services, 'database' | 'telephony'>,
+  lastMonthStartMs: number,
+  selectedCurrency: Currency | null,
+  { merchantKey, category }: HistoryFilter,
+): Promise<SpendingHistory> {
+  const currency = selectedCurrency ?? (await getMainCurrency(services));
+  const getStartMs = (offset: number): number => addMonths(lastMonthStartMs, offset).getTime();
+  const allEntries = await listLedgerEntries(
+    services.database,
+    getStartMs(1 - MONTH_COUNT),
+    getStartMs(1),
+  );
+  const entries = allEntries
+    .filter((entry) => entry.currency === currency)
+    .filter(
+      (entry) =>
+        entry.merchantKey === merchantKey || (isSpending(entry) && entry.category === category),
+    );
+  const months = range(1 - MONTH_COUNT, 1)
+    .map(getStartMs)
+    .map((monthStartMs) => ({
+      monthStartMs,
+      spentMinor: sumSpent(
+        entries.filter((entry) => isSameMonth(entry.occurredAtMs, monthStartMs)),
+      ),
+    }));
+  return { currency, entries, months };
+}
