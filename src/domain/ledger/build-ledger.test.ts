@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+
+import { buildTransactionRecord } from '../../../test/build-transaction-record';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import { buildLedger } from './build-ledger';
+import { listMerchantTotals, sumReceived, sumSpent } from './summarize-spending';
+
+const OTHER_ACCOUNT_CREDIT = { type: 'credit', senderKey: 'ICICIB', accountSuffix: '7702' };
+const CORRECTION = {
+  type: 'debit',
+  amountMinor: 50_000,
+  currency: 'INR',
+  merchantName: null,
+  category: null,
+  isExcluded: false,
+};
+
+/** The records are a second apart unless they have a time. */
+function buildEntries(fieldsList, rules = []) {
+  const records = fieldsList.map((fields, index) =>
+    buildTransactionRecord({ occurredAtMs: index * 1000, ...fields }),
+  );
+  return buildLedger(records, rules);
+}
+
+test.each([
+  [
+    'one reference from two senders',
+    { referenceNumber: 'A' },
+    { referenceNumber: 'A', senderKey: 'PHONPE', occurredAtMs: 72 * HOUR_MS },
+  ],
+  ['one sender within two minutes', {}, { referenceNumber: 'A', occurredAtMs: 2 * MINUTE_MS }],
+  [
+    'two spellings of a merchant',
+    { merchant: 'SWIGGY*BLR' },
+    { merchant: 'swiggy@icici', senderKey: 'PHONPE' },
+  ],
+])('counts once: %s', (_description, first, second) => {
+  expect(sumSpent(buildEntries([first, second]))).toBe(50_000);
+});
+
+test.each([
+  ['different references', { referenceNumber: 'A' }, { referenceNumber: 'B' }],
+  [
+    'one reference after 72 hours',
+    { referenceNumber: 'A' },
+    { referenceNumber: 'A', occurredAtMs: 73 * HOUR_MS },
+  ],
+  ['one sender after two minutes', {}, { occurredAtMs: 3 * MINUTE_MS }],
+  ['two senders and no merchant', {}, { senderKey: 'ICICIB' }],
+  ['a duplicate that the user included', {}, { correction: CORRECTION }],
+])('counts twice: %s', (_description, first, second) => {
+  expect(sumSpent(buildEntries([first, second]))).toBe(100_000);
+});
+
+test('does not join two references through a report that has none', () => {
+  expect(sumSpent(buildEntries([{}, { referenceNumber: 'A' }, { referenceNumber: 'B' }]))).toBe(
+    100_000,
+  );
+});
+
+test('takes the merchant from a duplicate when the first report names none', () => {
+  expect(listMerchantTotals(buildEntries([{}, { merchant: 'FreshMart' }]))).toMatchObject([
+    { name: 'FreshMart', spentMinor: 50_000 },
+  ]);
+});
+
+test.each([
+  ['a reference number', { referenceNumber: 'A' }, { referenceNumber: 'A' }],
+  ['the suffix in the debit', { counterpartySuffix: '702' }, {}],
+  ['the suffix in the credit', {}, { counterpartySuffix: '4821' }],
+  ["the card's confirmation", { counterpartySuffix: '7702' }, { type: 'transfer' }],
+])('leaves out a transfer tied by %s', (_description, debit, credit) => {
+  const entries = buildEntries([debit, { ...OTHER_ACCOUNT_CREDIT, ...credit }]);
+
+  expect([sumSpent(entries), sumReceived(entries)]).toEqual([0, 0]);
+});
+
+test.each([
+  ['an unrelated credit', OTHER_ACCOUNT_CREDIT],
+  ['a reversal to the same account', { type: 'credit', referenceNumber: 'A' }],
+  [
+    'a refund to another account',
+    { ...OTHER_ACCOUNT_CREDIT, referenceNumber: 'A', purpose: 'refund' },
+  ],
+])('counts %s of the same amount as received', (_description, credit) => {
+  expect(sumReceived(buildEntries([{ referenceNumber: 'A' }, credit]))).toBe(50_000);
+});
+
+test('leaves out a transaction that the user excluded, and its duplicate', () => {
+  expect(sumSpent(buildEntries([{ correction: { ...CORRECTION, isExcluded: true } }, {}]))).toBe(0);
+});
+
+test('adds up merchants that the user renamed alike', () => {
+  const records = [{ merchant: 'Ravi Kumar' }, { merchant: 'Corner Shop', amountMinor: 100 }];
+  const { sourceMerchantKey } = buildEntries(records).at(-1);
+
+  const entries = buildEntries(records, [
+    { merchantKey: sourceMerchantKey, name: 'Corner Shop', category: 'groceries' },
+  ]);
+
+  expect(listMerchantTotals(entries)).toMatchObject([{ name: 'Corner Shop', spentMinor: 50_100 }]);
+});
+
+test('does not depend on the order of the records', async () => {
+  const recordsArbitrary = fc
+    .uniqueArray(
+      fc.record({
+        occurredAtMs: fc.nat(5 * MINUTE_MS),
+        type: fc.constantFrom('debit', 'credit', 'transfer'),
+        senderKey: fc.constantFrom('HDFCBK', 'ICICIB'),
+        accountSuffix: fc.constantFrom('4821', '7702', null),
+        referenceNumber: fc.constantFrom('A', 'B', null),
+      }),
+      { selector: ({ occurredAtMs }) => occurredAtMs },
+    )
+    .map((fieldsList) => fieldsList.map(buildTransactionRecord));
+
+  await fc.assert(
+    fc.property(recordsArbitrary, (records) => {
+      expect(buildLedger(records.toReversed(), [])).toEqual(buildLedger(records, []));
+    }),
+    { seed: 1 },
+  );
+});

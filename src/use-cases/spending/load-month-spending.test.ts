@@ -1,0 +1,104 @@
+import { createTestPhone } from '../../../test/create-test-phone';
+import {
+  addSystemMessage,
+  BANK_ADDRESS,
+  DEBIT_BODY,
+  PERSON_ADDRESS,
+  receiveSms,
+} from '../../../test/messaging-steps';
+import { syncMessages } from '../sync/sync-messages';
+import { moveThread } from '../threads/apply-sender-rule';
+import { correctTransaction } from './correct-transaction';
+import { loadMonthSpending } from './load-month-spending';
+
+const JANUARY_MS = new Date(2027, 0, 1).getTime();
+const CORRECTION = {
+  type: 'debit',
+  amountMinor: 9900,
+  currency: 'INR',
+  merchantName: 'Corner Shop',
+  category: 'health',
+  isExcluded: false,
+};
+
+function loadJanuary(phone) {
+  return loadMonthSpending(phone, JANUARY_MS, 'INR');
+}
+
+async function createPhoneWithDebits(datesMs) {
+  const phone = await createTestPhone();
+  datesMs.forEach((dateMs) =>
+    addSystemMessage(phone, { sender: BANK_ADDRESS, body: DEBIT_BODY, dateMs }),
+  );
+  await syncMessages(phone);
+  return phone;
+}
+
+test('keeps currencies apart', async () => {
+  const phone = await createPhoneWithDebits([JANUARY_MS]);
+
+  await receiveSms(phone, '24273', 'Chase: You made a $23.84 transaction with Target');
+
+  expect((await loadMonthSpending(phone, JANUARY_MS, 'USD')).spentMinor).toBe(2384);
+});
+
+test('counts a duplicate that straddles midnight in the earlier month only', async () => {
+  const phone = await createPhoneWithDebits([JANUARY_MS - 1000, JANUARY_MS + 1000]);
+
+  expect((await loadJanuary(phone)).spentMinor).toBe(0);
+});
+
+test('compares the current month with the same days of the previous one', async () => {
+  const phone = await createPhoneWithDebits([
+    ...[3, 15, 28].map((day) => new Date(2026, 11, day).getTime()),
+    JANUARY_MS,
+  ]);
+
+  expect((await loadJanuary(phone)).changeFraction).toBe(-0.5);
+});
+
+test.each([
+  ['people', 125_000],
+  ['promotions', 125_000],
+  ['spam', 0],
+])("after moving a bank's thread to %s the total is %d", async (category, expectedMinor) => {
+  const phone = await createTestPhone();
+  const { thread } = await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
+
+  await moveThread(phone, thread.id, category);
+
+  expect((await loadJanuary(phone)).spentMinor).toBe(expectedMinor);
+});
+
+test('does not count an alert that a contact forwards', async () => {
+  const phone = await createTestPhone();
+  phone.contacts.addContact({ name: 'Ananya', address: PERSON_ADDRESS });
+
+  await receiveSms(phone, PERSON_ADDRESS, DEBIT_BODY);
+
+  expect((await loadJanuary(phone)).spentMinor).toBe(0);
+});
+
+test('keeps a correction when re-analysis finds no transaction', async () => {
+  const phone = await createTestPhone();
+  const { message } = await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
+  await correctTransaction(phone, message.id, CORRECTION, null);
+
+  await phone.database.deleteFrom('transactions').execute();
+
+  expect((await loadJanuary(phone)).spentMinor).toBe(9900);
+});
+
+test("remembers a merchant's name and category for later payments", async () => {
+  const phone = await createPhoneWithDebits([JANUARY_MS]);
+  const [entry] = (await loadJanuary(phone)).entries;
+  await correctTransaction(phone, entry.messageId, CORRECTION, entry.sourceMerchantKey);
+
+  await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
+
+  expect((await loadJanuary(phone)).entries[0]).toMatchObject({
+    amountMinor: 125_000,
+    merchantName: 'Corner Shop',
+    category: 'health',
+  });
+});
