@@ -1,9 +1,8 @@
-import { capitalize, words } from 'es-toolkit';
-
-import { splitPhrases } from '../spending/terms/phrase-trie';
-import { CATEGORY_KEYWORDS } from './category-keywords';
-import { KNOWN_MERCHANTS } from './known-merchants';
-import { SPENDING_CATEGORIES, type SpendingCategory } from './spending-category';
+import { cleanMerchantName, getUpiOwnerName } from './clean-merchant-name';
+import { findKnownMerchant } from './find-known-merchant';
+import { inferCategory } from './infer-category';
+import type { SpendingCategory } from './spending-category';
+import { splitName } from './split-name';
 
 export type Merchant = {
   /** Equal for every spelling of one merchant. */
@@ -12,43 +11,27 @@ export type Merchant = {
   category: SpendingCategory;
 };
 
-const merchantsBySpelling = new Map<string, Merchant>();
-const categoriesByKeyword = new Map<string, SpendingCategory>();
-for (const category of SPENDING_CATEGORIES) {
-  for (const entry of splitPhrases(KNOWN_MERCHANTS[category] ?? '').filter(Boolean)) {
-    const spellings = entry.split('|');
-    const name = spellings[0]!;
-    for (const spelling of spellings) {
-      merchantsBySpelling.set(createKey(spelling), {
-        merchantKey: createKey(name),
-        name,
-        category,
-      });
-    }
-  }
-  for (const keyword of splitPhrases(CATEGORY_KEYWORDS[category] ?? '')) {
-    categoriesByKeyword.set(keyword, category);
-  }
-}
+const MAX_MERCHANT_LENGTH = 100;
+const UPI_ADDRESS_PATTERN = /^[a-z\d][\w.-]*@[a-z]+$/i;
 
 /** Returns one name, key and category for all the ways in which banks write a merchant. */
 export function identifyMerchant(rawMerchant: string): Merchant {
-  const text =
-    rawMerchant.replace(/^(?:sq|tst|raz|paypal) ?\*|@.*| #?\d+$/gi, '').trim() || rawMerchant;
-  const keys = words(text).map(createKey);
-  const knownMerchant =
-    merchantsBySpelling.get(keys.join('')) ?? merchantsBySpelling.get(keys[0] ?? '');
-  if (knownMerchant !== undefined) {
-    return knownMerchant;
+  const text = rawMerchant.trim().slice(0, MAX_MERCHANT_LENGTH);
+  const name = UPI_ADDRESS_PATTERN.test(text) ? getUpiOwnerName(text) : cleanMerchantName(text);
+  if (name === null) {
+    return createMerchant(text.toLowerCase(), 'other');
   }
-  const isSingleCase = text === text.toUpperCase() || text === text.toLowerCase();
-  return {
-    merchantKey: createKey(text),
-    name: isSingleCase ? text.split(' ').map(capitalize).join(' ') : text,
-    category: keys.map((key) => categoriesByKeyword.get(key)).findLast(Boolean) ?? 'other',
-  };
+  const words = splitName(name);
+  const knownMerchant = findKnownMerchant(words);
+  const category = inferCategory(words);
+  // A supermarket's fuel station or pharmacy is a merchant of its own.
+  const isDepartment =
+    knownMerchant?.category === 'groceries' && (category === 'fuel' || category === 'health');
+  return knownMerchant === null || isDepartment
+    ? createMerchant(name, category)
+    : createMerchant(knownMerchant.name, knownMerchant.category);
 }
 
-function createKey(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+function createMerchant(name: string, category: SpendingCategory): Merchant {
+  return { merchantKey: splitName(name).join('') || name.toLowerCase(), name, category };
 }

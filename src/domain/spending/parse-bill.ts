@@ -4,7 +4,7 @@ import type { BillKind, ParsedBill } from './parsed-bill';
 import type { Currency } from './parsed-transaction';
 import { getAmountRole } from './terms/get-amount-role';
 import { markAmounts, resolveCurrency, type Amount } from './terms/mark-amounts';
-import { createPhraseTrie, listPhraseTags, splitPhrases } from './terms/phrase-trie';
+import { createPhraseTrie, matchPhrases, splitPhrases } from './terms/phrase-trie';
 import { scanTerms } from './terms/scan-terms';
 import { findPreviousIndex, findSentence, type Tag, type Terms } from './terms/terms';
 import { findAccounts } from './terms/find-accounts';
@@ -15,18 +15,22 @@ const BILL_WORDS = new Set(
   splitPhrases(`due, dues, overdue, payable, bill, ebill, statement, stmt, invoice, premium, emi,
     payment, बिल, देय`),
 );
-const KIND_TRIE = createPhraseTrie<BillKind>({
-  creditCard: 'card, creditcard, bobcard, onecard, cardmember, statement balance, minimum payment',
-  electricity: `electricity, electric, power, energy, bijli, बिजली, kwh, bescom, msedcl, mahavitaran,
+const KIND_TRIE = createPhraseTrie(
+  {
+    creditCard:
+      'card, creditcard, bobcard, onecard, cardmember, statement balance, minimum payment',
+    electricity: `electricity, electric, power, energy, bijli, बिजली, kwh, bescom, msedcl, mahavitaran,
     tneb, tangedco, bses, cesc, kseb, uppcl, tsspdcl, pspcl, wbsedcl, pg&e, con edison, comed, fpl`,
-  gas: 'gas, png, lpg, igl, mgl, socalgas',
-  insurance: 'insurance, premium, policy, lic, geico, allstate, state farm',
-  internet: `internet, broadband, fiber, fibre, fibernet, jiofiber, airfiber, xstream, wifi, wi-fi,
+    gas: 'gas, png, lpg, igl, mgl, socalgas',
+    insurance: 'insurance, premium, policy, lic, geico, allstate, state farm',
+    internet: `internet, broadband, fiber, fibre, fibernet, jiofiber, airfiber, xstream, wifi, wi-fi,
     xfinity, spectrum, fios`,
-  loan: 'loan, emi, mortgage, instalment, installment',
-  phone: 'mobile, postpaid, wireless, phone, landline, t-mobile, verizon, at&t',
-  water: 'water, sewer, jal, bwssb',
-});
+    loan: 'loan, emi, mortgage, instalment, installment',
+    phone: 'mobile, postpaid, wireless, phone, landline, t-mobile, verizon, at&t',
+    water: 'water, sewer, jal, bwssb',
+  },
+  (kind): BillKind => kind,
+);
 const FEE_FILLER_TAGS = new Set<Tag>(['of', 'colon', 'article', 'threshold', 'auxiliary']);
 
 /** Returns the bill that a reminder asks the user to pay, or that a biller's receipt confirms. */
@@ -58,7 +62,7 @@ export function parseBill(
   }
   return {
     state,
-    kind: listPhraseTags(KIND_TRIE, text.tokens)[0] ?? 'other',
+    kind: matchPhrases(KIND_TRIE, text.tokens)[0] ?? 'other',
     amountMinor: amount.amountMinor,
     currency,
     dueDate,
@@ -77,6 +81,7 @@ function getBillState({ tags }: Terms, firstAmount: Amount): ParsedBill['state']
   }
   const isOwed =
     tags.includes('due') ||
+    (tags.includes('deadline') && tags.includes('payment') && !tags.includes('offer')) ||
     ((tags.includes('bill') || tags.includes('instalment')) &&
       !sentenceTags.has('offer') &&
       !sentenceTags.has('refund'));

@@ -1,49 +1,29 @@
 import type { TokenizedText } from '../text/tokenize-text';
+import { PARCEL_LEXICON } from './parcel/parcel-lexicon';
 import type { ParcelState, ParsedParcel } from './parsed-parcel';
-import { createPhraseTrie, listPhraseTags, splitPhrases } from './terms/phrase-trie';
+import { createPhraseTrie, matchPhrases, splitPhrases } from './terms/phrase-trie';
 
-type ParcelTag = ParcelState | 'parcel' | 'expected' | 'notYetShipped' | 'otherService' | 'ignored';
+type ParcelTag = keyof typeof PARCEL_LEXICON;
 
-/** Every phrase of a state contains one of these substrings. */
-const STATE_STEMS = splitPhrases(`deliver, ship, patch, transit, way, arriv, delay, cancel, package,
-  parcel, order`);
-const TRIE = createPhraseTrie<ParcelTag>({
-  parcel: `order, orders, package, packages, pkg, parcel, shipment, consignment, courier, awb, item,
-    items, article, tracking, speed post, usps, ups, fedex, dhl, delhivery, blue dart, bluedart,
-    ekart, dtdc, xpressbees, shadowfax, ecom express, ontrac, amazon, flipkart, myntra, meesho,
-    your delivery`,
-  shipped: `shipped, dispatched, despatched, in transit, in-transit, on its way, on the way,
-    on their way, picked up, handed over to, has left, departed, arrived at, reached`,
-  expected: `will be delivered, to be delivered, should be delivered, expected delivery,
-    estimated delivery, scheduled delivery, scheduled for delivery, will arrive, arriving, arrives,
-    will deliver, expects to deliver, expected to arrive`,
-  outForDelivery: `out for delivery, out-for-delivery, arriving today, arrives today, arrive today,
-    will be delivered today, to be delivered today, for delivery today, delivering today,
-    will deliver today, on vehicle for delivery, out to deliver, reach you today`,
-  delayed: `delayed, delay, running late, rescheduled, undelivered, not delivered, not be delivered,
-    couldn't be delivered, could not deliver, couldn't deliver, unable to deliver, delivery failed,
-    failed delivery, delivery attempt, delivery attempted, attempted delivery, tried to deliver,
-    tried delivering, delivery exception, missed you, later than expected, taking longer`,
-  delivered: 'delivered, was left, dropped off, has arrived',
-  cancelled: `cancelled, canceled, returned to sender, returned to seller, returned to origin,
-    returned to the sender, returned to the seller`,
-  notYetShipped: `placed, confirmed, will be shipped, will be dispatched, will ship, once shipped,
-    when it ships, once it ships, it is shipped, it's shipped, once dispatched, being prepared,
-    being processed, received your order, thanks for your order, thank you for your order`,
-  otherService: `flight, train, pnr, ticket, ride, cab, appointment, mandate, autopay, buy order,
-    sell order, sip, nse, bse, swiggy, zomato, doordash, dasher, grubhub, uber eats, domino's,
-    dominos, restaurant, return pickup, return request, your return, debited, % off`,
-  ignored: `once delivered, when delivered, get it delivered, if not delivered, will be cancelled,
-    will be canceled, will be returned to sender, avoid delay, it is delivered`,
-});
-/** A message that mentions several states reports the first of these. */
-const STATES_BY_PRIORITY: ParcelState[] = [
-  'cancelled',
-  'delayed',
+/** A message without any of these substrings is skipped, which is faster than matching phrases. */
+const PARCEL_STEMS = splitPhrases(`deliver, ship, patch, transit, arriv, package, parcel, order,
+  item, article, consignment, usps, fedex`);
+const TRIE = createPhraseTrie(PARCEL_LEXICON, (tag) => tag);
+/** A message that has several of these tags reports the state of the first. */
+const STATES_BY_PRIORITY: [ParcelTag, ParcelState][] = [
+  ['cancelled', 'cancelled'],
+  ['missed', 'delayed'],
+  ['delivered', 'delivered'],
+  ['outForDelivery', 'outForDelivery'],
+  ['delayed', 'delayed'],
+];
+const PARCEL_TOPIC_TAGS = new Set<ParcelTag>([
+  'parcel',
+  'shipped',
+  'expected',
   'outForDelivery',
   'delivered',
-  'shipped',
-];
+]);
 const ID_SUFFIX = String.raw`(?: ?(?:id|no|number|is)\b|[ .:#(-]){0,6}([a-z]{0,8}-?\d[a-z\d-]{2,32}[a-z\d])`;
 const ID_PATTERNS = [
   new RegExp(
@@ -55,25 +35,52 @@ const ID_PATTERNS = [
 
 /** Returns the state of the parcel that a courier's or a shop's update reports. */
 export function parseParcel({ lowerCaseText, tokens }: TokenizedText): ParsedParcel | null {
-  if (!STATE_STEMS.some((stem) => lowerCaseText.includes(stem))) {
+  if (!PARCEL_STEMS.some((stem) => lowerCaseText.includes(stem))) {
     return null;
   }
-  const state = getParcelState(listPhraseTags(TRIE, tokens));
+  const state = getParcelState(removeConditions(matchPhrases(TRIE, tokens)));
   return state === null ? null : { state, trackingId: findTrackingId(lowerCaseText) };
 }
 
+/** Drops clauses such as "if undelivered" and "when it is out for delivery". */
+function removeConditions(tags: ParcelTag[]): ParcelTag[] {
+  let isConditional = false;
+  return tags.filter((tag) => {
+    isConditional = tag === 'condition' || (isConditional && tag !== 'clauseEnd');
+    return !isConditional;
+  });
+}
+
 function getParcelState(tags: ParcelTag[]): ParcelState | null {
+  const isAboutParcel = tags.some((tag) => PARCEL_TOPIC_TAGS.has(tag));
   if (
+    !isAboutParcel ||
     tags.includes('otherService') ||
-    !(tags.includes('parcel') || tags.includes('outForDelivery'))
+    tags.find((tag) => tag !== 'clauseEnd') === 'refund'
   ) {
     return null;
   }
-  const state = STATES_BY_PRIORITY.find((candidate) => tags.includes(candidate));
+  const state = STATES_BY_PRIORITY.find(([tag]) => tags.includes(tag))?.[1];
   if (state !== undefined) {
     return state;
   }
-  return tags.includes('expected') && !tags.includes('notYetShipped') ? 'shipped' : null;
+  if (tags.includes('notYetShipped') && !tags.includes('shipped')) {
+    return null;
+  }
+  if (isExpectedToday(tags)) {
+    return 'outForDelivery';
+  }
+  const isUnderway =
+    tags.includes('parcel') && (tags.includes('moving') || tags.includes('expected'));
+  return isUnderway || tags.includes('shipped') ? 'shipped' : null;
+}
+
+function isExpectedToday(tags: ParcelTag[]): boolean {
+  const todayIndex = tags.lastIndexOf('today');
+  return (
+    todayIndex !== -1 &&
+    tags.lastIndexOf('expected', todayIndex) > tags.lastIndexOf('clauseEnd', todayIndex)
+  );
 }
 
 function findTrackingId(lowerCaseText: string): string | null {

@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit';
+
 import type { TokenizedText } from '../text/tokenize-text';
 import type { Currency, ParsedTransaction } from './parsed-transaction';
 import { isCard, type Account } from './terms/find-accounts';
@@ -36,7 +38,8 @@ export function parseTransaction(
     return null;
   }
 
-  const [account, otherAccount] = rankAccounts(alert.accounts, direction);
+  const { accounts } = alert;
+  const account = accounts.length > 1 ? selectOwnAccount(accounts, direction) : accounts[0];
   return {
     type: movement.type,
     amountMinor: alert.amount.amountMinor,
@@ -44,11 +47,7 @@ export function parseTransaction(
     merchant: movement.purpose === 'cashWithdrawal' ? null : merchant,
     accountSuffix: account?.suffix ?? null,
     accountKind: account === undefined ? null : getAccountKind(account),
-    // A debit card draws on the same account, so it is not the other side.
-    counterpartySuffix:
-      account?.tag === 'debitCard' || otherAccount?.tag === 'debitCard'
-        ? null
-        : (otherAccount?.suffix ?? null),
+    counterpartySuffix: accounts.length > 1 ? findCounterpartySuffix(accounts, account) : null,
     // The "available balance" of a credit card is its unused limit.
     balanceMinor: account?.tag === 'creditCard' ? null : findBalance(alert, amounts, currency),
     referenceNumber: findReferenceNumber(terms),
@@ -56,15 +55,30 @@ export function parseTransaction(
   };
 }
 
-/** Orders `accounts` by how certainly each is the user's side of a payment in `direction`. */
-function rankAccounts(accounts: Account[], direction: Direction): Account[] {
-  if (accounts.length < 2) {
-    return accounts;
+/** Returns the account that is most certainly the user's side of a payment in `direction`. */
+function selectOwnAccount(accounts: Account[], direction: Direction): Account | undefined {
+  const ownSide = direction === 'debit' ? 'source' : 'destination';
+  return maxBy(
+    accounts,
+    ({ side, suffix, isOwned }) =>
+      (suffix === null ? 0 : 6) +
+      (side === ownSide ? 4 : 0) +
+      (side === null ? 2 : 0) +
+      (isOwned ? 1 : 0),
+  );
+}
+
+/** A debit card draws on the account that is mentioned with it, so neither is the other side. */
+function findCounterpartySuffix(
+  accounts: Account[],
+  ownAccount: Account | undefined,
+): string | null {
+  if (accounts.some(({ tag }) => tag === 'debitCard')) {
+    return null;
   }
-  const otherSide = direction === 'debit' ? 'destination' : 'source';
-  const scoreAccount = ({ side, suffix, isOwned }: Account): number =>
-    (side === otherSide ? 0 : 2) + (suffix === null ? 0 : 3) + (isOwned ? 1 : 0);
-  return [...accounts].sort((first, second) => scoreAccount(second) - scoreAccount(first));
+  return (
+    accounts.find(({ suffix }) => suffix !== null && suffix !== ownAccount?.suffix)?.suffix ?? null
+  );
 }
 
 function getAccountKind(account: Account): ParsedTransaction['accountKind'] {

@@ -2,7 +2,7 @@ import { addDays, differenceInCalendarDays, isExists, lightFormat } from 'date-f
 import { minBy } from 'es-toolkit';
 
 import type { Currency } from '../parsed-transaction';
-import { findPreviousIndex, getLowerCaseText, type Tag, type Terms } from '../terms/terms';
+import { findPreviousIndex, getRangeText, type Tag, type Terms } from '../terms/terms';
 
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const WEEKDAY_PREFIXES = 'sun mon tue wed thu fri sat'.split(' ');
@@ -32,7 +32,7 @@ export function findDueDate(terms: Terms, dateMs: number, currency: Currency): s
   const date =
     index === null
       ? findImpliedDate(terms.lowerCaseText, dateMs)
-      : parseDate(getLowerCaseText(terms, index), dateMs, currency);
+      : parseDate(getDateText(terms, index), dateMs, currency);
   return date === null ? null : lightFormat(date, 'yyyy-MM-dd');
 }
 
@@ -47,7 +47,7 @@ function findDueDateIndex(terms: Terms): number | null {
       isAfterCue = tag !== 'stop';
     } else if (
       (tag === 'date' || tag === 'relativeDate') &&
-      !getLowerCaseText(terms, index).includes(':')
+      !getDateText(terms, index).includes(':')
     ) {
       const score = scoreDueDate(terms, index, isAfterCue);
       if (score > bestScore) {
@@ -119,4 +119,8 @@ function findImpliedDate(text: string, dateMs: number): Date | null {
   const day = Number(DAY_OF_MONTH_PATTERN.exec(text)?.[1] ?? 0);
   const monthIndex = (date.getMonth() + (day < date.getDate() ? 1 : 0)) % 12;
   return day === 0 ? null : createDate(undefined, monthIndex, day, dateMs);
+}
+
+function getDateText(terms: Terms, index: number): string {
+  return getRangeText(terms, { startIndex: index, endIndex: index + 1 }).toLowerCase();
 }

@@ -2,9 +2,8 @@ import { ACCOUNT_TAGS } from './tag-groups';
 import {
   findNextIndex,
   findPreviousIndex,
-  getLowerCaseText,
+  getFirstToken,
   isAttached,
-  listIndexes,
   type Tag,
   type Terms,
 } from './terms';
@@ -23,9 +22,7 @@ export type Account = {
 const MIN_SUFFIX_LENGTH = 2;
 const MAX_SUFFIX_LENGTH = 6;
 const FULL_NUMBER_SUFFIX_LENGTH = 4;
-const MAX_NUMBER_TERM_COUNT = 12;
-/** "Your bank ending 2209" and "from x4288" mention an account without an account noun. */
-const IMPLIED_ACCOUNT_TAGS: Tag[] = ['bank', 'from', 'to'];
+const MASK_INTRODUCER_TAGS = new Set<Tag>(['bank', 'from', 'to', 'in']);
 const NUMBER_PREFIX_TAGS = new Set<Tag>([
   'mask',
   'numberLabel',
@@ -35,7 +32,7 @@ const NUMBER_PREFIX_TAGS = new Set<Tag>([
   'separator',
   'account',
 ]);
-const NUMBER_PART_TAGS = new Set<Tag>(['number', 'mask', 'dash']);
+const DIGIT_GROUP_SEPARATOR_TAGS = new Set<Tag>(['mask', 'dash']);
 const MODIFIER_TAGS = new Set<Tag>(['word', 'article', 'income', 'reward', 'of', 'bank', 'symbol']);
 const SIDES_BY_TAG = new Map<Tag, Account['side']>([
   ['from', 'source'],
@@ -48,33 +45,25 @@ const SIDES_BY_TAG = new Map<Tag, Account['side']>([
 export function findAccounts(terms: Terms): Account[] {
   const { tags } = terms;
   const accounts: Account[] = [];
-  listIndexes(tags, ACCOUNT_TAGS).forEach((index) => {
+  terms.accountIndexes.forEach((index) => {
     // "Credit Card Account" and "Visa Debit Card" are one mention each.
-    if (!ACCOUNT_TAGS.includes(tags[index - 1]!)) {
+    if (!ACCOUNT_TAGS.has(tags[index - 1]!)) {
       const nextTag = tags[index + 1]!;
-      const nounIndex = nextTag !== 'account' && ACCOUNT_TAGS.includes(nextTag) ? index + 1 : index;
+      const nounIndex = nextTag !== 'account' && ACCOUNT_TAGS.has(nextTag) ? index + 1 : index;
       accounts.push(readAccount(terms, index, tags[nounIndex]!, readSuffix(terms, nounIndex)));
     }
   });
-  if (accounts.length > 1) {
-    accounts.sort((first, second) => first.index - second.index);
-  }
+
+  // "From x4288" mentions an account without an account noun.
   const maskIndex = tags.indexOf('mask');
-  const firstIndex = accounts[0]?.index;
-  if (firstIndex === undefined || (maskIndex !== -1 && maskIndex < firstIndex)) {
-    return [...findImpliedAccounts(terms, firstIndex ?? tags.length), ...accounts];
+  if (
+    maskIndex !== -1 &&
+    maskIndex < (accounts[0]?.index ?? Infinity) &&
+    MASK_INTRODUCER_TAGS.has(tags[maskIndex - 1]!)
+  ) {
+    accounts.unshift(readAccount(terms, maskIndex, 'account', readSuffix(terms, maskIndex)));
   }
   return accounts;
-}
-
-function findImpliedAccounts(terms: Terms, endIndex: number): Account[] {
-  const { tags } = terms;
-  return listIndexes(tags, IMPLIED_ACCOUNT_TAGS)
-    .filter(
-      (index) => index + 1 < endIndex && (tags[index] === 'bank' || tags[index + 1] === 'mask'),
-    )
-    .map((index) => readAccount(terms, index + 1, 'account', readSuffix(terms, index)))
-    .filter(({ isOwned, suffix }) => isOwned || suffix !== null);
 }
 
 function readAccount({ tags }: Terms, index: number, tag: Tag, suffix: string | null): Account {
@@ -94,7 +83,7 @@ function readSuffix(terms: Terms, nounIndex: number): string | null {
   if (tags[index] !== 'number') {
     return null;
   }
-  const digits = getLowerCaseText(terms, findLastDigitsIndex(terms, index));
+  const digits = getFirstToken(terms, findLastDigitsIndex(terms, index));
   if (digits.length < MIN_SUFFIX_LENGTH || digits.includes('.') || digits.includes(',')) {
     return null;
   }
@@ -102,18 +91,13 @@ function readSuffix(terms: Terms, nounIndex: number): string | null {
 }
 
 /** Skips the leading digits of "159***8802" and "074-260***-789". */
-function findLastDigitsIndex(terms: Terms, firstIndex: number): number {
-  const { tags } = terms;
-  let lastIndex = firstIndex;
-  for (let index = firstIndex + 1; index < firstIndex + MAX_NUMBER_TERM_COUNT; index++) {
-    if (!NUMBER_PART_TAGS.has(tags[index]!) || !isAttached(terms, index)) {
-      break;
-    }
-    if (tags[index] === 'number') {
-      lastIndex = index;
-    }
-  }
-  return lastIndex;
+function findLastDigitsIndex(terms: Terms, index: number): number {
+  const nextIndex = findNextIndex(terms.tags, index, DIGIT_GROUP_SEPARATOR_TAGS);
+  const isContinued =
+    terms.tags[nextIndex] === 'number' &&
+    isAttached(terms, index + 1) &&
+    isAttached(terms, nextIndex);
+  return isContinued ? findLastDigitsIndex(terms, nextIndex) : index;
 }
 
 export function isCard({ tag }: Account): boolean {

@@ -4,18 +4,23 @@ import { findNextIndex, findPreviousIndex, isCapitalized, type Tag, type Terms }
 
 export type AmountRole = 'transaction' | 'balance' | 'limit' | 'due' | 'minimum' | 'threshold';
 
-const MAX_LABEL_DISTANCE = 20;
+const MAX_QUALIFIER_DISTANCE = 2;
 const LABEL_FILLER_TAGS = new Set<Tag>(['auxiliary', 'colon', 'dash', 'of', 'amountLabel']);
 const MINIMUM_FILLER_TAGS = new Set<Tag>([...LABEL_FILLER_TAGS, 'due', 'payment', 'balance']);
-/** A label before one of these tags describes something other than the amount after it. */
-const LABEL_BOUNDARY_TAGS = new Set<Tag>([...VERB_TAGS, ...NOUN_TAGS, 'stop', 'amount']);
+const ROLE_TAGS = new Set<Tag>(['balance', 'limit', 'due', 'minimum']);
+/** The nearest of these tags before an amount is its label. */
+const LABEL_TAGS = new Set<Tag>([
+  ...ROLE_TAGS,
+  ...VERB_TAGS,
+  ...NOUN_TAGS,
+  'threshold',
+  'stop',
+  'amount',
+]);
 
 /** Decides what `amount` states from the label before it, or else from the label after it. */
 export function getAmountRole(terms: Terms, { startIndex, endIndex }: Amount): AmountRole {
   const { tags } = terms;
-  if (tags[findPreviousIndex(tags, startIndex, MINIMUM_FILLER_TAGS)] === 'minimum') {
-    return 'minimum';
-  }
   const nextIndex = findNextIndex(tags, endIndex - 1, LABEL_FILLER_TAGS);
   const role = getPrecedingRole(tags, startIndex);
   if (role === null) {
@@ -27,29 +32,36 @@ export function getAmountRole(terms: Terms, { startIndex, endIndex }: Amount): A
 }
 
 function getPrecedingRole(tags: Tag[], amountIndex: number): AmountRole | null {
-  const minIndex = Math.max(0, amountIndex - MAX_LABEL_DISTANCE);
-  for (let index = amountIndex - 1; index >= minIndex; index--) {
-    const tag = tags[index]!;
-    if (LABEL_BOUNDARY_TAGS.has(tag)) {
-      return null;
-    }
-    if (tag === 'balance' || tag === 'limit' || tag === 'due') {
-      return tag;
-    }
-    if (tag === 'threshold' && amountIndex - index <= 2) {
-      return tag;
-    }
+  let index = amountIndex - 1;
+  while (!LABEL_TAGS.has(tags[index]!)) {
+    index--;
   }
-  return null;
+  const tag = tags[index];
+  switch (tag) {
+    case 'limit':
+      return tag;
+    case 'minimum':
+    case 'threshold':
+      return amountIndex - index <= MAX_QUALIFIER_DISTANCE ? tag : getPrecedingRole(tags, index);
+    case 'balance':
+    case 'due':
+    case 'payment':
+      if (tags[findPreviousIndex(tags, index, MINIMUM_FILLER_TAGS)] === 'minimum') {
+        return 'minimum';
+      }
+      return tag === 'payment' ? null : tag;
+    default:
+      return null;
+  }
 }
 
 /** Reads "$10.12 bal", "$25 alert limit" and "$41 is due". */
 function getFollowingRole(tags: Tag[], nextIndex: number): AmountRole | null {
   const labelIndex = tags[nextIndex] === 'word' ? nextIndex + 1 : nextIndex;
-  const tag = tags[labelIndex];
-  if (tag !== 'balance' && tag !== 'limit' && tag !== 'due' && tag !== 'minimum') {
+  const tag = tags[labelIndex]!;
+  if (!ROLE_TAGS.has(tag)) {
     return null;
   }
   const labelsNextAmount = tags[findNextIndex(tags, labelIndex, MINIMUM_FILLER_TAGS)] === 'amount';
-  return labelsNextAmount ? null : tag;
+  return labelsNextAmount ? null : (tag as AmountRole);
 }

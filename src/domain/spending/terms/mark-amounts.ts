@@ -1,11 +1,9 @@
 import type { Currency } from '../parsed-transaction';
 import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from './tag-groups';
 import {
-  endsInUpperCase,
   findNextIndex,
   findPreviousIndex,
-  getLowerCaseText,
-  getTermLength,
+  getFirstToken,
   isAttached,
   setTags,
   type Tag,
@@ -23,6 +21,9 @@ export type Amount = TermRange & {
 
 const MAX_AMOUNT_MINOR = 1e13;
 const MAX_UNMARKED_INTEGER_LENGTH = 6;
+/** "S$", "C$" and "R$" are other countries' currencies. */
+const FOREIGN_DOLLAR_PREFIXES = new Set(['a', 'c', 'r', 's']);
+const CURRENCY_TAGS = new Set<Tag>(['INR', 'USD', 'foreignCurrency']);
 const INTEGER_CUE_TAGS = new Set<Tag>(['debited', 'credited', 'amountLabel', 'balance']);
 const DECIMAL_CUE_TAGS = new Set<Tag>([
   ...VERB_TAGS,
@@ -32,22 +33,20 @@ const DECIMAL_CUE_TAGS = new Set<Tag>([
   'due',
   'bill',
 ]);
-const CUE_FILLER_TAGS = new Set<Tag>(['by', 'with', 'for', 'of', 'colon', 'auxiliary']);
+const CUE_FILLER_TAGS = new Set<Tag>(['by', 'with', 'for', 'of', 'colon', 'dash', 'auxiliary']);
 
 /** Returns every amount of money, and changes the tags of its terms to 'amount'. */
 export function markAmounts(terms: Terms): Amount[] {
   const { tags } = terms;
   const amounts: Amount[] = [];
-  let index = tags.indexOf('number');
-  while (index !== -1) {
+  terms.numberIndexes.forEach((index) => {
     const amount = readAmount(terms, index);
     // The comparison also rejects NaN, which a version or an IP address gives.
     if (amount !== null && amount.amountMinor < MAX_AMOUNT_MINOR) {
       amounts.push(amount);
       setTags(tags, amount, 'amount');
     }
-    index = tags.indexOf('number', index + 1);
-  }
+  });
   return amounts;
 }
 
@@ -57,18 +56,21 @@ function readAmount(terms: Terms, numberIndex: number): Amount | null {
   if (previousTag === 'mask' || previousTag === 'reference' || previousTag === 'numberLabel') {
     return null;
   }
+  const nextTag = tags[numberIndex + 1]!;
   const hasPunctuation =
     previousTag === 'colon' || previousTag === 'stop' || previousTag === 'dash';
   const prefixIndex = numberIndex - (hasPunctuation ? 2 : 1);
-  const prefix = readCurrencyPrefix(terms, prefixIndex);
-  const suffix = readCurrencySuffix(tags, numberIndex + 1);
+  const prefix = CURRENCY_TAGS.has(tags[prefixIndex]!)
+    ? readCurrencyPrefix(terms, prefixIndex)
+    : null;
+  const suffix = CURRENCY_TAGS.has(nextTag) ? readCurrencySuffix(tags, numberIndex + 1) : null;
   if (prefix === null && suffix === null && !isUnmarkedAmount(terms, numberIndex)) {
     return null;
   }
 
-  const digits = getLowerCaseText(terms, numberIndex).replaceAll(',', '');
+  const digits = getFirstToken(terms, numberIndex).replaceAll(',', '');
   const isFraction = previousTag === 'stop' && prefix !== null && !digits.includes('.');
-  const hasSuffix = suffix !== null || tags[numberIndex + 1] === 'amountSuffix';
+  const hasSuffix = suffix !== null || nextTag === 'amountSuffix';
   return {
     startIndex: prefix === null ? numberIndex : prefixIndex,
     endIndex: numberIndex + (hasSuffix ? 2 : 1),
@@ -78,37 +80,21 @@ function readAmount(terms: Terms, numberIndex: number): Amount | null {
 }
 
 function readCurrencyPrefix(terms: Terms, index: number): CurrencyTag | null {
-  const { tags } = terms;
-  const tag = tags[index];
-  if (!isCurrencyTag(tag)) {
-    return null;
+  const tag = terms.tags[index];
+  if (
+    tag === 'USD' &&
+    FOREIGN_DOLLAR_PREFIXES.has(getFirstToken(terms, index - 1)) &&
+    isAttached(terms, index)
+  ) {
+    return 'foreignCurrency';
   }
-  if (!isAttached(terms, index)) {
-    return tag;
-  }
-  if (tag === 'USD' && tags[index - 1] !== 'bank' && getTermLength(terms, index - 1) === 1) {
-    // "S$", "C$" and "R$" are other countries' currencies.
-    return endsInUpperCase(terms, index - 1) ? 'foreignCurrency' : tag;
-  }
-  // The "RS" of "8RS41977" is a part of a reference.
-  const isInsideIdentifier =
-    tags[index - 1] === 'number' &&
-    isAttached(terms, index + 1) &&
-    getLowerCaseText(terms, index) === 'rs';
-  return isInsideIdentifier ? null : tag;
+  return tag as CurrencyTag;
 }
 
+/** Returns null when the mark at `index` is the prefix of the next amount. */
 function readCurrencySuffix(tags: Tag[], index: number): CurrencyTag | null {
-  const tag = tags[index];
-  if (!isCurrencyTag(tag)) {
-    return null;
-  }
-  const nextTag = tags[index + (tags[index + 1] === 'colon' ? 2 : 1)];
-  return nextTag === 'number' || isCurrencyTag(nextTag) ? null : tag;
-}
-
-function isCurrencyTag(tag: Tag | undefined): tag is CurrencyTag {
-  return tag === 'INR' || tag === 'USD' || tag === 'foreignCurrency';
+  const nextTag = tags[index + (tags[index + 1] === 'colon' ? 2 : 1)]!;
+  return nextTag === 'number' || CURRENCY_TAGS.has(nextTag) ? null : (tags[index] as CurrencyTag);
 }
 
 /** A number without a currency mark is an amount only beside a word about money. */
@@ -121,7 +107,7 @@ function isUnmarkedAmount(terms: Terms, index: number): boolean {
   if (nextTag === 'reward' || nextTag === 'symbol' || nextTag === 'holding' || nextTag === 'unit') {
     return false;
   }
-  const digits = getLowerCaseText(terms, index);
+  const digits = getFirstToken(terms, index);
   const isInteger = !digits.includes('.');
   if (isInteger && (digits.length > MAX_UNMARKED_INTEGER_LENGTH || nextTag === 'word')) {
     return false;

@@ -1,58 +1,60 @@
 import { tokenizeText } from '../../text/tokenize-text';
 
-export type PhraseNode<Tag> = {
+type PhraseNode<Value> = {
   /** Null when the tokens so far are only a prefix of a phrase. */
-  tag: Tag | null;
+  value: Value | null;
   tokenCount: number;
-  children: PhraseTrie<Tag> | null;
+  children: PhraseTrie<Value> | null;
 };
 
-export type PhraseTrie<Tag> = Map<string, PhraseNode<Tag>>;
+type PhraseTrie<Value> = Map<string, PhraseNode<Value>>;
 
 /** Splits a list whose items are separated by a comma and white space. */
 export function splitPhrases(phrases: string): string[] {
-  return phrases.trim().split(/,\s+/);
+  return phrases.split(/,\s+/);
 }
 
-/** Each value of `phrasesByTag` is a comma-separated list. A phrase can have only one tag. */
-export function createPhraseTrie<Tag extends string>(
-  phrasesByTag: Partial<Record<Tag, string>>,
-): PhraseTrie<Tag> {
-  const trie: PhraseTrie<Tag> = new Map();
-  for (const [tag, phrases] of Object.entries(phrasesByTag) as [Tag, string][]) {
+/** Each list of `phrasesByTag` is comma-separated. Throws when a phrase is listed twice. */
+export function createPhraseTrie<Tag extends string, Value>(
+  phrasesByTag: Record<Tag, string>,
+  createValue: (tag: Tag) => Value,
+): PhraseTrie<Value> {
+  const trie: PhraseTrie<Value> = new Map();
+  for (const [tag, phrases] of Object.entries<string>(phrasesByTag)) {
+    const value = createValue(tag as Tag);
     for (const phrase of splitPhrases(phrases)) {
-      insertPhrase(trie, phrase, tag);
+      insertPhrase(trie, phrase, value);
     }
   }
   return trie;
 }
 
-function insertPhrase<Tag>(trie: PhraseTrie<Tag>, phrase: string, tag: Tag): void {
-  let node: PhraseNode<Tag> = { tag: null, tokenCount: 0, children: trie };
+function insertPhrase<Value>(trie: PhraseTrie<Value>, phrase: string, value: Value): void {
+  let node: PhraseNode<Value> = { value: null, tokenCount: 0, children: trie };
   for (const token of tokenizeText(phrase).tokens) {
     node.children ??= new Map();
     const tokenCount = node.tokenCount + 1;
-    const child = node.children.get(token) ?? { tag: null, tokenCount, children: null };
+    const child = node.children.get(token) ?? { value: null, tokenCount, children: null };
     node.children.set(token, child);
     node = child;
   }
-  if (node.tag !== null) {
-    throw new Error(`Phrase is listed twice: phrase=${phrase}, tags=${node.tag},${tag}`);
+  if (node.value !== null) {
+    throw new Error(`Phrase is listed twice: phrase=${phrase}`);
   }
-  node.tag = tag;
+  node.value = value;
 }
 
 /** Follows `firstNode`, the node of `tokens[startIndex]`, to the longest phrase that matches. */
-export function findLongestPhrase<Tag>(
-  firstNode: PhraseNode<Tag>,
+export function findLongestPhrase<Value>(
+  firstNode: PhraseNode<Value>,
   tokens: string[],
   startIndex: number,
-): PhraseNode<Tag> {
+): PhraseNode<Value> {
   let phrase = firstNode;
   let index = startIndex + 1;
   let node = firstNode.children?.get(tokens[index]!);
   while (node !== undefined) {
-    if (node.tag !== null) {
+    if (node.value !== null) {
       phrase = node;
     }
     node = node.children?.get(tokens[++index]!);
@@ -60,19 +62,19 @@ export function findLongestPhrase<Tag>(
   return phrase;
 }
 
-/** Returns the tags of the non-overlapping phrases in `tokens`, in order. */
-export function listPhraseTags<Tag>(trie: PhraseTrie<Tag>, tokens: string[]): Tag[] {
-  const tags: Tag[] = [];
+/** Returns the values of the non-overlapping phrases in `tokens`, in order. */
+export function matchPhrases<Value>(trie: PhraseTrie<Value>, tokens: string[]): Value[] {
+  const values: Value[] = [];
   for (let index = 0; index < tokens.length; index++) {
     const node = trie.get(tokens[index]!);
     if (node === undefined) {
       continue;
     }
-    const { tag, tokenCount } = findLongestPhrase(node, tokens, index);
-    if (tag !== null) {
-      tags.push(tag);
+    const { value, tokenCount } = findLongestPhrase(node, tokens, index);
+    if (value !== null) {
+      values.push(value);
       index += tokenCount - 1;
     }
   }
-  return tags;
+  return values;
 }

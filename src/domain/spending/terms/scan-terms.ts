@@ -1,84 +1,109 @@
 import type { TokenizedText } from '../../text/tokenize-text';
-import { LEXICON } from './lexicon';
-import { createPhraseTrie, findLongestPhrase, splitPhrases } from './phrase-trie';
-import { endsInUpperCase, getTermLength, isAttached, type Tag, type Terms } from './terms';
+import { countDateTokens, countMonthFirstDateTokens } from './count-date-tokens';
+import { CAVEATS, LEXICON } from './lexicon';
+import { createPhraseTrie, findLongestPhrase } from './phrase-trie';
+import { ACCOUNT_TAGS, INTRODUCER_TAGS, VERB_TAGS } from './tag-groups';
+import { endsInUpperCase, isAttached, isTokenAttached, type Tag, type Terms } from './terms';
 
-const TRIE = createPhraseTrie<Tag>(LEXICON);
+type Entry = {
+  tag: Tag;
+  indexListName: 'accountIndexes' | 'introducerIndexes' | 'verbIndexes' | 'caveatIndexes' | null;
+  /** True when the neighbouring tokens can change the tag or extend the term. */
+  isContextual: boolean;
+};
 
-const MONTH = `(?:${splitPhrases(LEXICON.month).join('|')})(?![a-z])`;
-const DAY = String.raw`\d\d?(?:st|nd|rd|th)?`;
-const YEAR = String.raw`(?:[-/,]? ?20\d\d|[-/' ]?'?\d\d(?![:.]\d))`;
-const DATE_OR_TIME_PATTERN = new RegExp(
-  `(?:${[
-    String.raw`\d\d?[-/]\d\d?(?:[-/](?:20)?\d\d)?`,
-    String.raw`\d\d?(?::\d\d){1,2}(?: ?[ap]m\b)?`,
-    String.raw`\d\d?\.\d\d?\.(?:20)?\d\d`,
-    String.raw`20\d\d[-/]\d\d[-/]\d\d`,
-    `${DAY}(?:[-/ ]| of )?${MONTH}${YEAR}?`,
-    String.raw`[a-z]+\.?[- ]${DAY}(?:(?:,? |[,-])20\d\d)?`,
-  ].join('|')})(?!\\d)`,
-  'y',
-);
-const MAX_UPI_ADDRESS_TERM_COUNT = 30;
+/** Several times the length of any alert. The limit bounds the cost of every later rule. */
+const MAX_TOKEN_COUNT = 300;
+const CONTEXTUAL_TAGS = new Set<Tag>(['stop', 'month', 'link', 'atSign', 'footer']);
+const TRIE = createPhraseTrie<keyof typeof LEXICON, Entry>(LEXICON, createEntry);
+const WORD_ENTRY = createEntry('word');
+
+function createEntry(tag: Tag): Entry {
+  return { tag, indexListName: getIndexListName(tag), isContextual: CONTEXTUAL_TAGS.has(tag) };
+}
+
+function getIndexListName(tag: Tag): Entry['indexListName'] {
+  if (ACCOUNT_TAGS.has(tag)) {
+    return 'accountIndexes';
+  }
+  if (INTRODUCER_TAGS.has(tag)) {
+    return 'introducerIndexes';
+  }
+  if (VERB_TAGS.has(tag)) {
+    return 'verbIndexes';
+  }
+  return tag in CAVEATS ? 'caveatIndexes' : null;
+}
 
 /**
- * Groups the tokens of a message into tagged terms. Scanning ends at the first term with `endTag`
- * that follows a statement about money.
+ * Groups the tokens of a message into tagged terms. With an `endTag`, scanning ends at the first
+ * such term that follows a statement about money.
  */
-export function scanTerms({ text, lowerCaseText, tokens }: TokenizedText, endTag?: Tag): Terms {
-  const tags: Tag[] = [];
-  const startOffsets: number[] = [];
-  const endOffsets: number[] = [];
-  const terms = { text, lowerCaseText, tags, startOffsets, endOffsets };
-  const tokenCount = tokens.length;
-  let tokenEndOffset = 0;
-  let endOffset = 0;
+export function scanTerms(
+  { text, lowerCaseText, tokens }: TokenizedText,
+  endTag?: 'footer',
+): Terms {
+  const tokenCount = Math.min(tokens.length, MAX_TOKEN_COUNT);
+  const tags: Tag[] = ['stop'];
+  const tokenIndexes = [0];
+  const terms: Terms = {
+    text,
+    lowerCaseText,
+    tokens,
+    tags,
+    tokenIndexes,
+    tokenOffsets: [],
+    numberIndexes: [],
+    accountIndexes: [],
+    introducerIndexes: [],
+    verbIndexes: [],
+    caveatIndexes: [],
+  };
 
-  for (let index = 0; index < tokenCount; index++) {
-    const token = tokens[index]!;
-    let startOffset = lowerCaseText.indexOf(token, tokenEndOffset);
-    tokenEndOffset = startOffset + token.length;
-    if (startOffset < endOffset) {
+  let index = 1;
+  let tokenIndex = 0;
+  for (; tokenIndex < tokenCount; index++) {
+    tokenIndexes[index] = tokenIndex;
+    const token = tokens[tokenIndex]!;
+    let node = TRIE.get(token);
+    if (node === undefined) {
+      // The lexicon lists every ASCII symbol, so a token that sorts before ":" is a number.
+      if (token > ':') {
+        tags[index] = 'word';
+        tokenIndex++;
+        continue;
+      }
+      const dateTokenCount = tags[index - 1] === 'mask' ? 0 : countDateTokens(tokens, tokenIndex);
+      if (dateTokenCount === 0) {
+        tags[index] = 'number';
+        terms.numberIndexes.push(index);
+        tokenIndex++;
+      } else {
+        tags[index] = 'date';
+        tokenIndex += dateTokenCount;
+      }
       continue;
     }
 
-    let tag: Tag;
-    const node = TRIE.get(token);
-    if (node === undefined) {
-      tag = getUnlistedTag(token);
-    } else if (node.children === null) {
-      tag = node.tag!;
-    } else {
-      const phrase = findLongestPhrase(node, tokens, index);
-      tag = phrase.tag ?? 'word';
-      for (let count = phrase.tokenCount; count > 1; count--) {
-        const nextToken = tokens[++index]!;
-        tokenEndOffset = lowerCaseText.indexOf(nextToken, tokenEndOffset) + nextToken.length;
-      }
+    if (node.children?.has(tokens[tokenIndex + 1]!)) {
+      node = findLongestPhrase(node, tokens, tokenIndex);
     }
-    endOffset = tokenEndOffset;
-
-    if (tag === 'number' ? canStartDate(tags, token) : tag === 'month') {
-      DATE_OR_TIME_PATTERN.lastIndex = startOffset;
-      if (DATE_OR_TIME_PATTERN.test(lowerCaseText)) {
-        tag = 'date';
-        endOffset = DATE_OR_TIME_PATTERN.lastIndex;
+    const { tag, indexListName, isContextual } = node.value ?? WORD_ENTRY;
+    tags[index] = tag;
+    tokenIndex += node.tokenCount;
+    if (indexListName !== null) {
+      terms[indexListName].push(index);
+    } else if (isContextual) {
+      if (tag === endTag && hasStatement(tags)) {
+        tokenIndex -= node.tokenCount;
+        break;
       }
-    } else if (tag === 'stop' && followsInitial(terms, startOffset)) {
-      tag = 'symbol';
-    } else if (tag === 'link') {
-      endOffset = findWordEndOffset(lowerCaseText, endOffset);
-    } else if (tag === 'atSign' && isInsideUpiAddress(terms, startOffset)) {
-      tag = 'upiAddress';
-      startOffset = popUpiUserName(terms);
-      endOffset += tokens[index + 1]!.length;
-    } else if (tag === endTag && hasStatement(tags)) {
-      break;
+      tokenIndex = resolveLastTerm(terms, tokenIndex);
+      index = tags.length - 1;
     }
-    tags.push(tag);
-    startOffsets.push(startOffset);
-    endOffsets.push(endOffset);
   }
+  tags[index] = 'stop';
+  tokenIndexes[index] = tokenIndex;
   return terms;
 }
 
@@ -90,71 +115,91 @@ function hasStatement(tags: Tag[]): boolean {
   );
 }
 
-function getUnlistedTag(token: string): Tag {
-  const firstCharacter = token[0]!;
-  if (firstCharacter > '9') {
-    return firstCharacter === 'x' && token.startsWith('xxx') ? 'mask' : 'word';
+/** Corrects the last term from its neighbours, and returns the index of the token after it. */
+function resolveLastTerm(terms: Terms, nextTokenIndex: number): number {
+  const { tags, tokens } = terms;
+  const index = tags.length - 1;
+  const tokenIndex = nextTokenIndex - 1;
+  switch (tags[index]) {
+    case 'stop':
+      if (tokens[tokenIndex - 1]?.length === 1 && followsInitial(terms, index)) {
+        tags[index] = 'symbol';
+      }
+      return nextTokenIndex;
+    case 'month': {
+      const dateTokenCount = countMonthFirstDateTokens(tokens, tokenIndex);
+      tags[index] = dateTokenCount === 0 ? 'month' : 'date';
+      return tokenIndex + Math.max(1, dateTokenCount);
+    }
+    case 'link':
+      return skipAttachedTokens(terms, nextTokenIndex);
+    case 'atSign':
+      if (!isInsideUpiAddress(terms, index)) {
+        terms.introducerIndexes.push(index);
+        return nextTokenIndex;
+      }
+      mergeUpiAddress(terms, index);
+      return nextTokenIndex + 1;
+    default:
+      return nextTokenIndex;
   }
-  if (firstCharacter >= '0') {
-    return 'number';
-  }
-  return token === '\n' ? 'lineBreak' : 'symbol';
-}
-
-function canStartDate(tags: Tag[], token: string): boolean {
-  if (token.length > 2 && token[2] !== '.' && !token.startsWith('20')) {
-    return false;
-  }
-  const previousTag = tags.at(-1);
-  return previousTag !== 'INR' && previousTag !== 'USD' && previousTag !== 'mask';
 }
 
 /** The full stop in "K.P. OPTICALS" or "U.S. Bank" does not end a sentence. */
-function followsInitial(terms: Terms, offset: number): boolean {
-  const { tags, text } = terms;
-  const index = tags.length - 1;
+function followsInitial(terms: Terms, stopIndex: number): boolean {
+  const { tags } = terms;
+  const index = stopIndex - 1;
   return (
     (tags[index] === 'word' || tags[index] === 'article') &&
-    getTermLength(terms, index) === 1 &&
-    text[offset] === '.' &&
-    (!isAttached(terms, index) || text[offset - 2] === '.')
+    (tags[index - 1] === 'symbol' || !isAttached(terms, index))
   );
 }
 
-function findWordEndOffset(text: string, offset: number): number {
-  let endOffset = offset;
-  while (endOffset < text.length && text[endOffset]! > ' ') {
-    endOffset++;
+function skipAttachedTokens(terms: Terms, startTokenIndex: number): number {
+  let tokenIndex = startTokenIndex;
+  while (isTokenAttached(terms, tokenIndex) && terms.tokens[tokenIndex] !== '\n') {
+    tokenIndex++;
   }
-  return endOffset;
+  return tokenIndex;
 }
 
 /** False for the "@" of "spent @NIMBUS" and "spent@NIMBUS", which means "at". */
-function isInsideUpiAddress({ lowerCaseText, tags }: Terms, atSignOffset: number): boolean {
-  const nextCharacter = lowerCaseText[atSignOffset + 1] ?? '';
-  const previousCharacter = lowerCaseText[atSignOffset - 1] ?? '';
-  const followsVerb = tags.at(-1) === 'debited';
-  return previousCharacter > ' ' && nextCharacter >= 'a' && nextCharacter <= 'z' && !followsVerb;
+function isInsideUpiAddress(terms: Terms, atSignIndex: number): boolean {
+  const tokenIndex = terms.tokenIndexes[atSignIndex]!;
+  return (
+    terms.tags[atSignIndex - 1] !== 'debited' &&
+    isTokenAttached(terms, tokenIndex + 1) &&
+    isTokenAttached(terms, tokenIndex) &&
+    terms.tokens[tokenIndex + 1]! >= 'a'
+  );
 }
 
-/** Removes the terms before the "@" of a UPI address and returns the offset of the first. */
-function popUpiUserName(terms: Terms): number {
-  const { tags, startOffsets, endOffsets } = terms;
-  const minIndex = tags.length - MAX_UPI_ADDRESS_TERM_COUNT;
-  let index = tags.length - 1;
-  while (index > minIndex && isAttached(terms, index) && !precedesUpiAddress(terms, index - 1)) {
+/** Replaces the "@" and the attached terms before it with one term. */
+function mergeUpiAddress(terms: Terms, atSignIndex: number): void {
+  let index = atSignIndex - 1;
+  while (isAttached(terms, index) && !precedesUpiAddress(terms, index - 1)) {
     index--;
   }
-  const startOffset = startOffsets[index]!;
-  tags.length = startOffsets.length = endOffsets.length = index;
-  return startOffset;
+  terms.tags.length = terms.tokenIndexes.length = index + 1;
+  terms.tags[index] = 'upiAddress';
+  for (const indexes of [
+    terms.numberIndexes,
+    terms.accountIndexes,
+    terms.introducerIndexes,
+    terms.verbIndexes,
+    terms.caveatIndexes,
+  ]) {
+    while ((indexes.at(-1) ?? 0) >= index) {
+      indexes.pop();
+    }
+  }
 }
 
 /** The dash of "UPI-asha@ybl" precedes the address, and that of "asha-1@ybl" is a part of it. */
 function precedesUpiAddress(terms: Terms, index: number): boolean {
   const tag = terms.tags[index];
   if (tag === 'dash') {
-    return index === 0 || endsInUpperCase(terms, index - 1);
+    return endsInUpperCase(terms, index - 1);
   }
   return tag === 'colon' || tag === 'slash' || tag === 'separator' || tag === 'lineBreak';
 }

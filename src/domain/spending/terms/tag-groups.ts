@@ -1,4 +1,4 @@
-import type { Tag } from './terms';
+import { type Tag } from './terms';
 
 /** Past-tense verbs of movement. */
 export const VERB_TAGS = new Set<Tag>([
@@ -24,7 +24,7 @@ export const NOUN_TAGS = new Set<Tag>([
   'instalment',
 ]);
 
-export const ACCOUNT_TAGS: readonly Tag[] = [
+export const ACCOUNT_TAGS = new Set<Tag>([
   'account',
   'namedAccount',
   'card',
@@ -33,6 +33,23 @@ export const ACCOUNT_TAGS: readonly Tag[] = [
   'wallet',
   'termDeposit',
   'loan',
-];
+]);
+
+/** Prepositions and labels that a counterparty's name can follow. */
+export const INTRODUCER_TAGS = new Set<Tag>([
+  'at',
+  'to',
+  'from',
+  'towards',
+  'by',
+  'with',
+  'nameLabel',
+  'youPaid',
+  'beneficiary',
+
+  'on',
+  'for',
+  'of',
+]);
 
 export const AUXILIARY_TAGS = new Set<Tag>(['auxiliary']);

@@ -1,89 +1,115 @@
+import type { TokenizedText } from '../../text/tokenize-text';
 import type { LEXICON } from './lexicon';
 
-export type Tag =
-  keyof typeof LEXICON | 'amount' | 'date' | 'lineBreak' | 'name' | 'number' | 'upiAddress';
+export type Tag = keyof typeof LEXICON | 'amount' | 'date' | 'name' | 'number' | 'upiAddress';
 
 /**
- * A message as a sequence of tagged terms. A term is a lexicon phrase, an amount, a date, a UPI
- * address or any other token. The arrays are parallel, so that searching `tags` is a native call.
+ * A message as a sequence of tagged terms. A term is a lexicon phrase, a date, a UPI address or any
+ * other token. An empty 'stop' term at each end bounds every search.
  */
-export type Terms = {
-  text: string;
-  lowerCaseText: string;
+export type Terms = TokenizedText & {
   tags: Tag[];
-  startOffsets: number[];
-  endOffsets: number[];
+  /** The index in `tokens` of each term's first token. */
+  tokenIndexes: number[];
+  /** Caches the offset in `text` of tokens that occur more than once. */
+  tokenOffsets: number[];
+  /** The indexes of the terms that each reader starts from, so that none visits every term. */
+  numberIndexes: number[];
+  accountIndexes: number[];
+  introducerIndexes: number[];
+  verbIndexes: number[];
+  caveatIndexes: number[];
 };
 
 /** The terms from `startIndex` up to, but excluding, `endIndex`. */
 export type TermRange = { startIndex: number; endIndex: number };
 
+export function getFirstToken(terms: Terms, index: number): string {
+  return terms.tokens[terms.tokenIndexes[index]!] ?? '';
+}
+
+function getTokenOffset(terms: Terms, tokenIndex: number): number {
+  const { lowerCaseText, tokens, tokenOffsets } = terms;
+  const token = tokens[tokenIndex];
+  if (token === undefined) {
+    return lowerCaseText.length;
+  }
+  const firstOffset = lowerCaseText.indexOf(token);
+  if (!lowerCaseText.includes(token, firstOffset + 1)) {
+    return firstOffset;
+  }
+  return (tokenOffsets[tokenIndex] ??= lowerCaseText.indexOf(
+    token,
+    getTokenEndOffset(terms, tokenIndex - 1),
+  ));
+}
+
+function getTokenEndOffset(terms: Terms, tokenIndex: number): number {
+  return tokenIndex < 0 ? 0 : getTokenOffset(terms, tokenIndex) + terms.tokens[tokenIndex]!.length;
+}
+
+export function getStartOffset(terms: Terms, index: number): number {
+  return getTokenOffset(terms, terms.tokenIndexes[index]!);
+}
+
+function getEndOffset(terms: Terms, index: number): number {
+  return getTokenEndOffset(terms, (terms.tokenIndexes[index + 1] ?? terms.tokens.length) - 1);
+}
+
+/** Returns the terms as the message writes them. */
 export function getRangeText(terms: Terms, { startIndex, endIndex }: TermRange): string {
-  return terms.text.slice(terms.startOffsets[startIndex], terms.endOffsets[endIndex - 1]);
+  return terms.text.slice(getStartOffset(terms, startIndex), getEndOffset(terms, endIndex - 1));
 }
 
-export function getLowerCaseText(terms: Terms, index: number): string {
-  return terms.lowerCaseText.slice(terms.startOffsets[index], terms.endOffsets[index]);
-}
-
-export function getTermLength(terms: Terms, index: number): number {
-  return terms.endOffsets[index]! - terms.startOffsets[index]!;
+/** True when no white space separates the token at `tokenIndex` from the previous token. */
+export function isTokenAttached(terms: Terms, tokenIndex: number): boolean {
+  const { lowerCaseText, tokens } = terms;
+  const token = tokens[tokenIndex];
+  if (
+    tokenIndex === 0 ||
+    token === undefined ||
+    !lowerCaseText.includes(tokens[tokenIndex - 1] + token)
+  ) {
+    return false;
+  }
+  return lowerCaseText[getTokenEndOffset(terms, tokenIndex - 1)] === token[0];
 }
 
 /** True when no white space separates the term at `index` from the previous term. */
 export function isAttached(terms: Terms, index: number): boolean {
-  return index > 0 && terms.startOffsets[index] === terms.endOffsets[index - 1];
+  return isTokenAttached(terms, terms.tokenIndexes[index] ?? 0);
 }
 
 export function isCapitalized(terms: Terms, index: number): boolean {
-  const offset = terms.startOffsets[index]!;
+  const offset = getStartOffset(terms, index);
   return terms.text[offset] !== terms.lowerCaseText[offset];
 }
 
 export function endsInUpperCase(terms: Terms, index: number): boolean {
-  const offset = terms.endOffsets[index]! - 1;
+  const offset = getEndOffset(terms, index) - 1;
   return terms.text[offset] !== terms.lowerCaseText[offset];
 }
-
-/** Bounds every search around a term, which keeps parsing linear in the length of the message. */
-const MAX_SKIP_COUNT = 12;
 
 /** Returns the first index after `index` whose tag is not in `skippedTags`. */
 export function findNextIndex(tags: Tag[], index: number, skippedTags: Set<Tag>): number {
   let nextIndex = index + 1;
-  while (skippedTags.has(tags[nextIndex]!) && nextIndex - index < MAX_SKIP_COUNT) {
+  while (skippedTags.has(tags[nextIndex]!)) {
     nextIndex++;
   }
   return nextIndex;
 }
 
-/** Returns the last index before `index` whose tag is not in `skippedTags`, or -1. */
+/** Returns the last index before `index` whose tag is not in `skippedTags`. */
 export function findPreviousIndex(tags: Tag[], index: number, skippedTags: Set<Tag>): number {
-  const minIndex = Math.max(0, index - MAX_SKIP_COUNT);
   let previousIndex = index - 1;
-  while (previousIndex >= minIndex && skippedTags.has(tags[previousIndex]!)) {
+  while (skippedTags.has(tags[previousIndex]!)) {
     previousIndex--;
   }
   return previousIndex;
 }
 
-/** Returns the indexes of the terms with one of `searchedTags`, in the order of `searchedTags`. */
-export function listIndexes(tags: Tag[], searchedTags: readonly Tag[]): number[] {
-  const indexes: number[] = [];
-  searchedTags.forEach((tag) => {
-    for (let index = tags.indexOf(tag); index !== -1; index = tags.indexOf(tag, index + 1)) {
-      indexes.push(index);
-    }
-  });
-  return indexes;
-}
-
 export function findSentence(tags: Tag[], index: number): TermRange {
-  const stopIndex = tags.indexOf('stop', index);
-  return {
-    startIndex: tags.lastIndexOf('stop', index) + 1,
-    endIndex: stopIndex === -1 ? tags.length : stopIndex,
-  };
+  return { startIndex: tags.lastIndexOf('stop', index) + 1, endIndex: tags.indexOf('stop', index) };
 }
 
 export function setTags(tags: Tag[], { startIndex, endIndex }: TermRange, tag: Tag): void {

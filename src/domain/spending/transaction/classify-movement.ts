@@ -1,14 +1,24 @@
 import type { ParsedTransaction } from '../parsed-transaction';
 import { isCard } from '../terms/find-accounts';
+import type { Tag } from '../terms/terms';
 import { hasIdentifier, hasName, type Alert, type Direction } from './read-alert';
 
 type Movement = Pick<ParsedTransaction, 'type' | 'purpose'>;
 
 const CARD_BILL_PAYMENT: Movement = { type: 'transfer', purpose: 'cardBillPayment' };
 const OWN_ACCOUNT_TRANSFER: Movement = { type: 'transfer', purpose: null };
+const BANK_CREDIT_TAGS: Tag[] = ['balance', 'income', 'credit', 'channel'];
+const BILLER_TAGS = new Set<Tag>([
+  'payment',
+  'bill',
+  'instalment',
+  'mandate',
+  'order',
+  'holding',
+  'fee',
+]);
 /** Payees that only collect card bills. */
-const CARD_BILL_PAYEE_PATTERN =
-  /^(?:cred(?:$|[ .]?club|@|[ .]?cc)|sbi ?cards?\b|amex e?payment|(?:\w+ ){0,3}(?:credit ?ca?rd|cc ?(?:bill|pay)|card (?:bill|payment|pmt|e-?pay|autopay)))/i;
+const CARD_BILL_PAYEE_PATTERN = /^(?:cred(?:$|@|[ .]?(?:club|cc))|sbi ?cards?\b|amex e?payment)/i;
 
 /**
  * Separates transfers from spending and income. Returns null for a receipt, whose payment the
@@ -19,7 +29,7 @@ export function classifyMovement(
   direction: Direction,
   merchant: string | null,
 ): Movement | null {
-  return direction === 'debit' ? classifyDebit(alert, merchant) : classifyCredit(alert);
+  return direction === 'debit' ? classifyDebit(alert, merchant) : classifyCredit(alert, merchant);
 }
 
 function classifyDebit(alert: Alert, merchant: string | null): Movement | null {
@@ -32,7 +42,7 @@ function classifyDebit(alert: Alert, merchant: string | null): Movement | null {
   if (isOwnAccountTransfer(alert)) {
     return OWN_ACCOUNT_TRANSFER;
   }
-  if (!alert.sentenceTags.includes('debited') && isPayeeConfirmation(alert, merchant)) {
+  if (alert.verbTag !== 'debited' && isPayeeConfirmation(alert, merchant)) {
     return null;
   }
   if (merchant === null && alert.sentenceTags.includes('fee')) {
@@ -41,9 +51,13 @@ function classifyDebit(alert: Alert, merchant: string | null): Movement | null {
   return { type: 'debit', purpose: isCashWithdrawal(alert) ? 'cashWithdrawal' : null };
 }
 
-function classifyCredit(alert: Alert): Movement | null {
+function classifyCredit(alert: Alert, merchant: string | null): Movement | null {
   const { messageTags } = alert;
-  if (messageTags.includes('reversed') || messageTags.includes('refund')) {
+  if (
+    messageTags.includes('reversed') ||
+    messageTags.includes('failure') ||
+    messageTags.lastIndexOf('refund', alert.sentence.endIndex) !== -1
+  ) {
     return { type: 'credit', purpose: 'refund' };
   }
   if (isCardPaymentReceipt(alert)) {
@@ -52,7 +66,11 @@ function classifyCredit(alert: Alert): Movement | null {
   if (isOwnAccountTransfer(alert)) {
     return OWN_ACCOUNT_TRANSFER;
   }
-  if (isBeneficiaryReceipt(alert) || isBillerReceipt(alert) || isStoreCredit(alert)) {
+  if (
+    isBeneficiaryReceipt(alert) ||
+    isBillerReceipt(alert) ||
+    (merchant === null && isStoreCredit(alert))
+  ) {
     return null;
   }
   return { type: 'credit', purpose: messageTags.includes('income') ? 'income' : null };
@@ -60,8 +78,7 @@ function classifyCredit(alert: Alert): Movement | null {
 
 function isCashWithdrawal({ terms, messageTags, accounts }: Alert): boolean {
   return (
-    messageTags.includes('cash') ||
-    (terms.lowerCaseText.includes('withdrawn') && accounts.some(isCard))
+    messageTags.includes('cash') || (terms.tokens.includes('withdrawn') && accounts.some(isCard))
   );
 }
 
@@ -80,9 +97,8 @@ function paysCardBill(alert: Alert, merchant: string | null): boolean {
     return true;
   }
   const isPayment = mentionsPayment(alert) || sentenceTags.includes('youPaid');
-  const isAboutBill =
-    merchant === null && (card.tag === 'creditCard' || sentenceTags.includes('bill'));
-  return isPayment && (card.side === 'destination' || isAboutBill);
+
+  return isPayment && (card.side === 'destination' || merchant === null);
 }
 
 function isCardPaymentReceipt(alert: Alert): boolean {
@@ -122,12 +138,26 @@ function isOwnAccountTransfer({ accounts, sentenceTags, messageTags }: Alert): b
   );
 }
 
-/** "Thanks for your payment" and a fund's allotment notice name no payee and no paying account. */
-function isPayeeConfirmation({ accounts, messageTags }: Alert, merchant: string | null): boolean {
-  if (messageTags.includes('holding') || (merchant === null && messageTags.includes('receipt'))) {
-    return !accounts.some(({ side }) => side === 'source');
+/** "Your payment was processed" and a fund's allotment notice name no paying account. */
+function isPayeeConfirmation(alert: Alert, merchant: string | null): boolean {
+  const { accounts, sentenceTags, messageTags } = alert;
+  if (
+    (merchant !== null && !messageTags.includes('holding')) ||
+    accounts.some(({ side, tag }) => side === 'source' || tag === 'wallet' || tag === 'debitCard')
+  ) {
+    return false;
   }
-  return false;
+  if (messageTags.includes('holding') || messageTags.includes('receipt')) {
+    return true;
+  }
+  if (
+    sentenceTags.includes('channel') ||
+    sentenceTags.includes('debit') ||
+    sentenceTags.includes('cash')
+  ) {
+    return false;
+  }
+  return sentenceTags.includes('payment') || (accounts.length === 0 && alert.verbTag === 'paid');
 }
 
 /** "Rs 500 was credited to beneficiary" confirms a debit that was reported earlier. */
@@ -141,31 +171,35 @@ function isBeneficiaryReceipt(alert: Alert): boolean {
 
 /** "We received your payment" is not income, and counting it as spending would count it twice. */
 function isBillerReceipt(alert: Alert): boolean {
-  const { accounts, sentenceTags, messageTags } = alert;
+  const { accounts, amount, sentence, sentenceTags, messageTags, verbTag } = alert;
   if (accounts[0]?.tag === 'loan' && accounts[0].side === 'destination') {
     return true;
   }
-  const isAboutPayment =
-    (['payment', 'bill', 'instalment', 'order', 'holding', 'receipt', 'fee'] as const).some((tag) =>
-      sentenceTags.includes(tag),
-    ) || messageTags.includes('receipt');
-  if (!isAboutPayment && !(sentenceTags.includes('we') && sentenceTags.includes('received'))) {
+  if (verbTag === 'credited' && accounts.some(({ suffix }) => suffix !== null)) {
     return false;
   }
-  const hasPayer = hasName(alert, 'from') || sentenceTags.includes('paidYou');
-  const isBankCredit =
-    sentenceTags.includes('credited') && accounts.some(({ suffix }) => suffix !== null);
-  return !hasPayer && !isBankCredit;
+  if (verbTag === 'paidYou' || hasName(alert, 'from')) {
+    // "Sent you an invoice for $120" has a payer's wording, but asks for money.
+    const objectTags = messageTags.slice(alert.verbIndex ?? sentence.startIndex, amount.startIndex);
+    return objectTags.includes('bill') || objectTags.includes('mandate');
+  }
+  const isAcknowledgement = verbTag === 'received' && sentenceTags.includes('we');
+  return (
+    isAcknowledgement ||
+    messageTags.includes('receipt') ||
+    (!sentenceTags.includes('income') && sentenceTags.some((tag) => BILLER_TAGS.has(tag)))
+  );
 }
 
 /** A shop's "Rs 500 added to your wallet" has no payer, reference or balance. */
 function isStoreCredit(alert: Alert): boolean {
-  const { accounts, sentenceTags, messageTags } = alert;
-  return (
-    accounts[0]?.tag === 'wallet' &&
-    sentenceTags.includes('credited') &&
-    !hasIdentifier(alert) &&
-    !hasName(alert, 'from') &&
-    !messageTags.includes('balance')
-  );
+  const { accounts, messageTags, verbTag } = alert;
+  if (
+    verbTag !== 'credited' ||
+    hasIdentifier(alert) ||
+    BANK_CREDIT_TAGS.some((tag) => messageTags.includes(tag))
+  ) {
+    return false;
+  }
+  return accounts.every(({ tag }) => tag === 'wallet');
 }

@@ -1,7 +1,7 @@
 import type { Currency } from '../parsed-transaction';
 import { getAmountRole } from '../terms/get-amount-role';
 import type { Amount } from '../terms/mark-amounts';
-import { getLowerCaseText, isAttached, type Terms } from '../terms/terms';
+import { getFirstToken, isAttached, type Terms } from '../terms/terms';
 import type { Alert } from './read-alert';
 
 /** Returns the balance in minor units of `currency`, which is negative when overdrawn. */
@@ -26,11 +26,11 @@ export function findBalance(
 function isNegative(terms: Terms, { startIndex, endIndex, currency }: Amount): boolean {
   const { tags } = terms;
   if (tags[endIndex] === 'debit' || tags[endIndex] === 'debited') {
-    return getLowerCaseText(terms, endIndex).startsWith('dr');
+    return getFirstToken(terms, endIndex).startsWith('dr');
   }
   const hasLeadingSign =
     currency === 'USD' && tags[startIndex - 1] === 'dash' && isAttached(terms, startIndex);
   return (
-    hasLeadingSign || (endIndex - startIndex > 2 && getLowerCaseText(terms, startIndex + 1) === '-')
+    hasLeadingSign || (endIndex - startIndex > 2 && getFirstToken(terms, startIndex + 1) === '-')
   );
 }

@@ -1,8 +1,8 @@
-import { AUXILIARY_TAGS } from '../terms/tag-groups';
+import { ACCOUNT_TAGS, AUXILIARY_TAGS } from '../terms/tag-groups';
 import {
   endsInUpperCase,
   findPreviousIndex,
-  getLowerCaseText,
+  getFirstToken,
   getRangeText,
   isCapitalized,
   type Tag,
@@ -11,8 +11,9 @@ import {
 } from '../terms/terms';
 import { findNarrationName } from './find-narration-name';
 import { findNameEndIndex, type Name } from './mark-names';
-import type { Alert, Direction } from './read-alert';
+import { isInSentence, type Alert, type Direction } from './read-alert';
 
+const POSSESSIVE_PATTERN = /['’]s$/;
 const MAX_SUBJECT_TERM_COUNT = 8;
 /** In order of preference. */
 const STRONG_INTRODUCERS: Record<Direction, Tag[]> = {
@@ -43,24 +44,19 @@ const SUBJECT_TAGS = new Set<Tag>([
   'bill',
   'bank',
   'foreignCurrency',
+  'number',
+  'weekday',
+  'mask',
 ]);
 const FIELD_BOUNDARY_TAGS = new Set<Tag>(['lineBreak', 'separator', 'stop', 'dash']);
 
 /** Returns the payee of a debit or the payer of a credit, as the message writes it. */
 export function findCounterparty(alert: Alert, direction: Direction): string | null {
-  const { terms, names, sentence } = alert;
-  const isProperName = (name: Name): boolean =>
-    isCapitalized(terms, name.startIndex) || isCapitalized(terms, name.endIndex - 1);
-  const strongName = findBestName(
-    names,
-    STRONG_INTRODUCERS[direction],
-    (name) =>
-      (name.startIndex >= sentence.startIndex && name.startIndex < sentence.endIndex) ||
-      isProperName(name),
-  );
-  if (strongName !== null) {
-    const text = getRangeText(terms, strongName);
-    return terms.tags[strongName.endIndex] === 'request' ? text.replace(/['’]s$/, '') : text;
+  const { terms } = alert;
+  const name = findBestName(alert, STRONG_INTRODUCERS[direction], isNearOrProper);
+  if (name !== null) {
+    const text = getRangeText(terms, name);
+    return terms.tags[name.endIndex] === 'request' ? text.replace(POSSESSIVE_PATTERN, '') : text;
   }
   const narrationName = findNarrationName(terms);
   if (narrationName !== null) {
@@ -68,30 +64,37 @@ export function findCounterparty(alert: Alert, direction: Direction): string | n
   }
   const range =
     findSubject(terms, SUBJECT_VERBS[direction]) ??
-    findBestName(
-      names,
-      WEAK_INTRODUCERS[direction],
-      (name) => isProperName(name) || getRangeText(terms, name).includes('@'),
-    ) ??
+    findBestName(alert, WEAK_INTRODUCERS[direction], isProperName) ??
     findUnlabelledName(alert);
   return range === null ? null : getRangeText(terms, range);
 }
 
 function findBestName(
-  names: Name[],
+  alert: Alert,
   introducerTags: Tag[],
-  isAcceptable: (name: Name) => boolean,
+  isAcceptable: (alert: Alert, name: Name) => boolean,
 ): Name | null {
-  let bestName: Name | null = null;
-  let bestRank = introducerTags.length;
-  names.forEach((name) => {
+  const { names } = alert;
+  let bestName = null;
+  let bestRank = Infinity;
+  for (let index = 0; index < names.length; index++) {
+    const name = names[index]!;
     const rank = introducerTags.indexOf(name.introducerTag);
-    if (rank !== -1 && rank < bestRank && isAcceptable(name)) {
+    if (rank !== -1 && rank < bestRank && isAcceptable(alert, name)) {
       bestName = name;
       bestRank = rank;
     }
-  });
+  }
   return bestName;
+}
+
+function isNearOrProper(alert: Alert, name: Name): boolean {
+  return isInSentence(alert, name.startIndex) || isProperName(alert, name);
+}
+
+function isProperName({ terms }: Alert, name: Name): boolean {
+  const text = getRangeText(terms, name);
+  return text !== text.toLowerCase() || text.includes('@');
 }
 
 function findSubject(terms: Terms, verbTags: Tag[]): TermRange | null {
@@ -106,23 +109,25 @@ function findSubject(terms: Terms, verbTags: Tag[]): TermRange | null {
 
 /** The subject of "ALPINE TIRE charged" is the payee, and that of "Card was charged" is not. */
 function isActiveCharge(terms: Terms, verbIndex: number): boolean {
-  return (
-    getLowerCaseText(terms, verbIndex) === 'charged' && terms.tags[verbIndex - 1] !== 'auxiliary'
-  );
+  return getFirstToken(terms, verbIndex) === 'charged' && terms.tags[verbIndex - 1] !== 'auxiliary';
 }
 
 /** Reads "MALHAR SWEETS credited" and "Jolene Park ($jolene) sent you". */
 function readSubject(terms: Terms, verbIndex: number): TermRange | null {
   const { tags } = terms;
   let endIndex = findPreviousIndex(tags, verbIndex, AUXILIARY_TAGS) + 1;
-  if (endIndex > 1 && getLowerCaseText(terms, endIndex - 1) === ')') {
+  if (endIndex > 1 && getFirstToken(terms, endIndex - 1) === ')') {
     endIndex = tags.lastIndexOf('separator', endIndex - 2);
   }
   let startIndex = findPreviousIndex(tags, endIndex, SUBJECT_TAGS) + 1;
-  if (tags[startIndex - 1] === 'your' || endIndex - startIndex > MAX_SUBJECT_TERM_COUNT) {
+  const isAccount =
+    tags[startIndex - 1] === 'your' ||
+    tags[startIndex - 1] === 'numberLabel' ||
+    (ACCOUNT_TAGS.has(tags[startIndex - 1]!) && tags[startIndex] !== 'of');
+  if (isAccount || endIndex - startIndex > MAX_SUBJECT_TERM_COUNT) {
     return null;
   }
-  if (tags[startIndex] === 'symbol') {
+  if (tags[startIndex] === 'symbol' || tags[startIndex] === 'of') {
     startIndex++;
   }
   return startIndex < endIndex ? { startIndex, endIndex } : null;
@@ -139,7 +144,10 @@ function findUnlabelledName({ terms, sentence }: Alert): TermRange | null {
   while (startIndex !== -1 && startIndex < sentence.endIndex) {
     if (startsNameField(terms, startIndex)) {
       const endIndex = findNameEndIndex(terms, startIndex);
-      if (FIELD_BOUNDARY_TAGS.has(tags[endIndex]!) && tags[endIndex - 1] !== 'bank') {
+      const isSignature =
+        tags[endIndex - 1] === 'bank' ||
+        (tags[startIndex - 1] === 'dash' && endIndex === tags.length - 1);
+      if (FIELD_BOUNDARY_TAGS.has(tags[endIndex]!) && !isSignature) {
         return { startIndex, endIndex };
       }
     }

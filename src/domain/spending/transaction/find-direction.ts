@@ -1,51 +1,48 @@
 import type { Account } from '../terms/find-accounts';
 import { findNextIndex, type Tag } from '../terms/terms';
-import { hasIdentifier, hasName, type Alert, type Direction } from './read-alert';
+import { CAVEATS } from '../terms/lexicon';
+import { VERB_TAGS } from '../terms/tag-groups';
+import { hasIdentifier, hasName, isReversal, type Alert, type Direction } from './read-alert';
 
 const MAX_OBJECT_DISTANCE = 8;
 const OBJECT_FILLER_TAGS = new Set<Tag>(['amount', 'with', 'for', 'by', 'on', 'date', 'colon']);
 
 /** Returns the direction for the user's own account, or null when the message states none. */
 export function findDirection(alert: Alert): Direction | null {
-  if (alert.isCompletedRefund) {
+  if (isReversal(alert)) {
     return 'credit';
   }
-  const { sentenceTags, messageTags } = alert;
-  const direction = getVerbDirection(alert, sentenceTags) ?? getNounDirection(alert, sentenceTags);
-  if (direction !== null || !isDescribedElsewhere(alert)) {
-    return direction;
+  if (alert.verbTag !== null) {
+    return getVerbDirection(alert, alert.verbTag);
   }
-  return getVerbDirection(alert, messageTags) ?? getNounDirection(alert, messageTags);
+  return getNounDirection(alert, alert.sentenceTags) ?? getHeadingDirection(alert);
 }
 
-/** True for an amount in a sentence of its own: "A deposit posted to account 77. Amount: $9." */
-function isDescribedElsewhere({ accounts, sentenceTags, messageTags }: Alert): boolean {
-  const hasDetail =
-    accounts.length > 0 || sentenceTags.includes('amountLabel') || sentenceTags.includes('name');
-  return (
-    hasDetail &&
-    !(['future', 'due', 'setup', 'offer'] as const).some((tag) => messageTags.includes(tag))
-  );
+/** For an amount in a sentence of its own: "A deposit posted to account 77. Amount: $9." */
+function getHeadingDirection(alert: Alert): Direction | null {
+  const tags = alert.messageTags.slice(0, alert.sentence.endIndex);
+  if (tags.some((tag) => tag in CAVEATS || tag === 'limit')) {
+    return null;
+  }
+  const verbTag = tags.find((tag) => VERB_TAGS.has(tag));
+  return verbTag === undefined ? getNounDirection(alert, tags) : getVerbDirection(alert, verbTag);
 }
 
-function getVerbDirection(alert: Alert, tags: Tag[]): Direction | null {
-  if (tags.includes('paidYou')) {
+function getVerbDirection(alert: Alert, verbTag: Tag): Direction {
+  const { accounts, sentenceTags } = alert;
+  if (verbTag === 'debited' || sentenceTags.includes('debited')) {
+    return sentenceTags.includes('credited') ? resolveTwoVerbs(alert) : 'debit';
+  }
+  if (verbTag === 'paidYou' || verbTag === 'reversed') {
     return 'credit';
   }
-  if (tags.includes('debited')) {
-    return tags.includes('credited') ? resolveTwoVerbs(alert) : 'debit';
-  }
-  if (tags.includes('youPaid')) {
+  if (verbTag === 'youPaid' || sentenceTags.includes('youPaid')) {
     return 'debit';
   }
-  if (tags.includes('credited') || tags.includes('received')) {
-    const isFromUser = alert.accounts.some(({ isOwned, side }) => isOwned && side === 'source');
-    return isFromUser ? 'debit' : 'credit';
-  }
-  if (tags.includes('paid')) {
+  if (verbTag === 'paid' && !sentenceTags.includes('credited')) {
     return isUserDestination(alert) ? 'credit' : 'debit';
   }
-  return null;
+  return accounts.some(({ isOwned, side }) => isOwned && side === 'source') ? 'debit' : 'credit';
 }
 
 /** A noun is weaker evidence than a verb, so the message must also look like an alert. */
@@ -62,18 +59,22 @@ function getNounDirection(alert: Alert, tags: Tag[]): Direction | null {
   if (explicitTag !== undefined) {
     return explicitTag;
   }
-  if (tags.includes('cash') || (tags.includes('fee') && isCompleted)) {
-    return 'debit';
-  }
+
   if (tags.includes('income') && (isCompleted || hasName(alert, 'from'))) {
     return 'credit';
+  }
+  if (tags.includes('cash') || (tags.includes('fee') && isCompleted)) {
+    return 'debit';
   }
   const isPayment =
     tags.includes('payment') ||
     tags.includes('transaction') ||
+    tags.includes('ownTransfer') ||
     (isCompleted &&
       (tags.includes('channel') || tags.includes('mandate') || tags.includes('instalment'))) ||
-    (hasMerchant && alert.accounts.length > 0);
+    (alert.accounts.length > 0 &&
+      (hasMerchant || hasName(alert, 'to')) &&
+      (isCompleted || hasIdentifier(alert)));
   if (!isPayment) {
     return null;
   }

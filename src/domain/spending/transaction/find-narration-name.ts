@@ -1,8 +1,7 @@
 import { splitPhrases } from '../terms/phrase-trie';
-import { isAttached, type Tag, type Terms } from '../terms/terms';
+import { getFirstToken, getRangeText, isAttached, type Tag, type Terms } from '../terms/terms';
 
-const MAX_NARRATION_TERM_COUNT = 40;
-const DELIMITER_TAGS = new Set<Tag>(['slash', 'dash', 'mask']);
+const DELIMITERS = new Set(['/', '-', '*', '_']);
 const END_TAGS = new Set<Tag>([
   'stop',
   'lineBreak',
@@ -10,38 +9,34 @@ const END_TAGS = new Set<Tag>([
   'balance',
   'limit',
   'on',
+  'date',
+  'conjunction',
   'reference',
 ]);
-const FIELD_DELIMITER_PATTERN = /[-/*:]/;
+const FIELD_DELIMITER_PATTERN = /[-/*:_]/;
 const NAME_FIELD_PATTERN = /^\D*[a-z]{2}\D*\d{0,4}\D*$|@/i;
 /** Fields that name a payment rail, a direction or a bank. */
 const CODE_WORDS = new Set(
   splitPhrases(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom, p2a, p2m, p2p, p2v,
     dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs, mb, mob, ib, inb,
     ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, debit, credit, transfer, payment, cash, wdl,
-    atm, ind, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb`),
+    atm, ind, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb, indb, ubin,
+    bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm`),
 );
 
 /** Reads the name from a narration such as "UPI/P2M/6070/NIMBUS" or "Info: ACH D- SURYA-12". */
 export function findNarrationName(terms: Terms): string | null {
-  const { tags, text, startOffsets, endOffsets } = terms;
+  const { tags } = terms;
   const labelIndex = findLabelIndex(terms);
   if (labelIndex === -1) {
     return null;
   }
-  const maxIndex = Math.min(tags.length, labelIndex + MAX_NARRATION_TERM_COUNT);
+
   let endIndex = labelIndex + 1;
-  while (
-    endIndex < maxIndex &&
-    !END_TAGS.has(tags[endIndex]!) &&
-    !startsSignature(terms, endIndex, labelIndex)
-  ) {
+  while (!END_TAGS.has(tags[endIndex]!) && !startsSignature(terms, endIndex, labelIndex)) {
     endIndex++;
   }
-  const narration = text.slice(
-    endOffsets[labelIndex],
-    startOffsets[endIndex] ?? endOffsets[endIndex - 1],
-  );
+  const narration = getRangeText(terms, { startIndex: labelIndex + 1, endIndex });
   for (const field of narration.split(FIELD_DELIMITER_PATTERN)) {
     const words = field.trim().split(' ');
     const nameIndex = words.findIndex((word) => !CODE_WORDS.has(word.toLowerCase()));
@@ -70,7 +65,10 @@ function findLabelIndex(terms: Terms): number {
 function precedesDelimiter(terms: Terms, channelIndex: number): boolean {
   const nextTag = terms.tags[channelIndex + 1];
   const index = channelIndex + (nextTag === 'debit' || nextTag === 'credit' ? 2 : 1);
-  return DELIMITER_TAGS.has(terms.tags[index]!) && isAttached(terms, index);
+  return (
+    (DELIMITERS.has(getFirstToken(terms, index)) && isAttached(terms, index)) ||
+    terms.tags[index + 1] === 'slash'
+  );
 }
 
 /** True at the dash of "NIMBUS PHARMA - Axis Bank". */

@@ -1,4 +1,4 @@
-import { findNextIndex, getTermLength, type Tag, type Terms } from '../terms/terms';
+import { findNextIndex, getFirstToken, getStartOffset, type Tag, type Terms } from '../terms/terms';
 
 const UPI_REFERENCE_LENGTH = 12;
 const MIN_LABELLED_LENGTH = 4;
@@ -29,7 +29,7 @@ export function findReferenceNumber(terms: Terms): string | null {
 }
 
 function findIdentifierAfter(terms: Terms, labelTag: Tag, minLength: number): string | null {
-  const { tags, lowerCaseText, startOffsets } = terms;
+  const { tags, lowerCaseText } = terms;
   for (
     let index = tags.indexOf(labelTag);
     index !== -1;
@@ -40,7 +40,10 @@ function findIdentifierAfter(terms: Terms, labelTag: Tag, minLength: number): st
     if (valueTag === undefined || valueTag === 'amount' || valueTag === 'upiAddress') {
       continue;
     }
-    IDENTIFIER_PATTERN.lastIndex = startOffsets[valueIndex]!;
+    if (valueTag === 'number' && getFirstToken(terms, valueIndex).length === UPI_REFERENCE_LENGTH) {
+      return getFirstToken(terms, valueIndex);
+    }
+    IDENTIFIER_PATTERN.lastIndex = getStartOffset(terms, valueIndex);
     const identifier = IDENTIFIER_PATTERN.exec(lowerCaseText)?.[1];
     if (identifier !== undefined && identifier.length >= minLength) {
       return identifier.toUpperCase();
@@ -51,10 +54,13 @@ function findIdentifierAfter(terms: Terms, labelTag: Tag, minLength: number): st
 
 /** Reads the number in "UPI/NIMBUS/607042918835". */
 function findNarrationReference(terms: Terms): string | null {
-  const { tags, text, startOffsets, endOffsets } = terms;
+  const { tags } = terms;
   for (let index = tags.indexOf('slash'); index !== -1; index = tags.indexOf('slash', index + 1)) {
-    if (tags[index + 1] === 'number' && getTermLength(terms, index + 1) === UPI_REFERENCE_LENGTH) {
-      return text.slice(startOffsets[index + 1], endOffsets[index + 1]);
+    if (
+      tags[index + 1] === 'number' &&
+      getFirstToken(terms, index + 1).length === UPI_REFERENCE_LENGTH
+    ) {
+      return getFirstToken(terms, index + 1);
     }
   }
   return null;

@@ -1,106 +1,119 @@
+import type { CAVEATS } from '../terms/lexicon';
 import { VERB_TAGS } from '../terms/tag-groups';
-import { findNextIndex, type Tag } from '../terms/terms';
-import { hasIdentifier, type Alert } from './read-alert';
+import { findNextIndex, getFirstToken, type Tag } from '../terms/terms';
+import { hasIdentifier, hasName, isInSentence, isReversal, type Alert } from './read-alert';
+
+/** Returns true when the word at `index` shows that no money moved. */
+type CaveatRule = (alert: Alert, index: number) => boolean;
 
 const NEGATION_FILLER_TAGS = new Set<Tag>(['auxiliary', 'word']);
+const RULES_BY_TAG: Partial<Record<Tag, CaveatRule>> = {
+  offer: isOffer,
+  reward: isReward,
+  future: isFuture,
+  negation: isNegation,
+  failure: isFailure,
+  summary: isSummary,
+  question: isQuestion,
+  code: isCode,
+  request: isRequest,
+  instruction: (alert) => !isAsserted(alert),
+  setup: isSetupOrHold,
+  hold: isSetupOrHold,
+  due: isPending,
+  initiated: isPending,
+} satisfies Record<keyof typeof CAVEATS, CaveatRule>;
 
 /** False for codes, requests, reminders, future debits, declined payments, summaries and offers. */
 export function hasMoneyMoved(alert: Alert): boolean {
-  if (isOffer(alert) || isFuture(alert) || isNegated(alert)) {
-    return false;
-  }
-  if (alert.isCompletedRefund) {
-    return true;
-  }
-  return !(isFailure(alert) || isSummary(alert) || awaitsUser(alert) || isPlanned(alert));
+  const { tags, caveatIndexes } = alert.terms;
+  // A word that turned out to be a part of a name has lost its tag, and so its rule.
+  return !caveatIndexes.some((index) => RULES_BY_TAG[tags[index]!]?.(alert, index));
 }
 
-function isOffer(alert: Alert): boolean {
-  const { sentenceTags, messageTags } = alert;
-  if (!messageTags.includes('offer') && !messageTags.includes('reward')) {
-    return false;
+/** True when the sentence has a past-tense verb or a word such as "successful". */
+function isAsserted({ verbTag, sentenceTags }: Alert): boolean {
+  return verbTag !== null || sentenceTags.includes('completed');
+}
+
+function isOffer(alert: Alert, index: number): boolean {
+  if (!isInSentence(alert, index)) {
+    return isReward(alert);
   }
-  const isCompleted = sentenceTags.includes('completed');
-  if (hasIdentifier(alert)) {
-    const offerIndex = sentenceTags.indexOf('offer');
-    const introducesAmount = offerIndex !== -1 && sentenceTags[offerIndex + 1] === 'amount';
-    return introducesAmount || (offerIndex !== -1 && !alert.hasPastVerb && !isCompleted);
-  }
-  const isSpending =
-    sentenceTags.includes('debited') ||
-    sentenceTags.includes('paid') ||
-    sentenceTags.includes('youPaid');
+  return index + 1 === alert.amount.startIndex || !hasIdentifier(alert) || !isAsserted(alert);
+}
+
+/** A real credit that mentions a reward quotes the account or a reference. */
+function isReward(alert: Alert): boolean {
+  const isCredit = alert.verbTag === 'credited' || alert.verbTag === 'received';
   return (
-    sentenceTags.includes('offer') ||
-    !(isSpending || isCompleted || sentenceTags.includes('paidYou'))
+    (isCredit
+      ? !hasName(alert, 'from') || alert.messageTags.includes('reward')
+      : !isAsserted(alert)) && !hasIdentifier(alert)
   );
 }
 
-/** True when "will be" or the like comes before any past verb in the amount's sentence. */
-function isFuture({ sentenceTags }: Alert): boolean {
-  const futureIndex = sentenceTags.indexOf('future');
+function isFuture(alert: Alert, index: number): boolean {
+  const { sentenceTags, verbIndex } = alert;
+  if (isInSentence(alert, index)) {
+    return verbIndex === null || verbIndex > index;
+  }
+  return verbIndex === null && sentenceTags.includes('refund');
+}
+
+function isNegation(alert: Alert, index: number): boolean {
+  const { messageTags } = alert;
+  const negatedTag = messageTags[findNextIndex(messageTags, index, NEGATION_FILLER_TAGS)]!;
+  return isInSentence(alert, index) && (VERB_TAGS.has(negatedTag) || negatedTag === 'completed');
+}
+
+/** The refund of a failed payment and the fee for one are money that moved. */
+function isFailure(alert: Alert): boolean {
+  const { terms, sentenceTags, verbTag, verbIndex } = alert;
+  const isFee =
+    sentenceTags.includes('fee') && (verbTag === 'debited' || sentenceTags.includes('completed'));
+  // A cheque that was "deposited" can still bounce.
+  const isRefund =
+    (verbIndex !== null && getFirstToken(terms, verbIndex) === 'credited') ||
+    (verbTag === 'paid' && sentenceTags.includes('refund'));
+  return !isFee && !isRefund && !isReversal(alert);
+}
+
+function isSummary(alert: Alert, index: number): boolean {
   return (
-    futureIndex !== -1 && !sentenceTags.slice(0, futureIndex).some((tag) => VERB_TAGS.has(tag))
+    isInSentence(alert, index) &&
+    alert.verbTag !== 'credited' &&
+    !alert.sentenceTags.includes('fee')
   );
 }
 
-function isNegated({ sentenceTags }: Alert): boolean {
-  const negationIndex = sentenceTags.indexOf('negation');
-  if (negationIndex === -1) {
-    return false;
-  }
-  const negatedTag =
-    sentenceTags[findNextIndex(sentenceTags, negationIndex, NEGATION_FILLER_TAGS)]!;
-  return VERB_TAGS.has(negatedTag) || negatedTag === 'completed';
+/** "Was this you?" after "Rs 50 was debited" does not undo the debit. */
+function isQuestion(alert: Alert, index: number): boolean {
+  return isInSentence(alert, index) || alert.verbTag === null;
 }
 
-/** The fee for a failed payment is money that moved. */
-function isFailure({ sentenceTags, messageTags }: Alert): boolean {
+function isCode(alert: Alert, index: number): boolean {
+  return isInSentence(alert, index) || !isAsserted(alert);
+}
+
+/** In "sent you a request for $25", the request arrived and the money did not. */
+function isRequest(alert: Alert, index: number): boolean {
+  const isIncoming = alert.verbTag === 'received' || alert.verbTag === 'paidYou';
   return (
-    messageTags.includes('failure') &&
-    !(sentenceTags.includes('fee') && sentenceTags.includes('debited'))
+    !isAsserted(alert) ||
+    (isInSentence(alert, index) && (isIncoming || alert.messageTags[index - 1] === 'article'))
   );
 }
 
-function isSummary({ sentenceTags }: Alert): boolean {
-  return (
-    sentenceTags.includes('summary') &&
-    !sentenceTags.includes('credited') &&
-    !sentenceTags.includes('fee')
-  );
+function isSetupOrHold(alert: Alert, index: number): boolean {
+  const { sentenceTags, verbTag } = alert;
+  const isExecution =
+    sentenceTags.includes('transaction') &&
+    sentenceTags.includes('completed') &&
+    hasName(alert, 'at');
+  return isInSentence(alert, index) && verbTag === null && !isExecution;
 }
 
-/** True when the message asks the user to approve, confirm or pay. */
-function awaitsUser({ terms, sentenceTags, messageTags, hasPastVerb }: Alert): boolean {
-  if (sentenceTags.includes('question') || sentenceTags.includes('code')) {
-    return true;
-  }
-  if (hasPastVerb) {
-    return false;
-  }
-  // The scanner drops "If this was you, reply YES" as a footer.
-  if (messageTags.includes('question') || terms.lowerCaseText.includes('reply yes')) {
-    return true;
-  }
-  return (
-    !sentenceTags.includes('completed') &&
-    (messageTags.includes('code') || messageTags.includes('request'))
-  );
-}
-
-/** True for a mandate, a hold, a reminder or a payment that has only been started. */
-function isPlanned({ sentenceTags, messageTags, hasPastVerb }: Alert): boolean {
-  if (hasPastVerb) {
-    return false;
-  }
-  if (sentenceTags.includes('setup') || sentenceTags.includes('hold')) {
-    return true;
-  }
-  if (sentenceTags.includes('refund') && messageTags.includes('future')) {
-    return true;
-  }
-  return (
-    !sentenceTags.includes('completed') &&
-    (sentenceTags.includes('due') || sentenceTags.includes('initiated'))
-  );
+function isPending(alert: Alert, index: number): boolean {
+  return isInSentence(alert, index) && !isAsserted(alert);
 }

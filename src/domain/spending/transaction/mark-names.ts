@@ -1,11 +1,10 @@
-import { ACCOUNT_TAGS } from '../terms/tag-groups';
+import { ACCOUNT_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import {
   endsInUpperCase,
   findNextIndex,
-  getTermLength,
+  getFirstToken,
   isAttached,
   isCapitalized,
-  listIndexes,
   setTags,
   type Tag,
   type TermRange,
@@ -17,26 +16,12 @@ export type Name = TermRange & { introducerTag: Tag };
 
 const MAX_NAME_TERM_COUNT = 16;
 const MAX_STORE_NUMBER_LENGTH = 5;
-const INTRODUCER_TAGS: Tag[] = [
-  'at',
-  'to',
-  'from',
-  'towards',
-  'by',
-  'with',
-  'nameLabel',
-  'youPaid',
-  'beneficiary',
-  'atSign',
-  'on',
-  'for',
-  'of',
-];
 const PREFIX_TAGS = new Set<Tag>(['colon', 'dash', 'nameLabel', 'beneficiary', 'symbol', 'mask']);
 /** Keywords that are a part of a name when capitalized, as in "Credit Corner". */
 const CAPITALIZED_NAME_TAGS = new Set<Tag>([
   'article',
   'month',
+  'weekday',
   'bank',
   'debit',
   'credit',
@@ -59,30 +44,37 @@ const CAPITALIZED_NAME_TAGS = new Set<Tag>([
   'INR',
   'USD',
 ]);
-/** Keywords that are a part of a name when in upper case, as in "at IN-N-OUT". */
-const UPPER_CASE_NAME_TAGS = new Set<Tag>([
-  'in',
-  'on',
-  'to',
-  'for',
-  'by',
-  'at',
-  'balance',
-  'mandate',
-  'relativeDate',
-  'nameLabel',
-  'wallet',
+/** Terms that end a name in any letter case. */
+const TERMINATOR_TAGS = new Set<Tag>([
+  ...VERB_TAGS,
+  ...ACCOUNT_TAGS,
+  'amount',
+  'date',
+  'upiAddress',
+  'link',
+  'stop',
+  'lineBreak',
+  'separator',
+  'colon',
+  'atSign',
+  'your',
+  'channel',
+  'reference',
+  'narrationLabel',
+  'failure',
+  'cash',
 ]);
 const CONNECTOR_TAGS = new Set<Tag>(['and', 'of', 'symbol', 'mask', 'dash', 'slash', 'stop']);
-const FIRST_TAGS = new Set<Tag>([
-  ...PREFIX_TAGS,
-  ...CAPITALIZED_NAME_TAGS,
-  ...UPPER_CASE_NAME_TAGS,
-  'word',
-  'number',
-  'upiAddress',
+/** A keyword before one of these tags is a preposition or a label. */
+const VALUE_TAGS = new Set<Tag>([
+  ...ACCOUNT_TAGS,
+  'amount',
+  'date',
+  'colon',
+  'your',
+  'bank',
+  'channel',
 ]);
-const AMOUNT_PREFIX_TAGS = new Set<Tag>(['colon', 'dash', 'auxiliary']);
 
 /**
  * Returns the names that follow a preposition or a label, and changes the tags of their terms to
@@ -91,9 +83,16 @@ const AMOUNT_PREFIX_TAGS = new Set<Tag>(['colon', 'dash', 'auxiliary']);
 export function markNames(terms: Terms): Name[] {
   const { tags } = terms;
   const names: Name[] = [];
-  listIndexes(tags, INTRODUCER_TAGS).forEach((index) => {
+  terms.introducerIndexes.forEach((index) => {
     const introducerTag = tags[index]!;
-    if (!FIRST_TAGS.has(tags[index + 1]!) || introducerTag === 'name') {
+    const nextTag = tags[index + 1];
+    if (
+      nextTag === 'date' ||
+      nextTag === 'amount' ||
+      nextTag === 'your' ||
+      nextTag === 'account' ||
+      introducerTag === 'name'
+    ) {
       return;
     }
     const startIndex = findNextIndex(tags, index, PREFIX_TAGS);
@@ -115,7 +114,7 @@ function namesAccount(tags: Tag[], endIndex: number): boolean {
   const nextIndex = tags[endIndex] === 'bank' ? endIndex + 1 : endIndex;
   const nextTag = tags[nextIndex]!;
   return (
-    ACCOUNT_TAGS.includes(nextTag) ||
+    ACCOUNT_TAGS.has(nextTag) ||
     nextTag === 'numberLabel' ||
     (nextTag === 'mask' && tags[nextIndex - 1] === 'bank')
   );
@@ -140,6 +139,8 @@ export function findNameEndIndex(terms: Terms, startIndex: number): number {
         break;
       }
     } else if (isNamePart(terms, index, startIndex)) {
+      // Whatever follows "at" is a name, even when each of its words is a keyword.
+      hasWord ||= tag !== 'number' && tags[startIndex - 1] === 'at';
       endIndex = index + 1;
     } else {
       break;
@@ -151,8 +152,14 @@ export function findNameEndIndex(terms: Terms, startIndex: number): number {
 function isNamePart(terms: Terms, index: number, startIndex: number): boolean {
   const { tags } = terms;
   const tag = tags[index]!;
+  if (TERMINATOR_TAGS.has(tag)) {
+    // "Dr." before a word is a title and not a debit.
+    return (
+      index === startIndex && tags[index + 1] === 'word' && getFirstToken(terms, index) === 'dr'
+    );
+  }
   if (tag === 'number') {
-    const isStoreNumber = getTermLength(terms, index) <= MAX_STORE_NUMBER_LENGTH;
+    const isStoreNumber = getFirstToken(terms, index).length <= MAX_STORE_NUMBER_LENGTH;
     return isStoreNumber || (index > startIndex && isAttached(terms, index));
   }
   if (CAPITALIZED_NAME_TAGS.has(tag)) {
@@ -161,21 +168,26 @@ function isNamePart(terms: Terms, index: number, startIndex: number): boolean {
       tags[index - 1] === 'word' &&
       endsInUpperCase(terms, index - 1) &&
       !endsInUpperCase(terms, index);
-    return isCapitalized(terms, index) && !changesCase;
+    return !changesCase && (tag === 'bank' || isCapitalized(terms, index));
   }
-  if (tags[index - 1] === 'stop' || tags[index - 1] === 'dash') {
-    // "Amazon.in", "T-Mobile" and "Drive-In".
-    return tag === 'in' || (tag === 'channel' && getTermLength(terms, index - 2) === 1);
+  if (tag === 'in' && (tags[index - 1] === 'stop' || tags[index - 1] === 'dash')) {
+    // "Amazon.in" and "Drive-In".
+    return true;
   }
-  return UPPER_CASE_NAME_TAGS.has(tag) && isUpperCaseNamePart(terms, index, startIndex);
+  return !VALUE_TAGS.has(tags[index + 1]!) && standsOut(terms, index, startIndex);
 }
 
-function isUpperCaseNamePart(terms: Terms, index: number, startIndex: number): boolean {
-  if (!endsInUpperCase(terms, index) || endsInUpperCase(terms, startIndex - 1)) {
+/** True for a keyword that is written like a name: "at IN-N-OUT" and "To Success Xerox". */
+function standsOut(terms: Terms, index: number, startIndex: number): boolean {
+  if (!isCapitalized(terms, index) || endsInUpperCase(terms, startIndex - 1)) {
     return false;
   }
-  const nextTag = terms.tags[findNextIndex(terms.tags, index, AMOUNT_PREFIX_TAGS)];
-  return nextTag !== 'amount' && nextTag !== 'date';
+  if (endsInUpperCase(terms, index)) {
+    return terms.text !== terms.text.toUpperCase();
+  }
+  return (
+    index === startIndex && terms.tags[index + 1] === 'word' && isCapitalized(terms, index + 1)
+  );
 }
 
 function joinsName(terms: Terms, index: number): boolean {

@@ -1,6 +1,7 @@
 import { findAccounts, type Account } from '../terms/find-accounts';
 import { getAmountRole } from '../terms/get-amount-role';
 import type { Amount } from '../terms/mark-amounts';
+import { VERB_TAGS } from '../terms/tag-groups';
 import { findSentence, type Tag, type TermRange, type Terms } from '../terms/terms';
 import { markNames, type Name } from './mark-names';
 
@@ -14,10 +15,9 @@ export type Alert = {
   sentence: TermRange;
   sentenceTags: Tag[];
   messageTags: Tag[];
-  /** True when the sentence has a verb such as "debited" or "sent". */
-  hasPastVerb: boolean;
-  /** True when money has come back, whatever the message says about the original payment. */
-  isCompletedRefund: boolean;
+  /** The tag of the sentence's first verb of movement, such as "debited" or "sent". */
+  verbTag: Tag | null;
+  verbIndex: number | null;
   accounts: Account[];
   names: Name[];
 };
@@ -32,17 +32,25 @@ export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
   }
   const sentence = findSentence(tags, amount.startIndex);
   const sentenceTags = tags.slice(sentence.startIndex, sentence.endIndex);
+  const verbIndex =
+    terms.verbIndexes.find((index) => index >= sentence.startIndex && tags[index] !== 'name') ??
+    Infinity;
+  const hasVerb = verbIndex < sentence.endIndex;
   return {
     terms,
     amount,
     sentence,
     sentenceTags,
     messageTags: tags,
-    hasPastVerb: hasPastVerb(sentenceTags),
-    isCompletedRefund: isCompletedRefund(tags),
+    verbTag: hasVerb ? tags[verbIndex]! : null,
+    verbIndex: hasVerb ? verbIndex : null,
     accounts: findAccounts(terms),
     names,
   };
+}
+
+export function isInSentence({ sentence }: Alert, index: number): boolean {
+  return index >= sentence.startIndex && index < sentence.endIndex;
 }
 
 export function hasName({ names }: Alert, introducerTag: Tag): boolean {
@@ -73,39 +81,30 @@ function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount | null {
 
 /** True for "EUR 42 (billed as INR 3,918)" and "order of Rs 900: refund of Rs 300". */
 function isRestatedBy(tags: Tag[], amount: Amount, nextAmount: Amount): boolean {
-  if (amount.currency === 'foreignCurrency') {
-    return !tags.slice(amount.endIndex, nextAmount.endIndex + 1).includes('fee');
-  }
-  return (
-    tags[nextAmount.startIndex - 2] === 'refund' &&
-    tags.indexOf('refund') > amount.startIndex &&
-    !hasPastVerb(tags.slice(0, nextAmount.startIndex)) &&
-    !tags.slice(0, nextAmount.startIndex).includes('completed')
-  );
-}
-
-function hasPastVerb(tags: Tag[]): boolean {
-  return (
-    tags.includes('debited') ||
-    tags.includes('credited') ||
-    tags.includes('paid') ||
-    tags.includes('youPaid') ||
-    tags.includes('paidYou') ||
-    (tags.includes('received') && !tags.includes('request') && !tags.includes('mandate'))
-  );
-}
-
-function isCompletedRefund(tags: Tag[]): boolean {
-  let verbIndex = tags.indexOf('reversed');
   if (
-    verbIndex === -1 &&
-    tags.includes('refund') &&
-    !tags.includes('debited') &&
-    tags.indexOf('refund') < findSentence(tags, tags.indexOf('amount')).endIndex
+    amount.currency === 'foreignCurrency' ||
+    (amount.currency === 'USD' && nextAmount.currency === 'INR')
   ) {
-    verbIndex = tags.indexOf('credited');
+    const tagsBetween = tags.slice(amount.endIndex, nextAmount.endIndex + 1);
+    const isSameStatement =
+      !tagsBetween.slice(0, -1).includes('stop') ||
+      tagsBetween.includes('amountLabel') ||
+      tagsBetween.includes('debited');
+    return isSameStatement && !tagsBetween.includes('fee');
   }
+  const refundIndex = nextAmount.startIndex - 2;
   return (
-    verbIndex !== -1 && tags.lastIndexOf('future', verbIndex) <= tags.lastIndexOf('stop', verbIndex)
+    tags[refundIndex] === 'refund' &&
+    !tags
+      .slice(0, refundIndex)
+      .some((tag) => VERB_TAGS.has(tag) || tag === 'completed' || tag === 'refund')
+  );
+}
+
+/** True when money has come back, whatever the message says about the original payment. */
+export function isReversal({ messageTags: tags }: Alert): boolean {
+  const verbIndex = tags.indexOf('reversed');
+  return (
+    verbIndex !== -1 && tags.lastIndexOf('future', verbIndex) < tags.lastIndexOf('stop', verbIndex)
   );
 }
