@@ -1,6 +1,12 @@
 import { encodeMessage, encodePdu } from '../../src/domain/mms/encode-pdu';
 import type { MmsContent } from '../../src/domain/mms/message-content';
-import { HEADER_CODES, MESSAGE_TYPES, STATUS_OK } from '../../src/domain/mms/pdu';
+import {
+  ADDRESS_PRESENT_TOKEN,
+  HEADER_CODES,
+  MESSAGE_TYPES,
+  RELATIVE_TIME_TOKEN,
+  STATUS_OK,
+} from '../../src/domain/mms/pdu';
 import { toPduAddress } from '../../src/domain/mms/pdu-address';
 import {
   encodeField,
@@ -8,9 +14,6 @@ import {
   encodeTextWithCharset,
   encodeWithLength,
 } from '../../src/domain/mms/wsp-writer';
-
-const ADDRESS_PRESENT_TOKEN = 128;
-const RELATIVE_TIME_TOKEN = 129;
 
 /** A message on the carrier's server. */
 export type CarrierMessage = MmsContent & { from: string; to: string[] };

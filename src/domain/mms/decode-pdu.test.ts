@@ -83,6 +83,7 @@ describe('headers', () => {
   test.each([
     ['quoted UTF-8', buildData(0xea, 0x7f, 'नमस्ते\0'), 'नमस्ते'],
     ['UTF-8 without a charset', buildBytes(0x7f, 'Привет\0'), 'Привет'],
+    ['UTF-8 without a charset or a quote', buildBytes('Привет\0'), 'Привет'],
     ['a length without a charset', buildData('Hi\0'), 'Hi'],
     ['any-charset', buildData(0x80, 'Hi\0'), 'Hi'],
     ['a charset name', buildData('ISO-8859-1\0', 'caf', 0xe9, 0), 'café'],
@@ -122,6 +123,12 @@ describe('parts', () => {
     ['a textual header', [IMAGE_JPEG, 'Content-Disposition\0', 'inline; filename="a.jpg"\0']],
   ])('reads the file name from %s', (_source, headers) => {
     expect(decodeParts(buildPart(headers, 'x'))).toMatchObject([{ fileName: 'a.jpg' }]);
+  });
+
+  test('reads a non-ASCII file name that lacks its quote', () => {
+    const part = buildPart([buildData(IMAGE_JPEG, 0x85, '写真.jpg\0')], 'x');
+
+    expect(decodeParts(part)).toMatchObject([{ fileName: '写真.jpg' }]);
   });
 
   test('keeps the data of a part with a malformed header', () => {

@@ -1,13 +1,26 @@
 import { decodeBody } from './decode-body';
 import { MalformedPduError } from './malformed-pdu-error';
-import { HEADER_CODES, MESSAGE_TYPES, STATUS_OK, type Expiry, type Pdu } from './pdu';
+import {
+  ADDRESS_PRESENT_TOKEN,
+  HEADER_CODES,
+  MESSAGE_TYPES,
+  RELATIVE_TIME_TOKEN,
+  STATUS_OK,
+  type Expiry,
+  type Pdu,
+} from './pdu';
 import { HIGH_BIT, WspReader, type WspValue } from './wsp-reader';
 import { toInteger, toText, toToken } from './wsp-values';
 
 const MAX_MESSAGE_TYPE = 151;
 const MAX_HEADER_COUNT = 2000;
-const ADDRESS_PRESENT_TOKEN = 128;
-const RELATIVE_TIME_TOKEN = 129;
+const FREE_TEXT_HEADERS: (string | number)[] = [
+  HEADER_CODES.to,
+  HEADER_CODES.cc,
+  HEADER_CODES.subject,
+  HEADER_CODES.responseText,
+  HEADER_CODES.retrieveText,
+];
 
 /** The fields without which a PDU cannot be acted on. Carriers omit other mandatory headers. */
 const REQUIRED_FIELDS: Record<number, (keyof Pdu)[]> = {
@@ -33,7 +46,7 @@ export function decodePdu(bytes: Uint8Array): Pdu {
       break;
     }
     const header = toToken(reader.readValue());
-    const value = reader.readValue();
+    const value = FREE_TEXT_HEADERS.includes(header) ? reader.readTextValue() : reader.readValue();
     if (header === HEADER_CODES.contentType) {
       // Content-Type is always the last header.
       return checkRequiredFields({ ...pdu, parts: decodeBody(value, reader) });
@@ -136,7 +149,7 @@ function toSender(value: WspValue): string | null {
   }
   const { reader } = value;
   const hasAddress = reader.hasBytes() && reader.readByte() === ADDRESS_PRESENT_TOKEN;
-  return hasAddress && reader.hasBytes() ? toText(reader.readValue()) : null;
+  return hasAddress && reader.hasBytes() ? toText(reader.readTextValue()) : null;
 }
 
 function toExpiry(value: WspValue): Expiry | null {

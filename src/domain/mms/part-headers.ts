@@ -35,6 +35,7 @@ const PART_HEADER_NAMES: Record<number, string> = {
   [PART_HEADER_CODES.contentDispositionV14]: 'content-disposition',
   [PART_HEADER_CODES.contentId]: 'content-id',
 };
+const FILE_NAME_FIELDS = ['name', 'filename', 'content-location'];
 const TEXT_PARAMETER_PATTERN = /;\s*([\w-]+)=(?:"([^"]*)"|([^;]*))/g;
 
 /** A Content-Type or Content-Disposition. Parameter names are lower-case. */
@@ -119,7 +120,9 @@ function readFields(reader: WspReader, names: Record<number, string>): Map<strin
       }
       const token = toToken(reader.readValue());
       const name = typeof token === 'string' ? token : names[token];
-      const value = reader.readValue();
+      const value = FILE_NAME_FIELDS.includes(name ?? '')
+        ? reader.readTextValue()
+        : reader.readValue();
       if (name !== undefined) {
         fields.set(name, value);
       }

@@ -25,12 +25,17 @@ export const HEADER_CODES = {
   messageSize: 0x0e,
   readReport: 0x10,
   responseStatus: 0x12,
+  responseText: 0x13,
   status: 0x15,
   subject: 0x16,
   to: 0x17,
   transactionId: 0x18,
   retrieveStatus: 0x19,
+  retrieveText: 0x1a,
 } as const;
+
+export const ADDRESS_PRESENT_TOKEN = 128;
+export const RELATIVE_TIME_TOKEN = 129;
 
 /** The success value of X-Mms-Response-Status and X-Mms-Retrieve-Status. */
 export const STATUS_OK = 128;

@@ -78,6 +78,13 @@ export class WspReader {
     return { form: 'data', reader: this.readSlice(byteCount) };
   }
 
+  /** Reads a value that must be text. Some encoders omit the quote before a non-ASCII start. */
+  readTextValue(): WspValue {
+    return this.peekByte() >= HIGH_BIT
+      ? { form: 'text', bytes: this.readNullTerminatedBytes() }
+      : this.readValue();
+  }
+
   createError(reason: string): MalformedPduError {
     return new MalformedPduError(`${reason} at offset=${this.baseOffset + this.offset}`);
   }
