@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/fixtures';
+
+function acceptRole(page: Page) {
+  return page.getByRole('button', { name: 'Set as default SMS app' }).click();
+}
+
+test('both steps', async ({ app, page }) => {
+  await app.open({ isOnboarded: false });
+  await app.captureScreenshots('onboarding-welcome');
+
+  await acceptRole(page);
+  await expect(page.getByText('Your messages are sorted')).toBeVisible();
+  await app.captureScreenshots('onboarding-imported');
+});
+
+test('import in progress on a Xiaomi phone', async ({ app, page }) => {
+  await app.open({
+    isOnboarded: false,
+    preparePhone: ({ deviceInfo, messageStore }) => {
+      deviceInfo.manufacturer = 'Xiaomi';
+      const { listMessages } = messageStore;
+      messageStore.listMessages = (rangeKey) => rangeKey.startsWith('sms:0:') ? new Promise(() => {}) : listMessages(rangeKey);
+    },
+  });
+
+  await acceptRole(page);
+  await expect(page.getByText('No need to wait')).toBeVisible();
+  await app.captureScreenshots('onboarding-importing');
+});
+
+test('failed import', async ({ app, page }) => {
+  await app.open({ isOnboarded: false, beforeRender: (phone) => phone.databaseFile.failStatements(/insert.*messages/is) });
+
+  await acceptRole(page);
+  await expect(page.getByText('Couldn’t finish sorting')).toBeVisible();
+  await app.captureScreenshots('onboarding-error');
+});
+
+test('role declined', async ({ app, page }) => {
+  await app.open({ isOnboarded: false });
+
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await app.captureScreenshots('onboarding-permission-refused');
+});
+
+test('200% text on a narrow phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await app.open({ isOnboarded: false, fontScale: 2 });
+  await app.captureScreenshots('onboarding-welcome-large-text');
+
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await app.captureScreenshots('onboarding-setup-large-text');
+});

@@ -1,0 +1,66 @@
+import type { Page } from '@playwright/test';
+
+import type { PreviewOptions, PreviewPhone } from '../../dev/preview/create-preview';
+import type { Services } from '../../src/services/services';
+import { emulateFontScale } from './emulate-font-scale';
+
+type OpenOptions = PreviewOptions & { path?: string; fontScale?: number };
+
+/** 9:41 on Friday 22 January 2027, in the local time zone. */
+const START_TIME_MS = new Date(2027, 0, 22, 9, 41).getTime();
+
+/** The status bar and the gesture handle of a phone. */
+const SAFE_AREA_INSETS = { top: 40, bottom: 16 };
+
+const START_TIMEOUT_MS = 60_000;
+const SCREENSHOT_DIRECTORY = 'artifacts/screenshots';
+
+/** Longer than the pause between refetches, and than any transition. */
+const SETTLE_DURATION_MS = 300;
+
+/** Functions that are passed to the page are serialized, so they cannot use outer variables. */
+export class AppDriver {
+  constructor(private readonly page: Page) {}
+
+  /** By default the app is past onboarding, with the sample inbox imported. */
+  async open({ path = '/', fontScale, preparePhone, beforeRender, ...overrides }: OpenOptions = {}) {
+    const options = { hasSimulator: false, isOnboarded: true, startTimeMs: START_TIME_MS, ...overrides };
+    await this.page.addInitScript(`window.previewOptions = {
+      ...${JSON.stringify(options)},
+      preparePhone: ${preparePhone},
+      beforeRender: ${beforeRender},
+    };`);
+    if (fontScale !== undefined) {
+      await this.page.addInitScript(emulateFontScale, fontScale);
+    }
+    if (!options.hasSimulator) {
+      const devTools = await this.page.context().newCDPSession(this.page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    }
+    await this.page.goto(path);
+    await this.page.getByRole('main').getByRole('button').first().waitFor({ timeout: START_TIMEOUT_MS });
+  }
+
+  /** Navigates without reloading, which would reset the phone. */
+  async openRoute(path: string) {
+    await this.page.evaluate((routePath) => window.preview.openRoute(routePath), path);
+  }
+
+  async runOnPhone<Result, Argument = undefined>(
+    callback: (phone: PreviewPhone & Services, argument: Argument) => Result,
+    argument?: Argument,
+  ): Promise<Awaited<Result>> {
+    const phoneHandle = await this.page.evaluateHandle(() => window.preview.loadServices());
+    return phoneHandle.evaluate(callback, argument);
+  }
+
+  /** Writes `<name>-light.png` and `<name>-dark.png`. `name` is `<screen>-<state>`. */
+  async captureScreenshots(name: string) {
+    await this.page.mouse.move(0, 0);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(SETTLE_DURATION_MS);
+      await this.page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}-${colorScheme}.png` });
+    }
+  }
+}

@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { updateSettings } from '../../database/settings';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { useToast } from '../../ui/toast';
+import { useServices } from '../data/services-context';
+import { DeliveryNotes } from './delivery-notes';
+import { ImportCard } from './import-card';
+import { OptionalPermissions } from './optional-permissions';
+
+export function SetupStep(): ReactNode {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const showToast = useToast();
+  const completion = useMutation({
+    mutationFn: () => updateSettings(database, { isOnboardingComplete: true }),
+    onError: () => showToast(t('common.actionFailed')),
+  });
+
+  return (
+    <Screen title={t('onboarding.setup.title')} navigation={null} hasSurface={false}>
+      <ScrollView>
+        <ImportCard />
+        <DeliveryNotes />
+        <OptionalPermissions />
+      </ScrollView>
+      <Button size="large" label={t('onboarding.setup.finish')} isBusy={completion.isPending || completion.isSuccess} onPress={completion.mutate} style={styles.finishButton} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ finishButton: { marginHorizontal: 16, marginVertical: 12 } });

@@ -1,0 +1,75 @@
+import chartIcon from '@iconify-icons/material-symbols/bar-chart-rounded';
+import noAccountIcon from '@iconify-icons/material-symbols/no-accounts-outline-rounded';
+import phoneLockIcon from '@iconify-icons/material-symbols/screen-lock-portrait-outline-rounded';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { RADIUS } from '../../ui/theme';
+import { useToast } from '../../ui/toast';
+import { createThemedStyles } from '../../ui/use-theme';
+import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { ExampleCards } from './example-cards';
+import { OPTIONAL_PERMISSIONS } from './optional-permissions';
+
+const BENEFITS = [
+  { name: 'onDevice', icon: phoneLockIcon },
+  { name: 'noAccount', icon: noAccountIcon },
+  { name: 'spending', icon: chartIcon },
+] as const;
+
+export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const showToast = useToast();
+  const { permissions } = useDeviceAccess();
+  const { requestPermission, requestRole } = useAccessRequests();
+
+  // Google Play requires the role request to precede every permission request.
+  async function requestAccess(): Promise<void> {
+    if (!(await requestRole())) {
+      return;
+    }
+    for (const { name } of OPTIONAL_PERMISSIONS) {
+      if (permissions[name] === 'denied') {
+        await requestPermission(name);
+      }
+    }
+  }
+
+  const accessRequest = useMutation({ mutationFn: requestAccess, onSuccess: onContinue, onError: () => showToast(t('common.actionFailed')) });
+
+  return (
+    <Screen header={null} hasSurface={false} hasBottomInset={false} isScrollable>
+      <ExampleCards />
+      <View style={[styles.panel, { paddingBottom: insets.bottom + 8 }]}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>{t('onboarding.welcome.title')}</Text>
+        <View style={styles.benefits}>
+          {BENEFITS.map(({ name, icon }) => (
+            <View key={name} style={styles.benefit}>
+              <Icon source={icon} color="primary" size={22} />
+              <Text color="onSurfaceVariant" style={styles.benefitText}>{t(`onboarding.welcome.${name}`)}</Text>
+            </View>
+          ))}
+        </View>
+        <Button size="large" label={t('onboarding.welcome.setDefault')} isBusy={accessRequest.isPending} onPress={accessRequest.mutate} />
+        <Button size="large" variant="text" label={t('common.notNow')} onPress={onContinue} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: { backgroundColor: colors.surface, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, paddingHorizontal: 24, paddingTop: 32 },
+  title: { fontSize: 34, lineHeight: 40 },
+  benefits: { gap: 14, marginBottom: 28, marginTop: 18 },
+  benefit: { alignItems: 'center', flexDirection: 'row', gap: 14 },
+  benefitText: { flex: 1 },
+}));
