@@ -9,7 +9,9 @@ const port = Number(process.env.PREVIEW_PORT ?? 8081);
 /** Undefined selects the browser that `npx playwright install chromium` downloads. */
 function findSystemChromium(): string | undefined {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  return BROWSER_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name))).find((executablePath) => existsSync(executablePath));
+  return BROWSER_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find((executablePath) => existsSync(executablePath));
 }
 
 export default defineConfig({
@@ -28,7 +30,10 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     contextOptions: { reducedMotion: 'reduce' },
     // Android positions glyphs without hinting and has no subpixel antialiasing.
-    launchOptions: { args: ['--disable-lcd-text', '--font-render-hinting=none'], executablePath: findSystemChromium() },
+    launchOptions: {
+      args: ['--disable-lcd-text', '--font-render-hinting=none'],
+      executablePath: findSystemChromium(),
+    },
     viewport: { width: 412, height: 892 },
   },
   webServer: {

@@ -9,7 +9,10 @@ import type { Services } from './services/services';
 const routes = require.context('./app');
 
 /** `loadServices` comes from `createServicesLoader`. `Frame` is rendered around the whole app. */
-export function registerApp(loadServices: () => Promise<Services>, Frame: ComponentType<{ children: ReactNode }> = Fragment): void {
+export function registerApp(
+  loadServices: () => Promise<Services>,
+  Frame: ComponentType<{ children: ReactNode }> = Fragment,
+): void {
   void preventAutoHideAsync();
   registerRootComponent(() => (
     <Frame>

@@ -10,6 +10,7 @@ import { createFakePhone, type FakePhone } from '../fakes/create-fake-phone';
 import { createFakeClock } from '../fakes/fake-clock';
 import { addSampleInbox } from '../sample-inbox/add-sample-inbox';
 import { organizeSampleInbox } from '../sample-inbox/organize-sample-inbox';
+import { connectBrowser } from './connect-browser';
 import { addDatabaseFaults, type DatabaseFaults } from './database-faults';
 import { createWasmDatabaseFile } from './wasm-database-file';
 
@@ -51,6 +52,9 @@ export function createPreview(options: PreviewOptions = {}): Preview {
   const phone = { ...createFakePhone(clock, databaseFile), databaseFile };
   const openServices = createServicesLoader(phone);
   setInterval(phone.alarmScheduler.fireDueAlarm, SECOND_MS);
+  if (hasSimulator) {
+    connectBrowser(phone);
+  }
 
   const preparePhone = once(async () => {
     if (hasSampleInbox) {
@@ -63,7 +67,10 @@ export function createPreview(options: PreviewOptions = {}): Preview {
   });
 
   const prepareApp = once(async (services: Services) => {
-    await updateSettings(services.database, { isOnboardingComplete: isOnboarded, ...options.settings });
+    await updateSettings(services.database, {
+      isOnboardingComplete: isOnboarded,
+      ...options.settings,
+    });
     if (isOnboarded) {
       await syncWithPhone(services);
     }

@@ -30,7 +30,9 @@ export function createWasmDatabaseFile(): DatabaseFile {
           yieldedAtMs = performance.now();
         }
         // The driver's rows have no prototype; expo-sqlite returns plain objects.
-        return connection.selectObjects(sql, parameters.length > 0 ? parameters : undefined).map((row) => ({ ...row }));
+        return connection
+          .selectObjects(sql, parameters.length > 0 ? parameters : undefined)
+          .map((row) => ({ ...row }));
       };
     },
     archiveFile: async () => {

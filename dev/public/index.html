@@ -6,11 +6,21 @@
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="data:," />
     <style>
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; }
-      #root { display: flex; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
       /* Android draws its scrollbars over the content, so they take no width. */
-      * { scrollbar-width: none; }
+      * {
+        scrollbar-width: none;
+      }
     </style>
     <script>
       window.importSqliteModule = () => import('/vendor/sqlite/index.mjs');

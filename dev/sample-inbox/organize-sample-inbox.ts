@@ -35,6 +35,15 @@ async function organizeThreads(services: Services): Promise<void> {
   await updateThreads(services, [mumThreadId], { isPinned: true });
   await updateThreads(services, [ananyaThreadId], { isStarred: true });
   await updateThreads(services, [groupThreadId], { isPinned: true, isMuted: true });
-  await database.updateTable('threads').set({ name: 'Weekend trek' }).where('id', '=', groupThreadId).execute();
-  await saveDraft(database, danielThreadId, { body: 'Sounds good, I’ll bring the', attachments: [] }, resolveSampleTime([1, '19:40'], clock.getTimeMs()));
+  await database
+    .updateTable('threads')
+    .set({ name: 'Weekend trek' })
+    .where('id', '=', groupThreadId)
+    .execute();
+  await saveDraft(
+    database,
+    danielThreadId,
+    { body: 'Sounds good, I’ll bring the', attachments: [] },
+    resolveSampleTime([1, '19:40'], clock.getTimeMs()),
+  );
 }

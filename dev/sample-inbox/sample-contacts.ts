@@ -16,4 +16,8 @@ export const SAMPLE_CONTACTS = {
 };
 
 /** The members of the sample group, without the user. */
-export const GROUP_ADDRESSES = [SAMPLE_CONTACTS.kabir.address, SAMPLE_CONTACTS.meera.address, SAMPLE_CONTACTS.rohan.address];
+export const GROUP_ADDRESSES = [
+  SAMPLE_CONTACTS.kabir.address,
+  SAMPLE_CONTACTS.meera.address,
+  SAMPLE_CONTACTS.rohan.address,
+];

@@ -21,7 +21,8 @@ test('import in progress on a Xiaomi phone', async ({ app, page }) => {
     preparePhone: ({ deviceInfo, messageStore }) => {
       deviceInfo.manufacturer = 'Xiaomi';
       const { listMessages } = messageStore;
-      messageStore.listMessages = (rangeKey) => rangeKey.startsWith('sms:0:') ? new Promise(() => {}) : listMessages(rangeKey);
+      messageStore.listMessages = (rangeKey) =>
+        rangeKey.startsWith('sms:0:') ? new Promise(() => {}) : listMessages(rangeKey);
     },
   });
 
@@ -31,7 +32,10 @@ test('import in progress on a Xiaomi phone', async ({ app, page }) => {
 });
 
 test('failed import', async ({ app, page }) => {
-  await app.open({ isOnboarded: false, beforeRender: (phone) => phone.databaseFile.failStatements(/insert.*messages/is) });
+  await app.open({
+    isOnboarded: false,
+    beforeRender: (phone) => phone.databaseFile.failStatements(/insert.*messages/is),
+  });
 
   await acceptRole(page);
   await expect(page.getByText('Couldn’t finish sorting')).toBeVisible();

@@ -23,8 +23,19 @@ export class AppDriver {
   constructor(private readonly page: Page) {}
 
   /** By default the app is past onboarding, with the sample inbox imported. */
-  async open({ path = '/', fontScale, preparePhone, beforeRender, ...overrides }: OpenOptions = {}) {
-    const options = { hasSimulator: false, isOnboarded: true, startTimeMs: START_TIME_MS, ...overrides };
+  async open({
+    path = '/',
+    fontScale,
+    preparePhone,
+    beforeRender,
+    ...overrides
+  }: OpenOptions = {}) {
+    const options = {
+      hasSimulator: false,
+      isOnboarded: true,
+      startTimeMs: START_TIME_MS,
+      ...overrides,
+    };
     await this.page.addInitScript(`window.previewOptions = {
       ...${JSON.stringify(options)},
       preparePhone: ${preparePhone},
@@ -38,7 +49,11 @@ export class AppDriver {
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     }
     await this.page.goto(path);
-    await this.page.getByRole('main').getByRole('button').first().waitFor({ timeout: START_TIMEOUT_MS });
+    await this.page
+      .getByRole('main')
+      .getByRole('button')
+      .first()
+      .waitFor({ timeout: START_TIMEOUT_MS });
   }
 
   /** Navigates without reloading, which would reset the phone. */

@@ -17,7 +17,11 @@ export function DeliveryNotes(): ReactNode {
   const { deviceInfo, permissions } = useServices();
   return (
     <SettingsGroup title={t('onboarding.notes.title')}>
-      <SettingsRow icon={chatsIcon} label={t('onboarding.notes.rcs')} description={t('onboarding.notes.rcsMessage')} />
+      <SettingsRow
+        icon={chatsIcon}
+        label={t('onboarding.notes.rcs')}
+        description={t('onboarding.notes.rcsMessage')}
+      />
       {XIAOMI_MANUFACTURER_PATTERN.test(deviceInfo.manufacturer) && (
         <SettingsRow
           icon={autostartIcon}

@@ -25,17 +25,32 @@ export function ExampleCards(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isInIndia = useServices().telephony.getCountryCode(null) === 'IN';
-  const amount = isInIndia ? formatMoney(125_000, 'INR', { decimals: 'never' }) : formatMoney(4_250, 'USD');
+  const amount = isInIndia
+    ? formatMoney(125_000, 'INR', { decimals: 'never' })
+    : formatMoney(4_250, 'USD');
 
   return (
     <View aria-hidden style={styles.cards}>
       {CARDS.map(({ category, translateX, rotate }, index) => (
         <Animated.View key={category} entering={FadeInDown.delay(index * ENTRY_INTERVAL_MS)}>
           <View style={[styles.card, { transform: [{ translateX }, { rotate }] }]}>
-            <IconTile icon={CATEGORY_ICONS[category].filled} tone={CATEGORY_TONES[category]} size={48} />
+            <IconTile
+              icon={CATEGORY_ICONS[category].filled}
+              tone={CATEGORY_TONES[category]}
+              size={48}
+            />
             <View style={styles.lines}>
-              <Text allowFontScaling={false} variant="label" weight="semibold" color={CATEGORY_TONES[category]}>{t(`common.categories.${category}`)}</Text>
-              <Text allowFontScaling={false} weight="medium">{t(`onboarding.examples.${category}`, { amount })}</Text>
+              <Text
+                allowFontScaling={false}
+                variant="label"
+                weight="semibold"
+                color={CATEGORY_TONES[category]}
+              >
+                {t(`common.categories.${category}`)}
+              </Text>
+              <Text allowFontScaling={false} weight="medium">
+                {t(`onboarding.examples.${category}`, { amount })}
+              </Text>
             </View>
           </View>
         </Animated.View>
@@ -45,7 +60,22 @@ export function ExampleCards(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cards: { alignItems: 'center', flexGrow: 1, gap: 12, justifyContent: 'center', paddingVertical: 28 },
-  card: { alignItems: 'center', backgroundColor: colors.surface, borderRadius: RADIUS.card, boxShadow: `0 8px 24px -6px ${colors.shadow}`, flexDirection: 'row', gap: 12, padding: 12, width: 300 },
+  cards: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: 12,
+    justifyContent: 'center',
+    paddingVertical: 28,
+  },
+  card: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderRadius: RADIUS.card,
+    boxShadow: `0 8px 24px -6px ${colors.shadow}`,
+    flexDirection: 'row',
+    gap: 12,
+    padding: 12,
+    width: 300,
+  },
   lines: { flex: 1 },
 }));

@@ -32,24 +32,68 @@ export function ImportCard(): ReactNode {
 
   if (permissions.sms !== 'granted') {
     return (
-      <Banner icon={inboxIcon} title={t('onboarding.import.noAccess')} message={t('onboarding.import.noAccessMessage')} action={{ label: t('onboarding.permissions.allow'), onPress: () => void requestPermission('sms') }} style={styles.margins} />
+      <Banner
+        icon={inboxIcon}
+        title={t('onboarding.import.noAccess')}
+        message={t('onboarding.import.noAccessMessage')}
+        action={{
+          label: t('onboarding.permissions.allow'),
+          onPress: () => void requestPermission('sms'),
+        }}
+        style={styles.margins}
+      />
     );
   }
   if (status.state === 'failed') {
     return (
-      <Banner icon={errorIcon} tone="error" title={t('onboarding.import.failed')} message={t('onboarding.import.failedMessage')} action={{ label: t('common.retry'), onPress: () => void syncWithPhone(services) }} style={styles.margins} />
+      <Banner
+        icon={errorIcon}
+        tone="error"
+        title={t('onboarding.import.failed')}
+        message={t('onboarding.import.failedMessage')}
+        action={{ label: t('common.retry'), onPress: () => void syncWithPhone(services) }}
+        style={styles.margins}
+      />
     );
   }
   if (status.state === 'importing') {
-    return <ProgressCard icon={inboxIcon} title={t('onboarding.import.inProgress')} message={t('onboarding.import.progress', status)} fraction={status.importedCount / status.totalCount} />;
+    return (
+      <ProgressCard
+        icon={inboxIcon}
+        title={t('onboarding.import.inProgress')}
+        message={t('onboarding.import.progress', status)}
+        fraction={status.importedCount / status.totalCount}
+      />
+    );
   }
   if (messageCount === undefined) {
-    return <ProgressCard icon={inboxIcon} title={t('onboarding.import.inProgress')} message={t('onboarding.import.starting')} fraction={0} />;
+    return (
+      <ProgressCard
+        icon={inboxIcon}
+        title={t('onboarding.import.inProgress')}
+        message={t('onboarding.import.starting')}
+        fraction={0}
+      />
+    );
   }
   if (messageCount === 0) {
-    return <ProgressCard icon={doneIcon} title={t('onboarding.import.empty')} message={t('onboarding.import.emptyMessage')} fraction={1} />;
+    return (
+      <ProgressCard
+        icon={doneIcon}
+        title={t('onboarding.import.empty')}
+        message={t('onboarding.import.emptyMessage')}
+        fraction={1}
+      />
+    );
   }
-  return <ProgressCard icon={doneIcon} title={t('onboarding.import.done')} message={t('onboarding.import.doneMessage', { count: messageCount })} fraction={1} />;
+  return (
+    <ProgressCard
+      icon={doneIcon}
+      title={t('onboarding.import.done')}
+      message={t('onboarding.import.doneMessage', { count: messageCount })}
+      fraction={1}
+    />
+  );
 }
 
 type ProgressCardProps = { icon: IconSource; title: string; message: string; fraction: number };
@@ -60,8 +104,12 @@ function ProgressCard({ icon, title, message, fraction }: ProgressCardProps): Re
       <View style={styles.summary}>
         <Icon source={icon} color="onPrimaryContainer" />
         <View style={styles.lines}>
-          <Text aria-live="polite" variant="title" color="onPrimaryContainer">{title}</Text>
-          <Text variant="bodySmall" color="onPrimaryContainer">{message}</Text>
+          <Text aria-live="polite" variant="title" color="onPrimaryContainer">
+            {title}
+          </Text>
+          <Text variant="bodySmall" color="onPrimaryContainer">
+            {message}
+          </Text>
         </View>
       </View>
       <ProgressBar fraction={fraction} accessibilityLabel={title} trackColor="surface" />

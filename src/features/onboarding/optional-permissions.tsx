@@ -37,7 +37,12 @@ export function OptionalPermissions(): ReactNode {
                 <Icon source={checkIcon} color="success" />
               </View>
             ) : (
-              <Button variant="tonal" label={t('onboarding.permissions.allow')} accessibilityLabel={t(`onboarding.permissions.${name}.allow`)} onPress={() => void requestPermission(name)} />
+              <Button
+                variant="tonal"
+                label={t('onboarding.permissions.allow')}
+                accessibilityLabel={t(`onboarding.permissions.${name}.allow`)}
+                onPress={() => void requestPermission(name)}
+              />
             )
           }
         />

@@ -28,7 +28,13 @@ export function SetupStep(): ReactNode {
         <DeliveryNotes />
         <OptionalPermissions />
       </ScrollView>
-      <Button size="large" label={t('onboarding.setup.finish')} isBusy={completion.isPending || completion.isSuccess} onPress={completion.mutate} style={styles.finishButton} />
+      <Button
+        size="large"
+        label={t('onboarding.setup.finish')}
+        isBusy={completion.isPending || completion.isSuccess}
+        onPress={completion.mutate}
+        style={styles.finishButton}
+      />
     </Screen>
   );
 }

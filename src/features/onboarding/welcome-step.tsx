@@ -1,6 +1,6 @@
 import chartIcon from '@iconify-icons/material-symbols/bar-chart-rounded';
 import noAccountIcon from '@iconify-icons/material-symbols/no-accounts-outline-rounded';
-import phoneLockIcon from '@iconify-icons/material-symbols/screen-lock-portrait-outline-rounded';
+import phoneLockIcon from '@iconify-icons/material-symbols/mobile-lock-portrait-outline-rounded';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,22 +44,35 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
     }
   }
 
-  const accessRequest = useMutation({ mutationFn: requestAccess, onSuccess: onContinue, onError: () => showToast(t('common.actionFailed')) });
+  const accessRequest = useMutation({
+    mutationFn: requestAccess,
+    onSuccess: onContinue,
+    onError: () => showToast(t('common.actionFailed')),
+  });
 
   return (
     <Screen header={null} hasSurface={false} hasBottomInset={false} isScrollable>
       <ExampleCards />
       <View style={[styles.panel, { paddingBottom: insets.bottom + 8 }]}>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>{t('onboarding.welcome.title')}</Text>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
+          {t('onboarding.welcome.title')}
+        </Text>
         <View style={styles.benefits}>
           {BENEFITS.map(({ name, icon }) => (
             <View key={name} style={styles.benefit}>
               <Icon source={icon} color="primary" size={22} />
-              <Text color="onSurfaceVariant" style={styles.benefitText}>{t(`onboarding.welcome.${name}`)}</Text>
+              <Text color="onSurfaceVariant" style={styles.benefitText}>
+                {t(`onboarding.welcome.${name}`)}
+              </Text>
             </View>
           ))}
         </View>
-        <Button size="large" label={t('onboarding.welcome.setDefault')} isBusy={accessRequest.isPending} onPress={accessRequest.mutate} />
+        <Button
+          size="large"
+          label={t('onboarding.welcome.setDefault')}
+          isBusy={accessRequest.isPending}
+          onPress={accessRequest.mutate}
+        />
         <Button size="large" variant="text" label={t('common.notNow')} onPress={onContinue} />
       </View>
     </Screen>
@@ -67,7 +80,13 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { backgroundColor: colors.surface, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, paddingHorizontal: 24, paddingTop: 32 },
+  panel: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    paddingHorizontal: 24,
+    paddingTop: 32,
+  },
   title: { fontSize: 34, lineHeight: 40 },
   benefits: { gap: 14, marginBottom: 28, marginTop: 18 },
   benefit: { alignItems: 'center', flexDirection: 'row', gap: 14 },

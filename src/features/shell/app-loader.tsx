@@ -9,7 +9,8 @@ import { FailureScreen } from './failure-screen';
 
 type Props = { loadServices: () => Promise<Services>; children: ReactNode };
 
-type LoadState = { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; services: Services };
+type LoadState =
+  { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; services: Services };
 
 /** Renders `children` once the fonts, the database and the language are ready. */
 export function AppLoader({ loadServices, children }: Props): ReactNode {

@@ -10,7 +10,12 @@ export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState icon={brokenLinkIcon} title={t('common.notFound.title')} message={t('common.notFound.message')} action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }} />
+      <EmptyState
+        icon={brokenLinkIcon}
+        title={t('common.notFound.title')}
+        message={t('common.notFound.message')}
+        action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo('/') }}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,11 @@
-import { DarkTheme, DefaultTheme, LocaleProvider, Redirect, Stack, ThemeProvider } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  LocaleProvider,
+  Redirect,
+  Stack,
+  ThemeProvider,
+} from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -13,11 +20,15 @@ export function RootStack(): ReactNode {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   return (
-    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
+    <ThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
       <LocaleProvider direction={direction}>
         <Stack
           screenOptions={{ animation, headerShown: false }}
-          screenLayout={({ route, children }) => route.name === 'onboarding' ? children : <OnboardingGuard>{children}</OnboardingGuard>}
+          screenLayout={({ route, children }) =>
+            route.name === 'onboarding' ? children : <OnboardingGuard>{children}</OnboardingGuard>
+          }
         />
       </LocaleProvider>
     </ThemeProvider>

@@ -9,7 +9,9 @@ import { useSettings } from '../data/use-settings';
 export function useAppLanguage(): Language {
   const { appActivity, deviceInfo } = useServices();
   // A snapshot must be comparable by identity, which a new array is not.
-  const joinedTags = useSyncExternalStore(appActivity.subscribe, () => deviceInfo.listLanguageTags().join(','));
+  const joinedTags = useSyncExternalStore(appActivity.subscribe, () =>
+    deviceInfo.listLanguageTags().join(','),
+  );
   const language = resolveLanguage(useSettings().language, joinedTags.split(','));
 
   useLayoutEffect(() => setLanguage(language, joinedTags.split(',')), [language, joinedTags]);

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Text } from '../../src/ui/text';
+import { createThemedStyles } from '../../src/ui/use-theme';
+import type { SectionProps } from './controls';
+import { DeviceSection } from './sections/device-section';
+import { MessageFileSection } from './sections/message-file-section';
+import { NetworkSection } from './sections/network-section';
+import { NotificationsSection } from './sections/notifications-section';
+import { OtherAppsSection } from './sections/other-apps-section';
+import { PermissionsSection } from './sections/permissions-section';
+import { ReceiveSection } from './sections/receive-section';
+
+export function SimulatorPanel({ phone }: SectionProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      role="complementary"
+      aria-label="Simulator"
+      style={styles.panel}
+      contentContainerStyle={styles.content}
+    >
+      <Text role="heading" variant="titleLarge" style={styles.title}>
+        Simulator
+      </Text>
+      <NotificationsSection phone={phone} />
+      <ReceiveSection phone={phone} />
+      <MessageFileSection phone={phone} />
+      <DeviceSection phone={phone} />
+      <NetworkSection phone={phone} />
+      <OtherAppsSection phone={phone} />
+      <PermissionsSection phone={phone} />
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: { backgroundColor: colors.background },
+  content: { maxWidth: 520 },
+  title: { paddingHorizontal: 24, paddingVertical: 16 },
+}));
