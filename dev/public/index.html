@@ -21,6 +21,17 @@
       * {
         scrollbar-width: none;
       }
+      /* Android aligns text with the layout, whereas a browser aligns it by its own script. */
+      [dir='ltr'] [dir='auto']:not(input, textarea, [class*='textAlign']) {
+        text-align: left;
+      }
+      [dir='rtl'] [dir='auto']:not(input, textarea, [class*='textAlign']) {
+        text-align: right;
+      }
+      /* Expo's Fast Refresh indicator would cover the first tab. */
+      .__expo_fast_refresh {
+        display: none !important;
+      }
     </style>
     <script>
       window.importSqliteModule = () => import('/vendor/sqlite/index.mjs');

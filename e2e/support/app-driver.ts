@@ -75,7 +75,10 @@ export class AppDriver {
     for (const colorScheme of ['dark', 'light'] as const) {
       await this.page.emulateMedia({ colorScheme });
       await this.page.waitForTimeout(SETTLE_DURATION_MS);
-      await this.page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}-${colorScheme}.png` });
+      await this.page.screenshot({
+        animations: 'disabled',
+        path: `${SCREENSHOT_DIRECTORY}/${name}-${colorScheme}.png`,
+      });
     }
   }
 }

@@ -2,9 +2,8 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver } from './app-driver';
 
-/** react-native-web's notices about props that React Native Paper passes. A phone has none. */
-const LIBRARY_WARNING_PATTERN =
-  /^(props\.pointerEvents is deprecated|"shadow\*" style props are deprecated|Animated: `useNativeDriver` is not supported)/;
+/** Reanimated reports the `reducedMotion` option of playwright.config.ts. */
+const REDUCED_MOTION_NOTICE = 'Reduced motion setting is enabled';
 
 /** A test that uses `app` fails on any console error, console warning or uncaught exception. */
 export const test = baseTest.extend<{ app: AppDriver }>({
@@ -13,7 +12,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
       const isProblem = message.type() === 'error' || message.type() === 'warning';
-      if (isProblem && !LIBRARY_WARNING_PATTERN.test(message.text())) {
+      if (isProblem && !message.text().includes(REDUCED_MOTION_NOTICE)) {
         problems.push(message.text());
       }
     });
