@@ -11,6 +11,7 @@ import newMessage from './locales/en/new-message.json';
 import notifications from './locales/en/notifications.json';
 import onboarding from './locales/en/onboarding.json';
 import permissions from './locales/en/permissions.json';
+import reasons from './locales/en/reasons.json';
 import recovery from './locales/en/recovery.json';
 import scheduled from './locales/en/scheduled.json';
 import search from './locales/en/search.json';
@@ -33,6 +34,7 @@ export const english = {
   notifications,
   onboarding,
   permissions,
+  reasons,
   recovery,
   scheduled,
   search,
