@@ -1,21 +1,24 @@
-export type BusinessKind =
-  | 'airline'
-  | 'bank'
-  | 'courier'
-  | 'entertainment'
-  | 'food'
-  | 'government'
-  | 'health'
-  | 'insurance'
-  | 'investment'
-  | 'onlineService'
-  | 'operator'
-  | 'railway'
-  | 'ride'
-  | 'shop'
-  | 'travel'
-  | 'utility'
-  | 'wallet';
+export const BUSINESS_KINDS = [
+  'airline',
+  'bank',
+  'courier',
+  'entertainment',
+  'food',
+  'government',
+  'health',
+  'insurance',
+  'investment',
+  'onlineService',
+  'operator',
+  'railway',
+  'ride',
+  'shop',
+  'travel',
+  'utility',
+  'wallet',
+] as const;
+
+export type BusinessKind = (typeof BUSINESS_KINDS)[number];
 
 export type Business = {
   name: string;
