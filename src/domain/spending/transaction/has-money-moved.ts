@@ -110,7 +110,7 @@ function isSetupOrHold(alert: Alert, index: number): boolean {
   const isExecution =
     sentenceTags.includes('transaction') &&
     sentenceTags.includes('completed') &&
-    hasName(alert, 'at');
+    sentenceTags.includes('at');
   return isInSentence(alert, index) && verbTag === null && !isExecution;
 }
 
