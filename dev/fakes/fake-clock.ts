@@ -2,8 +2,6 @@ import type { Clock } from '../../src/services/clock';
 import { createEmitter, type Emitter } from './create-emitter';
 
 export type FakeClock = Clock & {
-  /** Time since boot, which `setTime` does not change. */
-  getUptimeMs(): number;
   getBootCount(): number;
   /** Lets `durationMs` elapse. */
   advanceTime(durationMs: number): void;

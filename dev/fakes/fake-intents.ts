@@ -17,7 +17,14 @@ export function createFakeIntents(): FakeIntents {
     openedUrls,
     openUrl: async (url) => void openedUrls.push(url),
     deliverComposeIntent: (intent) => {
-      pendingIntent = { uri: null, address: null, text: null, attachments: [], ...intent };
+      pendingIntent = {
+        uri: null,
+        address: null,
+        text: null,
+        attachments: [],
+        refusedFileCount: 0,
+        ...intent,
+      };
       emitChange();
     },
     takeComposeIntent: async () => {

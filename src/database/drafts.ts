@@ -29,6 +29,23 @@ export async function saveDraft(
   await refreshThreads(database, [threadId]);
 }
 
+/** Adds `content` to what the user has already typed. */
+export async function appendToDraft(
+  database: Database,
+  threadId: number,
+  content: MessageContent,
+  updatedAtMs: number,
+): Promise<void> {
+  const draft = await getDraft(database, threadId);
+  const body = [draft.body, content.body].filter((text) => text !== '').join('\n');
+  await saveDraft(
+    database,
+    threadId,
+    { body, attachments: [...draft.attachments, ...content.attachments] },
+    updatedAtMs,
+  );
+}
+
 export async function deleteDraft(database: Database, threadId: number): Promise<void> {
   await database.deleteFrom('drafts').where('threadId', '=', threadId).execute();
   await refreshThreads(database, [threadId]);

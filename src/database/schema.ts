@@ -114,6 +114,8 @@ type MessagingSchema = {
   messages: MessagesTable;
   /** Contentless FTS5 index; `rowid` is the message's id. */
   messageSearch: { rowid: number; text: string };
+  /** Each occurrence of a trigram (`term`) in the search index; `doc` is the message's id. */
+  messageTrigrams: { term: string; doc: number };
   attachments: Attachment & { id: Generated<number>; messageId: number };
   sends: SendsTable;
   mmsDownloads: MmsDownloadsTable;

@@ -10,6 +10,8 @@ export type ComposeIntent = {
   text: string | null;
   /** Copies in the app's cache directory, because a share's permission is temporary. */
   attachments: Attachment[];
+  /** Shared files that were unreadable, private to this app, over 200 MB or beyond the tenth. */
+  refusedFileCount: number;
 };
 
 /** Requests from and to other apps. */

@@ -4,7 +4,7 @@ import { ANALYZER_VERSION, type MessageAnalysis } from '../../domain/analysis/me
 import type { Attachment } from '../../domain/messages/attachment';
 import type { MessageStatus } from '../../domain/messages/message-status';
 import type { NewSystemMessage } from '../../domain/messages/system-message';
-import { toSearchText } from '../../domain/search/to-search-text';
+import { toIndexedText } from '../../domain/search/to-search-text';
 import { toFlag } from '../flag';
 import { insertRows } from '../json-parameters';
 import type { Database, MessagesTable, Schema } from '../schema';
@@ -38,9 +38,9 @@ export async function insertMessages(
   const analyzedMessages: AnalyzedMessage[] = [];
 
   for (const { id, message } of await allocateMessageIds(database, messages)) {
-    const { attachments, body, pendingDownload, subject } = message.source;
+    const { attachments, pendingDownload } = message.source;
     messageRows.push(toMessageRow(id, message));
-    searchRows.push({ rowid: id, text: toSearchText(subject ? `${subject}\n${body}` : body) });
+    searchRows.push({ rowid: id, text: toIndexedText(message.source) });
     for (const attachment of attachments) {
       attachmentRows.push(toAttachmentRow(id, attachment));
     }

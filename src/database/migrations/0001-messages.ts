@@ -23,6 +23,7 @@ export const MESSAGES_MIGRATION: string[] = [
   `CREATE INDEX starredThreads ON threads (isArchived, category, isPinned, lastActivityAtMs)
     WHERE isStarred = 1`,
   `CREATE INDEX mutedThreads ON threads (participantsKey) WHERE isMuted = 1`,
+  `CREATE INDEX groupThreads ON threads (kind) WHERE kind = 'group'`,
 
   `CREATE TABLE messages (
     id INTEGER PRIMARY KEY,
@@ -50,8 +51,9 @@ export const MESSAGES_MIGRATION: string[] = [
   `CREATE INDEX starredMessages ON messages (isStarred) WHERE isStarred = 1`,
   `CREATE INDEX unsentMessages ON messages (status) WHERE status = 'queued' OR status = 'sending'`,
   `CREATE VIRTUAL TABLE messageSearch USING fts5 (
-    text, content = '', contentless_delete = 1, tokenize = 'trigram'
+    text, content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1'
   )`,
+  `CREATE VIRTUAL TABLE messageTrigrams USING fts5vocab (messageSearch, instance)`,
   `CREATE TRIGGER countInsertedUnread AFTER INSERT ON messages WHEN new.isRead = 0 BEGIN
     UPDATE threads SET unreadCount = unreadCount + 1 WHERE id = new.threadId;
   END`,

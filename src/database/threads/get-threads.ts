@@ -60,7 +60,7 @@ export async function listSenderThreadIds(
     .selectFrom('threads')
     .select(['id', 'participantsKey'])
     .where((builder) =>
-      builder('participantsKey', 'in', selectValues(senderKeys)).or('kind', '=', 'group'),
+      builder('participantsKey', 'in', selectValues(senderKeys)).or('kind', '=', sql.lit('group')),
     )
     .execute();
   const senderKeySet = new Set(senderKeys);

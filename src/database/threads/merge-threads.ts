@@ -1,4 +1,4 @@
-import { getDraft, saveDraft } from '../drafts';
+import { appendToDraft, getDraft } from '../drafts';
 import type { Database } from '../schema';
 
 /** Moves the content and the user's marks of `sourceId` to `targetId`, and deletes `sourceId`. */
@@ -14,7 +14,7 @@ export async function mergeThreads(
       .where('threadId', '=', sourceId)
       .execute();
   }
-  const drafts = [await getDraft(database, targetId), await getDraft(database, sourceId)];
+  const draft = await getDraft(database, sourceId);
   const source = await database
     .deleteFrom('threads')
     .where('id', '=', sourceId)
@@ -31,12 +31,5 @@ export async function mergeThreads(
     }))
     .where('id', '=', targetId)
     .execute();
-  const mergedDraft = {
-    body: drafts
-      .map(({ body }) => body)
-      .join('\n')
-      .trim(),
-    attachments: drafts.flatMap(({ attachments }) => attachments),
-  };
-  await saveDraft(database, targetId, mergedDraft, source.lastActivityAtMs ?? 0);
+  await appendToDraft(database, targetId, draft, source.lastActivityAtMs ?? 0);
 }

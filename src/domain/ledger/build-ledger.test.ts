@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildTransactionRecord } from '../../../test/build-transaction-record';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';

@@ -17,6 +17,7 @@ export const portableSettingsSchema = z.object({
 
 export type Settings = z.infer<typeof portableSettingsSchema> & {
   isOnboardingComplete: boolean;
+  isContactsPromptDismissed: boolean;
   /** Null follows Android's default SIM for SMS. */
   defaultSubId: number | null;
   /** The `ANALYZER_VERSION` that every stored message is known to have. */
@@ -31,6 +32,7 @@ export const DEFAULT_SETTINGS: Settings = {
   ownSenderKeys: [],
   monthlyBudgetsMinor: {},
   isOnboardingComplete: false,
+  isContactsPromptDismissed: false,
   defaultSubId: null,
   completedAnalyzerVersion: 0,
 };

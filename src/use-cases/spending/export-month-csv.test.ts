@@ -10,7 +10,10 @@ async function exportDebit(body) {
   await receiveSms(phone, BANK_ADDRESS, body);
   await exportMonthCsv(phone, await loadMonthSpending(phone, new Date(2027, 0).getTime(), 'INR'));
   const [{ bytes }] = phone.documents.savedDocuments;
-  return { bytes, rows: parse(new TextDecoder().decode(bytes), { header: true }).data };
+  return {
+    bytes,
+    rows: parse(new TextDecoder().decode(bytes), { delimiter: ',', header: true }).data,
+  };
 }
 
 test('exports the amount as a plain number', async () => {
