@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

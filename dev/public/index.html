@@ -28,6 +28,10 @@
       [dir='rtl'] [dir='auto']:not(input, textarea, [class*='textAlign']) {
         text-align: right;
       }
+      /* On Android a multiline input starts at one line and grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* Expo's Fast Refresh indicator would cover the first tab. */
       .__expo_fast_refresh {
         display: none !important;

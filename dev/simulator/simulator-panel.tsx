@@ -24,8 +24,8 @@ export function SimulatorPanel({ phone }: SectionProps): ReactNode {
       <Text role="heading" variant="titleLarge" style={styles.title}>
         Simulator
       </Text>
-      <NotificationsSection phone={phone} />
       <ReceiveSection phone={phone} />
+      <NotificationsSection phone={phone} />
       <MessageFileSection phone={phone} />
       <DeviceSection phone={phone} />
       <NetworkSection phone={phone} />

@@ -16,7 +16,8 @@ export function getNumberFormat(
 }
 
 export function getDateTimeFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-  const key = i18n.language + JSON.stringify(options);
+  // A format keeps the time zone that it was constructed in, and the phone's can change.
+  const key = i18n.language + new Date().getTimezoneOffset() + JSON.stringify(options);
   const format =
     dateTimeFormats.get(key) ?? new Intl.DateTimeFormat(selectLatinDigits(i18n.language), options);
   dateTimeFormats.set(key, format);

@@ -33,6 +33,7 @@ export function Touchable({
   return (
     <TouchableRipple
       borderless
+      background={{ color: colors.ripple, foreground: true }}
       rippleColor={colors.ripple}
       role={role}
       onPress={onPress && (() => onPress())}

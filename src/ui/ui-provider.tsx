@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { i18n } from '../i18n/i18n';
 import type { Direction } from '../i18n/languages';
@@ -22,17 +23,19 @@ export function UiProvider({ theme, direction, children }: Props): ReactNode {
     <GestureHandlerRootView
       style={{ backgroundColor: theme.colors.background, direction, flex: 1 }}
     >
-      <KeyboardProvider>
-        <I18nextProvider i18n={i18n}>
-          <DirectionContext value={direction}>
-            <ThemeContext value={theme}>
-              <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                {children}
-              </PaperProvider>
-            </ThemeContext>
-          </DirectionContext>
-        </I18nextProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <DirectionContext value={direction}>
+              <ThemeContext value={theme}>
+                <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+                  {children}
+                </PaperProvider>
+              </ThemeContext>
+            </DirectionContext>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,4 +1,3 @@
-import doneIcon from '@iconify-icons/material-symbols/done-all-rounded';
 import errorIcon from '@iconify-icons/material-symbols/error-outline-rounded';
 import inboxIcon from '@iconify-icons/material-symbols/move-to-inbox-outline-rounded';
 import { useQuery } from '@tanstack/react-query';
@@ -10,13 +9,14 @@ import { StyleSheet, View } from 'react-native';
 import { countMessages } from '../../database/messages/count-messages';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
-import { Icon, type IconSource } from '../../ui/icon';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/use-theme';
 import { syncStatusAtom } from '../../use-cases/sync/sync-status';
 import { syncWithPhone } from '../../use-cases/sync/sync-with-phone';
 import { useServices } from '../data/services-context';
 import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { CategoryCounts } from './category-counts';
 
 export function ImportCard(): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +59,6 @@ export function ImportCard(): ReactNode {
   if (status.state === 'importing') {
     return (
       <ProgressCard
-        icon={inboxIcon}
         title={t('onboarding.import.inProgress')}
         message={t('onboarding.import.progress', status)}
         fraction={status.importedCount / status.totalCount}
@@ -69,7 +68,6 @@ export function ImportCard(): ReactNode {
   if (messageCount === undefined) {
     return (
       <ProgressCard
-        icon={inboxIcon}
         title={t('onboarding.import.inProgress')}
         message={t('onboarding.import.starting')}
         fraction={0}
@@ -79,7 +77,6 @@ export function ImportCard(): ReactNode {
   if (messageCount === 0) {
     return (
       <ProgressCard
-        icon={doneIcon}
         title={t('onboarding.import.empty')}
         message={t('onboarding.import.emptyMessage')}
         fraction={1}
@@ -88,7 +85,6 @@ export function ImportCard(): ReactNode {
   }
   return (
     <ProgressCard
-      icon={doneIcon}
       title={t('onboarding.import.done')}
       message={t('onboarding.import.doneMessage', { count: messageCount })}
       fraction={1}
@@ -96,30 +92,27 @@ export function ImportCard(): ReactNode {
   );
 }
 
-type ProgressCardProps = { icon: IconSource; title: string; message: string; fraction: number };
+type ProgressCardProps = { title: string; message: string; fraction: number };
 
-function ProgressCard({ icon, title, message, fraction }: ProgressCardProps): ReactNode {
+function ProgressCard({ title, message, fraction }: ProgressCardProps): ReactNode {
+  const { colors } = useTheme();
   return (
-    <Card tone="primary" style={[styles.margins, styles.card]}>
-      <View style={styles.summary}>
-        <Icon source={icon} color="onPrimaryContainer" />
-        <View style={styles.lines}>
-          <Text aria-live="polite" variant="title" color="onPrimaryContainer">
-            {title}
-          </Text>
-          <Text variant="bodySmall" color="onPrimaryContainer">
-            {message}
-          </Text>
-        </View>
+    <Card style={[styles.margins, styles.card, { backgroundColor: colors.surface }]}>
+      <View>
+        <Text aria-live="polite" variant="title">
+          {title}
+        </Text>
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {message}
+        </Text>
       </View>
-      <ProgressBar fraction={fraction} accessibilityLabel={title} trackColor="surface" />
+      <ProgressBar fraction={fraction} accessibilityLabel={title} />
+      <CategoryCounts />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   margins: { marginBottom: 16, marginHorizontal: 16 },
-  card: { gap: 16, paddingVertical: 20 },
-  summary: { alignItems: 'center', flexDirection: 'row', gap: 16 },
-  lines: { flex: 1 },
+  card: { gap: 18, paddingVertical: 20 },
 });

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -6,8 +5,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { updateSettings } from '../../database/settings';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { useToast } from '../../ui/toast';
 import { useServices } from '../data/services-context';
+import { useAction } from '../data/use-action';
 import { DeliveryNotes } from './delivery-notes';
 import { ImportCard } from './import-card';
 import { OptionalPermissions } from './optional-permissions';
@@ -15,11 +14,7 @@ import { OptionalPermissions } from './optional-permissions';
 export function SetupStep(): ReactNode {
   const { t } = useTranslation();
   const { database } = useServices();
-  const showToast = useToast();
-  const completion = useMutation({
-    mutationFn: () => updateSettings(database, { isOnboardingComplete: true }),
-    onError: () => showToast(t('common.actionFailed')),
-  });
+  const completion = useAction(() => updateSettings(database, { isOnboardingComplete: true }));
 
   return (
     <Screen title={t('onboarding.setup.title')} navigation={null} hasSurface={false}>

@@ -1,7 +1,6 @@
 import chartIcon from '@iconify-icons/material-symbols/bar-chart-rounded';
 import noAccountIcon from '@iconify-icons/material-symbols/no-accounts-outline-rounded';
 import phoneLockIcon from '@iconify-icons/material-symbols/mobile-lock-portrait-outline-rounded';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,8 +11,8 @@ import { Icon } from '../../ui/icon';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
-import { useToast } from '../../ui/toast';
 import { createThemedStyles } from '../../ui/use-theme';
+import { useAction } from '../data/use-action';
 import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
 import { ExampleCards } from './example-cards';
 import { OPTIONAL_PERMISSIONS } from './optional-permissions';
@@ -28,7 +27,6 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const showToast = useToast();
   const { permissions } = useDeviceAccess();
   const { requestPermission, requestRole } = useAccessRequests();
 
@@ -44,10 +42,9 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
     }
   }
 
-  const accessRequest = useMutation({
-    mutationFn: requestAccess,
-    onSuccess: onContinue,
-    onError: () => showToast(t('common.actionFailed')),
+  const accessRequest = useAction(async () => {
+    await requestAccess();
+    onContinue();
   });
 
   return (

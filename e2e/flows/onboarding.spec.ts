@@ -1,0 +1,26 @@
+import { listAccessibilityViolations } from '../support/list-accessibility-violations';
+import { expect, test } from '../support/fixtures';
+
+test('a new user reaches the imported inbox', async ({ app, page }) => {
+  await app.open({ isOnboarded: false });
+
+  await page.getByRole('button', { name: 'Set as default SMS app' }).click();
+  await page.getByRole('button', { name: 'Open my messages' }).click();
+
+  await expect(page.getByText('Call me when you land, beta')).toBeVisible();
+});
+
+test('the first step has no accessibility violation', async ({ app, page }) => {
+  await app.open({ isOnboarded: false });
+
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+});
+
+test('the second step has no accessibility violation', async ({ app, page }) => {
+  await app.open({ isOnboarded: false });
+
+  await page.getByRole('button', { name: 'Set as default SMS app' }).click();
+  await page.getByText('Your messages are sorted').waitFor();
+
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+});
