@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // expo-router/testing-library installs this mock, whose shared values lack addListener.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 

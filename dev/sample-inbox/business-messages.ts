@@ -47,7 +47,7 @@ const INDIAN_NOTICES: Row[] = [
   ],
   [
     [6, '12:15'],
-    'AD-APOLLO-S',
+    'AD-APOHOS-S',
     'Your appointment with Dr. Kulkarni at Apollo Clinic, Indiranagar is confirmed for {+5} at 5:30 PM.',
   ],
   [
