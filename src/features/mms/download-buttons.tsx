@@ -1,5 +1,4 @@
 import downloadIcon from '@iconify-icons/material-symbols/download-rounded';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { useToast } from '../../ui/toast';
 import { downloadMessage } from '../../use-cases/mms/download-message';
 import { getUndecodablePduUri } from '../../use-cases/mms/undecodable-pdus';
 import { useServices } from '../data/services-context';
+import { useAction } from '../data/use-action';
 import { useAccessRequests } from '../data/use-device-access';
 
 type Props = { messageId: number };
@@ -19,18 +19,11 @@ export function DownloadButton({
 }: Props & { isDownloading: boolean }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const showToast = useToast();
   const { requestRole } = useAccessRequests();
-  const download = useMutation({
-    mutationFn: async () => {
-      if (
-        (await downloadMessage(services, messageId)) === 'notDefaultApp' &&
-        (await requestRole())
-      ) {
-        await downloadMessage(services, messageId);
-      }
-    },
-    onError: () => showToast(t('common.actionFailed')),
+  const download = useAction(async () => {
+    if ((await downloadMessage(services, messageId)) === 'notDefaultApp' && (await requestRole())) {
+      await downloadMessage(services, messageId);
+    }
   });
   return (
     <Button
@@ -48,14 +41,11 @@ export function SaveOriginalButton({ messageId }: Props): ReactNode {
   const { t } = useTranslation();
   const { documents, files } = useServices();
   const showToast = useToast();
-  const save = useMutation({
-    mutationFn: async () => {
-      const uri = getUndecodablePduUri(files, messageId);
-      if ((await documents.saveDocument({ ...PDU_FILE, uri })) === 'saved') {
-        showToast(t('groups.download.saved'));
-      }
-    },
-    onError: () => showToast(t('common.actionFailed')),
+  const save = useAction(async () => {
+    const uri = getUndecodablePduUri(files, messageId);
+    if ((await documents.saveDocument({ ...PDU_FILE, uri })) === 'saved') {
+      showToast(t('groups.download.saved'));
+    }
   });
   return (
     <Button

@@ -1,0 +1,88 @@
+import type { AppDriver } from '../support/app-driver';
+import { expect, test } from '../support/fixtures';
+
+/** Receives a message in a new group of contacts and a stranger, and resolves to its thread id. */
+async function receiveGroupMessage(app: AppDriver) {
+  await app.runOnPhone(({ mmsTransport }) =>
+    mmsTransport.receiveMms({
+      from: '+919000010003',
+      otherRecipients: ['+919000010005', '+919000010008', '+919000020001'],
+      body: 'Book club is at mine this month',
+    }),
+  );
+  const findThreadId = () =>
+    app.runOnPhone(async ({ database }) => {
+      const query = database.selectFrom('messages').select('threadId');
+      return (await query.where('body', 'like', 'Book club%').executeTakeFirst())?.threadId;
+    });
+  await expect.poll(findThreadId).toBeGreaterThan(0);
+  return findThreadId();
+}
+
+test('group info', async ({ app, page }) => {
+  await app.open({ path: '/settings/groups' });
+  await app.openRoute(`/group/${await receiveGroupMessage(app)}`);
+  await expect(page.getByText('You and 4 others')).toBeVisible();
+  await app.captureScreenshots('group-unnamed');
+
+  await page.getByText('Add a name').click();
+  await page.getByRole('textbox', { name: 'Group name' }).fill('Book club');
+  await app.captureScreenshots('group-rename');
+
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('button', { name: 'Group name Book club' })).toBeVisible();
+  await app.captureScreenshots('group-content');
+});
+
+test('group info with 200% text on a narrow phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await app.open({ path: '/settings/groups', fontScale: 2 });
+  await app.captureScreenshots('group-settings-large-text');
+
+  await app.openRoute(`/group/${await receiveGroupMessage(app)}`);
+  await page.getByRole('button', { name: /to contacts$/ }).scrollIntoViewIfNeeded();
+  await app.captureScreenshots('group-large-text');
+});
+
+test('group that is missing or fails to load', async ({ app, page }) => {
+  await app.open({ path: '/group/99999' });
+  await expect(page.getByText('Group not found')).toBeVisible();
+  await app.captureScreenshots('group-empty');
+
+  await app.runOnPhone(({ databaseFile }) =>
+    databaseFile.failStatements(/select \* from "threads"/),
+  );
+  await app.openRoute('/group/1');
+  await expect(page.getByText('This group couldn’t be loaded.')).toBeVisible();
+  await app.captureScreenshots('group-error');
+});
+
+test('group messaging settings', async ({ app, page }) => {
+  await app.open({ path: '/settings/groups' });
+  await app.captureScreenshots('group-settings-content');
+
+  await page.getByText('Add your number').click();
+  await page.getByRole('textbox', { name: 'Phone number' }).fill('415');
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await app.captureScreenshots('group-settings-invalid-number');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page
+    .getByRole('button', { name: /^Remove/ })
+    .first()
+    .click();
+  await app.captureScreenshots('group-settings-remove-number');
+});
+
+test('carrier without group MMS', async ({ app, page }) => {
+  await app.open({
+    path: '/settings/groups',
+    preparePhone: ({ mmsTransport, telephony }) => {
+      mmsTransport.carrier.isGroupMmsEnabled = false;
+      telephony.network.sims = telephony.network.sims.slice(0, 1);
+    },
+  });
+
+  await expect(page.getByText('No group messages on Airtel')).toBeVisible();
+  await app.captureScreenshots('group-settings-unsupported');
+});

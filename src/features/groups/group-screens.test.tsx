@@ -1,0 +1,83 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestPhone } from '../../../test/create-test-phone';
+import { MAYA, OMAR } from '../../../test/mms-steps';
+import { renderApp } from '../../../test/render-app';
+import { getSettings } from '../../database/settings';
+import { findThread } from '../../database/threads/get-threads';
+import { openThread } from '../../use-cases/threads/open-thread';
+
+async function openGroupInfo() {
+  const phone = await createTestPhone();
+  phone.contacts.addContact({ name: 'Maya', address: MAYA });
+  const threadId = await openThread(phone, [MAYA, OMAR]);
+  await renderApp(phone, `/group/${threadId}`);
+  return { phone, threadId };
+}
+
+async function openGroupSettings() {
+  const phone = await createTestPhone();
+  await renderApp(phone, '/settings/groups');
+  return phone;
+}
+
+async function submitOwnNumber(text) {
+  await fireEvent.press(await screen.findByText('Add your number'));
+  await fireEvent.changeText(await screen.findByLabelText('Phone number'), text);
+  await fireEvent.press(screen.getByRole('button', { name: 'Add' }));
+}
+
+test('names a group', async () => {
+  const { phone, threadId } = await openGroupInfo();
+
+  await fireEvent.press(await screen.findByText('Add a name'));
+  await fireEvent.changeText(await screen.findByLabelText('Group name'), ' Dinner club ');
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(async () =>
+    expect(await findThread(phone.database, threadId)).toMatchObject({ name: 'Dinner club' }),
+  );
+});
+
+test('mutes a group', async () => {
+  await openGroupInfo();
+
+  await fireEvent.press(await screen.findByRole('switch'));
+
+  await waitFor(() => expect(screen.getByRole('switch')).toBeChecked());
+});
+
+test('calls a member', async () => {
+  const { phone } = await openGroupInfo();
+  const openUrl = jest.spyOn(phone.intents, 'openUrl');
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Call Maya' }));
+
+  await waitFor(() => expect(openUrl).toHaveBeenCalledWith(`tel:${MAYA}`));
+});
+
+test('selects separate texts', async () => {
+  await openGroupSettings();
+
+  await fireEvent.press(await screen.findByText('Separate texts'));
+
+  await waitFor(() => expect(screen.getByRole('radio', { name: /Separate texts/ })).toBeChecked());
+});
+
+test("saves the user's number in E.164", async () => {
+  const phone = await openGroupSettings();
+
+  await submitOwnNumber('+1 (415) 555-0100');
+
+  await waitFor(async () =>
+    expect((await getSettings(phone.database)).ownSenderKeys).toContain('+14155550100'),
+  );
+});
+
+test('refuses an incomplete number', async () => {
+  await openGroupSettings();
+
+  await submitOwnNumber('415');
+
+  expect(await screen.findByText('Enter a full phone number.')).toBeOnTheScreen();
+});
