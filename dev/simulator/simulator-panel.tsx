@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../src/ui/use-theme';
 import type { SectionProps } from './controls';
 import { DeviceSection } from './sections/device-section';
 import { MessageFileSection } from './sections/message-file-section';
+import { MmsSection } from './sections/mms-section';
 import { NetworkSection } from './sections/network-section';
 import { NotificationsSection } from './sections/notifications-section';
 import { OtherAppsSection } from './sections/other-apps-section';
@@ -28,6 +29,7 @@ export function SimulatorPanel({ phone }: SectionProps): ReactNode {
       <NotificationsSection phone={phone} />
       <MessageFileSection phone={phone} />
       <DeviceSection phone={phone} />
+      <MmsSection phone={phone} />
       <NetworkSection phone={phone} />
       <OtherAppsSection phone={phone} />
       <PermissionsSection phone={phone} />

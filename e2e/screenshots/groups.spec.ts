@@ -44,7 +44,7 @@ test('group info with 200% text on a narrow phone', async ({ app, page }) => {
   await app.captureScreenshots('group-large-text');
 });
 
-test('group that is missing or fails to load', async ({ app, page }) => {
+test('group that is missing, fails to load or is loading', async ({ app, page }) => {
   await app.open({ path: '/group/99999' });
   await expect(page.getByText('Group not found')).toBeVisible();
   await app.captureScreenshots('group-empty');
@@ -55,6 +55,13 @@ test('group that is missing or fails to load', async ({ app, page }) => {
   await app.openRoute('/group/1');
   await expect(page.getByText('This group couldn’t be loaded.')).toBeVisible();
   await app.captureScreenshots('group-error');
+
+  await app.runOnPhone(({ databaseFile }) => {
+    databaseFile.clearFaults();
+    databaseFile.holdStatements();
+  });
+  await app.openRoute('/group/2');
+  await app.captureScreenshots('group-loading');
 });
 
 test('group messaging settings', async ({ app, page }) => {
