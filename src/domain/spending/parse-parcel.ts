@@ -7,7 +7,7 @@ type ParcelTag = keyof typeof PARCEL_LEXICON;
 
 /** A message without any of these substrings is skipped, which is faster than matching phrases. */
 const PARCEL_STEMS = splitPhrases(`deliver, ship, patch, transit, arriv, package, parcel, order,
-  item, article, consignment, usps, fedex`);
+  item, article, consignment, usps, fedex, ups, dhl, awb, track, courier, ऑर्डर, पार्सल, डिलीव`);
 const TRIE = createPhraseTrie(PARCEL_LEXICON, (tag) => tag);
 /** A message that has several of these tags reports the state of the first. */
 const STATES_BY_PRIORITY: [ParcelTag, ParcelState][] = [
@@ -75,11 +75,16 @@ function getParcelState(tags: ParcelTag[]): ParcelState | null {
   return isUnderway || tags.includes('shipped') ? 'shipped' : null;
 }
 
+/** False for "shipped today, arrives Friday", where "today" is not in the clause of the arrival. */
 function isExpectedToday(tags: ParcelTag[]): boolean {
+  if (!tags.includes('today') || !tags.includes('expected')) {
+    return false;
+  }
   const todayIndex = tags.lastIndexOf('today');
+  const clauseTags = tags.slice(tags.lastIndexOf('clauseEnd', todayIndex) + 1, todayIndex);
   return (
-    todayIndex !== -1 &&
-    tags.lastIndexOf('expected', todayIndex) > tags.lastIndexOf('clauseEnd', todayIndex)
+    clauseTags.includes('expected') ||
+    (!clauseTags.includes('shipped') && !clauseTags.includes('moving'))
   );
 }
 

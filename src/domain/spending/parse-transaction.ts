@@ -5,13 +5,14 @@ import type { Currency, ParsedTransaction } from './parsed-transaction';
 import { isCard, type Account } from './terms/find-accounts';
 import { markAmounts, resolveCurrency } from './terms/mark-amounts';
 import { scanTerms } from './terms/scan-terms';
+import type { Direction } from './transaction/alert';
 import { classifyMovement } from './transaction/classify-movement';
 import { findBalance } from './transaction/find-balance';
 import { findCounterparty } from './transaction/find-counterparty';
 import { findDirection } from './transaction/find-direction';
 import { findReferenceNumber } from './transaction/find-reference-number';
 import { hasMoneyMoved } from './transaction/has-money-moved';
-import { readAlert, type Direction } from './transaction/read-alert';
+import { readAlert } from './transaction/read-alert';
 
 /**
  * Returns the payment that a bank alert reports, or null when no money moved.

@@ -46,8 +46,8 @@ export function findAccounts(terms: Terms): Account[] {
   const { tags } = terms;
   const accounts: Account[] = [];
   terms.accountIndexes.forEach((index) => {
-    // "Credit Card Account" and "Visa Debit Card" are one mention each.
-    if (!ACCOUNT_TAGS.has(tags[index - 1]!)) {
+    // "Visa Debit Card" is one mention, and "Savings Bank" is none.
+    if (!ACCOUNT_TAGS.has(tags[index - 1]!) && tags[index + 1] !== 'bank') {
       const nextTag = tags[index + 1]!;
       const nounIndex = nextTag !== 'account' && ACCOUNT_TAGS.has(nextTag) ? index + 1 : index;
       accounts.push(readAccount(terms, index, tags[nounIndex]!, readSuffix(terms, nounIndex)));

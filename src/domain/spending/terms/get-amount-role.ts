@@ -2,7 +2,8 @@ import type { Amount } from './mark-amounts';
 import { NOUN_TAGS, VERB_TAGS } from './tag-groups';
 import { findNextIndex, findPreviousIndex, isCapitalized, type Tag, type Terms } from './terms';
 
-export type AmountRole = 'transaction' | 'balance' | 'limit' | 'due' | 'minimum' | 'threshold';
+export type AmountRole =
+  'transaction' | 'balance' | 'limit' | 'due' | 'minimum' | 'threshold' | 'price';
 
 const MAX_QUALIFIER_DISTANCE = 2;
 const LABEL_FILLER_TAGS = new Set<Tag>(['auxiliary', 'colon', 'dash', 'of', 'amountLabel']);
@@ -21,6 +22,9 @@ const LABEL_TAGS = new Set<Tag>([
 /** Decides what `amount` states from the label before it, or else from the label after it. */
 export function getAmountRole(terms: Terms, { startIndex, endIndex }: Amount): AmountRole {
   const { tags } = terms;
+  if (tags[startIndex - 1] === 'at' || tags[startIndex - 1] === 'atSign') {
+    return 'price';
+  }
   const nextIndex = findNextIndex(tags, endIndex - 1, LABEL_FILLER_TAGS);
   const role = getPrecedingRole(tags, startIndex);
   if (role === null) {

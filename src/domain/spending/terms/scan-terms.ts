@@ -3,7 +3,14 @@ import { countDateTokens, countMonthFirstDateTokens } from './count-date-tokens'
 import { CAVEATS, LEXICON } from './lexicon';
 import { createPhraseTrie, findLongestPhrase } from './phrase-trie';
 import { ACCOUNT_TAGS, INTRODUCER_TAGS, VERB_TAGS } from './tag-groups';
-import { endsInUpperCase, isAttached, isTokenAttached, type Tag, type Terms } from './terms';
+import {
+  endsInUpperCase,
+  getFirstToken,
+  isAttached,
+  isTokenAttached,
+  type Tag,
+  type Terms,
+} from './terms';
 
 type Entry = {
   tag: Tag;
@@ -14,7 +21,7 @@ type Entry = {
 
 /** Several times the length of any alert. The limit bounds the cost of every later rule. */
 const MAX_TOKEN_COUNT = 300;
-const CONTEXTUAL_TAGS = new Set<Tag>(['stop', 'month', 'link', 'atSign', 'footer']);
+const CONTEXTUAL_TAGS = new Set<Tag>(['stop', 'month', 'link', 'atSign', 'youPaid', 'footer']);
 const TRIE = createPhraseTrie<keyof typeof LEXICON, Entry>(LEXICON, createEntry);
 const WORD_ENTRY = createEntry('word');
 
@@ -93,7 +100,8 @@ export function scanTerms(
     tokenIndex += node.tokenCount;
     if (indexListName !== null) {
       terms[indexListName].push(index);
-    } else if (isContextual) {
+    }
+    if (isContextual) {
       if (tag === endTag && hasStatement(tags)) {
         tokenIndex -= node.tokenCount;
         break;
@@ -131,6 +139,10 @@ function resolveLastTerm(terms: Terms, nextTokenIndex: number): number {
       tags[index] = dateTokenCount === 0 ? 'month' : 'date';
       return tokenIndex + Math.max(1, dateTokenCount);
     }
+    case 'youPaid':
+      // The payee follows this verb without a preposition.
+      terms.introducerIndexes.push(index);
+      return nextTokenIndex;
     case 'link':
       return skipAttachedTokens(terms, nextTokenIndex);
     case 'atSign':
@@ -151,7 +163,7 @@ function followsInitial(terms: Terms, stopIndex: number): boolean {
   const index = stopIndex - 1;
   return (
     (tags[index] === 'word' || tags[index] === 'article') &&
-    (tags[index - 1] === 'symbol' || !isAttached(terms, index))
+    (getFirstToken(terms, index - 1) === '.' || !isAttached(terms, index))
   );
 }
 

@@ -44,7 +44,6 @@ export const INTRODUCER_TAGS = new Set<Tag>([
   'by',
   'with',
   'nameLabel',
-  'youPaid',
   'beneficiary',
 
   'on',

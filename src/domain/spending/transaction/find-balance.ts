@@ -2,7 +2,7 @@ import type { Currency } from '../parsed-transaction';
 import { getAmountRole } from '../terms/get-amount-role';
 import type { Amount } from '../terms/mark-amounts';
 import { getFirstToken, isAttached, type Terms } from '../terms/terms';
-import type { Alert } from './read-alert';
+import type { Alert } from './alert';
 
 /** Returns the balance in minor units of `currency`, which is negative when overdrawn. */
 export function findBalance(

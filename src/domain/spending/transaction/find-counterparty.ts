@@ -11,7 +11,7 @@ import {
 } from '../terms/terms';
 import { findNarrationName } from './find-narration-name';
 import { findNameEndIndex, type Name } from './mark-names';
-import { isInSentence, type Alert, type Direction } from './read-alert';
+import { isInSentence, type Alert, type Direction } from './alert';
 
 const POSSESSIVE_PATTERN = /['’]s$/;
 const MAX_SUBJECT_TERM_COUNT = 8;
@@ -46,6 +46,7 @@ const SUBJECT_TAGS = new Set<Tag>([
   'foreignCurrency',
   'number',
   'weekday',
+  'future',
   'mask',
 ]);
 const FIELD_BOUNDARY_TAGS = new Set<Tag>(['lineBreak', 'separator', 'stop', 'dash']);
@@ -109,7 +110,10 @@ function findSubject(terms: Terms, verbTags: Tag[]): TermRange | null {
 
 /** The subject of "ALPINE TIRE charged" is the payee, and that of "Card was charged" is not. */
 function isActiveCharge(terms: Terms, verbIndex: number): boolean {
-  return getFirstToken(terms, verbIndex) === 'charged' && terms.tags[verbIndex - 1] !== 'auxiliary';
+  return (
+    ['charged', 'billed'].includes(getFirstToken(terms, verbIndex)) &&
+    terms.tags[verbIndex - 1] !== 'auxiliary'
+  );
 }
 
 /** Reads "MALHAR SWEETS credited" and "Jolene Park ($jolene) sent you". */
@@ -133,14 +137,18 @@ function readSubject(terms: Terms, verbIndex: number): TermRange | null {
   return startIndex < endIndex ? { startIndex, endIndex } : null;
 }
 
-/** Reads a UPI address anywhere, or a name that fills a line or a comma-separated field. */
-function findUnlabelledName({ terms, sentence }: Alert): TermRange | null {
+/** Reads a UPI address anywhere, or a name that follows the amount or fills a line or a field. */
+function findUnlabelledName({ terms, sentence, amount }: Alert): TermRange | null {
   const { tags } = terms;
   const addressIndex = tags.indexOf('upiAddress');
   if (addressIndex !== -1) {
     return { startIndex: addressIndex, endIndex: addressIndex + 1 };
   }
-  let startIndex = tags.indexOf('word', Math.max(1, sentence.startIndex));
+  if (tags[amount.endIndex] === 'word' && endsInUpperCase(terms, amount.endIndex)) {
+    return { startIndex: amount.endIndex, endIndex: findNameEndIndex(terms, amount.endIndex) };
+  }
+  // The first field of a message is its sender's name or a heading.
+  let startIndex = tags.indexOf('word', Math.max(2, sentence.startIndex));
   while (startIndex !== -1 && startIndex < sentence.endIndex) {
     if (startsNameField(terms, startIndex)) {
       const endIndex = findNameEndIndex(terms, startIndex);

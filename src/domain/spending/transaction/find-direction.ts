@@ -1,10 +1,18 @@
-import type { Account } from '../terms/find-accounts';
+import { isCard, type Account } from '../terms/find-accounts';
 import { findNextIndex, type Tag } from '../terms/terms';
 import { CAVEATS } from '../terms/lexicon';
 import { VERB_TAGS } from '../terms/tag-groups';
-import { hasIdentifier, hasName, isReversal, type Alert, type Direction } from './read-alert';
+import {
+  hasCounterparty,
+  hasIdentifier,
+  hasName,
+  isReversal,
+  type Alert,
+  type Direction,
+} from './alert';
 
 const MAX_OBJECT_DISTANCE = 8;
+const CARD_AMOUNT_FOLLOWER_TAGS = new Set<Tag>(['on', 'word']);
 const OBJECT_FILLER_TAGS = new Set<Tag>(['amount', 'with', 'for', 'by', 'on', 'date', 'colon']);
 
 /** Returns the direction for the user's own account, or null when the message states none. */
@@ -45,43 +53,86 @@ function getVerbDirection(alert: Alert, verbTag: Tag): Direction {
   return accounts.some(({ isOwned, side }) => isOwned && side === 'source') ? 'debit' : 'credit';
 }
 
-/** A noun is weaker evidence than a verb, so the message must also look like an alert. */
+/** A noun is weaker evidence than a verb, so the message must also have an alert's details. */
 function getNounDirection(alert: Alert, tags: Tag[]): Direction | null {
   const isCompleted = tags.includes('completed');
-  const hasMerchant = hasName(alert, 'at') || hasName(alert, 'with') || hasName(alert, 'nameLabel');
-  if (!isCompleted && !hasMerchant && !hasIdentifier(alert) && !hasName(alert, 'from')) {
+  if (
+    !isCompleted &&
+    alert.accounts.length === 0 &&
+    !hasCounterparty(alert) &&
+    !hasIdentifier(alert)
+  ) {
     return null;
   }
-  if (tags.includes('refund')) {
-    return 'credit';
+  if (describesRefund(alert, tags)) {
+    // A shop's "refund approved" names no account that the money has reached.
+    return alert.accounts.length > 0 || hasCounterparty(alert) || hasIdentifier(alert)
+      ? 'credit'
+      : null;
   }
   const explicitTag = tags.find((tag) => tag === 'debit' || tag === 'credit');
   if (explicitTag !== undefined) {
     return explicitTag;
   }
-
-  if (tags.includes('income') && (isCompleted || hasName(alert, 'from'))) {
+  if (
+    tags.includes('income') &&
+    (isCompleted || hasName(alert, 'from') || isUserDestination(alert))
+  ) {
     return 'credit';
   }
   if (tags.includes('cash') || (tags.includes('fee') && isCompleted)) {
     return 'debit';
   }
-  const isPayment =
-    tags.includes('payment') ||
-    tags.includes('transaction') ||
-    tags.includes('ownTransfer') ||
-    (isCompleted &&
-      (tags.includes('channel') || tags.includes('mandate') || tags.includes('instalment'))) ||
-    (alert.accounts.length > 0 &&
-      (hasMerchant || hasName(alert, 'to')) &&
-      (isCompleted || hasIdentifier(alert)));
-  if (!isPayment) {
-    return null;
+  return impliesPayment(alert, tags) ? getPrepositionDirection(alert, tags) : null;
+}
+
+/** False for the "cash back" of "$9 purchase at NIMBUS earns cash back". */
+function describesRefund({ messageTags, amount }: Alert, tags: Tag[]): boolean {
+  if (!tags.includes('refund')) {
+    return false;
   }
-  // A transaction that "posted to" an account is a debit, unless it has a payer or lands "in" it.
-  const isIncoming =
-    !hasMerchant && isUserDestination(alert) && (tags.includes('from') || tags.includes('in'));
-  return isIncoming ? 'credit' : 'debit';
+  const isPurchase = tags.includes('debit') || tags.includes('transaction');
+  return !isPurchase || messageTags.lastIndexOf('refund', amount.endIndex + 1) !== -1;
+}
+
+/** True for a payment whose direction no word states, as in "Rs 50 at NIMBUS on card 2283". */
+function impliesPayment(alert: Alert, tags: Tag[]): boolean {
+  const { accounts, amount, messageTags } = alert;
+  const isCompleted = tags.includes('completed');
+  const isConfirmed = isCompleted || hasIdentifier(alert) || messageTags[amount.endIndex] === 'at';
+  if (tags.includes('transaction') || tags.includes('ownTransfer')) {
+    return true;
+  }
+  if (tags.includes('payment')) {
+    return isConfirmed;
+  }
+  if (tags.includes('mandate') || tags.includes('instalment')) {
+    return isCompleted;
+  }
+  if (tags.includes('loan') || tags.includes('order')) {
+    return false;
+  }
+  // Offers and limits are round amounts, so one with cents on a card is a purchase.
+  const isOnCard =
+    accounts.some(isCard) &&
+    CARD_AMOUNT_FOLLOWER_TAGS.has(messageTags[amount.endIndex]!) &&
+    amount.amountMinor % 100 !== 0;
+  if (isOnCard) {
+    return !tags.includes('bill');
+  }
+  if (hasCounterparty(alert)) {
+    return isConfirmed && (accounts.length > 0 || messageTags.includes('channel'));
+  }
+  return isCompleted && (tags.includes('channel') || accounts.some(isCard));
+}
+
+/** A transaction that "posted to" an account is a debit, unless it has a payer or lands "in" it. */
+function getPrepositionDirection(alert: Alert, tags: Tag[]): Direction {
+  if (alert.accounts.length === 0) {
+    return hasName(alert, 'from') && !hasName(alert, 'to') ? 'credit' : 'debit';
+  }
+  const isIncoming = isUserDestination(alert) && (tags.includes('from') || tags.includes('in'));
+  return isIncoming && !hasName(alert, 'at') ? 'credit' : 'debit';
 }
 
 /** "Paid", "sent" and "transferred" are credits when the user's account is the destination. */
@@ -93,7 +144,7 @@ function isUserDestination(alert: Alert): boolean {
     return !source.isOwned && destination?.isOwned === true;
   }
   if (destination === undefined) {
-    return sentenceTags.includes('refund');
+    return sentenceTags.includes('refund') || sentenceTags.includes('toYou');
   }
   return destination.isOwned || sentenceTags.includes('income') || hasName(alert, 'from');
 }

@@ -9,6 +9,8 @@ const END_TAGS = new Set<Tag>([
   'balance',
   'limit',
   'on',
+  'card',
+  'account',
   'date',
   'conjunction',
   'reference',
@@ -20,7 +22,7 @@ const CODE_WORDS = new Set(
   splitPhrases(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom, p2a, p2m, p2p, p2v,
     dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs, mb, mob, ib, inb,
     ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, debit, credit, transfer, payment, cash, wdl,
-    atm, ind, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb, indb, ubin,
+    atm, txn, ind, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb, indb, ubin,
     bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm`),
 );
 

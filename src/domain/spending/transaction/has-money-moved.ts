@@ -1,12 +1,47 @@
 import type { CAVEATS } from '../terms/lexicon';
-import { VERB_TAGS } from '../terms/tag-groups';
-import { findNextIndex, getFirstToken, type Tag } from '../terms/terms';
-import { hasIdentifier, hasName, isInSentence, isReversal, type Alert } from './read-alert';
+import { NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
+import { findNextIndex, findSentence, getFirstToken, getRangeText, type Tag } from '../terms/terms';
+import {
+  hasCounterparty,
+  hasIdentifier,
+  hasName,
+  isInSentence,
+  isReversal,
+  type Alert,
+} from './alert';
 
 /** Returns true when the word at `index` shows that no money moved. */
 type CaveatRule = (alert: Alert, index: number) => boolean;
 
 const NEGATION_FILLER_TAGS = new Set<Tag>(['auxiliary', 'word']);
+const LABEL_FILLER_TAGS = new Set<Tag>([
+  'auxiliary',
+  'colon',
+  'dash',
+  'of',
+  'amountLabel',
+  'balance',
+]);
+/** A sentence that starts with one of these is about the payment of the previous sentence. */
+const FOLLOW_UP_TAGS = new Set<Tag>([
+  ...NOUN_TAGS,
+  'failure',
+  'mandate',
+  'amountLabel',
+  'we',
+  'your',
+  'article',
+]);
+const FOLLOW_UP_WORDS = new Set([
+  'it',
+  'this',
+  'status',
+  'reason',
+  'sorry',
+  'however',
+  'but',
+  'unfortunately',
+]);
 const RULES_BY_TAG: Partial<Record<Tag, CaveatRule>> = {
   offer: isOffer,
   reward: isReward,
@@ -17,11 +52,11 @@ const RULES_BY_TAG: Partial<Record<Tag, CaveatRule>> = {
   question: isQuestion,
   code: isCode,
   request: isRequest,
-  instruction: (alert) => !isAsserted(alert),
+  instruction: isInstruction,
   setup: isSetupOrHold,
   hold: isSetupOrHold,
-  due: isPending,
-  initiated: isPending,
+  due: isDue,
+  initiated: isInitiated,
 } satisfies Record<keyof typeof CAVEATS, CaveatRule>;
 
 /** False for codes, requests, reminders, future debits, declined payments, summaries and offers. */
@@ -36,84 +71,183 @@ function isAsserted({ verbTag, sentenceTags }: Alert): boolean {
   return verbTag !== null || sentenceTags.includes('completed');
 }
 
-function isOffer(alert: Alert, index: number): boolean {
-  if (!isInSentence(alert, index)) {
-    return isReward(alert);
-  }
-  return index + 1 === alert.amount.startIndex || !hasIdentifier(alert) || !isAsserted(alert);
+/** True in the amount's sentence, unless on a later line, where a footer can be. */
+function isNearAmount(alert: Alert, index: number): boolean {
+  return (
+    isInSentence(alert, index) &&
+    alert.messageTags.lastIndexOf('lineBreak', index) < alert.amount.startIndex
+  );
 }
 
-/** A real credit that mentions a reward quotes the account or a reference. */
-function isReward(alert: Alert): boolean {
-  const isCredit = alert.verbTag === 'credited' || alert.verbTag === 'received';
+function isOffer(alert: Alert, index: number): boolean {
+  if (!isNearAmount(alert, index)) {
+    return !hasAlertDetails(alert);
+  }
   return (
-    (isCredit
-      ? !hasName(alert, 'from') || alert.messageTags.includes('reward')
-      : !isAsserted(alert)) && !hasIdentifier(alert)
+    index + 1 === alert.amount.startIndex ||
+    !isAsserted(alert) ||
+    !(hasIdentifier(alert) || isPeerPayment(alert))
+  );
+}
+
+/** "You earned $14" has accrued, and has not been paid. */
+function isReward(alert: Alert, index: number): boolean {
+  return !hasAlertDetails(alert) || (index + 1 === alert.amount.startIndex && !isAsserted(alert));
+}
+
+/** Tells a real alert that also advertises from an advertisement that imitates an alert. */
+function hasAlertDetails(alert: Alert): boolean {
+  const { accounts, sentenceTags, verbTag } = alert;
+  if (hasIdentifier(alert) || isPeerPayment(alert)) {
+    return true;
+  }
+  if (verbTag === 'credited' || verbTag === 'received' || accounts[0]?.side === 'destination') {
+    return (
+      (hasName(alert, 'from') || sentenceTags.includes('income')) &&
+      !sentenceTags.includes('reward')
+    );
+  }
+  return isAsserted(alert) || isPurchase(alert);
+}
+
+function isPeerPayment({ verbTag }: Alert): boolean {
+  return verbTag === 'paidYou' || verbTag === 'youPaid';
+}
+
+function isPurchase(alert: Alert): boolean {
+  const { sentenceTags } = alert;
+  return (
+    (sentenceTags.includes('debit') || sentenceTags.includes('transaction')) &&
+    hasCounterparty(alert)
   );
 }
 
 function isFuture(alert: Alert, index: number): boolean {
-  const { sentenceTags, verbIndex } = alert;
-  if (isInSentence(alert, index)) {
-    return verbIndex === null || verbIndex > index;
+  const { terms, sentence, sentenceTags, messageTags, verbIndex } = alert;
+  // "Refund processed, and will reach you in 3 days" has not arrived.
+  if (verbIndex === null && sentenceTags.includes('refund') && !isPurchase(alert)) {
+    return true;
   }
-  return verbIndex === null && sentenceTags.includes('refund');
+  const isFirstName = getRangeText(terms, { startIndex: index, endIndex: index + 1 }) === 'Will';
+  if (!isInSentence(alert, index) || isFirstName) {
+    return false;
+  }
+  // In "your scheduled payment was sent", the word only describes the payment.
+  if (getFirstToken(terms, index) === 'scheduled' && NOUN_TAGS.has(messageTags[index + 1]!)) {
+    return !isAsserted(alert);
+  }
+  const assertionIndex = verbIndex ?? messageTags.indexOf('completed', sentence.startIndex);
+  return assertionIndex === -1 || assertionIndex >= index - 1;
 }
 
 function isNegation(alert: Alert, index: number): boolean {
   const { messageTags } = alert;
   const negatedTag = messageTags[findNextIndex(messageTags, index, NEGATION_FILLER_TAGS)]!;
-  return isInSentence(alert, index) && (VERB_TAGS.has(negatedTag) || negatedTag === 'completed');
+  const negatesMovement = VERB_TAGS.has(negatedTag) || negatedTag === 'completed';
+  return isNearAmount(alert, index)
+    ? negatesMovement || !isAsserted(alert)
+    : negatesMovement && !isAsserted(alert) && isAboutPayment(alert, index);
 }
 
 /** The refund of a failed payment and the fee for one are money that moved. */
-function isFailure(alert: Alert): boolean {
+function isFailure(alert: Alert, index: number): boolean {
   const { terms, sentenceTags, verbTag, verbIndex } = alert;
   const isFee =
     sentenceTags.includes('fee') && (verbTag === 'debited' || sentenceTags.includes('completed'));
   // A cheque that was "deposited" can still bounce.
+  const isCredited = verbIndex !== null && getFirstToken(terms, verbIndex) === 'credited';
   const isRefund =
-    (verbIndex !== null && getFirstToken(terms, verbIndex) === 'credited') ||
-    (verbTag === 'paid' && sentenceTags.includes('refund'));
-  return !isFee && !isRefund && !isReversal(alert);
+    sentenceTags.includes('refund') && isAsserted(alert) && alert.accounts.length > 0;
+  return isAboutPayment(alert, index) && !isFee && !isCredited && !isRefund && !isReversal(alert);
 }
 
-function isSummary(alert: Alert, index: number): boolean {
+/** False in general advice after the alert, such as "Report suspicious activity". */
+function isAboutPayment({ terms, messageTags, sentence }: Alert, index: number): boolean {
+  const { startIndex } = findSentence(messageTags, index);
   return (
-    isInSentence(alert, index) &&
-    alert.verbTag !== 'credited' &&
-    !alert.sentenceTags.includes('fee')
+    index < sentence.endIndex ||
+    FOLLOW_UP_TAGS.has(messageTags[startIndex]!) ||
+    FOLLOW_UP_WORDS.has(getFirstToken(terms, startIndex))
   );
+}
+
+/** A total has no counterparty, and a month's interest or fee is a single payment. */
+function isSummary(alert: Alert, index: number): boolean {
+  const isSinglePayment =
+    hasCounterparty(alert) || alert.verbTag === 'credited' || alert.sentenceTags.includes('fee');
+  return index < alert.sentence.endIndex && !isSinglePayment;
 }
 
 /** "Was this you?" after "Rs 50 was debited" does not undo the debit. */
 function isQuestion(alert: Alert, index: number): boolean {
-  return isInSentence(alert, index) || alert.verbTag === null;
+  return index < alert.amount.startIndex
+    ? isInSentence(alert, index) || alert.verbTag === null
+    : !isAsserted(alert);
 }
 
+/** A warning such as "We never ask for your OTP" has no digits. */
 function isCode(alert: Alert, index: number): boolean {
-  return isInSentence(alert, index) || !isAsserted(alert);
+  const { messageTags } = alert;
+  const { startIndex, endIndex } = findSentence(messageTags, index);
+  const hasDigits = messageTags.slice(Math.max(startIndex, index - 4), endIndex).includes('number');
+  return index < alert.amount.startIndex
+    ? isInSentence(alert, index) || !isAsserted(alert)
+    : hasDigits && (isNearAmount(alert, index) || !isAsserted(alert));
 }
 
 /** In "sent you a request for $25", the request arrived and the money did not. */
 function isRequest(alert: Alert, index: number): boolean {
-  const isIncoming = alert.verbTag === 'received' || alert.verbTag === 'paidYou';
+  const { messageTags, verbTag } = alert;
+  if (!isInSentence(alert, index)) {
+    return !isAsserted(alert) && isAboutPayment(alert, index);
+  }
   return (
-    !isAsserted(alert) ||
-    (isInSentence(alert, index) && (isIncoming || alert.messageTags[index - 1] === 'article'))
+    verbTag === null ||
+    verbTag === 'received' ||
+    verbTag === 'paidYou' ||
+    messageTags[index - 1] === 'article'
+  );
+}
+
+function isInstruction(alert: Alert, index: number): boolean {
+  if (isNearAmount(alert, index)) {
+    return alert.verbTag === null;
+  }
+  const { messageTags } = alert;
+  return (
+    !isAsserted(alert) &&
+    !messageTags.includes('reference') &&
+    !messageTags.includes('balance') &&
+    !hasName(alert, 'at')
   );
 }
 
 function isSetupOrHold(alert: Alert, index: number): boolean {
   const { sentenceTags, verbTag } = alert;
   const isExecution =
-    sentenceTags.includes('transaction') &&
     sentenceTags.includes('completed') &&
-    sentenceTags.includes('at');
-  return isInSentence(alert, index) && verbTag === null && !isExecution;
+    sentenceTags.includes('at') &&
+    sentenceTags.includes('towards');
+  return isNearAmount(alert, index) && verbTag === null && !isExecution;
 }
 
-function isPending(alert: Alert, index: number): boolean {
-  return isInSentence(alert, index) && !isAsserted(alert);
+/** False for the label of another amount, as in "current outstanding is Rs 9,340". */
+function isDue(alert: Alert, index: number): boolean {
+  const { messageTags } = alert;
+  const labelsOtherAmount =
+    messageTags[findNextIndex(messageTags, index, LABEL_FILLER_TAGS)] === 'amount';
+  return isInSentence(alert, index) && !isAsserted(alert) && !labelsOtherAmount;
+}
+
+/** A card purchase counts while it is pending, because no later alert reports it. */
+function isInitiated(alert: Alert, index: number): boolean {
+  const isCardPurchase =
+    alert.sentenceTags.includes('debit') &&
+    isPurchase(alert) &&
+    !alert.sentenceTags.includes('refund');
+  const isSuccessfullyStarted =
+    alert.messageTags[index - 1] === 'completed' || alert.messageTags[index + 1] === 'completed';
+  return (
+    isInSentence(alert, index) && (!isAsserted(alert) || isSuccessfullyStarted) && !isCardPurchase
+  );
 }

@@ -206,7 +206,9 @@ function joinsName(terms: Terms, index: number): boolean {
     // "Amazon.in" continues a name, and "AMAZON.Thank you" starts a sentence.
     return isCapitalized(terms, index + 1) === endsInUpperCase(terms, index + 1);
   }
-  return tag === 'dash' ? !isSignature(tags, index + 1) : tags[index + 1] === 'word';
+  return tag === 'dash'
+    ? !isSignature(tags, index + 1)
+    : tags[index + 1] === 'word' || tags[index + 1] === 'bill';
 }
 
 /** True for the "Canara Bank" of "to ORCHID-Canara Bank". */

@@ -1,26 +1,10 @@
-import { findAccounts, type Account } from '../terms/find-accounts';
+import { findAccounts } from '../terms/find-accounts';
 import { getAmountRole } from '../terms/get-amount-role';
 import type { Amount } from '../terms/mark-amounts';
 import { VERB_TAGS } from '../terms/tag-groups';
-import { findSentence, type Tag, type TermRange, type Terms } from '../terms/terms';
-import { markNames, type Name } from './mark-names';
-
-export type Direction = 'debit' | 'credit';
-
-/** A message that has a transaction amount, with everything that the rules read from it. */
-export type Alert = {
-  terms: Terms;
-  amount: Amount;
-  /** The sentence that contains `amount`. */
-  sentence: TermRange;
-  sentenceTags: Tag[];
-  messageTags: Tag[];
-  /** The tag of the sentence's first verb of movement, such as "debited" or "sent". */
-  verbTag: Tag | null;
-  verbIndex: number | null;
-  accounts: Account[];
-  names: Name[];
-};
+import { findSentence, type Tag, type Terms } from '../terms/terms';
+import type { Alert } from './alert';
+import { markNames } from './mark-names';
 
 /** Returns null when each of `amounts` is a balance, a limit, a threshold or an amount due. */
 export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
@@ -44,22 +28,12 @@ export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
     messageTags: tags,
     verbTag: hasVerb ? tags[verbIndex]! : null,
     verbIndex: hasVerb ? verbIndex : null,
-    accounts: findAccounts(terms),
+    // An account without digits in a later sentence is advice, as in "Keep your card safe".
+    accounts: findAccounts(terms).filter(
+      ({ index, suffix }) => suffix !== null || index < sentence.endIndex,
+    ),
     names,
   };
-}
-
-export function isInSentence({ sentence }: Alert, index: number): boolean {
-  return index >= sentence.startIndex && index < sentence.endIndex;
-}
-
-export function hasName({ names }: Alert, introducerTag: Tag): boolean {
-  return names.some((name) => name.introducerTag === introducerTag);
-}
-
-/** True when the message quotes an account's digits or a reference, which marketing rarely does. */
-export function hasIdentifier({ accounts, messageTags }: Alert): boolean {
-  return messageTags.includes('reference') || accounts.some(({ suffix }) => suffix !== null);
 }
 
 /** Returns the first amount that has no other role, unless the next amount restates it. */
@@ -98,13 +72,5 @@ function isRestatedBy(tags: Tag[], amount: Amount, nextAmount: Amount): boolean 
     !tags
       .slice(0, refundIndex)
       .some((tag) => VERB_TAGS.has(tag) || tag === 'completed' || tag === 'refund')
-  );
-}
-
-/** True when money has come back, whatever the message says about the original payment. */
-export function isReversal({ messageTags: tags }: Alert): boolean {
-  const verbIndex = tags.indexOf('reversed');
-  return (
-    verbIndex !== -1 && tags.lastIndexOf('future', verbIndex) < tags.lastIndexOf('stop', verbIndex)
   );
 }

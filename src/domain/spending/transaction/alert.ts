@@ -1,0 +1,62 @@
+import type { Account } from '../terms/find-accounts';
+import type { Amount } from '../terms/mark-amounts';
+import { type Tag, type TermRange, type Terms } from '../terms/terms';
+import type { Name } from './mark-names';
+
+export type Direction = 'debit' | 'credit';
+
+/** A message that has a transaction amount, with everything that the rules read from it. */
+export type Alert = {
+  terms: Terms;
+  amount: Amount;
+  /** The sentence that contains `amount`. */
+  sentence: TermRange;
+  sentenceTags: Tag[];
+  messageTags: Tag[];
+  /** The tag of the sentence's first verb of movement, such as "debited" or "sent". */
+  verbTag: Tag | null;
+  verbIndex: number | null;
+  accounts: Account[];
+  names: Name[];
+};
+
+const COUNTERPARTY_INTRODUCER_TAGS: Tag[] = ['at', 'to', 'from', 'with', 'atSign', 'nameLabel'];
+
+export function isInSentence({ sentence }: Alert, index: number): boolean {
+  return index >= sentence.startIndex && index < sentence.endIndex;
+}
+
+/** True when `tag` is in the amount's sentence, a heading or a narration, but not in a footer. */
+export function mentionsTag({ messageTags: tags, sentence }: Alert, tag: Tag): boolean {
+  const index = tags.indexOf(tag);
+  return (
+    index !== -1 &&
+    (index < sentence.endIndex ||
+      tags.lastIndexOf('narrationLabel', index) > tags.lastIndexOf('stop', index))
+  );
+}
+
+export function hasName({ names, sentence }: Alert, introducerTag: Tag): boolean {
+  return names.some(
+    (name) =>
+      name.introducerTag === introducerTag &&
+      (name.startIndex < sentence.endIndex || introducerTag === 'nameLabel'),
+  );
+}
+
+export function hasCounterparty(alert: Alert): boolean {
+  return COUNTERPARTY_INTRODUCER_TAGS.some((tag) => hasName(alert, tag));
+}
+
+/** True when the message quotes an account's digits or a reference, which marketing rarely does. */
+export function hasIdentifier({ accounts, messageTags }: Alert): boolean {
+  return messageTags.includes('reference') || accounts.some(({ suffix }) => suffix !== null);
+}
+
+/** True when money has come back, whatever the message says about the original payment. */
+export function isReversal({ messageTags: tags }: Alert): boolean {
+  const verbIndex = tags.indexOf('reversed');
+  return (
+    verbIndex !== -1 && tags.lastIndexOf('future', verbIndex) < tags.lastIndexOf('stop', verbIndex)
+  );
+}
