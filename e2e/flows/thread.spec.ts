@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+
+import type { AppDriver } from '../support/app-driver';
+import { expect, test } from '../support/fixtures';
+import {
+  clickButton,
+  findMessageIds,
+  getBubble,
+  getComposer,
+  openThreadWith,
+} from '../support/thread-steps';
+
+/** Opens an inbox with one thread, of the messages "Note 0." to "Note 1999.". */
+function openLongHistory(app: AppDriver) {
+  return app.open({
+    hasSampleInbox: false,
+    preparePhone: async ({ clock, receiveSms, smsRole }) => {
+      smsRole.setHeld(false);
+      for (let index = 0; index < 2000; index++) {
+        clock.advanceTime(600_000);
+        await receiveSms({
+          address: '+14155550123',
+          body: `Note ${index}.${' And so on'.repeat(index % 7)}`,
+        });
+      }
+      smsRole.setHeld(true);
+    },
+  });
+}
+
+async function openAtMessage(app: AppDriver, bodyPart: string) {
+  const { id, threadId } = await findMessageIds(app, bodyPart);
+  await app.openRoute(`/thread/${threadId}?messageId=${id}`);
+}
+
+async function scrollToBubble(page: Page, bodyPart: string, stepPixels: number) {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, stepPixels);
+    await expect(getBubble(page, bodyPart)).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+}
+
+test('a reply appears as delivered', async ({ app, page }) => {
+  await app.open();
+  await page.getByRole('button', { name: /Ananya Rao/ }).click();
+
+  await getComposer(page).fill('See you there');
+  await clickButton(page, 'Send');
+
+  await expect(getBubble(page, 'See you there')).toBeInViewport();
+  await expect(page.getByText(/9:4\d AM · Delivered/)).toBeVisible();
+});
+
+test('a long thread opens at its end and follows new messages', async ({ app, page }) => {
+  await openLongHistory(app);
+  await openThreadWith(app, 'Note 0.');
+  await expect(getBubble(page, 'Note 1999.')).toBeInViewport();
+
+  await app.runOnPhone(({ receiveSms }) =>
+    receiveSms({ address: '+14155550123', body: 'One more' }),
+  );
+
+  await expect(getBubble(page, 'One more')).toBeInViewport({ ratio: 1 });
+});
+
+test('a thread opens at an old message and pages in both directions', async ({ app, page }) => {
+  await openLongHistory(app);
+
+  await openAtMessage(app, 'Note 500.');
+
+  await expect(getBubble(page, 'Note 500.')).toBeInViewport();
+  await scrollToBubble(page, 'Note 390.', -400);
+  await scrollToBubble(page, 'Note 610.', 400);
+});
+
+test('"Jump to latest" leaves an old message for the newest', async ({ app, page }) => {
+  await openLongHistory(app);
+  await openAtMessage(app, 'Note 500.');
+
+  await clickButton(page, 'Jump to latest');
+
+  await expect(getBubble(page, 'Note 1999.')).toBeInViewport();
+});
+
+test('sending returns to the end after the newest page was dropped', async ({ app, page }) => {
+  await openLongHistory(app);
+  await openThreadWith(app, 'Note 0.');
+  await scrollToBubble(page, 'Note 1660.', -500);
+
+  await getComposer(page).fill('Found it');
+  await clickButton(page, 'Send');
+
+  await expect(getBubble(page, 'Found it')).toBeInViewport();
+});

@@ -1,0 +1,57 @@
+import { test } from '../support/fixtures';
+import { clickButton, getComposer, openThreadWith } from '../support/thread-steps';
+
+test('scheduling a message', async ({ app, page }) => {
+  await app.open();
+  await openThreadWith(app, 'I booked the terrace');
+  await getComposer(page).fill('Leaving now 🚕');
+  await clickButton(page, 'Schedule send');
+  await app.captureScreenshots('scheduled-permission');
+  await clickButton(page, 'Allow');
+  await app.captureScreenshots('scheduled-presets');
+
+  await clickButton(page, 'Pick date and time');
+  await app.captureScreenshots('scheduled-date');
+  await page.getByRole('radio', { name: '10:00' }).click();
+  await app.captureScreenshots('scheduled-time');
+  await clickButton(page, 'Schedule');
+  await app.captureScreenshots('scheduled-bubble');
+
+  await clickButton(page, /Leaving now/);
+  await app.captureScreenshots('scheduled-sheet');
+  await clickButton(page, 'Edit');
+  await app.captureScreenshots('scheduled-edit');
+});
+
+test('the list', async ({ app, page }) => {
+  await app.open({ path: '/scheduled' });
+  await app.captureScreenshots('scheduled-empty');
+
+  await openThreadWith(app, 'Call me when you land');
+  await getComposer(page).fill('Happy birthday, Mum! The cake arrives at ten 🎂');
+  await clickButton(page, 'Schedule send');
+  await clickButton(page, 'Not now');
+  await clickButton(page, /Tomorrow morning/);
+  await openThreadWith(app, 'I booked the terrace');
+  await getComposer(page).fill('Leaving now 🚕');
+  await clickButton(page, 'Schedule send');
+  await clickButton(page, /This evening/);
+  await app.openRoute('/scheduled');
+  await app.captureScreenshots('scheduled-permission-refused');
+  await clickButton(page, 'Allow');
+  await app.captureScreenshots('scheduled-list');
+
+  await app.runOnPhone(async ({ database }) => {
+    await database.updateTable('scheduledMessages').set({ state: 'paused' }).execute();
+  });
+  await app.captureScreenshots('scheduled-paused');
+  await page.getByRole('button', { name: 'Cancel send' }).first().click();
+  await app.captureScreenshots('scheduled-cancel');
+  await clickButton(page, 'Keep');
+
+  await app.runOnPhone(({ appActivity, databaseFile }) => {
+    databaseFile.failStatements(/from "scheduledMessages"/);
+    appActivity.setActive(true);
+  });
+  await app.captureScreenshots('scheduled-error');
+});

@@ -1,0 +1,122 @@
+import { expect, test } from '../support/fixtures';
+import {
+  clickButton,
+  findMessageIds,
+  getComposer,
+  openMessageSheet,
+  openThreadWith,
+} from '../support/thread-steps';
+
+const ANANYA_BODY = 'I booked the terrace';
+
+test('composing', async ({ app, page }) => {
+  await app.open();
+  await openThreadWith(app, ANANYA_BODY);
+  for (const body of ['Perfect', 'I’ll bring the cake']) {
+    await getComposer(page).fill(body);
+    await clickButton(page, 'Send');
+  }
+  await getComposer(page).fill('See you there');
+  await app.captureScreenshots('thread-conversation');
+
+  await getComposer(page).fill(
+    'Take the second left after the temple, then look for a blue gate. '.repeat(3),
+  );
+  await app.captureScreenshots('thread-long-draft');
+  await getComposer(page).fill('Far too long. '.repeat(200));
+  await app.captureScreenshots('thread-too-long');
+
+  await getComposer(page).fill('On my way');
+  await clickButton(page, /Change SIM/);
+  await app.captureScreenshots('thread-sim-picker');
+  await clickButton(page, 'Cancel');
+
+  await app.runOnPhone(({ appActivity, telephony: { network } }) => {
+    network.sims = network.sims.slice(0, 1);
+    appActivity.setActive(true);
+  });
+  await expect(page.getByRole('button', { name: 'SIM removed' })).toBeVisible();
+  await clickButton(page, 'Send');
+  await app.captureScreenshots('thread-sim-removed');
+  await clickButton(page, 'Cancel');
+
+  await app.runOnPhone(({ appActivity, smsRole }) => {
+    smsRole.setHeld(false);
+    appActivity.setActive(true);
+  });
+  await app.captureScreenshots('thread-read-only');
+});
+
+test('kinds of thread', async ({ app, page }) => {
+  await app.open();
+  await app.runOnPhone(async ({ receiveSms }) => {
+    await receiveSms({ address: '+14155550177', body: 'Photos: https://example.com/shelf' });
+    await receiveSms({ address: '+14155550188', body: 'Your verification code is 482916' });
+    await receiveSms({
+      address: '+14155550188',
+      body: 'Chase: your account is locked. Verify now at http://chase-secure.example/login',
+    });
+  });
+  const bodiesByName = {
+    group: 'four seats free',
+    failed: 'bring the shuttles',
+    bank: 'at FreshMart',
+    'scam-message': 'chase-secure',
+    spam: 'redelivery fee',
+    unknown: 'example.com/shelf',
+  };
+  for (const [name, body] of Object.entries(bodiesByName)) {
+    await openThreadWith(app, body);
+    await app.captureScreenshots(`thread-${name}`);
+  }
+  await page.getByRole('link', { name: 'example.com/shelf' }).click();
+  await app.captureScreenshots('thread-link-confirmation');
+});
+
+test('menus and sheets', async ({ app, page }) => {
+  await app.open();
+  const { id, threadId } = await findMessageIds(app, 'Popcorn');
+  await app.openRoute(`/thread/${threadId}?messageId=${id}`);
+  await app.captureScreenshots('thread-highlight');
+  await clickButton(page, 'More options');
+  await app.captureScreenshots('thread-menu');
+  await page.getByRole('menuitem', { name: 'Mute' }).click();
+
+  await openMessageSheet(page, ANANYA_BODY);
+  await app.captureScreenshots('thread-message-sheet');
+  await clickButton(page, 'Copy part');
+  await app.captureScreenshots('thread-copy-part');
+  await clickButton(page, 'Done');
+  await openMessageSheet(page, ANANYA_BODY);
+  await clickButton(page, 'Delete');
+  await app.captureScreenshots('thread-delete-message');
+  await clickButton(page, 'Cancel');
+
+  await openThreadWith(app, 'redelivery fee');
+  await openMessageSheet(page, 'redelivery fee');
+  await clickButton(page, 'Details');
+  await app.captureScreenshots('thread-message-details');
+});
+
+test('missing, failing and loading', async ({ app }) => {
+  await app.open();
+  await app.openRoute('/thread/999999');
+  await app.captureScreenshots('thread-missing');
+
+  await app.runOnPhone(({ databaseFile }) => databaseFile.failStatements(/messages\.\*/));
+  await openThreadWith(app, ANANYA_BODY);
+  await app.captureScreenshots('thread-error');
+
+  await app.runOnPhone(({ databaseFile }) => databaseFile.holdStatements());
+  await app.openRoute('/thread/1');
+  await app.captureScreenshots('thread-loading');
+});
+
+test('200% text on a narrow phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await app.open({ fontScale: 2 });
+  await openThreadWith(app, 'bring the shuttles');
+  await app.captureScreenshots('thread-failed-large-text');
+  await openThreadWith(app, 'redelivery fee');
+  await app.captureScreenshots('thread-spam-large-text');
+});

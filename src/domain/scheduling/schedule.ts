@@ -1,0 +1,11 @@
+import type { MessageContent } from '../messages/message';
+
+/** A scheduled message that has been neither sent nor cancelled. */
+export type Schedule = MessageContent & {
+  id: number;
+  threadId: number;
+  subId: number | null;
+  sendAtMs: number;
+  /** Restored from a backup. It is not sent until the user confirms it. */
+  isPaused: boolean;
+};

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SimSelection } from '../../domain/sims/select-sim';
+import { formatPhoneNumber } from '../../i18n/format-phone-number';
+import { ChoiceDialog } from '../../ui/choice-dialog';
+import { useDeviceAccess } from '../data/use-device-access';
+
+type Props = {
+  selection: SimSelection;
+  onSelect: (subId: number | null) => void;
+  onDismiss: () => void;
+};
+
+export function SimDialog({ selection, onSelect, onDismiss }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { subscriptions } = useDeviceAccess();
+  return (
+    <ChoiceDialog
+      title={t('composer.sim.title')}
+      message={selection.isMissing ? t('composer.sim.missing') : undefined}
+      options={subscriptions.map(({ subId, slotIndex, carrierName, phoneNumber }) => ({
+        value: subId,
+        label: t('composer.sim.option', { number: slotIndex + 1, carrier: carrierName }),
+        description: phoneNumber === null ? undefined : formatPhoneNumber(phoneNumber),
+      }))}
+      value={selection.subId}
+      onSelect={onSelect}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { debounce } from 'es-toolkit';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDraft } from '../../database/drafts';
+import type { MessageContent } from '../../domain/messages/message';
+import { EMPTY_CONTENT } from '../../domain/messages/message-content';
+import { useToast } from '../../ui/toast';
+import { storeDraft } from '../../use-cases/drafts/store-draft';
+import { useServices } from '../data/services-context';
+
+export type UpdateContent = (update: (content: MessageContent) => MessageContent) => void;
+
+type Draft = { isLoading: boolean; content: MessageContent; updateContent: UpdateContent };
+
+const SAVE_DELAY_MS = 500;
+
+/** Saves when typing pauses, when the screen loses the focus, and when the app is backgrounded. */
+export function useDraft(threadId: number): Draft {
+  const { t } = useTranslation();
+  const services = useServices();
+  const showToast = useToast();
+  const [editedContent, setEditedContent] = useState<MessageContent | null>(null);
+  const { data: storedContent = EMPTY_CONTENT, isPending } = useQuery({
+    queryKey: ['draft', threadId],
+    queryFn: () => getDraft(services.database, threadId),
+    gcTime: 0, // A cached draft may have been sent since.
+  });
+  const { mutate: saveContent } = useMutation({
+    mutationFn: (content: MessageContent) => storeDraft(services, threadId, content),
+    onError: () => showToast(t('composer.draftNotSaved')),
+  });
+  const saveDebounced = useMemo(() => debounce(saveContent, SAVE_DELAY_MS), [saveContent]);
+
+  useEffect(() => {
+    if (editedContent !== null) {
+      saveDebounced(editedContent);
+    }
+  }, [editedContent, saveDebounced]);
+  useEffect(() => services.appActivity.subscribe(saveDebounced.flush), [services, saveDebounced]);
+  useFocusEffect(
+    useCallback(() => {
+      // Another screen may have changed or sent the draft while this one was covered.
+      setEditedContent(null);
+      return saveDebounced.flush;
+    }, [saveDebounced]),
+  );
+
+  return {
+    isLoading: isPending,
+    content: editedContent ?? storedContent,
+    updateContent: (update) => setEditedContent((content) => update(content ?? storedContent)),
+  };
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+
+import type { Thread } from '../../domain/threads/thread';
+import { navigateBack } from '../../ui/app-bar';
+import { Screen } from '../../ui/screen';
+import { useThreadActions } from '../thread-actions/use-thread-actions';
+import { MessageHistory, type MessageHistoryHandle } from './message-history';
+import { SpamBanner } from './spam-banner';
+import { ThreadComposer } from './thread-composer';
+import { ThreadHeader } from './thread-header';
+import { UnknownSenderBanner } from './unknown-sender-banner';
+import { useMarkRead } from './use-mark-read';
+
+type Props = { thread: Thread; messageId: number | null };
+
+export function Conversation({ thread, messageId }: Props): ReactNode {
+  const historyRef = useRef<MessageHistoryHandle>(null);
+  const { actions, dialog } = useThreadActions({
+    onMoved: showThread,
+    onBlocked: showThread,
+    onDeleted: navigateBack,
+  });
+  useMarkRead(thread);
+
+  return (
+    <Screen hasBottomInset={false} header={<ThreadHeader thread={thread} actions={actions} />}>
+      {thread.category === 'spam' && <SpamBanner thread={thread} actions={actions} />}
+      {thread.category === 'unknown' && <UnknownSenderBanner thread={thread} actions={actions} />}
+      <MessageHistory ref={historyRef} thread={thread} initialAnchorId={messageId} />
+      <ThreadComposer thread={thread} onSubmitted={() => historyRef.current?.showLatest()} />
+      {dialog}
+    </Screen>
+  );
+}
+
+/** A move or a block can merge the thread into another of the same sender. */
+function showThread(threadId: number): void {
+  router.setParams({ threadId: String(threadId) });
+}

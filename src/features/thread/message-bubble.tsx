@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
+
+import { getMessagePreview } from '../../i18n/message-preview';
+import { Text } from '../../ui/text';
+import { RADIUS } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { createThemedStyles } from '../../ui/use-theme';
+import { DownloadPlaceholder } from '../mms/download-placeholder';
+import { MessageFactCard } from '../transactions/message-fact-card';
+import { MessageText, type LinkMode } from './message-text';
+import type { ThreadMessage } from './use-thread-messages';
+
+type Props = {
+  message: ThreadMessage;
+  linkMode: LinkMode;
+  isHighlighted: boolean;
+  onPress: () => void;
+  onLongPress: () => void;
+};
+
+export function MessageBubble({
+  message,
+  linkMode,
+  isHighlighted,
+  onPress,
+  onLongPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { body, subject, download, entry, oneTimeCode, layout } = message;
+  const isOutgoing = message.senderKey === null;
+  const hasFactCard = linkMode !== 'disabled' && (entry !== null || oneTimeCode !== null);
+  const color = isOutgoing ? 'onPrimary' : 'onSurface';
+
+  return (
+    <Touchable
+      role="article"
+      aria-current={isHighlighted}
+      accessibilityActions={[{ name: 'longpress', label: t('thread.sheet.title') }]}
+      onAccessibilityAction={onLongPress}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={[
+        styles.bubble,
+        isOutgoing && styles.outgoing,
+        hasFactCard ? styles.factCard : getCornerStyle(isOutgoing, layout),
+        isHighlighted && styles.highlighted,
+      ]}
+    >
+      {hasFactCard && <MessageFactCard entry={entry} oneTimeCode={oneTimeCode} />}
+      {subject ? (
+        <Text weight="semibold" color={color}>
+          {subject}
+        </Text>
+      ) : null}
+      {download !== null && <DownloadPlaceholder message={message} />}
+      {body !== '' && (
+        <MessageText
+          message={message}
+          linkMode={linkMode}
+          variant={hasFactCard ? 'bodySmall' : 'body'}
+          color={hasFactCard ? 'onSurfaceVariant' : color}
+          onLongPress={onLongPress}
+        />
+      )}
+      {body === '' && !subject && download === null && (
+        <Text color={color}>{getMessagePreview(message)}</Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** Tightens the corners, on the author's side, that touch another bubble of the run. */
+function getCornerStyle(
+  isOutgoing: boolean,
+  { isFirstOfRun, isLastOfRun }: Pick<ThreadMessage['layout'], 'isFirstOfRun' | 'isLastOfRun'>,
+): ViewStyle {
+  const topRadius = isFirstOfRun ? RADIUS.bubble : RADIUS.groupedCorner;
+  const bottomRadius = isLastOfRun ? RADIUS.bubble : RADIUS.groupedCorner;
+  return isOutgoing
+    ? { borderTopEndRadius: topRadius, borderBottomEndRadius: bottomRadius }
+    : { borderTopStartRadius: topRadius, borderBottomStartRadius: bottomRadius };
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bubble: {
+    backgroundColor: colors.surfaceContainer,
+    borderRadius: RADIUS.bubble,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
+  outgoing: { backgroundColor: colors.primary },
+  factCard: { marginTop: 4, paddingVertical: 14 },
+  highlighted: {
+    boxShadow: `0 0 0 2px ${colors.surface}, 0 0 0 4px ${colors.primary}`,
+    marginVertical: 4,
+  },
+}));

@@ -1,0 +1,71 @@
+import chatIcon from '@iconify-icons/material-symbols/chat-outline-rounded';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listThreadSchedules } from '../../database/schedules';
+import type { Thread } from '../../domain/threads/thread';
+import { EmptyState } from '../../ui/empty-state';
+import { ErrorState } from '../../ui/error-state';
+import { useServices } from '../data/services-context';
+import { MessageList } from './message-list';
+import { MessagesSkeleton } from './messages-skeleton';
+import { getMessagesQueryKey, useThreadMessages } from './use-thread-messages';
+
+export type MessageHistoryHandle = { showLatest(): void };
+
+type Props = { ref: Ref<MessageHistoryHandle>; thread: Thread; initialAnchorId: number | null };
+
+export function MessageHistory({ ref, thread, initialAnchorId }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  const listRef = useRef<LegendListRef>(null);
+  const [anchorId, setAnchorId] = useState(initialAnchorId);
+  const query = useThreadMessages(thread.id, anchorId);
+  const { data: schedules = [] } = useQuery({
+    queryKey: ['schedules', thread.id],
+    queryFn: () => listThreadSchedules(database, thread.id),
+  });
+
+  function showLatest(): void {
+    if (query.hasPreviousPage) {
+      setAnchorId(null);
+      void queryClient.resetQueries({ queryKey: getMessagesQueryKey(thread.id, null) });
+    } else {
+      void listRef.current?.scrollToEnd({ animated: true });
+    }
+  }
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  if (query.isPending) {
+    return <MessagesSkeleton />;
+  }
+  if (query.isError) {
+    return <ErrorState message={t('thread.loadFailed')} onRetry={query.refetch} />;
+  }
+  if (query.data.length === 0 && schedules.length === 0) {
+    return (
+      <EmptyState
+        icon={chatIcon}
+        title={t('thread.empty.title')}
+        message={t('thread.empty.message')}
+      />
+    );
+  }
+  return (
+    <MessageList
+      key={anchorId}
+      listRef={listRef}
+      thread={thread}
+      messages={query.data}
+      schedules={schedules}
+      anchorId={anchorId}
+      hasNewerMessages={query.hasPreviousPage}
+      onOldestReached={() => query.hasNextPage && query.fetchNextPage()}
+      onNewestReached={() => query.hasPreviousPage && query.fetchPreviousPage()}
+      onShowLatest={showLatest}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import errorIcon from '@iconify-icons/material-symbols/error-outline-rounded';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Message } from '../../domain/messages/message';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { retryMessage } from '../../use-cases/sending/retry-message';
+import { SimDialog } from '../composer/sim-dialog';
+import { useSimSelection } from '../composer/use-sim-selection';
+import { useServices } from '../data/services-context';
+import { useAction } from '../data/use-action';
+
+export function SendFailureNote({ message }: { message: Message }): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const simSelection = useSimSelection(message.subId, null);
+  const [isChoosingSim, setIsChoosingSim] = useState(false);
+  const { mutate: retryFromSim } = useAction((subId: number | null) =>
+    retryMessage(services, message.id, subId),
+  );
+
+  return (
+    <View style={styles.note}>
+      <View role="alert" style={styles.lines}>
+        <View style={styles.status}>
+          <Icon source={errorIcon} size={15} color="error" />
+          <Text variant="label" weight="semibold" color="error">
+            {t('thread.status.failed')}
+          </Text>
+        </View>
+        <Text variant="label" color="onSurfaceVariant">
+          {t(`messages.sendFailures.${message.sendFailure ?? 'generic'}`)}
+        </Text>
+      </View>
+      <Button
+        variant="tonal"
+        tone="error"
+        label={t('notifications.labels.retry')}
+        onPress={() => (simSelection.isMissing ? setIsChoosingSim(true) : retryFromSim(null))}
+      />
+      {isChoosingSim && (
+        <SimDialog
+          selection={simSelection}
+          onSelect={retryFromSim}
+          onDismiss={() => setIsChoosingSim(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { alignItems: 'center', flexDirection: 'row', gap: 12, maxWidth: '100%', paddingTop: 2 },
+  lines: { alignItems: 'flex-end', flexShrink: 1 },
+  status: { alignItems: 'center', flexDirection: 'row', gap: 4 },
+});

@@ -1,0 +1,17 @@
+import { findSchedule, updateSchedule } from '../../database/schedules';
+import type { Services } from '../../services/services';
+import { runInTransaction } from '../concurrency/run-in-transaction';
+import { queueMessage } from '../sending/queue-message';
+
+/** Queues the message and claims its schedule in one transaction, so a second call does nothing. */
+export function queueSchedule(services: Services, scheduleId: number): Promise<void> {
+  return runInTransaction(services, async (transactionServices) => {
+    const { database } = transactionServices;
+    const schedule = await findSchedule(database, scheduleId);
+    if (schedule !== null) {
+      const request = { ...schedule, chosenSubId: schedule.subId };
+      const [messageId] = await queueMessage(transactionServices, request);
+      await updateSchedule(database, scheduleId, { state: 'sending', messageId });
+    }
+  });
+}

@@ -1,0 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressRole(role: string, name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressRole('button', name);
+}
