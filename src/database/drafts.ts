@@ -1,4 +1,5 @@
 import type { MessageContent } from '../domain/messages/message';
+import { joinContents } from '../domain/messages/message-content';
 import type { Database } from './schema';
 import { refreshThreads } from './threads/refresh-threads';
 
@@ -37,13 +38,7 @@ export async function appendToDraft(
   updatedAtMs: number,
 ): Promise<void> {
   const draft = await getDraft(database, threadId);
-  const body = [draft.body, content.body].filter((text) => text !== '').join('\n');
-  await saveDraft(
-    database,
-    threadId,
-    { body, attachments: [...draft.attachments, ...content.attachments] },
-    updatedAtMs,
-  );
+  await saveDraft(database, threadId, joinContents(draft, content), updatedAtMs);
 }
 
 export async function deleteDraft(database: Database, threadId: number): Promise<void> {

@@ -6,6 +6,7 @@ import { startMessaging } from '../../use-cases/sync/start-messaging';
 import { useServices } from '../data/services-context';
 import { useDeviceAccess } from '../data/use-device-access';
 import { useSettings } from '../data/use-settings';
+import { ComposeIntentHandler } from '../new-message/compose-intent-handler';
 import { AppWindow } from './app-window';
 import { RootStack } from './root-stack';
 import { useAppLanguage } from './use-app-language';
@@ -25,6 +26,7 @@ export function RootLayout(): ReactNode {
         <RootStack />
       </OverlayHost>
       <ToastHost />
+      <ComposeIntentHandler />
     </AppWindow>
   );
 }

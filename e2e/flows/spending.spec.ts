@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+import type { AppDriver } from '../support/app-driver';
+import { expect, test } from '../support/fixtures';
+
+const DEBIT_BODY = 'Your A/c debited INR 1,250.00 at FreshMart';
+
+async function openSpendingWithDebit(app: AppDriver, page: Page) {
+  await app.open({ hasSampleInbox: false });
+  await app.runOnPhone(
+    (phone, body) => phone.receiveSms({ address: 'VM-HDFCBK', body }),
+    DEBIT_BODY,
+  );
+  await page.getByRole('tab', { name: /Transactions/ }).click();
+  await page.getByRole('button', { name: /Spent in January/ }).click();
+  await page.getByRole('heading', { name: 'All transactions' }).scrollIntoViewIfNeeded();
+  return page.getByRole('button', { name: /FreshMart.*HDFC/ });
+}
+
+test('a transaction opens its source message', async ({ app, page }) => {
+  const row = await openSpendingWithDebit(app, page);
+
+  await row.click();
+
+  await expect(page.getByText(DEBIT_BODY)).toBeVisible();
+});
+
+test('a corrected amount changes the totals', async ({ app, page }) => {
+  const row = await openSpendingWithDebit(app, page);
+
+  await row.click({ delay: 700 });
+  await page.getByLabel('Amount').fill('990');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('−₹990.00')).toBeVisible();
+});
+
+test('a budget shows what is left', async ({ app, page }) => {
+  await openSpendingWithDebit(app, page);
+
+  await page.getByRole('button', { name: /Set a budget/ }).click();
+  await page.getByLabel('Amount').fill('5,000');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('₹3,750 left of ₹5,000')).toBeVisible();
+});

@@ -1,0 +1,22 @@
+import { test } from '../support/fixtures';
+
+test('every state', async ({ app, page }) => {
+  await app.open({ path: '/search' });
+  const field = page.getByLabel('Search messages');
+  await app.captureScreenshots('search-prompt');
+
+  await field.fill('ticket');
+  await app.captureScreenshots('search-content');
+  await field.fill('kabir');
+  await app.captureScreenshots('search-names');
+  await page.getByRole('checkbox', { name: 'Starred' }).click();
+  await app.captureScreenshots('search-empty');
+
+  await app.runOnPhone((phone) => phone.databaseFile.failStatements(/messageSearch/));
+  await field.fill('dinner');
+  await app.captureScreenshots('search-error');
+  await field.clear();
+  await app.runOnPhone((phone) => phone.databaseFile.holdStatements());
+  await field.fill('ok');
+  await app.captureScreenshots('search-loading');
+});

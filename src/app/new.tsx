@@ -1,0 +1,1 @@
+export { NewMessageScreen as default } from '../features/new-message/new-message-screen';

@@ -1,0 +1,54 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestPhone } from '../../../test/create-test-phone';
+import { PERSON_ADDRESS } from '../../../test/messaging-steps';
+import { renderApp } from '../../../test/render-app';
+
+async function renderWithContacts(path) {
+  const phone = await createTestPhone();
+  phone.contacts.addContact({ name: 'Zoë Rao', address: PERSON_ADDRESS });
+  phone.contacts.addContact({ name: 'Kabir', address: '+919800000002' });
+  await renderApp(phone, path);
+  return phone;
+}
+
+test.each([
+  ['zoe', /Zoë Rao/, 'Zoë Rao'],
+  ['55123', /Send to/, /55123/],
+])('opens a thread for the query %s', async (query, optionName, expectedTitle) => {
+  await renderWithContacts('/new');
+
+  await fireEvent.changeText(await screen.findByPlaceholderText('Name or number'), query);
+  await fireEvent.press(await screen.findByRole('button', { name: optionName }));
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test('opens a group for several recipients', async () => {
+  await renderWithContacts('/new');
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Start a group' }));
+  await fireEvent.press(await screen.findByRole('checkbox', { name: /Zoë Rao/ }));
+  await fireEvent.press(await screen.findByRole('checkbox', { name: /Kabir/ }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+
+  expect(await screen.findByRole('heading', { name: 'Kabir, Zoë Rao' })).toBeOnTheScreen();
+});
+
+test('fills the composer from an sms: link without sending', async () => {
+  const phone = await renderWithContacts('/');
+
+  await act(() => phone.intents.deliverComposeIntent({ uri: 'sms:55123?body=JOIN' }));
+
+  expect(await screen.findByDisplayValue('JOIN')).toBeOnTheScreen();
+  expect(phone.telephony.sentMessages).toEqual([]);
+});
+
+test('carries shared text to the chosen recipient', async () => {
+  const phone = await renderWithContacts('/');
+
+  await act(() => phone.intents.deliverComposeIntent({ text: 'Look at this' }));
+  await fireEvent.press(await screen.findByRole('button', { name: /Kabir/ }));
+
+  expect(await screen.findByDisplayValue('Look at this')).toBeOnTheScreen();
+});
