@@ -4,10 +4,10 @@ import { CATEGORIES, type Category } from '../../domain/classification/category'
 import type { Database } from '../schema';
 import { selectThreads } from './list-threads';
 
-export type UnreadCounts = Record<Category, number>;
+type UnreadCounts = Record<Category, number>;
 
 /** The smallest count that a badge shows as "99+". It bounds the rows that a count reads. */
-const MAX_UNREAD_COUNT = 100;
+export const MAX_UNREAD_COUNT = 100;
 
 /** Counts the unread messages outside the archive, up to `MAX_UNREAD_COUNT` for each category. */
 export async function getUnreadCounts(database: Database): Promise<UnreadCounts> {

@@ -1,0 +1,104 @@
+import searchIcon from '@iconify-icons/material-symbols/search-rounded';
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ThreadSubset } from '../../database/threads/list-threads';
+import type { Category } from '../../domain/classification/category';
+import { listInboxTabs } from '../../domain/threads/inbox-tabs';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { useDeviceAccess } from '../data/use-device-access';
+import { ThreadList } from '../thread-list/thread-list';
+import { useThreadList } from '../thread-list/use-thread-list';
+import { TransactionsHeader } from '../transactions/transactions-header';
+import { ContactsBanner, SmsAccessBanner } from './access-banners';
+import { FilterChips } from './filter-chips';
+import { ImportStatus } from './import-status';
+import { InboxEmptyState } from './inbox-empty-state';
+import { InboxMenu } from './inbox-menu';
+import { NEW_MESSAGE_BUTTON_INSET, NewMessageButton } from './new-message-button';
+import { TabBar } from './tab-bar';
+import { useSavedScrollOffset } from './use-saved-scroll-offset';
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { permissions } = useDeviceAccess();
+  const [tabName, setTabName] = useState<Category>('people');
+  const [subset, setSubset] = useState<ThreadSubset>('all');
+  const tabs = listInboxTabs({ canReadContacts: permissions.contacts === 'granted' });
+  const tab = tabs.find(({ name }) => name === tabName) ?? tabs[0];
+  const listState = useThreadList({ categories: tab.categories, location: 'inbox', subset });
+  const listKey = `${tab.name}:${subset}`;
+  const scrollProps = useSavedScrollOffset(listKey);
+  const isTabEmpty = subset === 'all' && listState.query.data?.length === 0;
+
+  function selectTab(name: Category): void {
+    setTabName(name);
+    setSubset('all');
+  }
+
+  return (
+    <Screen
+      title={tab.name === 'people' ? t('common.appName') : t(`common.categories.${tab.name}`)}
+      navigation={null}
+      actions={
+        <>
+          <IconButton
+            icon={searchIcon}
+            label={t('common.search')}
+            onPress={() => router.navigate('/search')}
+          />
+          <InboxMenu tab={tab} />
+        </>
+      }
+      header={listState.selectionBar}
+      hasBottomInset={false}
+    >
+      <SmsAccessBanner style={styles.banner} />
+      <ImportStatus style={styles.banner} />
+      {tab.name !== 'transactions' && (
+        <FilterChips subset={subset} isTabEmpty={isTabEmpty} onChange={setSubset} />
+      )}
+      <View style={styles.listArea}>
+        <ThreadList
+          key={listKey}
+          state={listState}
+          header={renderListHeader(tab.name)}
+          emptyState={
+            <InboxEmptyState
+              category={tab.name}
+              subset={subset}
+              onShowAll={() => setSubset('all')}
+            />
+          }
+          paddingBottom={NEW_MESSAGE_BUTTON_INSET}
+          {...scrollProps}
+        />
+        {listState.selectedThreads.length === 0 && (
+          <NewMessageButton hasLabel={tab.name === 'people'} />
+        )}
+      </View>
+      <TabBar tabs={tabs} selectedName={tab.name} onSelect={selectTab} />
+      {listState.overlay}
+    </Screen>
+  );
+}
+
+function renderListHeader(tabName: Category): ReactElement | undefined {
+  switch (tabName) {
+    case 'people':
+      return <ContactsBanner style={styles.listBanner} />;
+    case 'transactions':
+      return <TransactionsHeader />;
+    default:
+      return undefined;
+  }
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: 16, marginTop: 16 },
+  listBanner: { marginHorizontal: 16, marginVertical: 6 },
+  listArea: { flex: 1 },
+});

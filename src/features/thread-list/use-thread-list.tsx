@@ -1,0 +1,48 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import type { ThreadFilter, ThreadSummary } from '../../database/threads/list-threads';
+import type { Thread } from '../../domain/threads/thread';
+import { useThreadActions } from '../thread-actions/use-thread-actions';
+import { SelectionBar } from './selection-bar';
+import type { RowActions } from './thread-row';
+import { ThreadSheet } from './thread-sheet';
+import { useSelection } from './use-selection';
+import { useThreadPages } from './use-thread-pages';
+
+export type ThreadListState = {
+  query: UseInfiniteQueryResult<ThreadSummary[]>;
+  selectedThreads: Thread[];
+  rowActions: RowActions;
+  /** The screen's `header` while threads are selected, otherwise undefined. */
+  selectionBar: ReactNode;
+  /** The open sheet or confirmation, which the screen must render. */
+  overlay: ReactNode;
+};
+
+/** Holds what a screen shares with its `ThreadList`. */
+export function useThreadList(filter: ThreadFilter): ThreadListState {
+  const query = useThreadPages(filter);
+  const threads = query.data?.map(({ thread }) => thread) ?? [];
+  const { selectedThreads, toggleSelection, clearSelection } = useSelection(threads);
+  const { actions, dialog } = useThreadActions();
+  const [sheetThread, setSheetThread] = useState<Thread | null>(null);
+  const rowActions = useMemo(
+    () => ({ ...actions, toggleSelection, openSheet: setSheetThread }),
+    [actions, toggleSelection],
+  );
+
+  const selectionBar =
+    selectedThreads.length === 0 ? undefined : (
+      <SelectionBar threads={selectedThreads} actions={actions} onClear={clearSelection} />
+    );
+  const sheet = sheetThread && (
+    <ThreadSheet
+      thread={sheetThread}
+      actions={actions}
+      onSelect={() => toggleSelection(sheetThread)}
+      onDismiss={() => setSheetThread(null)}
+    />
+  );
+  return { query, selectedThreads, rowActions, selectionBar, overlay: sheet ?? dialog };
+}
