@@ -1,0 +1,31 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { contentFilesModule } from '../../modules/sharing/content-files-module';
+import type { Documents } from '../services/documents';
+
+export const documents: Documents = {
+  pickDocument: async (contentTypes) => {
+    const { assets } = await getDocumentAsync({ type: contentTypes, copyToCacheDirectory: false });
+    const asset = assets?.[0];
+    if (asset === undefined) {
+      return null;
+    }
+    return {
+      uri: asset.uri,
+      contentType: asset.mimeType ?? 'application/octet-stream',
+      fileName: asset.name,
+      sizeBytes: asset.size ?? new File(asset.uri).size,
+    };
+  },
+  saveDocument: async ({ uri, contentType, fileName }) => {
+    const documentUri = await contentFilesModule.createDocument(fileName, contentType);
+    if (documentUri === null) {
+      return 'cancelled';
+    }
+    await contentFilesModule.copyContent(uri, documentUri);
+    return 'saved';
+  },
+  shareFile: (uri, contentType) => shareAsync(uri, { mimeType: contentType }),
+};

@@ -1,0 +1,27 @@
+import { AppRegistry } from 'react-native';
+
+import { registerBackgroundTask } from './register-background-task';
+
+function startRegisteredTask(runTask) {
+  const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+  registerBackgroundTask(runTask);
+  const [, createTask] = registerHeadlessTask.mock.lastCall;
+  return createTask()({});
+}
+
+test('finishes only after the task', async () => {
+  let isComplete = false;
+
+  await startRegisteredTask(async () => {
+    await new Promise((resolve) => setTimeout(resolve));
+    isComplete = true;
+  });
+
+  expect(isComplete).toBe(true);
+});
+
+test('finishes when the task rejects', async () => {
+  await expect(
+    startRegisteredTask(() => Promise.reject(new Error('Disk full'))),
+  ).resolves.toBeUndefined();
+});
