@@ -1,0 +1,21 @@
+// First, because it installs the globals that Hermes lacks, such as URL and structuredClone.
+import 'expo';
+
+import { createMessagingServices } from './src/device/create-messaging-services';
+import { deferAppRegistration } from './src/device/defer-app-registration';
+import { registerBackgroundTask } from './src/device/register-background-task';
+import { createServicesLoader, type PlatformServices } from './src/services/services';
+import { runBackgroundTask } from './src/use-cases/events/run-background-task';
+
+const platformServices: PlatformServices = {
+  ...createMessagingServices(),
+};
+const loadServices = createServicesLoader(platformServices);
+
+registerBackgroundTask(async () => runBackgroundTask(await loadServices()));
+
+deferAppRegistration(() => {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- import() is not synchronous.
+  const { registerApp } = require('./src/register-app') as typeof import('./src/register-app');
+  registerApp(loadServices);
+});
