@@ -13,6 +13,7 @@ import { useThreadPages } from './use-thread-pages';
 export type ThreadListState = {
   query: UseInfiniteQueryResult<ThreadSummary[]>;
   selectedThreads: Thread[];
+  clearSelection(): void;
   rowActions: RowActions;
   /** The screen's `header` while threads are selected, otherwise undefined. */
   selectionBar: ReactNode;
@@ -44,5 +45,12 @@ export function useThreadList(filter: ThreadFilter): ThreadListState {
       onDismiss={() => setSheetThread(null)}
     />
   );
-  return { query, selectedThreads, rowActions, selectionBar, overlay: sheet ?? dialog };
+  return {
+    query,
+    selectedThreads,
+    clearSelection,
+    rowActions,
+    selectionBar,
+    overlay: sheet ?? dialog,
+  };
 }
