@@ -65,6 +65,6 @@ export function parseBill(
     amountMinor: amount.amountMinor,
     currency,
     dueDate,
-    accountSuffix: findAccounts(terms).find(({ suffix }) => suffix !== null)?.suffix ?? null,
+    accountSuffix: findAccounts(terms, 0)[0]?.suffix ?? null,
   };
 }

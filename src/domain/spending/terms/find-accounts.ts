@@ -41,8 +41,11 @@ const SIDES_BY_TAG = new Map<Tag, Account['side']>([
   ['in', 'destination'],
 ]);
 
-/** Returns the accounts in the order in which the message mentions them. */
-export function findAccounts(terms: Terms): Account[] {
+/**
+ * Returns the accounts in the order in which the message mentions them. From `footerIndex` on, an
+ * account without digits is skipped, because it is advice such as "Keep your card safe".
+ */
+export function findAccounts(terms: Terms, footerIndex: number): Account[] {
   const { tags } = terms;
   const accounts: Account[] = [];
   terms.accountIndexes.forEach((index) => {
@@ -50,7 +53,10 @@ export function findAccounts(terms: Terms): Account[] {
     if (!ACCOUNT_TAGS.has(tags[index - 1]!) && tags[index + 1] !== 'bank') {
       const nextTag = tags[index + 1]!;
       const nounIndex = nextTag !== 'account' && ACCOUNT_TAGS.has(nextTag) ? index + 1 : index;
-      accounts.push(readAccount(terms, index, tags[nounIndex]!, readSuffix(terms, nounIndex)));
+      const suffix = readSuffix(terms, nounIndex);
+      if (suffix !== null || index < footerIndex) {
+        accounts.push(readAccount(terms, index, tags[nounIndex]!, suffix));
+      }
     }
   });
 

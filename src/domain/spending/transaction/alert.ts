@@ -1,6 +1,7 @@
 import type { Account } from '../terms/find-accounts';
 import type { Amount } from '../terms/mark-amounts';
-import { type Tag, type TermRange, type Terms } from '../terms/terms';
+import { NOUN_TAGS } from '../terms/tag-groups';
+import { findNextIndex, type Tag, type TermRange, type Terms } from '../terms/terms';
 import type { Name } from './mark-names';
 
 export type Direction = 'debit' | 'credit';
@@ -21,6 +22,15 @@ export type Alert = {
 };
 
 const COUNTERPARTY_INTRODUCER_TAGS: Tag[] = ['at', 'to', 'from', 'with', 'atSign', 'nameLabel'];
+const FEE_LABEL_TAGS = new Set<Tag>([...NOUN_TAGS, 'stop', 'amount']);
+const FEE_MODIFIER_TAGS = new Set<Tag>([
+  'word',
+  'dash',
+  'cash',
+  'failure',
+  'transaction',
+  'credit',
+]);
 
 export function isInSentence({ sentence }: Alert, index: number): boolean {
   return index >= sentence.startIndex && index < sentence.endIndex;
@@ -59,4 +69,14 @@ export function isReversal({ messageTags: tags }: Alert): boolean {
   return (
     verbIndex !== -1 && tags.lastIndexOf('future', verbIndex) < tags.lastIndexOf('stop', verbIndex)
   );
+}
+
+/** True when the amount itself is a fee, as in "late fee of $29" and "$35 overdraft fee". */
+export function isFee({ messageTags: tags, sentenceTags, amount }: Alert): boolean {
+  if (!sentenceTags.includes('fee')) {
+    return false;
+  }
+  const labelTag = tags.slice(0, amount.startIndex).findLast((tag) => FEE_LABEL_TAGS.has(tag));
+  const nextIndex = findNextIndex(tags, amount.endIndex - 1, FEE_MODIFIER_TAGS);
+  return labelTag === 'fee' || (tags[nextIndex] === 'fee' && tags[nextIndex + 1] !== 'amount');
 }

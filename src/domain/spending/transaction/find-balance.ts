@@ -28,6 +28,9 @@ function isNegative(terms: Terms, { startIndex, endIndex, currency }: Amount): b
   if (tags[endIndex] === 'debit' || tags[endIndex] === 'debited') {
     return getFirstToken(terms, endIndex).startsWith('dr');
   }
+  if (getFirstToken(terms, startIndex - 2) === 'overdrawn') {
+    return true;
+  }
   const hasLeadingSign =
     currency === 'USD' && tags[startIndex - 1] === 'dash' && isAttached(terms, startIndex);
   return (

@@ -25,9 +25,10 @@ const WEAK_INTRODUCERS: Record<Direction, Tag[]> = {
   debit: ['with', 'on', 'by', 'from', 'for'],
   credit: ['at', 'of', 'towards', 'for', 'on', 'to'],
 };
+/** The name precedes these verbs, and Hindi's postpositions. */
 const SUBJECT_VERBS: Record<Direction, Tag[]> = {
-  debit: ['credited', 'received', 'debited'],
-  credit: ['paidYou', 'paid', 'reversed'],
+  debit: ['toPostposition', 'credited', 'received', 'debited'],
+  credit: ['fromPostposition', 'paidYou', 'paid', 'reversed'],
 };
 const SUBJECT_TAGS = new Set<Tag>([
   'word',

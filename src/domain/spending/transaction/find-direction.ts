@@ -1,29 +1,50 @@
-import { isCard, type Account } from '../terms/find-accounts';
-import { findNextIndex, type Tag } from '../terms/terms';
+import { isCard } from '../terms/find-accounts';
+import { type Tag } from '../terms/terms';
 import { CAVEATS } from '../terms/lexicon';
 import { VERB_TAGS } from '../terms/tag-groups';
 import {
   hasCounterparty,
   hasIdentifier,
   hasName,
+  isFee,
   isReversal,
   type Alert,
   type Direction,
 } from './alert';
+import { resolveTwoVerbs } from './resolve-two-verbs';
 
-const MAX_OBJECT_DISTANCE = 8;
 const CARD_AMOUNT_FOLLOWER_TAGS = new Set<Tag>(['on', 'word']);
-const OBJECT_FILLER_TAGS = new Set<Tag>(['amount', 'with', 'for', 'by', 'on', 'date', 'colon']);
 
 /** Returns the direction for the user's own account, or null when the message states none. */
 export function findDirection(alert: Alert): Direction | null {
   if (isReversal(alert)) {
     return 'credit';
   }
+  if (alert.verbTag !== 'debited' && isCharge(alert)) {
+    return 'debit';
+  }
   if (alert.verbTag !== null) {
     return getVerbDirection(alert, alert.verbTag);
   }
   return getNounDirection(alert, alert.sentenceTags) ?? getHeadingDirection(alert);
+}
+
+/** A fee, or a card's interest, is a debit even when it is "added to" the account. */
+function isCharge(alert: Alert): boolean {
+  const { terms, accounts, sentenceTags, verbTag } = alert;
+  const isCardInterest =
+    sentenceTags.includes('income') && terms.tokens.includes('interest') && accounts.some(isCard);
+  if (!isCardInterest && !isFee(alert)) {
+    return false;
+  }
+  const isGivenBack =
+    verbTag === 'received' || sentenceTags.includes('refund') || terms.tokens.includes('credited');
+  return (
+    !isGivenBack &&
+    (hasIdentifier(alert) ||
+      (accounts.length > 0 && verbTag !== null) ||
+      sentenceTags.includes('completed'))
+  );
 }
 
 /** For an amount in a sentence of its own: "A deposit posted to account 77. Amount: $9." */
@@ -80,7 +101,7 @@ function getNounDirection(alert: Alert, tags: Tag[]): Direction | null {
   ) {
     return 'credit';
   }
-  if (tags.includes('cash') || (tags.includes('fee') && isCompleted)) {
+  if (tags.includes('cash')) {
     return 'debit';
   }
   return impliesPayment(alert, tags) ? getPrepositionDirection(alert, tags) : null;
@@ -109,7 +130,7 @@ function impliesPayment(alert: Alert, tags: Tag[]): boolean {
   if (tags.includes('mandate') || tags.includes('instalment')) {
     return isCompleted;
   }
-  if (tags.includes('loan') || tags.includes('order')) {
+  if (tags.includes('loan') || (tags.includes('order') && accounts.length === 0)) {
     return false;
   }
   // Offers and limits are round amounts, so one with cents on a card is a purchase.
@@ -123,7 +144,11 @@ function impliesPayment(alert: Alert, tags: Tag[]): boolean {
   if (hasCounterparty(alert)) {
     return isConfirmed && (accounts.length > 0 || messageTags.includes('channel'));
   }
-  return isCompleted && (tags.includes('channel') || accounts.some(isCard));
+  return (
+    isCompleted &&
+    (tags.includes('channel') ||
+      accounts.some((account) => isCard(account) || account.side === 'source'))
+  );
 }
 
 /** A transaction that "posted to" an account is a debit, unless it has a payer or lands "in" it. */
@@ -146,57 +171,20 @@ function isUserDestination(alert: Alert): boolean {
   if (destination === undefined) {
     return sentenceTags.includes('refund') || sentenceTags.includes('toYou');
   }
-  return destination.isOwned || sentenceTags.includes('income') || hasName(alert, 'from');
+  return (
+    destination.isOwned ||
+    sentenceTags.includes('income') ||
+    hasName(alert, 'from') ||
+    hasPayerSubject(alert)
+  );
 }
 
-/** With both "debited" and "credited", the verb of the user's account wins, or else the first. */
-function resolveTwoVerbs(alert: Alert): Direction {
-  const { messageTags, sentence } = alert;
-  const debitedIndex = messageTags.indexOf('debited', sentence.startIndex);
-  const creditedIndex = messageTags.indexOf('credited', sentence.startIndex);
-  const debitScore = scoreVerb(alert, debitedIndex, creditedIndex);
-  const creditScore = scoreVerb(alert, creditedIndex, debitedIndex);
-  if (debitScore === creditScore) {
-    return debitedIndex < creditedIndex ? 'debit' : 'credit';
-  }
-  return debitScore > creditScore ? 'debit' : 'credit';
-}
-
-/** Scores how certainly the verb at `verbIndex` is about the user's account. */
-function scoreVerb(alert: Alert, verbIndex: number, otherVerbIndex: number): number {
-  const { messageTags, amount } = alert;
-  const isBalanceSign = messageTags[verbIndex - 1] === 'amount' && verbIndex !== amount.endIndex;
-  if (isBalanceSign) {
-    return -1;
-  }
-  const account = findVerbAccount(alert, verbIndex, otherVerbIndex);
-  if (account?.isOwned) {
-    return 2;
-  }
-  return account === undefined || account.suffix === null ? 0 : 1;
-}
-
-/** Returns the object of "debited from A/c", or else the subject of "A/c is debited". */
-function findVerbAccount(
-  { messageTags, accounts }: Alert,
-  verbIndex: number,
-  otherVerbIndex: number,
-): Account | undefined {
-  const prepositionIndex = findNextIndex(messageTags, verbIndex, OBJECT_FILLER_TAGS);
-  const prepositionTag = messageTags[prepositionIndex];
-  const hasObject =
-    messageTags[verbIndex] === 'debited'
-      ? prepositionTag === 'from'
-      : prepositionTag === 'to' || prepositionTag === 'in';
-  if (hasObject || prepositionTag === 'account') {
-    return accounts.find(
-      ({ index }) => index >= prepositionIndex && index <= prepositionIndex + MAX_OBJECT_DISTANCE,
-    );
-  }
-  const subject = accounts.findLast(({ index }) => index < verbIndex);
-  const belongsToOtherVerb =
-    subject !== undefined &&
-    otherVerbIndex < verbIndex &&
-    (subject.index < otherVerbIndex || subject.side !== null);
-  return belongsToOtherVerb ? undefined : subject;
+/** True for "GEETA has sent Rs 800". */
+function hasPayerSubject({ messageTags: tags, verbIndex }: Alert): boolean {
+  return (
+    verbIndex !== null &&
+    tags[verbIndex - 2] === 'word' &&
+    tags[verbIndex - 1] === 'auxiliary' &&
+    tags[verbIndex + 1] === 'amount'
+  );
 }

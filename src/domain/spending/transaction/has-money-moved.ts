@@ -5,6 +5,7 @@ import {
   hasCounterparty,
   hasIdentifier,
   hasName,
+  isFee,
   isInSentence,
   isReversal,
   type Alert,
@@ -125,7 +126,12 @@ function isPurchase(alert: Alert): boolean {
 function isFuture(alert: Alert, index: number): boolean {
   const { terms, sentence, sentenceTags, messageTags, verbIndex } = alert;
   // "Refund processed, and will reach you in 3 days" has not arrived.
-  if (verbIndex === null && sentenceTags.includes('refund') && !isPurchase(alert)) {
+  if (
+    verbIndex === null &&
+    sentenceTags.includes('refund') &&
+    !isPurchase(alert) &&
+    !messageTags.includes('bill')
+  ) {
     return true;
   }
   const isFirstName = getRangeText(terms, { startIndex: index, endIndex: index + 1 }) === 'Will';
@@ -143,6 +149,10 @@ function isFuture(alert: Alert, index: number): boolean {
 function isNegation(alert: Alert, index: number): boolean {
   const { messageTags } = alert;
   const negatedTag = messageTags[findNextIndex(messageTags, index, NEGATION_FILLER_TAGS)]!;
+  // The negation in "a fee was charged as the bill was not paid" gives the fee's reason.
+  if (isFee(alert) && (index > (alert.verbIndex ?? Infinity) || index < alert.amount.startIndex)) {
+    return false;
+  }
   const negatesMovement = VERB_TAGS.has(negatedTag) || negatedTag === 'completed';
   return isNearAmount(alert, index)
     ? negatesMovement || !isAsserted(alert)
@@ -152,13 +162,18 @@ function isNegation(alert: Alert, index: number): boolean {
 /** The refund of a failed payment and the fee for one are money that moved. */
 function isFailure(alert: Alert, index: number): boolean {
   const { terms, sentenceTags, verbTag, verbIndex } = alert;
-  const isFee =
-    sentenceTags.includes('fee') && (verbTag === 'debited' || sentenceTags.includes('completed'));
   // A cheque that was "deposited" can still bounce.
   const isCredited = verbIndex !== null && getFirstToken(terms, verbIndex) === 'credited';
   const isRefund =
     sentenceTags.includes('refund') && isAsserted(alert) && alert.accounts.length > 0;
-  return isAboutPayment(alert, index) && !isFee && !isCredited && !isRefund && !isReversal(alert);
+  return (
+    isAboutPayment(alert, index) &&
+    !isFee(alert) &&
+    !(verbTag === 'debited' && sentenceTags.includes('fee')) &&
+    !isCredited &&
+    !isRefund &&
+    !isReversal(alert)
+  );
 }
 
 /** False in general advice after the alert, such as "Report suspicious activity". */

@@ -1,0 +1,69 @@
+import { getAmountRole } from '../terms/get-amount-role';
+import type { Amount } from '../terms/mark-amounts';
+import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
+import { findNextIndex, findSentence, type Tag, type Terms } from '../terms/terms';
+
+/** Returns the first amount that has no other role, unless the amount after it supersedes it. */
+export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount | null {
+  let index = 0;
+  while (index < amounts.length && !isCandidate(terms, amounts[index]!)) {
+    index++;
+  }
+  const amount = amounts[index];
+  if (amount === undefined) {
+    return isPaidDue(terms, amounts[0]!) ? amounts[0]! : null;
+  }
+  const nextAmount = amounts[index + 1];
+  return nextAmount !== undefined &&
+    isSuperseded(terms.tags, amount, nextAmount) &&
+    isCandidate(terms, nextAmount)
+    ? nextAmount
+    : amount;
+}
+
+function isCandidate(terms: Terms, amount: Amount): boolean {
+  return amount.amountMinor > 0 && getAmountRole(terms, amount) === 'transaction';
+}
+
+function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean {
+  const isSameSentence = tags.indexOf('stop', amount.endIndex) > nextAmount.startIndex;
+  if (
+    amount.currency === 'foreignCurrency' ||
+    (amount.currency === 'USD' && nextAmount.currency === 'INR')
+  ) {
+    // "EUR 42 (billed as INR 3,918)".
+    const tagsBetween = tags.slice(amount.endIndex, nextAmount.endIndex + 1);
+    const isEquivalent =
+      isSameSentence || tagsBetween.includes('amountLabel') || tagsBetween.includes('debited');
+    return isEquivalent && !tagsBetween.includes('fee');
+  }
+  if (!isSameSentence) {
+    return false;
+  }
+  const precedingTags = tags.slice(
+    tags.lastIndexOf('stop', amount.startIndex),
+    nextAmount.startIndex,
+  );
+  if (precedingTags.some((tag) => VERB_TAGS.has(tag) || tag === 'completed')) {
+    return false;
+  }
+  const afterIndex = precedingTags.indexOf('after');
+  if (afterIndex !== -1) {
+    // "You have $140 left after a $20 purchase".
+    return !precedingTags.slice(0, afterIndex).some((tag) => NOUN_TAGS.has(tag));
+  }
+  // "For your order of Rs 900, a refund of Rs 300" and "..., Rs 300 was refunded".
+  const verbTag = tags[findNextIndex(tags, nextAmount.endIndex - 1, AUXILIARY_TAGS)];
+  return verbTag === 'reversed' || tags.indexOf('refund') === nextAmount.startIndex - 2;
+}
+
+/** True for "Your bill of Rs 1,486 due on 18 June was paid from A/c". */
+function isPaidDue(terms: Terms, amount: Amount): boolean {
+  const { startIndex, endIndex } = findSentence(terms.tags, amount.startIndex);
+  const tags = terms.tags.slice(startIndex, endIndex);
+  if (!tags.includes('debited') && !(tags.includes('paid') && tags.includes('from'))) {
+    return false;
+  }
+  const role = getAmountRole(terms, amount);
+  return amount.amountMinor > 0 && (role === 'due' || role === 'minimum');
+}
