@@ -78,7 +78,7 @@ async function receivePhoto(
 }
 
 async function receiveReaction({ mmsTransport }: FakePhone, from: string): Promise<void> {
-  const body = `Loved “${PHOTO_CAPTION}”`;
+  const body = `Reacted 😍 to “${PHOTO_CAPTION}”`;
   await mmsTransport.receiveMms({ from, otherRecipients: listOtherMembers(from), body });
 }
 
