@@ -15,6 +15,7 @@ const LABEL_TAGS = new Set<Tag>([
   ...VERB_TAGS,
   ...NOUN_TAGS,
   'threshold',
+  'after',
   'stop',
   'amount',
 ]);
@@ -59,9 +60,15 @@ function getPrecedingRole(tags: Tag[], amountIndex: number): AmountRole | null {
   }
 }
 
-/** Reads "$10.12 bal", "$25 alert limit" and "$41 is due". */
+/** Reads "$10.12 bal", "$25 alert limit", "$41 is due" and "$80 of your $100 limit". */
 function getFollowingRole(tags: Tag[], nextIndex: number): AmountRole | null {
-  const labelIndex = tags[nextIndex] === 'word' ? nextIndex + 1 : nextIndex;
+  const isShareOfLimit =
+    tags[nextIndex] === 'your' && tags[nextIndex + 1] === 'amount' && tags.includes('limit');
+  if (isShareOfLimit) {
+    return 'limit';
+  }
+  const labelIndex =
+    tags[nextIndex] === 'word' || tags[nextIndex] === 'your' ? nextIndex + 1 : nextIndex;
   const tag = tags[labelIndex]!;
   if (!ROLE_TAGS.has(tag)) {
     return null;

@@ -79,8 +79,10 @@ export function isOwnAccountTransfer(alert: Alert): boolean {
     );
   }
   const source = accounts.find(({ side }) => side === 'source');
-  const areNamedAccounts = source?.tag === 'namedAccount' && destination.tag === 'namedAccount';
-  return (
-    areNamedAccounts || (destination.isOwned && (source?.isOwned === true || verbTag === 'youPaid'))
-  );
+  const isSourceOwned =
+    source !== undefined &&
+    (source.isOwned || alert.terms.lowerCaseText.includes('to your linked'));
+  const areNamedAccounts =
+    accounts.length > 1 && accounts.every(({ tag }) => tag === 'namedAccount');
+  return areNamedAccounts || (destination.isOwned && (isSourceOwned || verbTag === 'youPaid'));
 }

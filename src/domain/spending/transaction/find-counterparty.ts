@@ -1,16 +1,15 @@
 import { ACCOUNT_TAGS, AUXILIARY_TAGS } from '../terms/tag-groups';
 import {
-  endsInUpperCase,
   findPreviousIndex,
   getFirstToken,
   getRangeText,
-  isCapitalized,
   type Tag,
   type TermRange,
   type Terms,
 } from '../terms/terms';
 import { findNarrationName } from './find-narration-name';
-import { findNameEndIndex, type Name } from './mark-names';
+import { findUnlabelledName } from './find-unlabelled-name';
+import type { Name } from './mark-names';
 import { isInSentence, type Alert, type Direction } from './alert';
 
 const POSSESSIVE_PATTERN = /['’]s$/;
@@ -50,7 +49,6 @@ const SUBJECT_TAGS = new Set<Tag>([
   'future',
   'mask',
 ]);
-const FIELD_BOUNDARY_TAGS = new Set<Tag>(['lineBreak', 'separator', 'stop', 'dash']);
 
 /** Returns the payee of a debit or the payer of a credit, as the message writes it. */
 export function findCounterparty(alert: Alert, direction: Direction): string | null {
@@ -136,38 +134,4 @@ function readSubject(terms: Terms, verbIndex: number): TermRange | null {
     startIndex++;
   }
   return startIndex < endIndex ? { startIndex, endIndex } : null;
-}
-
-/** Reads a UPI address anywhere, or a name that follows the amount or fills a line or a field. */
-function findUnlabelledName({ terms, sentence, amount }: Alert): TermRange | null {
-  const { tags } = terms;
-  const addressIndex = tags.indexOf('upiAddress');
-  if (addressIndex !== -1) {
-    return { startIndex: addressIndex, endIndex: addressIndex + 1 };
-  }
-  if (tags[amount.endIndex] === 'word' && endsInUpperCase(terms, amount.endIndex)) {
-    return { startIndex: amount.endIndex, endIndex: findNameEndIndex(terms, amount.endIndex) };
-  }
-  // The first field of a message is its sender's name or a heading.
-  let startIndex = tags.indexOf('word', Math.max(2, sentence.startIndex));
-  while (startIndex !== -1 && startIndex < sentence.endIndex) {
-    if (startsNameField(terms, startIndex)) {
-      const endIndex = findNameEndIndex(terms, startIndex);
-      const isSignature =
-        tags[endIndex - 1] === 'bank' ||
-        (tags[startIndex - 1] === 'dash' && endIndex === tags.length - 1);
-      if (FIELD_BOUNDARY_TAGS.has(tags[endIndex]!) && !isSignature) {
-        return { startIndex, endIndex };
-      }
-    }
-    startIndex = tags.indexOf('word', startIndex + 1);
-  }
-  return null;
-}
-
-function startsNameField(terms: Terms, index: number): boolean {
-  const previousTag = terms.tags[index - 1]!;
-  return previousTag === 'lineBreak'
-    ? isCapitalized(terms, index)
-    : FIELD_BOUNDARY_TAGS.has(previousTag) && endsInUpperCase(terms, index);
 }

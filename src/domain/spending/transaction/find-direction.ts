@@ -95,10 +95,7 @@ function getNounDirection(alert: Alert, tags: Tag[]): Direction | null {
   if (explicitTag !== undefined) {
     return explicitTag;
   }
-  if (
-    tags.includes('income') &&
-    (isCompleted || hasName(alert, 'from') || isUserDestination(alert))
-  ) {
+  if (tags.includes('income') && !tags.includes('loan')) {
     return 'credit';
   }
   if (tags.includes('cash')) {
@@ -153,11 +150,17 @@ function impliesPayment(alert: Alert, tags: Tag[]): boolean {
 
 /** A transaction that "posted to" an account is a debit, unless it has a payer or lands "in" it. */
 function getPrepositionDirection(alert: Alert, tags: Tag[]): Direction {
-  if (alert.accounts.length === 0) {
-    return hasName(alert, 'from') && !hasName(alert, 'to') ? 'credit' : 'debit';
+  const { accounts } = alert;
+  if (hasName(alert, 'at') || hasName(alert, 'to')) {
+    return 'debit';
   }
-  const isIncoming = isUserDestination(alert) && (tags.includes('from') || tags.includes('in'));
-  return isIncoming && !hasName(alert, 'at') ? 'credit' : 'debit';
+  if (hasName(alert, 'from')) {
+    const isCardCharge = accounts.some(isCard) && tags.includes('transaction');
+    return isCardCharge || accounts.some(({ side }) => side === 'source') ? 'debit' : 'credit';
+  }
+  return isUserDestination(alert) && (tags.includes('from') || tags.includes('in'))
+    ? 'credit'
+    : 'debit';
 }
 
 /** "Paid", "sent" and "transferred" are credits when the user's account is the destination. */
@@ -169,7 +172,10 @@ function isUserDestination(alert: Alert): boolean {
     return !source.isOwned && destination?.isOwned === true;
   }
   if (destination === undefined) {
-    return sentenceTags.includes('refund') || sentenceTags.includes('toYou');
+    // Hindi puts "in" after the account.
+    const isInAccount =
+      accounts.length === 1 && sentenceTags[sentenceTags.indexOf('paid') - 1] === 'in';
+    return isInAccount || sentenceTags.includes('refund') || sentenceTags.includes('toYou');
   }
   return (
     destination.isOwned ||

@@ -3,6 +3,8 @@ import type { Amount } from '../terms/mark-amounts';
 import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import { findNextIndex, findSentence, type Tag, type Terms } from '../terms/terms';
 
+const MOVEMENT_TAGS = new Set<Tag>([...VERB_TAGS, ...NOUN_TAGS, 'completed', 'name', 'channel']);
+
 /** Returns the first amount that has no other role, unless the amount after it supersedes it. */
 export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount | null {
   let index = 0;
@@ -38,7 +40,10 @@ function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean 
     return isEquivalent && !tagsBetween.includes('fee');
   }
   if (!isSameSentence) {
-    return false;
+    // "$487 available. Latest: $12 purchase".
+    return !tags
+      .slice(0, tags.indexOf('stop', amount.endIndex))
+      .some((tag) => MOVEMENT_TAGS.has(tag));
   }
   const precedingTags = tags.slice(
     tags.lastIndexOf('stop', amount.startIndex),

@@ -1,3 +1,4 @@
+import { isCard } from '../terms/find-accounts';
 import type { CAVEATS } from '../terms/lexicon';
 import { NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import { findNextIndex, findSentence, getFirstToken, getRangeText, type Tag } from '../terms/terms';
@@ -33,6 +34,7 @@ const FOLLOW_UP_TAGS = new Set<Tag>([
   'your',
   'article',
 ]);
+const PAYMENT_TAGS = new Set<Tag>([...NOUN_TAGS, 'amount', 'bill', 'mandate']);
 const FOLLOW_UP_WORDS = new Set([
   'it',
   'this',
@@ -81,7 +83,12 @@ function isNearAmount(alert: Alert, index: number): boolean {
 }
 
 function isOffer(alert: Alert, index: number): boolean {
-  if (!isNearAmount(alert, index)) {
+  const followsStatement =
+    index > alert.amount.startIndex &&
+    (alert.verbIndex === null
+      ? isPurchase(alert) && alert.sentenceTags.includes('completed')
+      : alert.verbIndex < index);
+  if (followsStatement || !isNearAmount(alert, index)) {
     return !hasAlertDetails(alert);
   }
   return (
@@ -93,7 +100,12 @@ function isOffer(alert: Alert, index: number): boolean {
 
 /** "You earned $14" has accrued, and has not been paid. */
 function isReward(alert: Alert, index: number): boolean {
-  return !hasAlertDetails(alert) || (index + 1 === alert.amount.startIndex && !isAsserted(alert));
+  return (
+    !hasAlertDetails(alert) ||
+    (index + 1 === alert.amount.startIndex &&
+      !isAsserted(alert) &&
+      !alert.sentenceTags.includes('income'))
+  );
 }
 
 /** Tells a real alert that also advertises from an advertisement that imitates an alert. */
@@ -139,7 +151,11 @@ function isFuture(alert: Alert, index: number): boolean {
     return false;
   }
   // In "your scheduled payment was sent", the word only describes the payment.
-  if (getFirstToken(terms, index) === 'scheduled' && NOUN_TAGS.has(messageTags[index + 1]!)) {
+  if (
+    getFirstToken(terms, index) === 'scheduled' &&
+    PAYMENT_TAGS.has(messageTags[index + 1]!) &&
+    messageTags[index - 1] !== 'completed'
+  ) {
     return !isAsserted(alert);
   }
   const assertionIndex = verbIndex ?? messageTags.indexOf('completed', sentence.startIndex);
@@ -254,15 +270,14 @@ function isDue(alert: Alert, index: number): boolean {
   return isInSentence(alert, index) && !isAsserted(alert) && !labelsOtherAmount;
 }
 
-/** A card purchase counts while it is pending, because no later alert reports it. */
+/** A card's purchase or refund counts while it is pending, because no later alert reports it. */
 function isInitiated(alert: Alert, index: number): boolean {
-  const isCardPurchase =
-    alert.sentenceTags.includes('debit') &&
-    isPurchase(alert) &&
-    !alert.sentenceTags.includes('refund');
+  const isOnCard = alert.accounts.some(isCard) && (hasName(alert, 'at') || hasName(alert, 'from'));
   const isSuccessfullyStarted =
     alert.messageTags[index - 1] === 'completed' || alert.messageTags[index + 1] === 'completed';
   return (
-    isInSentence(alert, index) && (!isAsserted(alert) || isSuccessfullyStarted) && !isCardPurchase
+    isInSentence(alert, index) &&
+    (!isAsserted(alert) || isSuccessfullyStarted) &&
+    !(isOnCard && getFirstToken(alert.terms, index) !== 'initiated')
   );
 }

@@ -31,7 +31,6 @@ const CAPITALIZED_NAME_TAGS = new Set<Tag>([
   'fee',
   'bill',
   'instalment',
-  'loan',
   'offer',
   'reward',
   'order',
@@ -152,6 +151,12 @@ export function findNameEndIndex(terms: Terms, startIndex: number): number {
 function isNamePart(terms: Terms, index: number, startIndex: number): boolean {
   const { tags } = terms;
   const tag = tags[index]!;
+  if (tag === 'loan' && tags[index - 1] === 'word') {
+    // "ROCKET MORTGAGE" is a lender, and "Home Loan XX12" is an account.
+    return (
+      endsInUpperCase(terms, index) && tags[index + 1] !== 'mask' && tags[index + 1] !== 'number'
+    );
+  }
   if (TERMINATOR_TAGS.has(tag)) {
     // "Dr." before a word is a title and not a debit.
     return (
