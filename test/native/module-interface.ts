@@ -1,5 +1,6 @@
 import ts from 'typescript';
 
+import { findContractType } from './contract-types';
 import { listMatches } from './native-projects';
 
 type Parameter = { isNullable: boolean };
@@ -42,7 +43,7 @@ function parseKotlinParameters(parameterList: string): Parameter[] {
 export function parseTypeScriptModule(source: string): ModuleInterface {
   const file = ts.createSourceFile('module.ts', source, ts.ScriptTarget.Latest, true);
   const [moduleClass] = file.statements.filter(ts.isClassDeclaration);
-  const functions = moduleClass.members.filter(ts.isMethodDeclaration).map((method) => [
+  const functions = moduleClass.members.map(resolveSignature).map((method) => [
     method.name.getText(),
     {
       isAsync: method.type?.getText().startsWith('Promise<'),
@@ -56,6 +57,16 @@ export function parseTypeScriptModule(source: string): ModuleInterface {
     functions: Object.fromEntries(functions),
     events: listEventNames(file, moduleClass).sort(),
   };
+}
+
+/** Follows a member such as `sendSms: Telephony['sendSms']` to the service's method. */
+function resolveSignature(member: ts.ClassElement): ts.SignatureDeclaration {
+  if (ts.isMethodDeclaration(member)) {
+    return member;
+  }
+  const [serviceName] = listMatches(member.getText(), /: (\w+)\[/g);
+  const method = findContractType(serviceName).getProperty(member.name.getText());
+  return method.valueDeclaration as ts.MethodSignature;
 }
 
 /** Reads the type argument of `NativeModule`: a type literal, or an alias of one in `file`. */
