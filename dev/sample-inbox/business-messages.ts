@@ -129,7 +129,11 @@ const US_NOTICES: Row[] = [
     '69877',
     'UPS: Your package 1Z999AA10123456784 has shipped and is scheduled for delivery on {+2}.',
   ],
-  [[3, '07:10'], '456', 'T-Mobile: Your bill of $65.00 is due on {+9}. View it in your account.'],
+  [
+    [3, '07:10'],
+    '266278',
+    'Xfinity: Your internet bill of $65.00 is due on {+9}. View it in your account.',
+  ],
   [[7, '18:22'], '22000', 'G-604218 is your Google verification code.'],
 ];
 

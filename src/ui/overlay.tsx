@@ -1,8 +1,15 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  BackHandler,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 import Animated, {
   FadeOut,
   useAnimatedStyle,
@@ -13,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayRegistration } from './overlay-host';
 import { DURATION_MS } from './theme';
+import { useTheme } from './use-theme';
 
 type Props = {
   children: ReactNode;
@@ -23,15 +31,15 @@ type Props = {
   style: StyleProp<ViewStyle>;
 };
 
-const THEME_WITHOUT_SCRIM = { colors: { backdrop: 'transparent' } };
-
 /** The base of sheets, dialogs and menus. It is visible while it is mounted. */
 export function Overlay({ children, onDismiss, hasScrim = true, style }: Props): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const opacity = useSharedValue(0);
   useOverlayRegistration();
+  useBackPress(onDismiss);
 
   useEffect(() => opacity.set(withTiming(1, { duration: DURATION_MS.short })), [opacity]);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -44,22 +52,29 @@ export function Overlay({ children, onDismiss, hasScrim = true, style }: Props):
     <Portal>
       <Animated.View exiting={FadeOut.duration(DURATION_MS.short)} style={StyleSheet.absoluteFill}>
         <Animated.View style={[styles.layer, { paddingTop: insets.top }, animatedStyle]}>
-          <View style={StyleSheet.absoluteFill}>
-            <Modal
-              visible
-              onDismiss={() => onDismiss()}
-              overlayAccessibilityLabel={t('common.dismiss')}
-              theme={hasScrim ? undefined : THEME_WITHOUT_SCRIM}
-              contentContainerStyle={styles.hidden}
-            >
-              {null}
-            </Modal>
-          </View>
+          <Pressable
+            role="button"
+            aria-label={t('common.dismiss')}
+            onPress={() => onDismiss()}
+            style={[StyleSheet.absoluteFill, hasScrim && { backgroundColor: colors.scrim }]}
+          />
           <View style={[styles.content, style]}>{children}</View>
         </Animated.View>
       </Animated.View>
     </Portal>
   );
+}
+
+/** Subscribes once, because Back goes to the newest subscription, which must be the top overlay's. */
+function useBackPress(onBackPress: () => void): void {
+  const handleBackPress = useEffectEvent(() => {
+    onBackPress();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
 }
 
 const styles = StyleSheet.create({
