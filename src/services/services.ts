@@ -2,6 +2,7 @@ import { atom, createStore } from 'jotai/vanilla';
 
 import { openDatabase } from '../database/open-database';
 import type { Database } from '../database/schema';
+import { getSettings } from '../database/settings';
 import type { MessagingServices } from './messaging-services';
 
 /** What an entry point passes in: real implementations on a phone, fakes in dev/ and tests. */
@@ -23,6 +24,8 @@ export async function openServices(platformServices: PlatformServices): Promise<
   const database = await openDatabase(executeSql, () =>
     store.set(databaseRevisionAtom, (revision) => revision + 1),
   );
+  // A file whose settings are unreadable counts as a failed open, so that it can be rebuilt.
+  await getSettings(database);
   return { ...platformServices, database, store };
 }
 

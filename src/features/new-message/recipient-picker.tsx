@@ -1,9 +1,8 @@
 import numberIcon from '@iconify-icons/material-symbols/dialpad';
 import contactsIcon from '@iconify-icons/material-symbols/person-search-rounded';
-import { LegendList } from '@legendapp/list/react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { parseRecipient } from '../../domain/addresses/parse-recipient';
 import type { Participant } from '../../domain/threads/thread';
@@ -109,14 +108,12 @@ function ContactList({
   }
 
   return (
-    <LegendList
+    <FlatList
       data={optionsQuery.data}
-      extraData={onSelect}
       keyExtractor={({ senderKey }) => senderKey}
       renderItem={({ item }) => renderOption(item)}
       ListHeaderComponent={<ListCaption title={t('newMessage.contacts')} />}
       keyboardShouldPersistTaps="handled"
-      recycleItems
       style={styles.list}
     />
   );

@@ -1,9 +1,8 @@
 import emptyIcon from '@iconify-icons/material-symbols/search-off-rounded';
-import { LegendList } from '@legendapp/list/react-native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { listSearchHits, SEARCH_PAGE_SIZE } from '../../database/search/list-search-hits';
 import type { SearchFilter } from '../../database/search/search-messages';
@@ -65,7 +64,7 @@ export function SearchResults({ filter, emptyAction }: Props): ReactNode {
     ? t('search.manyHits')
     : t('search.hitCount', { count: hits.length });
   return (
-    <LegendList
+    <FlatList
       key={JSON.stringify(shownFilter)}
       data={hits}
       keyExtractor={({ message }) => String(message.id)}
@@ -82,7 +81,6 @@ export function SearchResults({ filter, emptyAction }: Props): ReactNode {
       onEndReached={() => searchQuery.fetchNextPage()}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      recycleItems
       style={styles.list}
     />
   );

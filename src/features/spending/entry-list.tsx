@@ -18,6 +18,8 @@ type Props = { entries: LedgerEntry[]; header: ReactElement };
 
 type RowProps = { entry: LedgerEntry; isFirstOfDay: boolean };
 
+const ROW_HEIGHT = 60;
+
 /** Lists `entries` under their days, below a `header` that scrolls with them. */
 export function EntryList({ entries, header }: Props): ReactNode {
   const insets = useSafeAreaInsets();
@@ -31,6 +33,7 @@ export function EntryList({ entries, header }: Props): ReactNode {
       keyExtractor={({ entry }) => String(entry.messageId)}
       renderItem={({ item }) => <EntryRow {...item} />}
       ListHeaderComponent={header}
+      estimatedItemSize={ROW_HEIGHT}
       recycleItems
       style={styles.list}
       contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
