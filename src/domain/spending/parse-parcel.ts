@@ -56,7 +56,7 @@ function getParcelState(tags: ParcelTag[]): ParcelState | null {
   if (
     !isAboutParcel ||
     tags.includes('otherService') ||
-    tags.find((tag) => tag !== 'clauseEnd') === 'refund'
+    tags.find((tag) => tag !== 'clauseEnd' && tag !== 'parcel') === 'otherTopic'
   ) {
     return null;
   }

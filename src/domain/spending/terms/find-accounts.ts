@@ -89,7 +89,8 @@ function readSuffix(terms: Terms, nounIndex: number): string | null {
   if (tags[index] !== 'number') {
     return null;
   }
-  const digits = getFirstToken(terms, findLastDigitsIndex(terms, index));
+  const hasDigitGroups = DIGIT_GROUP_SEPARATOR_TAGS.has(tags[index + 1]!);
+  const digits = getFirstToken(terms, hasDigitGroups ? findLastDigitsIndex(terms, index) : index);
   if (digits.length < MIN_SUFFIX_LENGTH || digits.includes('.') || digits.includes(',')) {
     return null;
   }
@@ -108,4 +109,8 @@ function findLastDigitsIndex(terms: Terms, index: number): number {
 
 export function isCard({ tag }: Account): boolean {
   return tag === 'card' || tag === 'creditCard' || tag === 'debitCard';
+}
+
+export function hasSuffix({ suffix }: Account): boolean {
+  return suffix !== null;
 }

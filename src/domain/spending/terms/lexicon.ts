@@ -246,7 +246,7 @@ export const CAVEATS = {
     monthly update, recap, in spending, mini stmt, last deposit, last debit, last credit,
     last payment, last withdrawal, pending transactions, you've reached, you have reached,
     in january, in february, in march, in april, in may, in june, in july, in august, in september,
-    in october, in november, in december`,
+    in october, in november, in december, yesterday you, today you`,
 };
 
 /** The vocabulary of bank alerts: comma-separated phrases by tag. The longest phrase wins. */

@@ -68,7 +68,8 @@ function readAmount(terms: Terms, numberIndex: number): Amount | null {
     return null;
   }
 
-  const digits = getFirstToken(terms, numberIndex).replaceAll(',', '');
+  const token = getFirstToken(terms, numberIndex);
+  const digits = token.includes(',') ? token.replaceAll(',', '') : token;
   const isFraction = previousTag === 'stop' && prefix !== null && !digits.includes('.');
   const hasSuffix = suffix !== null || nextTag === 'amountSuffix';
   return {

@@ -80,7 +80,9 @@ export function scanTerms(
         tokenIndex++;
         continue;
       }
-      const dateTokenCount = tags[index - 1] === 'mask' ? 0 : countDateTokens(tokens, tokenIndex);
+      const previousTag = tags[index - 1];
+      const canBeDate = previousTag !== 'INR' && previousTag !== 'mask' && previousTag !== 'USD';
+      const dateTokenCount = canBeDate ? countDateTokens(tokens, tokenIndex) : 0;
       if (dateTokenCount === 0) {
         tags[index] = 'number';
         terms.numberIndexes.push(index);

@@ -1,4 +1,4 @@
-import type { Account } from '../terms/find-accounts';
+import { hasSuffix, type Account } from '../terms/find-accounts';
 import type { Amount } from '../terms/mark-amounts';
 import { NOUN_TAGS } from '../terms/tag-groups';
 import { findNextIndex, type Tag, type TermRange, type Terms } from '../terms/terms';
@@ -19,9 +19,18 @@ export type Alert = {
   verbIndex: number | null;
   accounts: Account[];
   names: Name[];
+  /** The prepositions and labels that introduce a name, outside the footer. */
+  introducerTags: Tag[];
 };
 
-const COUNTERPARTY_INTRODUCER_TAGS: Tag[] = ['at', 'to', 'from', 'with', 'atSign', 'nameLabel'];
+const COUNTERPARTY_INTRODUCER_TAGS = new Set<Tag>([
+  'at',
+  'to',
+  'from',
+  'with',
+  'atSign',
+  'nameLabel',
+]);
 const FEE_LABEL_TAGS = new Set<Tag>([...NOUN_TAGS, 'stop', 'amount']);
 const FEE_MODIFIER_TAGS = new Set<Tag>([
   'word',
@@ -46,21 +55,17 @@ export function mentionsTag({ messageTags: tags, sentence }: Alert, tag: Tag): b
   );
 }
 
-export function hasName({ names, sentence }: Alert, introducerTag: Tag): boolean {
-  return names.some(
-    (name) =>
-      name.introducerTag === introducerTag &&
-      (name.startIndex < sentence.endIndex || introducerTag === 'nameLabel'),
-  );
+export function hasName({ introducerTags }: Alert, introducerTag: Tag): boolean {
+  return introducerTags.includes(introducerTag);
 }
 
-export function hasCounterparty(alert: Alert): boolean {
-  return COUNTERPARTY_INTRODUCER_TAGS.some((tag) => hasName(alert, tag));
+export function hasCounterparty({ introducerTags }: Alert): boolean {
+  return introducerTags.some((tag) => COUNTERPARTY_INTRODUCER_TAGS.has(tag));
 }
 
 /** True when the message quotes an account's digits or a reference, which marketing rarely does. */
 export function hasIdentifier({ accounts, messageTags }: Alert): boolean {
-  return messageTags.includes('reference') || accounts.some(({ suffix }) => suffix !== null);
+  return messageTags.includes('reference') || accounts.some(hasSuffix);
 }
 
 /** True when money has come back, whatever the message says about the original payment. */

@@ -1,4 +1,4 @@
-import type { Account } from '../terms/find-accounts';
+import { hasSuffix, type Account } from '../terms/find-accounts';
 import { type Tag } from '../terms/terms';
 import { hasIdentifier, hasName, mentionsTag, type Alert } from './alert';
 
@@ -73,7 +73,7 @@ export function isBillerReceipt(alert: Alert): boolean {
   }
   const isIntoAccount =
     verbTag === 'credited' || (sentenceTags.includes('in') && !sentenceTags.includes('we'));
-  if (isIntoAccount && accounts.some(({ suffix }) => suffix !== null)) {
+  if (isIntoAccount && accounts.some(hasSuffix)) {
     return false;
   }
   if (verbTag === 'paidYou' || hasName(alert, 'from') || hasName(alert, 'nameLabel')) {

@@ -35,7 +35,12 @@ export function isCardBillDebit(alert: Alert, merchant: string | null): boolean 
   }
   const isUsersCard = card.isOwned || card.suffix !== null || card.tag === 'creditCard';
   const isPaid = isUsersCard && (alert.verbTag === 'paid' || alert.verbTag === 'youPaid');
-  return (isPayment || isPaid) && (card.side === 'destination' || merchant === null);
+  // "Charged to card" is a purchase.
+  return (
+    alert.verbTag !== 'debited' &&
+    (isPayment || isPaid) &&
+    (card.side === 'destination' || merchant === null)
+  );
 }
 
 /** True for the card's side of a card bill payment. */

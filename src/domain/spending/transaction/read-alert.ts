@@ -1,7 +1,7 @@
 import { findAccounts } from '../terms/find-accounts';
 import type { Amount } from '../terms/mark-amounts';
 import { VERB_TAGS } from '../terms/tag-groups';
-import { findSentence, getFirstToken, type Terms } from '../terms/terms';
+import { findSentence, getFirstToken, type Tag, type TermRange, type Terms } from '../terms/terms';
 import type { Alert } from './alert';
 import { findTransactionAmount } from './find-transaction-amount';
 import { markNames } from './mark-names';
@@ -19,10 +19,7 @@ export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
   }
   const sentence = findSentence(tags, amount.startIndex);
   const { startIndex, endIndex } = sentence;
-  const verbIndex =
-    terms.verbIndexes.find(
-      (index) => index >= startIndex && index < endIndex && VERB_TAGS.has(tags[index]!),
-    ) ?? null;
+  const verbIndex = findVerbIndex(terms, sentence);
   return {
     terms,
     amount,
@@ -33,6 +30,7 @@ export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
     verbIndex,
     accounts: findAccounts(terms, endIndex),
     names,
+    introducerTags: listIntroducerTags(names, endIndex),
   };
 }
 
@@ -43,4 +41,28 @@ function markBalanceSigns(terms: Terms, amounts: Amount[], transactionAmount: Am
       terms.tags[amount.endIndex] = 'separator';
     }
   });
+}
+
+function findVerbIndex(
+  { tags, verbIndexes }: Terms,
+  { startIndex, endIndex }: TermRange,
+): number | null {
+  for (let position = 0; position < verbIndexes.length; position++) {
+    const index = verbIndexes[position]!;
+    if (index >= startIndex && index < endIndex && VERB_TAGS.has(tags[index]!)) {
+      return index;
+    }
+  }
+  return null;
+}
+
+function listIntroducerTags(names: Name[], footerIndex: number): Tag[] {
+  const introducerTags: Tag[] = [];
+  for (let index = 0; index < names.length; index++) {
+    const { startIndex, introducerTag } = names[index]!;
+    if (startIndex < footerIndex || introducerTag === 'nameLabel') {
+      introducerTags.push(introducerTag);
+    }
+  }
+  return introducerTags;
 }

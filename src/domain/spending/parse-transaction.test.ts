@@ -1,0 +1,178 @@
+import fc from 'fast-check';
+
+import { tokenizeText } from '../text/tokenize-text';
+import { parseTransaction } from './parse-transaction';
+import { LEXICON } from './terms/lexicon';
+import { splitPhrases } from './terms/phrase-trie';
+
+function parseBody(body, defaultCurrency = 'INR') {
+  return parseTransaction(tokenizeText(body), defaultCurrency);
+}
+
+// prettier-ignore
+test.each([
+  ['a UPI payment', 'Sent Rs.250.00\nFrom HDFC Bank A/C *4410\nTo Asha Stores\nRef 512398761204'],
+  ['a credit card purchase', 'Your Credit Card ending 4419 was used for Rs.250 at CROMA.'],
+  ['a purchase without a verb', 'Txn Rs.250 On Card 2283 At CROMA'],
+  ['a terse Dr entry', 'SB 0781 Dr 250.00 Dt 19/03/26 Bal 2,900.00 Cr'],
+  ['a transfer to another person', 'IMPS INR 250 sent from A/c XX4410 To A/c xx7788'],
+  ['a cash withdrawal', 'Rs.250 withdrawn at ATM from A/c X9017.'],
+  ['a fee that is added to an account', 'A late fee of $250 was added to your account 1187.'],
+  ['the fee for a failed payment', 'Rs.250 debited from A/c X44 as charges for a bounced cheque.'],
+  ['an executed autopay', 'AutoPay of Rs.250 for Netflix is processed on Card 5887.'],
+  ['a due amount that was paid', 'Your bill of Rs.250 due on 18-Jun was paid from A/c XX4410.'],
+  ['a wallet payment', 'Paid Rs.250 to Juice Corner using Paytm Wallet.'],
+  ['a payment to a peer', 'Venmo: You paid Annika Rowe $250.00'],
+  ['an amount after the balance', 'Bal in A/c X52 is Rs.9,000 after a debit of Rs.250.'],
+  ['an amount after an unlabelled balance', 'You have $14 left after a $250 purchase at REI.'],
+  ['an amount after the alert threshold', 'Transaction exceeding $25: $250 at KROGER, card 3390.'],
+  ['a payee that is credited', 'Acct XX218 debited for Rs 250.00; ZEPTO credited.'],
+  ['styled letters', 'Rs.250 𝗌𝗉𝖾\u200b𝗇𝗍 on Card 4419 at CROMA'],
+  ['Hindi', 'आपके खाते XX1095 से रु. 250.00 डेबिट किए गए।'],
+  ['the billed amount of a foreign purchase', 'EUR 3.00 (INR 250.00) spent at CAFE on Card 2283.'],
+  ['a keyword inside a name', 'Rs.250 paid from A/c X5518 to CREDIT CORNER.'],
+  ['a warning after the alert', 'Debit of Rs.250 in A/c X47. Report suspicious activity on 1930.'],
+  ['an offer after the alert', 'Rs.250 spent at CROMA on Card 4419. Get Rs.50 off next time.'],
+])('reads a debit from %s', (_kind, body) => {
+  expect(parseBody(body)).toMatchObject({ type: 'debit', amountMinor: 25_000 });
+});
+
+// prettier-ignore
+test.each([
+  ['a UPI payment', 'Received Rs.250.00 in your AC X7741 from kiran99@ibl.'],
+  ['a salary', 'Direct deposit of $250.00 from ACME posted to checking 2002.'],
+  ['a payment from a peer', 'Will Turner paid you $250.00'],
+  ['a transfer to the user', 'Rina transferred Rs.250 to your A/c X7741 via UPI.'],
+  ['a payer that is debited', 'A/c XX19 debited and your A/c XX3825 credited for INR 250.'],
+  ['a refund', 'For your purchase of Rs 900 at SWIGGY, Rs 250 has been refunded to Card XX7004.'],
+  ['the reversal of a failed debit', 'Rs.250 debited for a failed txn is reversed to A/C X8340.'],
+])('reads a credit from %s', (_kind, body) => {
+  expect(parseBody(body)).toMatchObject({ type: 'credit', amountMinor: 25_000 });
+});
+
+// prettier-ignore
+test.each([
+  ['the card side of a card bill', 'Payment of Rs 250 received towards your Credit Card XX7004.'],
+  ['the bank side of a card bill', '$250.00 was paid from checking 4471 to your credit card 9082.'],
+  ['a card bill collector', 'Rs.250 debited from A/c X4410 to CRED Club.'],
+  ['two own accounts', 'Rs.250 debited from your A/c XX4410 and credited to your A/c XX8890.'],
+  ['a wallet top-up', 'Rs.250 added to your Paytm Wallet from your bank a/c XX6172.'],
+])('reads a transfer from %s', (_kind, body) => {
+  expect(parseBody(body)).toMatchObject({ type: 'transfer', amountMinor: 25_000 });
+});
+
+// prettier-ignore
+test.each([
+  ['an unsupported currency', 'AED 215.00 spent at SOUK on Card XX2071. Avl Lmt: INR 1,37,402.'],
+  ['a beneficiary confirmation', 'NEFT of Rs 250 has been credited to the beneficiary account.'],
+  ["a biller's receipt", 'We have received a payment of Rs. 250 for your Airtel number.'],
+  ['a declined payment', 'Txn of Rs.250 on Card 4419 at PAYTM was declined.'],
+  ['a failure in the next sentence', 'Rs.250 at CROMA on Card 4419. Transaction declined.'],
+  ['a negated debit', 'AC X5518 was not debited for Rs.250 at FITNEST.'],
+  ['a one-time code', 'OTP is 482910 for txn of INR 250 at AMAZON on card ending 2283.'],
+  ['a payment request', 'Kim Lee sent you a request for $250.'],
+  ['a due reminder', 'A minimum payment of $250 on card ending in 1187 is due 04/02.'],
+  ['a future debit', 'Your A/c XX218 will soon be debited with Rs 250 towards GROWW.'],
+  ['a mandate', 'UPI-Mandate for Rs.250 is successfully created towards Spotify from A/c X9017.'],
+  ['a balance', 'Available Bal in A/c XX4410 as on 14-MAR-26 is INR 250.00.'],
+  ['a spending summary', "You've spent $250 so far this cycle on card 3318."],
+  ['an offer', 'Get Rs.250 credited to your A/c with a pre-approved loan.'],
+  ['a fraud check', 'Did you use card ending 7745 for $250 at WALMART? Reply YES or NO.'],
+  ['an order update', 'Your order 88214 worth Rs.250 is out for delivery.'],
+  ['an empty message', ''],
+])('returns null for %s', (_kind, body) => {
+  expect(parseBody(body)).toBeNull();
+});
+
+test.each([
+  ['Rs 1,02,00,000.50', 1_020_000_050, 'INR'],
+  ['Rs:615.5', 61_550, 'INR'],
+  ['1200/-', 120_000, 'INR'],
+  ['480.00 INR', 48_000, 'INR'],
+  ['$.99', 99, 'USD'],
+  ['US$2,005', 200_500, 'USD'],
+  ['USD 19.99', 1999, 'USD'],
+])('reads the amount %s', (amount, amountMinor, currency) => {
+  expect(parseBody(`${amount} debited from A/c XX4410`)).toMatchObject({ amountMinor, currency });
+});
+
+test('uses defaultCurrency for an amount without a currency mark', () => {
+  expect(parseBody('Debit of 23.90 at BAGELS on card 2954', 'USD').currency).toBe('USD');
+});
+
+// prettier-ignore
+test.each([
+  ['FreshMart', 'Your A/c debited INR 1,250.00 at FreshMart'],
+  ['asha.k-1@okaxis', 'Rs 72 debited from a/c **4410 to VPA asha.k-1@okaxis.Ref 309312345678'],
+  ['NIMBUS PHARMA', 'INR 99 debited\nA/c XX39\nUPI/P2M/607042918835/NIMBUS PHARMA\nNot you?'],
+  ['M/S K.P. OPTICALS', 'INR 99 billed at M/S K.P. OPTICALS on 25-03-2026 on Card 9036.'],
+  ['IN-N-OUT BURGER', 'You made a purchase of $9 at IN-N-OUT BURGER with your Card 6100.'],
+  ['Jolene Park', 'Cash App: Jolene Park ($jolenep22) sent you $30 for gas.'],
+  ['AVENUE SUPE', 'Spent\nCard no. XX7441\nINR 562\n01-03-26 12:04:18\nAVENUE SUPE\nAvl Lmt INR 51'],
+  [null, 'Rs.500 debited from Canara Bank A/c XX620 on 19/03/2026 -Canara Bank'],
+])('reads the merchant %s', (merchant, body) => {
+  expect(parseBody(body).merchant).toBe(merchant);
+});
+
+test("separates the user's account from the account on the other side", () => {
+  const transaction = parseBody('Your a/c XX7058 is credited with Rs.22, debited from a/c XX1936');
+
+  expect(transaction).toMatchObject({ accountSuffix: '7058', counterpartySuffix: '1936' });
+});
+
+test.each([
+  ['bankAccount', 'Rs.9 debited from A/c XX4410'],
+  ['card', 'Rs.9 spent on Visa Debit Card 0947 at CROMA'],
+  ['wallet', 'Rs.9 debited from your MobiKwik wallet'],
+])('reads the account kind %s', (accountKind, body) => {
+  expect(parseBody(body).accountKind).toBe(accountKind);
+});
+
+test.each([
+  ['Avl Bal:9020.55', 902_055],
+  ['Available balance: -$52.17', -5217],
+  ['Bal $52.17 Dr', -5217],
+  ['Avl Limit: $5,000.00', null],
+])('reads the balance from "%s"', (balance, balanceMinor) => {
+  expect(parseBody(`$9 debited from account 4410. ${balance}`).balanceMinor).toBe(balanceMinor);
+});
+
+test.each([
+  ['(UPI Ref No 608519930274)', '608519930274'],
+  ['UPI/P2M/608519930274/NIMBUS', '608519930274'],
+  ['UTR hdfcn26078114520', 'HDFCN26078114520'],
+  ['SMS BLOCK to 919000000417', null],
+])('reads the reference from "%s"', (reference, referenceNumber) => {
+  expect(parseBody(`Rs.9 debited from A/c X44 ${reference}`).referenceNumber).toBe(referenceNumber);
+});
+
+test.each([
+  ['refund', 'Refund of Rs 9 from Myntra credited to Card XX7004'],
+  ['income', 'Salary of Rs 9 credited to A/c XX4410'],
+  ['cashWithdrawal', 'ATM WDL of INR 500 on account XXX284'],
+  ['fee', 'SMS alert charges of Rs.17.70 recovered from A/c 1095'],
+  ['cardBillPayment', 'Your payment of $150.00 has posted to your card 4406'],
+])('reads the purpose %s', (purpose, body) => {
+  expect(parseBody(body).purpose).toBe(purpose);
+});
+
+test('reads an alert at the start of a 10,000-character body', () => {
+  const body = `Rs.250 debited from A/c XX4410. ${'to a@a '.repeat(1430)}`;
+
+  expect(parseBody(body).amountMinor).toBe(25_000);
+});
+
+test('returns null or a positive integer amount for any sequence of keywords', () => {
+  const phrase = fc
+    .constantFrom(...Object.values(LEXICON))
+    .chain((phrases) => fc.constantFrom(...splitPhrases(phrases)));
+  const part = fc.oneof(phrase, fc.constantFrom(' ', ' Rs 5 ', '1.2.3', '12', ' debited ', 'ASHA'));
+
+  fc.assert(
+    fc.property(fc.array(part, { maxLength: 40, size: 'max' }), (parts) => {
+      const amountMinor = parseBody(parts.join(''))?.amountMinor ?? 1;
+      return Number.isSafeInteger(amountMinor) && amountMinor > 0;
+    }),
+    { numRuns: 2000, seed: 1 },
+  );
+});
