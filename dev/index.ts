@@ -7,4 +7,4 @@ import { PreviewFrame } from './preview/preview-frame';
 
 emulateBackButton();
 window.preview = createPreview(window.previewOptions);
-registerApp(window.preview.loadServices, PreviewFrame);
+registerApp(window.preview.loadServices, window.preview.phone, PreviewFrame);

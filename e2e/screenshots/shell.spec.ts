@@ -7,14 +7,19 @@ test('unknown route', async ({ app, page }) => {
   await app.captureScreenshots('not-found-content');
 });
 
-test('failure at start', async ({ app, page }) => {
+test('recovery', async ({ app, page }) => {
   await app.open({
     hasSampleInbox: false,
-    beforeRender: ({ databaseFile }) => databaseFile.failStatements(/settings/),
+    preparePhone: ({ databaseFile }) => databaseFile.failStatements(/PRAGMA/),
   });
+  await app.captureScreenshots('recovery-content');
 
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await app.captureScreenshots('start-error');
+  await page.getByRole('button', { name: 'Rebuild from the phone’s messages' }).click();
+  await app.captureScreenshots('recovery-confirm');
+
+  await page.getByRole('button', { name: 'Rebuild', exact: true }).click();
+  await expect(page.getByText('Rebuilding didn’t work')).toBeVisible();
+  await app.captureScreenshots('recovery-error');
 });
 
 test('simulator', async ({ app, page }) => {

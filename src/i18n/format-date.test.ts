@@ -39,3 +39,9 @@ test('dates use the digits 0-9 in Bengali', () => {
 
   expect(formatDate(NOW_MS, NOW_MS)).toMatch(/^8 জানু/);
 });
+
+test('the hour cycle of the phone overrides that of the region', () => {
+  setLanguage('en', ['en-US-u-hc-h23']);
+
+  expect(formatRowTime(Date.parse('2027-01-08T18:05'), NOW_MS)).toBe('18:05');
+});

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import { i18n } from './i18n';
+import { getHourCycle, i18n } from './i18n';
 import { getDateTimeFormat } from './intl-formats';
 
 const DAYS_PER_WEEK = 7;
@@ -9,7 +9,11 @@ const MAX_AGE_WITHOUT_YEAR_DAYS = 330;
 
 /** "9:41 AM" */
 export function formatTime(timeMs: number): string {
-  return getDateTimeFormat({ hour: 'numeric', minute: '2-digit' }).format(timeMs);
+  return getDateTimeFormat({
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: getHourCycle(),
+  }).format(timeMs);
 }
 
 /** "Jan 2", or "Jan 2, 2025" outside the year of `nowMs`. */
@@ -26,6 +30,7 @@ export function formatDateTime(timeMs: number): string {
     year: 'numeric',
     hour: 'numeric',
     minute: '2-digit',
+    hourCycle: getHourCycle(),
   }).format(timeMs);
 }
 

@@ -13,7 +13,12 @@ declare module 'i18next' {
   }
 }
 
+type HourCycle = 'h12' | 'h23';
+
 const REGION_PATTERN = /-([A-Z]{2})(?:-|$)/;
+const HOUR_CYCLE_PATTERN = /-hc-(h12|h23)/;
+
+let hourCycle: HourCycle | undefined;
 
 export const i18n = createInstance();
 
@@ -36,11 +41,18 @@ export function setLanguage(language: Language, phoneLanguageTags: string[] = []
     i18n.addResourceBundle(language, 'translation', loader.loadStrings());
   }
 
-  const region = REGION_PATTERN.exec(phoneLanguageTags[0] ?? '')?.[1];
+  const [phoneTag = ''] = phoneLanguageTags;
+  hourCycle = HOUR_CYCLE_PATTERN.exec(phoneTag)?.[1] as HourCycle | undefined;
+  const region = REGION_PATTERN.exec(phoneTag)?.[1];
   const locale = region === undefined ? language : `${language}-${region}`;
   if (locale !== i18n.language) {
     void i18n.changeLanguage(locale);
   }
+}
+
+/** Android's 12- or 24-hour setting, from the `-u-hc-` extension of the phone's language tag. */
+export function getHourCycle(): HourCycle | undefined {
+  return hourCycle;
 }
 
 export function getLanguage(): Language {

@@ -1,43 +1,68 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import type { Services } from '../../services/services';
+import { setLanguage } from '../../i18n/i18n';
+import { resolveLanguage } from '../../i18n/languages';
+import type { PlatformServices, Services } from '../../services/services';
 import { FONT_SOURCES } from '../../ui/fonts';
+import { rebuildDatabase } from '../../use-cases/recovery/rebuild-database';
 import { applyLanguage } from '../../use-cases/settings/apply-language';
 import { DataProvider } from '../data/data-provider';
-import { FailureScreen } from './failure-screen';
+import { RecoveryScreen } from './recovery-screen';
 
-type Props = { loadServices: () => Promise<Services>; children: ReactNode };
+type Props = {
+  loadServices: () => Promise<Services>;
+  platformServices: PlatformServices;
+  children: ReactNode;
+};
+
+type Attempt = 'open' | 'rebuild';
 
 type LoadState =
-  { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; services: Services };
+  { status: 'loading' | 'failed'; attempt: Attempt } | { status: 'loaded'; services: Services };
 
 /** Renders `children` once the fonts, the database and the language are ready. */
-export function AppLoader({ loadServices, children }: Props): ReactNode {
+export function AppLoader({ loadServices, platformServices, children }: Props): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const [state, setState] = useState<LoadState>({ status: 'loading' });
+  const [state, setState] = useState<LoadState>({ status: 'loading', attempt: 'open' });
 
   useEffect(() => {
     if (state.status === 'loading') {
-      void loadApp(loadServices).then(setState);
+      void loadApp(platformServices, loadServices, state.attempt).then(setState);
     }
-  }, [loadServices, state.status]);
+  }, [loadServices, platformServices, state]);
 
   if (state.status === 'loading' || (!areFontsLoaded && fontError === null)) {
     return null;
   }
-  if (state.status === 'failed') {
-    return <FailureScreen retry={() => setState({ status: 'loading' })} />;
+  if (state.status === 'loaded') {
+    return <DataProvider services={state.services}>{children}</DataProvider>;
   }
-  return <DataProvider services={state.services}>{children}</DataProvider>;
+  return (
+    <RecoveryScreen
+      hasRebuildFailed={state.attempt === 'rebuild'}
+      onRetry={() => setState({ status: 'loading', attempt: 'open' })}
+      onRebuild={() => setState({ status: 'loading', attempt: 'rebuild' })}
+    />
+  );
 }
 
-async function loadApp(loadServices: () => Promise<Services>): Promise<LoadState> {
+async function loadApp(
+  platformServices: PlatformServices,
+  loadServices: () => Promise<Services>,
+  attempt: Attempt,
+): Promise<LoadState> {
   try {
+    if (attempt === 'rebuild') {
+      await rebuildDatabase(platformServices, loadServices);
+    }
     const services = await loadServices();
     await applyLanguage(services);
     return { status: 'loaded', services };
   } catch {
-    return { status: 'failed' };
+    // The language setting is in the database, so the recovery screen follows the phone.
+    const languageTags = platformServices.deviceInfo.listLanguageTags();
+    setLanguage(resolveLanguage(null, languageTags), languageTags);
+    return { status: 'failed', attempt };
   }
 }

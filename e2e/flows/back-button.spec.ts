@@ -1,0 +1,20 @@
+import { expect, test } from '../support/fixtures';
+
+test('Back closes a menu and stays on its screen', async ({ app, page }) => {
+  await app.open({ path: '/thread/1' });
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('menu').waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('menu')).toBeHidden();
+  await expect(page).toHaveURL('/thread/1');
+});
+
+test('Back returns from a deep link to the inbox', async ({ app, page }) => {
+  await app.open({ path: '/archived', hasSampleInbox: false });
+
+  await page.keyboard.press('Escape');
+
+  await expect(page).toHaveURL('/');
+});
