@@ -1,12 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFreshTestPhone, createTestPhone } from '../../../test/create-test-phone';
 import { addSystemMessage } from '../../../test/messaging-steps';
-import { renderApp } from '../../../test/render-app';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton, renderApp } from '../../../test/render-app';
 
 test('a fresh installation opens onboarding', async () => {
   const app = await renderApp(await createFreshTestPhone());

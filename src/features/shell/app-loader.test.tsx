@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { sql } from 'kysely';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createTestPhone } from '../../../test/create-test-phone';
 import { addSystemMessage, PERSON_ADDRESS } from '../../../test/messaging-steps';
+import { pressButton } from '../../../test/render-app';
 import { createServicesLoader } from '../../services/services';
 import { AppLoader } from './app-loader';
 
@@ -31,10 +32,6 @@ function launchApp(phone) {
       </SafeAreaInsetsContext>
     ),
   });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('Try again opens the inbox after a transient failure', async () => {
