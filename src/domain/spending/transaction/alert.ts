@@ -1,4 +1,4 @@
-import { hasSuffix, type Account } from '../terms/find-accounts';
+import { hasSuffix, isCard, type Account } from '../terms/find-accounts';
 import type { Amount } from '../terms/mark-amounts';
 import { NOUN_TAGS } from '../terms/tag-groups';
 import { findNextIndex, type Tag, type TermRange, type Terms } from '../terms/terms';
@@ -69,10 +69,22 @@ export function hasIdentifier({ accounts, messageTags }: Alert): boolean {
 }
 
 /** True when money has come back, whatever the message says about the original payment. */
-export function isReversal({ messageTags: tags }: Alert): boolean {
+export function isReversal(alert: Alert): boolean {
+  const tags = alert.messageTags;
   const verbIndex = tags.indexOf('reversed');
+  if (verbIndex === -1) {
+    return alert.terms.caveatIndexes.length > 0 && isReturnedToCard(alert);
+  }
+  return tags.lastIndexOf('future', verbIndex) < tags.lastIndexOf('stop', verbIndex);
+}
+
+/** "TARGET returned $54 to card 3318" is a refund, whereas a "returned" payment has bounced. */
+function isReturnedToCard({ terms, accounts, sentenceTags }: Alert): boolean {
   return (
-    verbIndex !== -1 && tags.lastIndexOf('future', verbIndex) < tags.lastIndexOf('stop', verbIndex)
+    terms.tokens.includes('returned') &&
+    sentenceTags.includes('failure') &&
+    !sentenceTags.some((tag) => NOUN_TAGS.has(tag) || tag === 'mandate') &&
+    accounts.some((account) => isCard(account) && account.side === 'destination')
   );
 }
 

@@ -3,7 +3,7 @@ import { type Tag } from '../terms/terms';
 import { hasIdentifier, hasName, mentionsTag, type Alert } from './alert';
 
 /** Words that a bank uses about the user's account, and a biller or a shop does not. */
-const BANK_DEBIT_TAGS = new Set<Tag>(['debit', 'cash', 'fee', 'channel']);
+const BANK_DEBIT_TAGS = new Set<Tag>(['debit', 'cash', 'fee', 'channel', 'fromPostposition']);
 const BANK_CREDIT_TAGS = new Set<Tag>(['credit', 'income', 'channel']);
 const BILLER_TAGS = new Set<Tag>([
   'payment',

@@ -66,7 +66,11 @@ function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean 
 function isPaidDue(terms: Terms, amount: Amount): boolean {
   const { startIndex, endIndex } = findSentence(terms.tags, amount.startIndex);
   const tags = terms.tags.slice(startIndex, endIndex);
-  if (!tags.includes('debited') && !(tags.includes('paid') && tags.includes('from'))) {
+  const isPaid =
+    tags.includes('debited') ||
+    (tags.includes('paid') && tags.includes('from')) ||
+    (tags.includes('fee') && tags.includes('completed'));
+  if (!isPaid) {
     return false;
   }
   const role = getAmountRole(terms, amount);

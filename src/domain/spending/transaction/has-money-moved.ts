@@ -205,7 +205,9 @@ function isAboutPayment({ terms, messageTags, sentence }: Alert, index: number):
 /** A total has no counterparty, and a month's interest or fee is a single payment. */
 function isSummary(alert: Alert, index: number): boolean {
   const isSinglePayment =
-    hasCounterparty(alert) || alert.verbTag === 'credited' || alert.sentenceTags.includes('fee');
+    hasCounterparty(alert) ||
+    alert.verbTag === 'credited' ||
+    alert.sentenceTags.some((tag) => tag === 'fee' || tag === 'income');
   return index < alert.sentence.endIndex && !isSinglePayment;
 }
 

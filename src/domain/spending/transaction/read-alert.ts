@@ -4,7 +4,7 @@ import { VERB_TAGS } from '../terms/tag-groups';
 import { findSentence, getFirstToken, type Tag, type TermRange, type Terms } from '../terms/terms';
 import type { Alert } from './alert';
 import { findTransactionAmount } from './find-transaction-amount';
-import { markNames } from './mark-names';
+import { markNames, type Name } from './mark-names';
 
 /** Returns null when each of `amounts` is a balance, a limit, a threshold or an amount due. */
 export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
