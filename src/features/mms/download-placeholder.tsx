@@ -51,6 +51,6 @@ export function DownloadPlaceholder({ message: { id, download } }: Props): React
 }
 
 const styles = StyleSheet.create({
-  placeholder: { gap: 6, paddingVertical: 2 },
+  placeholder: { gap: 6, maxWidth: '100%', paddingVertical: 2, width: 252 },
   summary: { alignItems: 'center', flexDirection: 'row', gap: 12 },
 });
