@@ -4,7 +4,10 @@ import { selectValues } from '../json-parameters';
 import type { Database, MessagesTable, Schema } from '../schema';
 
 /** What is needed to change a message both here and in the system store. */
-export type MessageReference = Pick<Selectable<MessagesTable>, 'id' | 'systemId' | 'threadId'>;
+export type MessageReference = Pick<
+  Selectable<MessagesTable>,
+  'id' | 'dateMs' | 'systemId' | 'threadId'
+>;
 
 export function listReferences(
   database: Database,
@@ -48,5 +51,5 @@ export function toSystemIds(references: MessageReference[]): string[] {
 function selectReferences(
   database: Database,
 ): SelectQueryBuilder<Schema, 'messages', MessageReference> {
-  return database.selectFrom('messages').select(['id', 'systemId', 'threadId']);
+  return database.selectFrom('messages').select(['id', 'dateMs', 'systemId', 'threadId']);
 }

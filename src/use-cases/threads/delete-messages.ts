@@ -5,9 +5,11 @@ import {
   listReferences,
   listThreadReferences,
   toSystemIds,
+  type MessageReference,
 } from '../../database/messages/message-references';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
+import { ingestMessages } from '../ingest/ingest-messages';
 import { refreshThreadNotifications } from '../notifications/post-notifications';
 import { syncMessages } from '../sync/sync-messages';
 import { syncStatusAtom } from '../sync/sync-status';
@@ -26,7 +28,7 @@ export async function deleteMessages(
   }
   for (const batchIds of chunk(messageIds, BATCH_SIZE)) {
     await runInTransaction(services, async (transactionServices) => {
-      const references = await listReferences(transactionServices.database, batchIds);
+      const references = await listLinkedReferences(transactionServices, batchIds);
       await deleteMessageRows(transactionServices.database, batchIds);
       await services.messageStore.deleteMessages(toSystemIds(references));
       const threadIds = new Set(references.map(({ threadId }) => threadId));
@@ -54,4 +56,17 @@ export async function deleteThreads(
     await services.notifier.removeShortcuts(threadIds);
   }
   return result;
+}
+
+/** First links any row that an interrupted send left in the system store, or it would return. */
+async function listLinkedReferences(
+  services: Services,
+  messageIds: number[],
+): Promise<MessageReference[]> {
+  for (const { dateMs, systemId } of await listReferences(services.database, messageIds)) {
+    if (systemId === null) {
+      await ingestMessages(services, await services.messageStore.listMessagesAt(dateMs));
+    }
+  }
+  return listReferences(services.database, messageIds);
 }

@@ -1,0 +1,172 @@
+import type { FakePhone } from '../../dev/fakes/create-fake-phone';
+import { createSystemMessage } from '../../src/domain/messages/system-message';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/time/durations';
+import type { TelephonyEvent } from '../../src/services/event-queue';
+import type { Services } from '../../src/services/services';
+import { runBackgroundTask } from '../../src/use-cases/events/run-background-task';
+import { scheduleMessage } from '../../src/use-cases/scheduling/schedule-message';
+import { retryMessage } from '../../src/use-cases/sending/retry-message';
+import { sendMessage } from '../../src/use-cases/sending/send-message';
+import { syncWithPhone } from '../../src/use-cases/sync/sync-with-phone';
+import { deleteMessages } from '../../src/use-cases/threads/delete-messages';
+import { openThread } from '../../src/use-cases/threads/open-thread';
+import { markThreadsRead } from '../../src/use-cases/threads/set-read-state';
+import { ADDRESSES, PEOPLE_ADDRESSES, type InboxModel } from './inbox-model';
+
+/** `phone` is the outside world, which faults do not affect. `services` is the app's process. */
+type Context = {
+  phone: FakePhone;
+  services: Services;
+  model: InboxModel;
+  pastEvents: TelephonyEvent[];
+};
+
+function selectItem<Item>(items: Item[], choice: number) {
+  return items[choice % items.length]!;
+}
+
+async function composeMessage({ model, services }: Context, choice: number, submitRequest) {
+  const address = selectItem(PEOPLE_ADDRESSES, choice);
+  const message = model.addMessage(address, { presence: 'optional', maxSendCount: 1 });
+  const threadId = await openThread(services, [address]);
+  const result = await submitRequest({
+    threadId,
+    body: message.body,
+    attachments: [],
+    chosenSubId: null,
+  });
+  message.presence = result === 'sendTimeNotInFuture' ? 'absent' : 'required';
+}
+
+async function selectStoredMessage({ model, services }: Context, choice: number, statuses) {
+  const rows = await services.database
+    .selectFrom('messages')
+    .select(['id', 'body'])
+    .where('status', 'in', statuses)
+    .where('body', '!=', '')
+    .execute();
+  const row = selectItem(rows, choice);
+  return row && { id: row.id, message: model.findMessage(row.body)! };
+}
+
+/** `choice` is a random number from which a command derives its parameters. */
+export const COMMANDS: Record<string, (context: Context, choice: number) => Promise<unknown>> = {
+  async receiveSms({ model, phone }, choice) {
+    const message = model.addMessage(selectItem(ADDRESSES, choice));
+    const [isHeld] = await Promise.all([phone.smsRole.isHeld(), phone.receiveSms(message)]);
+    message.shouldNotify = isHeld;
+  },
+
+  async receiveMms({ model, phone }, choice) {
+    if (await phone.smsRole.isHeld()) {
+      const { address, body } = model.addMessage(selectItem(PEOPLE_ADDRESSES, choice), {
+        shouldNotify: true,
+      });
+      await phone.mmsTransport.receiveMms({ from: address, body });
+    }
+  },
+
+  async storeFromAnotherApp({ model, phone }, choice) {
+    const { address: sender, body } = model.addMessage(selectItem(ADDRESSES, choice));
+    const dateMs = phone.clock.getTimeMs() - choice * DAY_MS;
+    phone.messageStore.addMessage(createSystemMessage({ box: 'inbox', sender, body, dateMs }));
+  },
+
+  sendSms: (context, choice) =>
+    composeMessage(context, choice, (request) => sendMessage(context.services, request)),
+
+  async sendMms(context, choice) {
+    const { files } = context.phone;
+    const uri = files.documentDirectoryUri + files.createUniqueName();
+    await files.writeBytes(uri, Uint8Array.of(choice));
+    const attachments = [{ uri, contentType: 'application/pdf', fileName: null, sizeBytes: 1 }];
+    await composeMessage(context, choice, (request) =>
+      sendMessage(context.services, { ...request, attachments }),
+    );
+  },
+
+  scheduleSms: (context, choice) =>
+    composeMessage(context, choice, (request) =>
+      scheduleMessage(context.services, {
+        ...request,
+        sendAtMs: context.phone.clock.getTimeMs() + choice * MINUTE_MS,
+      }),
+    ),
+
+  async replyToCall({ model, phone }, choice) {
+    const { address, body } = model.addMessage(selectItem(PEOPLE_ADDRESSES, choice), {
+      maxSendCount: 1,
+    });
+    phone.eventQueue.queueEvent({
+      type: 'callReplyRequested',
+      addresses: [address],
+      body,
+      subId: null,
+    });
+  },
+
+  async retryFailure(context, choice) {
+    const stored = await selectStoredMessage(context, choice, ['failed']);
+    if (stored) {
+      stored.message.maxSendCount += 1;
+      await retryMessage(context.services, stored.id, null);
+    }
+  },
+
+  async deleteMessage(context, choice) {
+    const stored = await selectStoredMessage(context, choice, [
+      'received',
+      'queued',
+      'sending',
+      'delivered',
+      'failed',
+    ]);
+    if (stored) {
+      stored.message.isDeleteAttempted = true;
+      stored.message.isDeleted ||=
+        (await deleteMessages(context.services, [stored.id])) === 'deleted';
+    }
+  },
+
+  async readThread({ model, services }, choice) {
+    const address = selectItem(PEOPLE_ADDRESSES, choice);
+    const threadId = await openThread(services, [address]);
+    model.recordRead(address);
+    await markThreadsRead(services, [threadId]);
+  },
+
+  runBackgroundTask: ({ services }) => runBackgroundTask(services),
+  importMessages: ({ services }) => syncWithPhone(services),
+
+  async repeatEvent({ pastEvents, phone }, choice) {
+    // An event's PDU file is deleted with its acknowledgement, so only a kill can repeat those.
+    const event = selectItem(
+      pastEvents.filter((pastEvent) => !('pduUri' in pastEvent)),
+      choice,
+    );
+    if (event) {
+      phone.eventQueue.repeatEvent(event);
+    }
+  },
+
+  advanceClock: async ({ phone }, choice) => phone.clock.advanceTime(choice * MINUTE_MS),
+
+  async setClock({ phone }, choice) {
+    phone.clock.setTime(phone.clock.getTimeMs() + (choice - 15) * 3 * MINUTE_MS);
+    phone.eventQueue.queueEvent({ type: 'wakeUp' });
+  },
+
+  async changeService({ phone }, choice) {
+    phone.telephony.network.hasService = choice % 2 === 0;
+  },
+};
+
+/** Android ends the process for each of these. */
+export const RESTARTS: Record<string, (phone: FakePhone) => unknown> = {
+  reboot: (phone) => phone.rebootPhone(),
+  revokeContacts: (phone) => phone.permissions.setStatus('contacts', 'denied'),
+  revokePhone: (phone) => phone.permissions.setStatus('phone', 'denied'),
+  revokeSms: (phone) => phone.permissions.setStatus('sms', 'denied'),
+  revokeRole: (phone) => phone.smsRole.setHeld(false),
+  grantAccess: (phone) => phone.grantMessagingAccess(),
+};

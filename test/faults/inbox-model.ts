@@ -1,0 +1,54 @@
+import { BANK_ADDRESS, PERSON_ADDRESS } from '../messaging-steps';
+
+export const PEOPLE_ADDRESSES = [PERSON_ADDRESS, '+919800000002'];
+export const ADDRESSES = [...PEOPLE_ADDRESSES, BANK_ADDRESS];
+
+export type ModelMessage = {
+  address: string;
+  /** Occurs in no other body. */
+  marker: string;
+  body: string;
+  amountMinor: number;
+  /** 'optional' after an interrupted send or restore, whose outcome the user was not told. */
+  presence: 'required' | 'optional' | 'absent';
+  isDeleteAttempted?: boolean;
+  isDeleted?: boolean;
+  shouldNotify: boolean;
+  maxSendCount: number;
+};
+
+/** What the user may expect of the inbox, whatever faults occurred. */
+export class InboxModel {
+  readonly messages: ModelMessage[] = [];
+
+  addMessage(address: string, fields: Partial<ModelMessage> = {}) {
+    const number = 100 + this.messages.length;
+    const isBankAlert = address === BANK_ADDRESS;
+    const marker = isBankAlert ? `${number}.00` : `note${number}`;
+    const message: ModelMessage = {
+      address,
+      marker,
+      body: isBankAlert
+        ? `Your A/c debited INR ${marker} at FreshMart`
+        : `See you later, ${marker}`,
+      amountMinor: isBankAlert ? number * 100 : 0,
+      presence: 'required',
+      shouldNotify: false,
+      maxSendCount: 0,
+      ...fields,
+    };
+    this.messages.push(message);
+    return message;
+  }
+
+  findMessage(body: string) {
+    return this.messages.find((message) => message.body === body);
+  }
+
+  /** A message that the user reads before its notification is posted needs none. */
+  recordRead(address: string) {
+    for (const message of this.messages.filter((other) => other.address === address)) {
+      message.shouldNotify = false;
+    }
+  }
+}

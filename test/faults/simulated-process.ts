@@ -1,0 +1,76 @@
+import { mapValues } from 'es-toolkit';
+
+import type { FakePhone } from '../../dev/fakes/create-fake-phone';
+import { openServices, type Services } from '../../src/services/services';
+
+export type Fault =
+  | { type: 'none' }
+  /** `callCount` service and database calls complete first. */
+  | { type: 'kill'; callCount: number; isAfterEffect: boolean }
+  | { type: 'fullDisk'; callCount: number };
+
+const SYNCHRONOUS_METHOD_PATTERN =
+  /^(subscribe|isActive|getTimeMs|getUptimeMs|getCountryCode|createUniqueName|listLanguageTags)$/;
+const DISK_WRITE_PATTERN =
+  /^\s*(insert|update|delete|commit|setSendState|setRead|writeBytes|openWriter|copyFile)/i;
+
+/** One process of the app, whose every service and database call can be its last or can fail. */
+export class SimulatedProcess {
+  services!: Services;
+  isKilled = false;
+  private fault: Fault = { type: 'none' };
+  private callCount = 0;
+  private readonly kill = Promise.withResolvers<void>();
+
+  static async start(phone: FakePhone) {
+    const process = new SimulatedProcess();
+    const executeSql = await phone.databaseFile.openConnection();
+    process.services = await openServices({
+      ...mapValues(phone, (service) => process.interceptService(service)),
+      databaseFile: {
+        ...phone.databaseFile,
+        openConnection: async () => (sql, parameters) =>
+          process.runCall(sql, () => executeSql(sql, parameters)),
+      },
+    });
+    return process;
+  }
+
+  /** Resolves when `operations` have settled or the process has been killed. */
+  async runOperations(operations: ((services: Services) => Promise<unknown>)[], fault: Fault) {
+    this.fault = fault;
+    this.callCount = 0;
+    const results = await Promise.race([
+      Promise.allSettled(operations.map((operation) => operation(this.services))),
+      this.kill.promise,
+    ]);
+    this.fault = { type: 'none' };
+    return results ?? [];
+  }
+
+  private interceptService(service) {
+    if (typeof service === 'function') {
+      return service;
+    }
+    return mapValues(service, (member, name) =>
+      typeof member !== 'function' || SYNCHRONOUS_METHOD_PATTERN.test(name)
+        ? member
+        : (...parameters) => this.runCall(name, () => member(...parameters)),
+    );
+  }
+
+  private async runCall(name: string, call: () => Promise<unknown>) {
+    const { fault } = this;
+    const isFaultDue = fault.type !== 'none' && this.callCount++ >= fault.callCount;
+    if (isFaultDue && fault.type === 'fullDisk' && DISK_WRITE_PATTERN.test(name)) {
+      throw new Error('ENOSPC (No space left on device)');
+    }
+    if (isFaultDue && fault.type === 'kill' && !this.isKilled) {
+      this.isKilled = true;
+      await Promise.allSettled(fault.isAfterEffect ? [call()] : []);
+      this.kill.resolve();
+    }
+    // A killed process runs no more code, not even a catch or finally block.
+    return this.isKilled ? new Promise(() => {}) : call();
+  }
+}
