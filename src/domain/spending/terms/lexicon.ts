@@ -51,7 +51,7 @@ const GRAMMAR = {
 
 const AMOUNTS = {
   INR: `rs, rs., inr, inr., ₹, ₹., re., rupees, rupee, रु, रु., रू, रू., रुपये, रुपए, rs:-, rs.:,
-    ரூ, ரூ., રૂ, રૂ., రూ, రూ., ರೂ, ರೂ., രൂപ, টাকা, rupaye`,
+    ரூ, ரூ., રૂ, રૂ., రూ, రూ., ರೂ, ರೂ., രൂപ, টাকা, rupaye, rs:`,
   USD: '$, usd, us$, usd$, dollars, ($usd)',
   foreignCurrency: `€, £, ¥, ฿, ₩, ₦, ₱, ₫, ৳, ca$, au$, nz$, hk$, sg$, mx$, aed, aud, bdt, bhd,
     brl, cad, chf, cny, cop, czk, dkk, egp, etb, eur, euro, euros, gbp, hkd, huf, idr, ils, jpy,
@@ -164,7 +164,7 @@ const ACCOUNTS = {
   nameLabel: `merchant, merchant name, payee, payer, sender, sender name, remitter, vpa, upi id,
     location, store name, vendor`,
   narrationLabel: `info, infobil, infoach, infoneft, infoimps, infovin, infovps, infoinf, infommt,
-    narration, remarks, remark, desc, description, particulars, det`,
+    narration, remarks, remark, desc, description, particulars, det, info.`,
   beneficiary: 'beneficiary, benef, bene, recipient',
 };
 

@@ -9,6 +9,7 @@ const END_TAGS = new Set<Tag>([
   'balance',
   'limit',
   'on',
+  'failure',
   'card',
   'account',
   'date',
@@ -23,7 +24,7 @@ const CODE_WORDS = new Set(
     dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs, mb, mob, ib, inb,
     ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, debit, credit, transfer, payment, cash, wdl,
     atm, txn, ind, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb, indb, ubin,
-    bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm`),
+    bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm, jaka, karb, kvbl, scbl`),
 );
 
 /** Reads the name from a narration such as "UPI/P2M/6070/NIMBUS" or "Info: ACH D- SURYA-12". */

@@ -3,6 +3,7 @@ import type { Amount } from '../terms/mark-amounts';
 import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import { findNextIndex, findSentence, type Tag, type Terms } from '../terms/terms';
 
+const MAX_SUM_TOKEN_COUNT = 12;
 const MOVEMENT_TAGS = new Set<Tag>([...VERB_TAGS, ...NOUN_TAGS, 'completed', 'name', 'channel']);
 
 /** Returns the first amount that has no other role, unless the amount after it supersedes it. */
@@ -24,7 +25,19 @@ export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount |
 }
 
 function isCandidate(terms: Terms, amount: Amount): boolean {
-  return amount.amountMinor > 0 && getAmountRole(terms, amount) === 'transaction';
+  return (
+    amount.amountMinor > 0 &&
+    getAmountRole(terms, amount) === 'transaction' &&
+    !isAddend(terms, amount)
+  );
+}
+
+/** True for the first two amounts of "Rs 150 + GST Rs 27 = Rs 177". */
+function isAddend({ tokens, tokenIndexes }: Terms, { startIndex }: Amount): boolean {
+  return (
+    tokens.includes('+') &&
+    tokens.slice(tokenIndexes[startIndex]).slice(0, MAX_SUM_TOKEN_COUNT).includes('=')
+  );
 }
 
 function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean {
