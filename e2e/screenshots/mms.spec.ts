@@ -3,10 +3,9 @@ import { expect, test } from '../support/fixtures';
 
 /** Opens a thread with one placeholder for each of `downloads`, which override its stored state. */
 async function openPlaceholders(app: AppDriver, downloads: object[]) {
-  await app.runOnPhone(async ({ contacts, mmsTransport }, count) => {
-    const from = '+919000090001';
+  await app.runOnPhone(async ({ mmsTransport }, count) => {
+    const from = '+919000010009';
     const photo = { contentType: 'image/jpeg', fileName: null, bytes: new Uint8Array(240_000) };
-    contacts.addContact({ name: 'Isha Kapoor', address: from });
     mmsTransport.carrier.isMobileDataOn = false;
     for (let index = 0; index < count; index += 1) {
       await mmsTransport.receiveMms({ from, attachments: [photo] });
