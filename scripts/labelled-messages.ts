@@ -25,9 +25,10 @@ export type LabelledMessage = z.infer<typeof rowSchema>;
 export type Label = LabelledMessage['label'];
 
 /** The messages of one file. `name` is the file's name without its extension. */
-export type Source = { name: string; messages: LabelledMessage[] };
+export type Source = { directory: string; name: string; messages: LabelledMessage[] };
 
-export const PROJECT_DATA_DIRECTORY = path.join(__dirname, '../data');
+export const TRAINING_DIRECTORY = path.join(__dirname, '../data/sorting/training');
+export const HOLDOUT_DIRECTORY = path.join(__dirname, '../data/sorting/holdout');
 
 export async function readSources(directory: string): Promise<Source[]> {
   const fileNames = existsSync(directory) ? readdirSync(directory) : [];
@@ -37,6 +38,7 @@ export async function readSources(directory: string): Promise<Source[]> {
   }
   return Promise.all(
     sourceFileNames.map(async (fileName) => ({
+      directory,
       name: path.basename(fileName, '.jsonl'),
       messages: await readJsonLines(path.join(directory, fileName), rowSchema),
     })),

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { readSources } from './labelled-messages';
+import { readSources, TRAINING_DIRECTORY } from './labelled-messages';
 import { runCommand } from './run-command';
 import { trainWordingModel } from './training/train-wording-model';
 
@@ -12,7 +12,10 @@ runCommand(async () => {
   if (dataDirectory === undefined) {
     throw new Error('Usage: npm run train-classifier -- DATA_DIRECTORY');
   }
-  const sources = await readSources(path.join(dataDirectory, 'sorting'));
+  const sources = [
+    ...(await readSources(path.join(dataDirectory, 'sorting'))),
+    ...(await readSources(TRAINING_DIRECTORY)),
+  ];
   const json = `${JSON.stringify(trainWordingModel(sources), null, 2)}\n`;
   await writeFile(MODEL_PATH, json);
   console.log(`Wrote ${Buffer.byteLength(json)} bytes to ${path.relative('.', MODEL_PATH)}`);

@@ -12,10 +12,12 @@ export type Example = {
 
 export type ClassParameters = { bias: number; weights: Float64Array };
 
-const EPOCH_COUNT = 12;
-const INITIAL_LEARNING_RATE = 1;
-const BIAS_LEARNING_RATE_RATIO = 0.02;
-const WEIGHT_DECAY_PER_EPOCH = 0.08;
+/** Hiding random features spreads the weight over many words, which carries over to new sources. */
+const DROPOUT_PERCENT = 35;
+const EPOCH_COUNT = 10;
+const INITIAL_LEARNING_RATE = 4;
+const BIAS_LEARNING_RATE_RATIO = 0.002;
+const WEIGHT_DECAY_PER_EPOCH = 0.015;
 
 /** Fits a multinomial logistic regression by stochastic gradient descent. */
 export function fitLogisticRegression(
@@ -38,15 +40,23 @@ export function fitLogisticRegression(
       .map((example) => ({ example, order: getRandomInteger(2 ** 30) }))
       .sort((first, second) => first.order - second.order);
     for (const { example } of shuffled) {
-      applyGradient(classes, example, learningRate);
+      const featureIndexes = example.featureIndexes.filter(
+        () => getRandomInteger(100) >= DROPOUT_PERCENT,
+      );
+      const featureValue =
+        getFeatureValue(example.featureIndexes.length) / (1 - DROPOUT_PERCENT / 100);
+      applyGradient(classes, { ...example, featureIndexes }, { learningRate, featureValue });
     }
   }
   return classes;
 }
 
-function applyGradient(classes: ClassParameters[], example: Example, learningRate: number): void {
+function applyGradient(
+  classes: ClassParameters[],
+  example: Example,
+  { learningRate, featureValue }: { learningRate: number; featureValue: number },
+): void {
   const { featureIndexes, labelLikelihoods, importance } = example;
-  const featureValue = getFeatureValue(featureIndexes.length);
   const predicted = normalizeSum(
     classes.map(({ bias, weights }) =>
       Math.exp(

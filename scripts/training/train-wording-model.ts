@@ -1,23 +1,35 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, partition } from 'es-toolkit';
 
-import type { SerializedWordingModel } from '../../src/domain/classification/linear-model';
+import {
+  parseWordingModel,
+  scoreWording,
+  type SerializedWordingModel,
+} from '../../src/domain/classification/linear-model';
+import { maskLinks } from '../../src/domain/classification/mask-links';
 import { listTopicWords, TOPICS } from '../../src/domain/classification/topics';
 import {
   countFeatures,
   createVocabulary,
   extractWordingFeatures,
   getTokenShape,
-  maskLinks,
 } from '../../src/domain/classification/wording-features';
 import { findAssessedLinks } from '../../src/domain/links/find-assessed-links';
 import { tokenizeText } from '../../src/domain/text/tokenize-text';
-import type { Label, Source } from '../labelled-messages';
+import { TRAINING_DIRECTORY, type Label, type Source } from '../labelled-messages';
 import { createRandom } from './create-random';
 import { fitLogisticRegression, type ClassParameters } from './fit-logistic-regression';
 import { replacePlaceholders } from './replace-placeholders';
 
+type TrainingMessage = { source: Source; label: Label; words: string[] };
+
 /** `indonesian` is share-alike, and `synthetic_inbox` is the validation set for sender evidence. */
 const VALIDATION_SOURCE_NAMES = ['indonesian', 'synthetic_inbox'];
+const USER_REPORTED_SOURCE_NAME = 'imc25';
+const MAX_REPORTED_TRANSACTIONS_MARGIN = 1;
+/** The project's messages are few, and the only examples of most real alerts and offers. */
+const PROJECT_MESSAGE_IMPORTANCE = 3;
+/** One campaign is reported many times, with small edits. */
+const USER_REPORTED_MESSAGE_IMPORTANCE = 0.5;
 const MIN_MESSAGES_PER_WORD = 3;
 const MAX_SIGNED_BYTE = 127;
 
@@ -38,19 +50,40 @@ export function isTrainingSource(source: Source): boolean {
 
 export function trainWordingModel(sources: Source[]): SerializedWordingModel {
   const getRandomInteger = createRandom();
-  const messages = sources
-    .filter(isTrainingSource)
-    .flatMap((source) => source.messages)
-    .map(({ body, label }) => ({
+  const messages = sources.filter(isTrainingSource).flatMap((source) =>
+    source.messages.map(({ body, label }) => ({
+      source,
       label,
       words: listWords(replacePlaceholders(body, getRandomInteger)),
-    }));
+    })),
+  );
+  return fitWordingModel(removeMisreportedMessages(messages));
+}
+
+/** Removes the user-reported scams that a model of all other sources reads as real alerts. */
+function removeMisreportedMessages(messages: TrainingMessage[]): TrainingMessage[] {
+  const [reported, others] = partition(
+    messages,
+    ({ source }) => source.name === USER_REPORTED_SOURCE_NAME,
+  );
+  if (reported.length === 0) {
+    return others;
+  }
+  const model = parseWordingModel(fitWordingModel(others));
+  const plausible = reported.filter(({ words }) => {
+    const scores = scoreWording(model, extractWordingFeatures(words, model.vocabulary).indexes);
+    return scores.transactions - scores.spam < MAX_REPORTED_TRANSACTIONS_MARGIN;
+  });
+  return [...others, ...plausible];
+}
+
+function fitWordingModel(messages: TrainingMessage[]): SerializedWordingModel {
   const words = selectVocabularyWords(messages.map((message) => message.words));
   const vocabulary = createVocabulary(words);
   const examples = messages.map((message) => ({
     featureIndexes: [...extractWordingFeatures(message.words, vocabulary).indexes],
     labelLikelihoods: LABEL_LIKELIHOODS[message.label],
-    importance: 1,
+    importance: getImportance(message.source),
   }));
   const classes = fitLogisticRegression(examples, {
     classCount: Object.keys(CLASS_INDEXES).length,
@@ -59,9 +92,16 @@ export function trainWordingModel(sources: Source[]): SerializedWordingModel {
   return { words: words.join(' '), ...quantizeParameters(classes) };
 }
 
+function getImportance(source: Source): number {
+  if (source.directory === TRAINING_DIRECTORY) {
+    return PROJECT_MESSAGE_IMPORTANCE;
+  }
+  return source.name === USER_REPORTED_SOURCE_NAME ? USER_REPORTED_MESSAGE_IMPORTANCE : 1;
+}
+
 function listWords(body: string): string[] {
   const text = tokenizeText(body);
-  return maskLinks(text, findAssessedLinks(text.lowerCaseText));
+  return maskLinks(text, findAssessedLinks(text));
 }
 
 function selectVocabularyWords(messages: string[][]): string[] {

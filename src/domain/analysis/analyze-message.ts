@@ -1,31 +1,36 @@
 import { once } from 'es-toolkit';
 
-import { classifyMessage } from '../classification/classify-message';
-import { parseWordingModel } from '../classification/linear-model';
+import { assessMessage } from '../classification/assess-message';
+import { addScores, type Scores } from '../classification/evidence';
+import { parseWordingModel, type WordingModel } from '../classification/linear-model';
+import { listReasons } from '../classification/list-reasons';
+import { selectCategory } from '../classification/select-category';
 import serializedModel from '../classification/wording-model.json';
-import { parseBill } from '../spending/parse-bill';
-import { parseParcel } from '../spending/parse-parcel';
-import { parseTransaction } from '../spending/parse-transaction';
 import { tokenizeText } from '../text/tokenize-text';
-import { getDefaultCurrency } from './get-default-currency';
 import type { AnalysisInput, MessageAnalysis } from './message-analysis';
+import { getFactScores, IDENTIFIED_PAYMENT_SCORES, NO_FACTS, readFacts } from './message-facts';
 
 // Decoded on first use, because most launches analyze no message.
-const getWordingModel = once(() => parseWordingModel(serializedModel));
+const getShippedModel = once(() => parseWordingModel(serializedModel));
 
 export function analyzeMessage(input: AnalysisInput): MessageAnalysis {
+  return analyzeWithModel(getShippedModel(), input);
+}
+
+export function analyzeWithModel(model: WordingModel, input: AnalysisInput): MessageAnalysis {
   const text = tokenizeText(input.body);
-  const { category, reasons, oneTimeCode } = classifyMessage(getWordingModel(), text, input);
-  if (category !== 'transactions' && !input.isMovedToTransactions) {
-    return { category, reasons, oneTimeCode, transaction: null, bill: null, parcel: null };
-  }
-  const defaultCurrency = getDefaultCurrency(input.sender, input.countryCode);
-  return {
-    category,
-    reasons,
-    oneTimeCode,
-    transaction: parseTransaction(text, defaultCurrency),
-    bill: parseBill(text, { dateMs: input.dateMs, defaultCurrency }),
-    parcel: parseParcel(text),
-  };
+  const assessment = assessMessage(model, text, input);
+  const isTransactionsWith = (factScores: Scores): boolean =>
+    selectCategory(addScores(assessment.scores, factScores)) === 'transactions';
+
+  // The parsers are slow, so they run only where their result can be used.
+  const needsFacts = input.isMovedToTransactions || isTransactionsWith(IDENTIFIED_PAYMENT_SCORES);
+  const facts = needsFacts ? readFacts(text, input) : NO_FACTS;
+  const category = isTransactionsWith(getFactScores(facts))
+    ? 'transactions'
+    : selectCategory(assessment.scores);
+  const reasons = listReasons(category, assessment);
+  return category === 'transactions' || input.isMovedToTransactions
+    ? { category, reasons, oneTimeCode: assessment.oneTimeCode, ...facts }
+    : { category, reasons, oneTimeCode: null, ...NO_FACTS };
 }

@@ -1,6 +1,6 @@
 import { findAssessedLinks, type AssessedLink } from '../links/find-assessed-links';
 import type { Business } from '../senders/business';
-import { BUSINESSES } from '../links/pending-directory';
+import { BUSINESSES } from '../senders/directory';
 import { tokenizeText } from '../text/tokenize-text';
 
 type Brand = { tokens: string[]; business: Business };
@@ -9,8 +9,8 @@ const BRANDS_BY_FIRST_TOKEN = indexBrands();
 
 /** Returns the business that `body` names while it links to a domain of someone else. */
 export function findImpersonatedBusiness(body: string): Business | null {
-  const { tokens, lowerCaseText } = tokenizeText(body);
-  return findMismatchedBusiness(tokens, findAssessedLinks(lowerCaseText));
+  const text = tokenizeText(body);
+  return findMismatchedBusiness(text.tokens, findAssessedLinks(text));
 }
 
 export function findMismatchedBusiness(tokens: string[], links: AssessedLink[]): Business | null {

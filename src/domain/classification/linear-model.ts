@@ -20,6 +20,9 @@ export type WordingModel = {
   weights: Record<keyof Scores, Int8Array>;
 };
 
+/** Keeps one word from deciding a very short message. */
+const LENGTH_SMOOTHING = 40;
+
 export function parseWordingModel(model: SerializedWordingModel): WordingModel {
   return {
     vocabulary: createVocabulary(model.words.split(' ')),
@@ -53,7 +56,7 @@ export function scoreWording(model: WordingModel, featureIndexes: Set<number>): 
 
 /** Scales the feature vector to unit length, so that a long message is not more certain. */
 export function getFeatureValue(featureCount: number): number {
-  return 1 / Math.sqrt(Math.max(featureCount, 1));
+  return 1 / Math.sqrt(featureCount + LENGTH_SMOOTHING);
 }
 
 function decodeWeights(base64: string): Int8Array {

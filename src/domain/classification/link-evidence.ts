@@ -1,35 +1,44 @@
 import type { AssessedLink, LinkKind } from '../links/find-assessed-links';
-import type { Evidence } from './evidence';
+import { NO_EVIDENCE, type Evidence } from './evidence';
 import { findMismatchedBusiness } from './find-impersonated-business';
-import type { LinkReason } from './reason';
+import type { Reason } from './reason';
 
-type LinkRisk = { kind: LinkKind; reason: LinkReason; spamScore: number };
+type LinkRisk = { kind: LinkKind; spamScore: number; reasons: Reason[] };
 
 /** Highest `spamScore` first. Set by hand, because the largest scam corpus has its links removed. */
 const LINK_RISKS: LinkRisk[] = [
-  { kind: 'appDownload', reason: 'appDownloadLink', spamScore: 8 },
-  { kind: 'ipAddress', reason: 'ipAddressLink', spamScore: 6 },
-  { kind: 'lookalike', reason: 'lookalikeLink', spamScore: 6 },
-  { kind: 'unusual', reason: 'unusualLink', spamScore: 3 },
-  { kind: 'chat', reason: 'chatLink', spamScore: 1.5 },
-  { kind: 'shortened', reason: 'shortenedLink', spamScore: 0.5 },
+  { kind: 'appDownload', spamScore: 8, reasons: ['appDownloadLink'] },
+  { kind: 'ipAddress', spamScore: 5, reasons: ['ipAddressLink'] },
+  { kind: 'lookalike', spamScore: 5, reasons: ['lookalikeLink'] },
+  { kind: 'unusual', spamScore: 3, reasons: ['unusualLink'] },
+  { kind: 'chat', spamScore: 1.5, reasons: ['chatLink'] },
+  { kind: 'shortened', spamScore: 1, reasons: ['shortenedLink'] },
+  { kind: 'ordinary', spamScore: 0.5, reasons: [] },
 ];
-const BRAND_MISMATCH_SPAM_SCORE = 1;
+const BRAND_MISMATCH_BUSINESS_SCORE = -2.5;
+const UNTRUSTED_LINK_BUSINESS_SCORE = -0.5;
+const TRUSTED_LINK_EVIDENCE: Evidence = {
+  scores: { transactions: 0, promotions: 0, spam: -2.5 },
+  reasons: {},
+};
 
 export function getLinkEvidence(tokens: string[], links: AssessedLink[]): Evidence {
-  const reasons: LinkReason[] = [];
-  let spamScore = 0;
-  if (findMismatchedBusiness(tokens, links) !== null) {
-    reasons.push('brandLinkMismatch');
-    spamScore += BRAND_MISMATCH_SPAM_SCORE;
+  if (links.length === 0) {
+    return NO_EVIDENCE;
   }
   const risk = LINK_RISKS.find(({ kind }) => links.some((link) => link.kind === kind));
-  if (risk !== undefined) {
-    reasons.push(risk.reason);
-    spamScore += risk.spamScore;
+  if (risk === undefined) {
+    return TRUSTED_LINK_EVIDENCE;
   }
+  // A mismatch is evidence against the named business, not against a person who mentions it.
+  const hasMismatch = findMismatchedBusiness(tokens, links) !== null;
+  const businessScore = hasMismatch ? BRAND_MISMATCH_BUSINESS_SCORE : UNTRUSTED_LINK_BUSINESS_SCORE;
   return {
-    scores: { transactions: 0, promotions: 0, spam: spamScore },
-    reasons: { spam: reasons },
+    scores: {
+      transactions: businessScore,
+      promotions: businessScore,
+      spam: risk.spamScore,
+    },
+    reasons: { spam: hasMismatch ? ['brandLinkMismatch', ...risk.reasons] : risk.reasons },
   };
 }

@@ -10,7 +10,7 @@ type SenderReason =
   | 'foreignSender'
   | 'emailSender';
 
-export type LinkReason =
+type LinkReason =
   | 'brandLinkMismatch'
   | 'lookalikeLink'
   | 'ipAddressLink'

@@ -1,8 +1,8 @@
 import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
 
 import type { Address } from '../addresses/parse-address';
-import { findBusiness } from '../links/pending-directory';
-import type { Evidence } from './evidence';
+import { findBusiness } from '../senders/directory';
+import { NO_EVIDENCE, type Evidence } from './evidence';
 
 const TOLL_FREE_PATTERN = /^\+18(?:00|33|44|55|66|77|88)/;
 const NUMERIC_HEADER_PATTERN = /^\d+$/;
@@ -13,44 +13,46 @@ const NUMERIC_HEADER_PATTERN = /^\d+$/;
  */
 const SENDER_EVIDENCE = {
   knownBusiness: {
-    scores: { transactions: 12, promotions: 11.5, spam: 4 },
+    scores: { transactions: 12, promotions: 12, spam: 3 },
     reasons: { transactions: ['knownSender'], promotions: ['knownSender'] },
   },
   governmentHeader: {
-    scores: { transactions: 14, promotions: 9, spam: 4 },
+    scores: { transactions: 14, promotions: 9, spam: 3 },
     reasons: { transactions: ['governmentSender'] },
   },
   serviceHeader: {
-    scores: { transactions: 12, promotions: 11, spam: 4.5 },
+    scores: { transactions: 12, promotions: 11.5, spam: 3 },
     reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
   },
   promotionalHeader: {
-    scores: { transactions: 8, promotions: 14, spam: 7 },
+    scores: { transactions: 9, promotions: 14, spam: 5 },
     reasons: { transactions: ['registeredSender'], promotions: ['promotionalSender'] },
   },
   registeredHeader: {
-    scores: { transactions: 12, promotions: 12, spam: 6 },
+    scores: { transactions: 12, promotions: 12, spam: 4 },
     reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
   },
   senderName: {
-    scores: { transactions: 8, promotions: 8, spam: 5 },
+    scores: { transactions: 8, promotions: 8, spam: 3.5 },
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   shortCode: {
-    scores: { transactions: 8, promotions: 8, spam: 3 },
+    scores: { transactions: 9, promotions: 9, spam: 1.5 },
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   tollFreeNumber: {
-    scores: { transactions: 4, promotions: 4, spam: 2.5 },
+    scores: { transactions: 5, promotions: 5, spam: 0.5 },
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
-  localNumber: { scores: { transactions: 0, promotions: 0, spam: 0 }, reasons: {} },
+  localNumber: NO_EVIDENCE,
+  // Indian businesses must send from a registered header; US businesses also use ordinary numbers.
+  indianMobileNumber: { scores: { transactions: -8, promotions: -1, spam: 0 }, reasons: {} },
   foreignNumber: {
-    scores: { transactions: -1, promotions: -1, spam: 2 },
+    scores: { transactions: -2, promotions: -2, spam: 2 },
     reasons: { spam: ['foreignSender'] },
   },
   email: {
-    scores: { transactions: -1, promotions: -1, spam: 3 },
+    scores: { transactions: -2, promotions: -2, spam: 3 },
     reasons: { spam: ['emailSender'] },
   },
 } satisfies Record<string, Evidence>;
@@ -99,5 +101,8 @@ function getPhoneNumberKind(number: string, countryCode: CountryCode): SenderKin
   }
   const isForeign =
     number.startsWith('+') && !number.startsWith(getCountryCallingCode(countryCode), 1);
-  return isForeign ? 'foreignNumber' : 'localNumber';
+  if (isForeign) {
+    return 'foreignNumber';
+  }
+  return number.startsWith('+91') ? 'indianMobileNumber' : 'localNumber';
 }

@@ -1,3 +1,4 @@
+import { ENTRY_VERBS, GENERAL_CODE_NOUNS, ONE_TIME_CODE_NOUNS } from '../codes/code-words';
 import { splitWords } from '../text/split-words';
 
 /**
@@ -17,22 +18,28 @@ const TOPIC_WORDS = {
   failure: `unable failed failure unsuccessful incomplete incorrect invalid missing missed held hold
     undeliverable undelivered declined problem error damaged`,
   urgency: `urgent urgently immediately immediate asap final promptly avoid prevent otherwise expire
-    expires expired expiring deadline required mandatory turant तुरंत`,
+    expires expired expiring deadline required mandatory within turant तुरंत`,
   verification: `verify reverify confirm validate update updating reactivate restore unlock unblock
     authenticate recover resolve rectify submit provide fill reschedule rebook regain`,
+  entry: [...ENTRY_VERBS].join(' '),
   identity: `kyc ekyc pan pancard aadhaar aadhar adhar ssn identity credentials cvv details
     information documents document billing केवाईसी`,
   navigation: 'click clicking clik tap visit link login logon follow download install क्लिक लिंक',
   callback: 'call contact dial helpline whatsapp telegram officer संपर्क कॉल',
-  prize: `won winner winners winning prize prizes lottery jackpot lucky congratulations congrats
-    congratulation awarded award selected chosen draw giveaway reward rewards gift claim redeem
+  prize: `win won winner winners winning prize prizes lottery jackpot lucky congratulations congrats
+    congratulation awarded award selected chosen draw giveaway claim
     unclaimed inaam इनाम लॉटरी बधाई`,
+  loyalty: 'reward rewards gift redeem points',
   job: `job jobs hiring recruiter recruiting recruitment vacancy position remote earn earning
     earnings income commission tasks resume hr wfh naukri नौकरी`,
   investment: `invest investment investing investors trading trader stocks crypto cryptocurrency
     bitcoin btc usdt eth forex profit profits returns guaranteed निवेश`,
+  adult: `sex sexy horny naughty nude nudes dating singles lonely hookup admirer affair flirt escort
+    gigolo playboy webcam viagra cialis`,
+  gambling: 'casino bet bets betting spins slots rummy poker lotto wager',
+  secrecy: 'discreet secret secrets confidential private favor favour bail insider loophole',
   loan: 'loan loans lender cibil preapproved sanctioned debt forgiveness लोन',
-  refund: `refund refunds rebate reimbursement compensation grant stimulus owed entitled eligible
+  refund: `refund refunds rebate reimbursement compensation grant stimulus owed entitled
     inheritance overpaid overcharged payout रिफंड`,
   penalty: `penalty penalties fines legal arrest warrant court lawsuit prosecution violation police
     customs citation enforcement cbi`,
@@ -45,10 +52,8 @@ const TOPIC_WORDS = {
   currency: 'rs inr ₹ $ usd £ gbp € eur rupees dollars pounds lakh lakhs lac crore रु रुपये',
   delivery: `parcel package packages shipment delivery deliver delivered redelivery courier shipped
     shipping dispatched order tracking awb warehouse depot postal पार्सल ऑर्डर`,
-  booking:
-    'appointment appt booking booked reservation pnr flight boarding ticket tickets scheduled',
-  code: `otp code passcode pin password verification otac tac token 2fa ओटीपी कोड código codigo kode
-    codice код`,
+  booking: 'appointment appt booking booked reservation pnr flight boarding ticket tickets',
+  code: [...ONE_TIME_CODE_NOUNS, ...GENERAL_CODE_NOUNS].join(' '),
   offer: `sale off offer offers discount discounts coupon deal deals promo cashback save savings
     free flat upto exclusive shop bonus voucher bogo clearance ऑफर छूट`,
   optOut: 'stop unsubscribe optout opt unsub tnc',
@@ -56,6 +61,7 @@ const TOPIC_WORDS = {
   phone: 'phone number mobile',
   salutation: 'dear customer user valued member cardholder consumer प्रिय ग्राहक',
   link: '<link>',
+  phoneNumber: '<phone>',
 };
 
 export type Topic = keyof typeof TOPIC_WORDS;

@@ -1,36 +1,41 @@
-import type { AssessedLink } from '../links/find-assessed-links';
-import type { TokenizedText } from '../text/tokenize-text';
+import { isNumberToken } from '../text/tokenize-text';
 import { listTopicWords, TOPICS, type Topic } from './topics';
 
 export type Vocabulary = Map<string, Term>;
 
-type Term = { index: number; topicIndex: number | null };
+type Term = { index: number; prefixHash: number | null; topicIndex: number | null };
 
 export type WordingFeatures = {
-  /** Indexes into the model's weights: word pairs, then topic pairs, then words. */
+  /** Indexes into the model's weights: hashed features, then topic pairs, then words. */
   indexes: Set<number>;
-  topics: Set<Topic>;
+  topics: Topic[];
 };
 
-const WORD_PAIR_BUCKET_COUNT = 131_071;
-const WORD_PAIR_HASH_MULTIPLIER = 20_011;
-const TOPIC_PAIR_OFFSET = WORD_PAIR_BUCKET_COUNT;
+/** Word pairs and word prefixes share these buckets. */
+const HASH_BUCKET_COUNT = 131_071;
+const HASH_MULTIPLIER = 7919;
+const TOPIC_PAIR_OFFSET = HASH_BUCKET_COUNT;
 const WORD_OFFSET = TOPIC_PAIR_OFFSET + TOPICS.length ** 2;
+/** A shared prefix relates inflected and misspelled words to known ones. */
+const PREFIX_LENGTH = 4;
 
 /** Indexed by digit count. The value of a number says nothing about the next message. */
-const INTEGER_SHAPES = ['', '<1>', '<2>', '<3>', '<4>', '<5>', '<6>', '<7-9>', '<7-9>', '<7-9>'];
-const START_TERM: Term = { index: 0, topicIndex: null };
+const INTEGER_SHAPES = ' <1> <2> <3> <4> <5> <6> <7-9> <7-9> <7-9> <phone> <phone>'.split(' ');
+const START_TERM: Term = { index: 0, prefixHash: null, topicIndex: null };
 
 export function createVocabulary(words: string[]): Vocabulary {
   const topicIndexes = new Map(
     TOPICS.flatMap((topic, index) => listTopicWords(topic).map((word) => [word, index])),
   );
-  return new Map(
-    words.map((word, index) => [
-      word,
-      { index: index + 1, topicIndex: topicIndexes.get(word) ?? null },
-    ]),
-  );
+  const vocabulary: Vocabulary = new Map();
+  for (const word of words) {
+    vocabulary.set(word, {
+      index: vocabulary.size + 1,
+      prefixHash: hashPrefix(word),
+      topicIndex: topicIndexes.get(word) ?? null,
+    });
+  }
+  return vocabulary;
 }
 
 export function countFeatures(vocabulary: Vocabulary): number {
@@ -39,37 +44,16 @@ export function countFeatures(vocabulary: Vocabulary): number {
 
 /** Returns the placeholder for a token that is not in the vocabulary. */
 export function getTokenShape(token: string): string {
-  if (token < '0' || token >= ':') {
+  if (!isNumberToken(token)) {
     return '<word>';
   }
   if (token.includes('.') || token.includes(',')) {
     return '<decimal>';
   }
-  return INTEGER_SHAPES[token.length] ?? '<10+>';
-}
-
-/** Replaces the tokens of each link with one placeholder, since a URL's spelling is not wording. */
-export function maskLinks(
-  { tokens, lowerCaseText }: TokenizedText,
-  links: AssessedLink[],
-): string[] {
-  if (links.length === 0) {
-    return tokens;
+  if (token.startsWith('1800') || token.startsWith('1860')) {
+    return '<toll-free>';
   }
-  const words: string[] = [];
-  let linkIndex = 0;
-  let endOffset = 0;
-  for (const token of tokens) {
-    endOffset = lowerCaseText.indexOf(token, endOffset) + token.length;
-    const link = links[linkIndex];
-    if (link === undefined || endOffset <= link.startOffset) {
-      words.push(token);
-    } else if (endOffset >= link.endOffset) {
-      words.push(link.kind === 'trusted' ? '<trusted-link>' : '<link>');
-      linkIndex += 1;
-    }
-  }
-  return words;
+  return INTEGER_SHAPES[token.length] ?? '<12+>';
 }
 
 export function extractWordingFeatures(words: string[], vocabulary: Vocabulary): WordingFeatures {
@@ -81,22 +65,39 @@ export function extractWordingFeatures(words: string[], vocabulary: Vocabulary):
     if (word === '\n') {
       continue;
     }
-    const term = vocabulary.get(word) ?? vocabulary.get(getTokenShape(word)) ?? START_TERM;
+    const knownTerm = vocabulary.get(word);
+    const term = knownTerm ?? vocabulary.get(getTokenShape(word)) ?? START_TERM;
+    const prefixHash = knownTerm === undefined ? hashPrefix(word) : knownTerm.prefixHash;
     indexes.add(WORD_OFFSET + term.index);
-    indexes.add(
-      (previousTerm.index * WORD_PAIR_HASH_MULTIPLIER + term.index) % WORD_PAIR_BUCKET_COUNT,
-    );
+    indexes.add((previousTerm.index * HASH_MULTIPLIER + term.index) % HASH_BUCKET_COUNT);
+    if (prefixHash !== null) {
+      indexes.add(prefixHash);
+    }
     if (term.topicIndex !== null && !topicIndexes.includes(term.topicIndex)) {
       topicIndexes.push(term.topicIndex);
+      addTopicPairs(indexes, term.topicIndex, topicIndexes);
     }
     previousTerm = term;
   }
-  for (const first of topicIndexes) {
-    for (const second of topicIndexes) {
-      if (first <= second) {
-        indexes.add(TOPIC_PAIR_OFFSET + first * TOPICS.length + second);
-      }
-    }
+  return { indexes, topics: topicIndexes.map((index) => TOPICS[index] as Topic) };
+}
+
+/** `topicIndexes` includes `newIndex`: the pair of a topic with itself is its own feature. */
+function addTopicPairs(indexes: Set<number>, newIndex: number, topicIndexes: number[]): void {
+  for (const otherIndex of topicIndexes) {
+    const pairIndex =
+      Math.min(newIndex, otherIndex) * TOPICS.length + Math.max(newIndex, otherIndex);
+    indexes.add(TOPIC_PAIR_OFFSET + pairIndex);
   }
-  return { indexes, topics: new Set(topicIndexes.map((index) => TOPICS[index] as Topic)) };
+}
+
+function hashPrefix(word: string): number | null {
+  if (word.length < PREFIX_LENGTH || isNumberToken(word)) {
+    return null;
+  }
+  let hash = 0;
+  for (let index = 0; index < PREFIX_LENGTH; index += 1) {
+    hash = (hash * HASH_MULTIPLIER + word.charCodeAt(index)) % HASH_BUCKET_COUNT;
+  }
+  return hash;
 }

@@ -8,6 +8,13 @@ export const SHORTENER_DOMAINS = new Set(
     did.li gg.gg lc.cx tr.ee n9.cl reurl.cc ln.run page.link snip.ly bl.ink ouo.io adf.ly`),
 );
 
+/** Services that give each business customer a subdomain, which is therefore not an imitation. */
+export const BUSINESS_LINK_SERVICE_DOMAINS = new Set(
+  splitWords(`app.link onelink.me smart.link sng.link go.link adj.st attn.tv pscr.pt klv3.io
+    narvar.com aftership.com shiprocket.co clickpost.in myshopify.com qualtrics.com medallia.com
+    zendesk.com billdesk.com`),
+);
+
 export const CHAT_HOSTNAMES = new Set(
   splitWords(`wa.me wa.link api.whatsapp.com chat.whatsapp.com t.me telegram.me telegram.dog line.me
     signal.me`),
@@ -50,8 +57,8 @@ export const RESTRICTED_SUFFIXES = splitWords(
 export const ABUSED_TOP_LEVEL_DOMAINS = new Set(
   splitWords(`xyz top vip icu cfd sbs cyou cc tk ml ga cf gq pw ru cn su ws buzz click link live
     work rest bond win xin monster quest lol mom cam fit loan men date bid stream site online
-    website space fun world life today help support info biz club ink pro asia best autos beauty
-    hair skin homes pics boats digital services center email cloud one ltd wang ren qpon`),
+    website space fun world life today help support info biz club pro asia best autos beauty
+    hair skin homes pics boats digital services center email ltd wang ren qpon`),
 );
 
 /** Words that phishing hostnames use to look official. */

@@ -1,6 +1,8 @@
-import { BUSINESSES } from '../links/pending-directory';
+import { BUSINESSES } from '../senders/directory';
+import type { TokenizedText } from '../text/tokenize-text';
 import {
   ABUSED_TOP_LEVEL_DOMAINS,
+  BUSINESS_LINK_SERVICE_DOMAINS,
   CHAT_HOSTNAMES,
   FREE_HOSTING_DOMAINS,
   PHISHING_HOSTNAME_WORDS,
@@ -28,8 +30,18 @@ export type AssessedLink = Link & { kind: LinkKind };
 const BUSINESS_DOMAINS = new Set(BUSINESSES.flatMap((business) => business.domains));
 const APK_PATH_PATTERN = /\.apk\b/;
 
-export function findAssessedLinks(lowerCaseText: string): AssessedLink[] {
-  return findLinks(lowerCaseText).map((link) => ({ ...link, kind: getLinkKind(link) }));
+export function findAssessedLinks({ text, lowerCaseText }: TokenizedText): AssessedLink[] {
+  return findLinks(lowerCaseText)
+    .map((link) => ({ ...link, kind: getLinkKind(link) }))
+    .filter((link) => !isMerchantName(link, text));
+}
+
+/** Card alerts write an online merchant as a bare upper-case domain: "$9.99 at EXAMPLE.COM". */
+function isMerchantName(link: AssessedLink, text: string): boolean {
+  return (
+    link.kind === 'ordinary' &&
+    text.slice(link.startOffset, link.endOffset) === link.domain.toUpperCase()
+  );
 }
 
 function getLinkKind(link: Link): LinkKind {
@@ -48,7 +60,7 @@ function getLinkKind(link: Link): LinkKind {
   if (SHORTENER_DOMAINS.has(link.domain)) {
     return 'shortened';
   }
-  if (USER_CONTENT_HOSTNAMES.has(link.hostname)) {
+  if (USER_CONTENT_HOSTNAMES.has(link.hostname) || BUSINESS_LINK_SERVICE_DOMAINS.has(link.domain)) {
     return 'ordinary';
   }
   if (isTrusted(link)) {

@@ -18,7 +18,6 @@ const UNAMBIGUOUS_SUFFIXES = new Set(
   splitWords(`com net org gov edu info biz xyz top vip icu cfd sbs cyou io ly cc tk ml ga cf gq pw
     ru cn site online shop store club app sbi example`),
 );
-const MAX_HOSTNAME_LENGTH = 253;
 const HOSTNAME_CHARACTERS = String.raw`a-z0-9\u00df-\u024f\u0370-\u052f`;
 const LINK_PATTERN = new RegExp(
   String.raw`(https?:\/{1,2}(?:[^\s/@]{1,64}@)?)?` +
@@ -87,7 +86,12 @@ function findLinkStart(text: string, dotOffset: number, minOffset: number): numb
 
 function parseLink(match: RegExpExecArray): Link | null {
   const [text, scheme, candidate = '', path = ''] = match;
-  if (candidate.length > MAX_HOSTNAME_LENGTH) {
+  const endOffset = match.index + text.length;
+  const isEmailOrUpiAddress =
+    path === '' &&
+    (match.input[endOffset] === '@' ||
+      (match.input[match.index - 1] === '@' && match.input[match.index - 2] !== ' '));
+  if (isEmailOrUpiAddress) {
     return null;
   }
   const hostname = path === '' ? removeNextSentence(candidate) : candidate;
@@ -107,7 +111,7 @@ function parseLink(match: RegExpExecArray): Link | null {
     isIpAddress: isIp === true,
     path,
     startOffset: match.index,
-    endOffset: match.index + text.length,
+    endOffset,
   };
 }
 

@@ -1,4 +1,4 @@
-import { BUSINESSES } from '../links/pending-directory';
+import { BUSINESSES } from '../senders/directory';
 import { ABUSED_TOP_LEVEL_DOMAINS } from './domain-lists';
 import type { Link } from './find-links';
 

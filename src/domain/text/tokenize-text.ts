@@ -1,3 +1,5 @@
+import { normalizeText } from './normalize-text';
+
 export type TokenizedText = {
   /** The body in NFKC form without invisible characters, in its original letter case. */
   text: string;
@@ -10,9 +12,8 @@ export type TokenizedText = {
   tokens: string[];
 };
 
-const NON_ASCII_PATTERN = /[^\n\r -~]/;
-const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
-const ASCII_TOKEN_PATTERN = /[a-z]+|\d+(?:[,.]\d+)*|[^ \r]/g;
+const NON_ASCII_PATTERN = /[\x80-\uffff]/;
+const ASCII_TOKEN_PATTERN = /[a-z]+|\d+(?:[,.]\d+)*|[\n!-~]/g;
 const UNICODE_TOKEN_PATTERN = /[\p{L}\p{M}]+|\d+(?:[,.]\d+)*|\n|\S/gu;
 
 export function tokenizeText(body: string): TokenizedText {
@@ -23,7 +24,7 @@ export function tokenizeText(body: string): TokenizedText {
   return { text, lowerCaseText, tokens };
 }
 
-function normalizeText(body: string): string {
-  // U+0130 is the only character whose lower case is longer, which would shift offsets.
-  return body.normalize('NFKC').replace(INVISIBLE_PATTERN, '').replaceAll('\u0130', 'I');
+export function isNumberToken(token: string): boolean {
+  // ':' is the character after '9'.
+  return token >= '0' && token < ':';
 }

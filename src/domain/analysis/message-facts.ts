@@ -1,0 +1,45 @@
+import { NO_EVIDENCE, type Scores } from '../classification/evidence';
+import { parseBill } from '../spending/parse-bill';
+import { parseParcel } from '../spending/parse-parcel';
+import { parseTransaction } from '../spending/parse-transaction';
+import type { Currency } from '../spending/parsed-transaction';
+import type { TokenizedText } from '../text/tokenize-text';
+import type { AnalysisInput, MessageAnalysis } from './message-analysis';
+
+type MessageFacts = Pick<MessageAnalysis, 'transaction' | 'bill' | 'parcel'>;
+
+export const NO_FACTS: MessageFacts = { transaction: null, bill: null, parcel: null };
+
+/** The most that facts can add: a mass mailing does not know the user's account digits. */
+export const IDENTIFIED_PAYMENT_SCORES: Scores = { transactions: 0, promotions: -6, spam: -3 };
+/** Scams invent debits, bills and parcels; advertisements do not. */
+const OTHER_FACT_SCORES: Scores = { transactions: 0, promotions: -4, spam: 0 };
+
+export function readFacts(text: TokenizedText, input: AnalysisInput): MessageFacts {
+  const defaultCurrency = getDefaultCurrency(input);
+  return {
+    transaction: parseTransaction(text, defaultCurrency),
+    bill: parseBill(text, { dateMs: input.dateMs, defaultCurrency }),
+    parcel: parseParcel(text),
+  };
+}
+
+/** Keeps an alert in Transactions when it carries an advertisement or an unfamiliar link. */
+export function getFactScores({ transaction, bill, parcel }: MessageFacts): Scores {
+  if (transaction?.accountSuffix || transaction?.referenceNumber) {
+    return IDENTIFIED_PAYMENT_SCORES;
+  }
+  const isAboutUser = transaction?.type === 'debit' || bill?.dueDate || parcel?.trackingId;
+  return isAboutUser ? OTHER_FACT_SCORES : NO_EVIDENCE.scores;
+}
+
+/** Returns the currency of an amount that the message writes without one. */
+function getDefaultCurrency({ sender, countryCode }: AnalysisInput): Currency {
+  if (sender.kind === 'header' || sender.senderKey.startsWith('+91')) {
+    return 'INR';
+  }
+  if (sender.kind === 'shortCode' || sender.senderKey.startsWith('+1')) {
+    return 'USD';
+  }
+  return countryCode === 'IN' ? 'INR' : 'USD';
+}

@@ -1,0 +1,42 @@
+import type { Assessment } from './assess-message';
+import type { ContentCategory } from './category';
+import type { Reason } from './reason';
+
+/** Returns the evidence that supports `category`, with the wording first. Never empty. */
+export function listReasons(category: ContentCategory, assessment: Assessment): Reason[] {
+  const reasons = assessment.evidence.flatMap((evidence) => evidence.reasons[category] ?? []);
+  switch (category) {
+    case 'spam':
+      return reasons.length > 0 ? reasons : ['scamWording'];
+    case 'transactions':
+      return [getTransactionReason(assessment), ...reasons];
+    case 'promotions':
+      return ['offerWording', ...reasons];
+    case 'unknown':
+      return [
+        Math.max(...Object.values(assessment.scores)) < 0
+          ? 'personalWording'
+          : 'inconclusiveWording',
+      ];
+  }
+}
+
+function getTransactionReason({ topics, oneTimeCode }: Assessment): Reason {
+  if (oneTimeCode !== null) {
+    return 'oneTimeCode';
+  }
+  const mentionsMoney = topics.includes('currency') || topics.includes('ledger');
+  if (mentionsMoney && topics.includes('movement')) {
+    return 'paymentWording';
+  }
+  if (mentionsMoney && topics.includes('bill')) {
+    return 'billWording';
+  }
+  if (topics.includes('delivery')) {
+    return 'deliveryWording';
+  }
+  if (topics.includes('booking')) {
+    return 'bookingWording';
+  }
+  return topics.includes('currency') ? 'paymentWording' : 'noticeWording';
+}

@@ -1,0 +1,44 @@
+import { NO_EVIDENCE, type Evidence, type Scores } from './evidence';
+import type { Reason } from './reason';
+import type { Topic } from './topics';
+
+type ScamPattern = { reason: Reason; allOf: Topic[]; anyOf: Topic[] };
+
+const WAY_TO_RESPOND: Topic[] = ['link', 'phoneNumber', 'callback', 'navigation'];
+
+/** A pretext and a request. Businesses also write these, but their senders outweigh the score. */
+const SCAM_PATTERNS: ScamPattern[] = [
+  { reason: 'urgentPaymentLink', allOf: ['link', 'payment'], anyOf: ['urgency'] },
+  { reason: 'deliveryProblem', allOf: ['failure', 'delivery'], anyOf: ['link', 'verification'] },
+  {
+    reason: 'accountThreat',
+    allOf: ['threat', 'account'],
+    anyOf: ['link', 'verification', 'identity'],
+  },
+  { reason: 'accountThreat', allOf: ['failure', 'account'], anyOf: ['link'] },
+  { reason: 'accountThreat', allOf: ['suspicion', 'link'], anyOf: ['account', 'movement'] },
+  { reason: 'legalThreat', allOf: ['penalty', 'payment'], anyOf: WAY_TO_RESPOND },
+  { reason: 'detailsRequest', allOf: ['verification', 'identity'], anyOf: WAY_TO_RESPOND },
+  {
+    reason: 'familyImpersonation',
+    allOf: ['family', 'phone'],
+    anyOf: ['link', 'phoneNumber', 'payment'],
+  },
+  { reason: 'investmentLure', allOf: ['investment'], anyOf: WAY_TO_RESPOND },
+  { reason: 'jobLure', allOf: ['job', 'currency'], anyOf: WAY_TO_RESPOND },
+  { reason: 'loanLure', allOf: ['loan'], anyOf: ['link', 'phoneNumber'] },
+  { reason: 'refundLure', allOf: ['refund'], anyOf: ['link', 'verification'] },
+  { reason: 'prizeLure', allOf: ['prize'], anyOf: ['link', 'phoneNumber'] },
+  { reason: 'scamWording', allOf: ['adult'], anyOf: ['link', 'phoneNumber'] },
+];
+const SCAM_PATTERN_SCORES: Scores = { transactions: -1, promotions: -1, spam: 1.5 };
+
+export function getScamPatternEvidence(topics: Topic[]): Evidence {
+  const isPresent = (topic: Topic): boolean => topics.includes(topic);
+  const pattern = SCAM_PATTERNS.find(
+    ({ allOf, anyOf }) => allOf.every(isPresent) && anyOf.some(isPresent),
+  );
+  return pattern === undefined
+    ? NO_EVIDENCE
+    : { scores: SCAM_PATTERN_SCORES, reasons: { spam: [pattern.reason] } };
+}

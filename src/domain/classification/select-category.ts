@@ -1,0 +1,17 @@
+import type { ContentCategory } from './category';
+import type { Scores } from './evidence';
+
+/** A person's message must not be hidden, so every other category must be clearly more probable. */
+const MIN_SCORES: Scores = { transactions: 0.5, promotions: 1, spam: 2 };
+/** Hiding a real alert costs more than showing a scam. */
+const MIN_SPAM_LEAD_OVER_TRANSACTIONS = 0.5;
+
+export function selectCategory({ transactions, promotions, spam }: Scores): ContentCategory {
+  if (spam > transactions + MIN_SPAM_LEAD_OVER_TRANSACTIONS && spam > promotions) {
+    return spam > MIN_SCORES.spam ? 'spam' : 'unknown';
+  }
+  if (transactions >= promotions) {
+    return transactions > MIN_SCORES.transactions ? 'transactions' : 'unknown';
+  }
+  return promotions > MIN_SCORES.promotions ? 'promotions' : 'unknown';
+}

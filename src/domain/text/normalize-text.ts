@@ -1,0 +1,32 @@
+const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+const GREEK_OR_CYRILLIC_PATTERN = /[\u0391-\u04ff]/;
+const WORD_PATTERN = /[A-Za-z\u0391-\u04ff]+/g;
+const LATIN_PATTERN = /[A-Za-z]/;
+
+/** Cyrillic and Greek letters, and at the same index the Latin letter that each one resembles. */
+const HOMOGLYPHS = 'аеорсухіѕјАВЕКМНОРСТХІЅοινΑΒΕΗΙΚΜΝΟΡΤΥΧ';
+const LATIN_LETTERS = 'aeopcyxisjABEKMHOPCTXISoivABEHIKMNOPTYX';
+const HOMOGLYPH_PATTERN = new RegExp(`[${HOMOGLYPHS}]`, 'g');
+const DISGUISE_PATTERN = new RegExp(
+  String.raw`[A-Za-z][\u200b-\u200d\u2060\ufeff${HOMOGLYPHS}]{1,4}[A-Za-z]`,
+);
+
+/** Converts styled and look-alike letters to plain ones, and removes invisible characters. */
+export function normalizeText(body: string): string {
+  // U+0130 is the only character whose lower case is longer, which would shift offsets.
+  const text = body.normalize('NFKC').replace(INVISIBLE_PATTERN, '').replaceAll('\u0130', 'I');
+  return GREEK_OR_CYRILLIC_PATTERN.test(text)
+    ? text.replace(WORD_PATTERN, replaceHomoglyphs)
+    : text;
+}
+
+/** Detects a look-alike letter or an invisible character inside a Latin word. */
+export function hasDisguisedWord(body: string): boolean {
+  return DISGUISE_PATTERN.test(body);
+}
+
+function replaceHomoglyphs(word: string): string {
+  return LATIN_PATTERN.test(word)
+    ? word.replace(HOMOGLYPH_PATTERN, (letter) => LATIN_LETTERS.charAt(HOMOGLYPHS.indexOf(letter)))
+    : word;
+}
