@@ -77,3 +77,15 @@ test('a failed rebuild is reported', async () => {
 
   expect(await screen.findByText(/Rebuilding didn’t work/)).toBeOnTheScreen();
 });
+
+test('Try again renders the app after an error in the root layout', async () => {
+  const phone = await createPhoneWithMessage();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(phone.smsRole, 'isHeld').mockRejectedValueOnce(new Error('DeadSystemException'));
+  await launchApp(phone);
+
+  await pressButton('Try again');
+  consoleError.mockRestore();
+
+  expect(await screen.findByText('Still here')).toBeOnTheScreen();
+});
