@@ -1,6 +1,11 @@
 import { ScrollView, View } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+// jest-expo's mock of the native module lacks performHapticsAsync.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: async () => {},
+}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
