@@ -33,7 +33,16 @@ const NUMBER_PREFIX_TAGS = new Set<Tag>([
   'account',
 ]);
 const DIGIT_GROUP_SEPARATOR_TAGS = new Set<Tag>(['mask', 'dash']);
-const MODIFIER_TAGS = new Set<Tag>(['word', 'article', 'income', 'reward', 'of', 'bank', 'symbol']);
+const MODIFIER_TAGS = new Set<Tag>([
+  'word',
+  'number',
+  'article',
+  'income',
+  'reward',
+  'of',
+  'bank',
+  'symbol',
+]);
 const SIDES_BY_TAG = new Map<Tag, Account['side']>([
   ['from', 'source'],
   ['to', 'destination'],

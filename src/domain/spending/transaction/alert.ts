@@ -97,3 +97,24 @@ export function isFee({ messageTags: tags, sentenceTags, amount }: Alert): boole
   const nextIndex = findNextIndex(tags, amount.endIndex - 1, FEE_MODIFIER_TAGS);
   return labelTag === 'fee' || (tags[nextIndex] === 'fee' && tags[nextIndex + 1] !== 'amount');
 }
+
+/** True when the sentence has a past-tense verb or a word such as "successful". */
+export function isAsserted({ verbTag, sentenceTags }: Alert): boolean {
+  return verbTag !== null || sentenceTags.includes('completed');
+}
+
+/** True in the amount's sentence, unless on a later line, where a footer can be. */
+export function isNearAmount(alert: Alert, index: number): boolean {
+  return (
+    isInSentence(alert, index) &&
+    alert.messageTags.lastIndexOf('lineBreak', index) < alert.amount.startIndex
+  );
+}
+
+export function isPurchase(alert: Alert): boolean {
+  const { sentenceTags } = alert;
+  return (
+    (sentenceTags.includes('debit') || sentenceTags.includes('transaction')) &&
+    hasCounterparty(alert)
+  );
+}

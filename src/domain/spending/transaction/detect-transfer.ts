@@ -5,6 +5,8 @@ import { hasName, mentionsTag, type Alert } from './alert';
 const CARD_BILL_PAYEE_PATTERN =
   /^(?:cred(?:$|@|[ .]?(?:club|cc))|sbi ?cards?\b|(?:amex|discover|citi|capital one|chase)(?: \w+)? (?:e-?payment|payment|pmt|autopay|epay))/i;
 
+const OWN_SOURCE_PATTERN = /from your |to your linked |your (?:\S+ )?transfer | moved /;
+
 /** True for the paying account's side of a card bill payment. */
 export function isCardBillDebit(alert: Alert, merchant: string | null): boolean {
   const { accounts, sentenceTags } = alert;
@@ -63,31 +65,52 @@ function canBeCreditCard({ tag }: Account): boolean {
 
 /** True when the message itself says that both accounts are the user's. */
 export function isOwnAccountTransfer(alert: Alert): boolean {
-  const { accounts, sentenceTags, verbTag } = alert;
+  const { accounts, sentenceTags } = alert;
   if (mentionsTag(alert, 'ownTransfer')) {
     return true;
   }
   if (sentenceTags.includes('termDeposit')) {
     return !sentenceTags.includes('income');
   }
-  if (accounts.length < 2 && verbTag !== 'youPaid') {
-    return false;
-  }
+  // A loan's instalment is spending, although the loan is the user's.
+  return (
+    ((accounts.length > 1 && areOwnAccounts(alert)) || isMovedToOwnAccount(alert)) &&
+    !sentenceTags.includes('loan')
+  );
+}
+
+function areOwnAccounts({ accounts, sentenceTags }: Alert): boolean {
   const destination = accounts.find(({ side }) => side === 'destination');
-  if (destination === undefined || destination.tag === 'loan') {
-    return false;
-  }
-  if (destination.tag === 'wallet') {
+  if (destination?.tag === 'wallet') {
     return accounts.some(
       ({ index, side, tag }) =>
         tag !== 'wallet' && (side === 'source' || index > destination.index),
     );
   }
-  const source = accounts.find(({ side }) => side === 'source');
-  const isSourceOwned =
-    source !== undefined &&
-    (source.isOwned || alert.terms.lowerCaseText.includes('to your linked'));
-  const areNamedAccounts =
-    accounts.length > 1 && accounts.every(({ tag }) => tag === 'namedAccount');
-  return areNamedAccounts || (destination.isOwned && (isSourceOwned || verbTag === 'youPaid'));
+  if (sentenceTags.includes('debited') && sentenceTags.includes('credited')) {
+    return accounts.every(({ isOwned }) => isOwned);
+  }
+  return destination !== undefined && accounts.every(({ tag }) => tag === 'namedAccount');
+}
+
+/** True for "from your X to your Y", "you moved $5 to your Y" and "your transfer to savings". */
+function isMovedToOwnAccount(alert: Alert): boolean {
+  const { terms, accounts, sentenceTags, verbTag } = alert;
+  if (!sentenceTags.includes('your') || hasName(alert, 'from') || hasName(alert, 'at')) {
+    return false;
+  }
+  const text = terms.lowerCaseText;
+  const destination = accounts.find(({ side }) => side === 'destination');
+  // US banks call the user's accounts "Savings", whereas Indian banks call anyone's that.
+  const isToOwnAccount =
+    destination === undefined
+      ? sentenceTags.some(
+          (tag, index) =>
+            tag === 'to' &&
+            sentenceTags[index + 1] === 'your' &&
+            sentenceTags[index + 2] === 'bank',
+        )
+      : destination.isOwned ||
+        (destination.tag === 'namedAccount' && alert.amount.currency === 'USD');
+  return isToOwnAccount && (verbTag === 'youPaid' || OWN_SOURCE_PATTERN.test(text));
 }

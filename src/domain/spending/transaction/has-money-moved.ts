@@ -4,13 +4,16 @@ import { NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import { findNextIndex, findSentence, getFirstToken, getRangeText, type Tag } from '../terms/terms';
 import {
   hasCounterparty,
-  hasIdentifier,
   hasName,
+  isAsserted,
   isFee,
   isInSentence,
+  isNearAmount,
+  isPurchase,
   isReversal,
   type Alert,
 } from './alert';
+import { isOffer, isReward } from './detect-offer';
 
 /** Returns true when the word at `index` shows that no money moved. */
 type CaveatRule = (alert: Alert, index: number) => boolean;
@@ -67,72 +70,6 @@ export function hasMoneyMoved(alert: Alert): boolean {
   const { tags, caveatIndexes } = alert.terms;
   // A word that turned out to be a part of a name has lost its tag, and so its rule.
   return !caveatIndexes.some((index) => RULES_BY_TAG[tags[index]!]?.(alert, index));
-}
-
-/** True when the sentence has a past-tense verb or a word such as "successful". */
-function isAsserted({ verbTag, sentenceTags }: Alert): boolean {
-  return verbTag !== null || sentenceTags.includes('completed');
-}
-
-/** True in the amount's sentence, unless on a later line, where a footer can be. */
-function isNearAmount(alert: Alert, index: number): boolean {
-  return (
-    isInSentence(alert, index) &&
-    alert.messageTags.lastIndexOf('lineBreak', index) < alert.amount.startIndex
-  );
-}
-
-function isOffer(alert: Alert, index: number): boolean {
-  const followsStatement =
-    index > alert.amount.startIndex &&
-    (alert.verbIndex === null
-      ? isPurchase(alert) && alert.sentenceTags.includes('completed')
-      : alert.verbIndex < index);
-  if (followsStatement || !isNearAmount(alert, index)) {
-    return !hasAlertDetails(alert);
-  }
-  return (
-    index + 1 === alert.amount.startIndex ||
-    !isAsserted(alert) ||
-    !(hasIdentifier(alert) || isPeerPayment(alert))
-  );
-}
-
-/** "You earned $14" has accrued, and has not been paid. */
-function isReward(alert: Alert, index: number): boolean {
-  return (
-    !hasAlertDetails(alert) ||
-    (index + 1 === alert.amount.startIndex &&
-      !isAsserted(alert) &&
-      !alert.sentenceTags.includes('income'))
-  );
-}
-
-/** Tells a real alert that also advertises from an advertisement that imitates an alert. */
-function hasAlertDetails(alert: Alert): boolean {
-  const { accounts, sentenceTags, verbTag } = alert;
-  if (hasIdentifier(alert) || isPeerPayment(alert)) {
-    return true;
-  }
-  if (verbTag === 'credited' || verbTag === 'received' || accounts[0]?.side === 'destination') {
-    return (
-      (hasName(alert, 'from') || sentenceTags.includes('income')) &&
-      !sentenceTags.includes('reward')
-    );
-  }
-  return isAsserted(alert) || isPurchase(alert);
-}
-
-function isPeerPayment({ verbTag }: Alert): boolean {
-  return verbTag === 'paidYou' || verbTag === 'youPaid';
-}
-
-function isPurchase(alert: Alert): boolean {
-  const { sentenceTags } = alert;
-  return (
-    (sentenceTags.includes('debit') || sentenceTags.includes('transaction')) &&
-    hasCounterparty(alert)
-  );
 }
 
 function isFuture(alert: Alert, index: number): boolean {
@@ -208,7 +145,9 @@ function isSummary(alert: Alert, index: number): boolean {
     hasCounterparty(alert) ||
     alert.verbTag === 'credited' ||
     alert.sentenceTags.some((tag) => tag === 'fee' || tag === 'income');
-  return index < alert.sentence.endIndex && !isSinglePayment;
+  const isComparison =
+    alert.messageTags[index - 1] === 'threshold' && index > alert.amount.endIndex + 1;
+  return index < alert.sentence.endIndex && !isSinglePayment && !isComparison;
 }
 
 /** "Was this you?" after "Rs 50 was debited" does not undo the debit. */
@@ -234,7 +173,12 @@ function isRequest(alert: Alert, index: number): boolean {
   if (!isInSentence(alert, index)) {
     return !isAsserted(alert) && isAboutPayment(alert, index);
   }
+  const isRequestForAmount =
+    messageTags[index + 2] === 'amount' &&
+    index < (alert.verbIndex ?? 0) &&
+    messageTags[index + 1] !== 'separator';
   return (
+    isRequestForAmount ||
     verbTag === null ||
     verbTag === 'received' ||
     verbTag === 'paidYou' ||
