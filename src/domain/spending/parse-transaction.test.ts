@@ -41,6 +41,7 @@ test.each([
 test.each([
   ['a UPI payment', 'Received Rs.250.00 in your AC X7741 from kiran99@ibl.'],
   ['a salary', 'Direct deposit of $250.00 from ACME posted to checking 2002.'],
+  ["the user's employer", 'Rs.250 credited to your A/c XX4410 from your employer.'],
   ['a payment from a peer', 'Will Turner paid you $250.00'],
   ['a transfer to the user', 'Rina transferred Rs.250 to your A/c X7741 via UPI.'],
   ['a payer that is debited', 'A/c XX19 debited and your A/c XX3825 credited for INR 250.'],

@@ -1,11 +1,13 @@
 import { isCard, type Account } from '../terms/find-accounts';
+import { type Tag } from '../terms/terms';
 import { hasName, mentionsTag, type Alert } from './alert';
 
 /** Payees that only collect card bills. */
 const CARD_BILL_PAYEE_PATTERN =
   /^(?:cred(?:$|@|[ .]?(?:club|cc))|sbi ?cards?\b|(?:amex|discover|citi|capital one|chase)(?: \w+)? (?:e-?payment|payment|pmt|autopay|epay))/i;
 
-const OWN_SOURCE_PATTERN = /from your |to your linked |your (?:\S+ )?transfer | moved /;
+const OWN_TRANSFER_PATTERN = /to your linked |your (?:\S+ )?transfer | moved /;
+const FUND_SOURCE_TAGS = new Set<Tag>(['bank', 'balance']);
 
 /** True for the paying account's side of a card bill payment. */
 export function isCardBillDebit(alert: Alert, merchant: string | null): boolean {
@@ -99,7 +101,7 @@ function isMovedToOwnAccount(alert: Alert): boolean {
   if (!sentenceTags.includes('your') || hasName(alert, 'from') || hasName(alert, 'at')) {
     return false;
   }
-  const text = terms.lowerCaseText;
+
   const destination = accounts.find(({ side }) => side === 'destination');
   // US banks call the user's accounts "Savings", whereas Indian banks call anyone's that.
   const isToOwnAccount =
@@ -112,5 +114,21 @@ function isMovedToOwnAccount(alert: Alert): boolean {
         )
       : destination.isOwned ||
         (destination.tag === 'namedAccount' && alert.amount.currency === 'USD');
-  return isToOwnAccount && (verbTag === 'youPaid' || OWN_SOURCE_PATTERN.test(text));
+  return (
+    isToOwnAccount &&
+    (verbTag === 'youPaid' ||
+      isFromOwnAccount(alert) ||
+      OWN_TRANSFER_PATTERN.test(terms.lowerCaseText))
+  );
+}
+
+/** True for "from your checking" and "from your Cash balance", but not "from your employer". */
+function isFromOwnAccount({ accounts, sentenceTags }: Alert): boolean {
+  const fromIndex = sentenceTags.indexOf('from');
+  const [firstTag, ...sourceTags] =
+    fromIndex === -1 ? [] : sentenceTags.slice(fromIndex + 1, fromIndex + 4);
+  return (
+    accounts.some(({ side, isOwned }) => side === 'source' && isOwned) ||
+    (firstTag === 'your' && sourceTags.some((tag) => FUND_SOURCE_TAGS.has(tag)))
+  );
 }
