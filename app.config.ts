@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import packageJson from './package.json';
 import { BLOCKED_PERMISSIONS, PERMISSIONS } from './plugins/android-permissions.ts';
 import { withBackupDisabled } from './plugins/with-backup-disabled.ts';
+import { withDocumentScannerDisabled } from './plugins/with-document-scanner-disabled.ts';
 
 // Google's sample IDs, which serve only test ads.
 const TEST_AD_APP_ID = 'ca-app-pub-3940256099942544~3347511713';
@@ -35,6 +36,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
+    // Takes effect only because package.json lists expo-camera in buildFromSource.
     ['expo-camera', { barcodeScannerEnabled: false }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     'expo-image-picker',
@@ -61,4 +63,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withBackupDisabled(config);
+export default withBackupDisabled(withDocumentScannerDisabled(config));
