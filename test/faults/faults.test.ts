@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { listDownloads } from '../../src/database/mms/downloads';
-import { DAY_MS, HOUR_MS } from '../../src/domain/time/durations';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/domain/time/durations';
 import { runBackgroundTask } from '../../src/use-cases/events/run-background-task';
 import { downloadMessage } from '../../src/use-cases/mms/download-message';
 import { syncWithPhone } from '../../src/use-cases/sync/sync-with-phone';
@@ -42,6 +42,7 @@ async function runSteps(phone, model, steps) {
   const pastEvents = [];
   let appProcess = await SimulatedProcess.start(phone);
   for (const { commands, runsBackgroundTask, fault, restart } of steps) {
+    phone.clock.advanceTime(SECOND_MS);
     pastEvents.push(...(await phone.eventQueue.listEvents()));
     const operations = commands.map(
       ([name, choice]) =>

@@ -31,10 +31,9 @@ export function toPendingDownload(notification: Pdu, receivedAtMs: number): Pend
 export function getDownloadDeadlineMs(
   download: Download & { dateMs: number; startedAtMs: number | null },
 ): number | null {
-  const { state, failure, dateMs, startedAtMs, expiresAtMs } = download;
-  if (startedAtMs === null) {
-    return null;
-  }
+  const { state, failure, dateMs, expiresAtMs } = download;
+  // A kill can roll back the start of a download whose failure is still reported.
+  const startedAtMs = download.startedAtMs ?? dateMs;
   if (state === 'downloading') {
     return startedAtMs + DOWNLOAD_TIMEOUT_MS;
   }

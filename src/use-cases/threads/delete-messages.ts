@@ -7,6 +7,7 @@ import {
   toSystemIds,
   type MessageReference,
 } from '../../database/messages/message-references';
+import { recordProcessedEvent } from '../../database/processed-events';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { ingestMessages } from '../ingest/ingest-messages';
@@ -30,7 +31,9 @@ export async function deleteMessages(
     await runInTransaction(services, async (transactionServices) => {
       const references = await listLinkedReferences(transactionServices, batchIds);
       await deleteMessageRows(transactionServices.database, batchIds);
-      await services.messageStore.deleteMessages(toSystemIds(references));
+      const systemIds = toSystemIds(references);
+      await skipReceiveEvents(transactionServices, systemIds);
+      await services.messageStore.deleteMessages(systemIds);
       const threadIds = new Set(references.map(({ threadId }) => threadId));
       await refreshThreadNotifications(transactionServices, [...threadIds]);
     });
@@ -69,4 +72,16 @@ async function listLinkedReferences(
     }
   }
   return listReferences(services.database, messageIds);
+}
+
+/** Catch-up can import a message before its event is processed, which would store it again. */
+async function skipReceiveEvents(
+  { database, eventQueue }: Services,
+  systemIds: string[],
+): Promise<void> {
+  for (const event of await eventQueue.listEvents()) {
+    if (event.type === 'smsReceived' && systemIds.includes(event.systemId ?? '')) {
+      await recordProcessedEvent(database, event.eventId);
+    }
+  }
 }
