@@ -17,5 +17,5 @@ registerBackgroundTask(async () => runBackgroundTask(await loadServices()));
 deferAppRegistration(() => {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- import() is not synchronous.
   const { registerApp } = require('./src/register-app') as typeof import('./src/register-app');
-  registerApp(loadServices);
+  registerApp(loadServices, platformServices);
 });
