@@ -19,9 +19,7 @@ export function BlockList<Item>({ items, note, getKey, renderRowContent }: Props
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.row}>{renderRowContent(item)}</View>}
       ListHeaderComponent={
-        <Text variant="bodySmall" color="onSurfaceVariant" style={styles.note}>
-          {note}
-        </Text>
+        <View style={styles.note}><Text variant="bodySmall" color="onSurfaceVariant">{note}</Text></View>
       }
       recycleItems
       style={styles.list}

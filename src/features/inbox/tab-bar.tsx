@@ -21,7 +21,7 @@ type Props = { tabs: InboxTab[]; selectedName: Category; onSelect: (name: Catego
 type TabProps = { tab: InboxTab; isSelected: boolean; onPress: () => void };
 
 const INDICATOR_TIMING = { duration: DURATION_MS.short };
-const MAX_FONT_SCALE = 1.15;
+const MAX_FONT_SCALE = 1.1;
 
 export function TabBar({ tabs, selectedName, onSelect }: Props): ReactNode {
   const styles = useStyles();
@@ -72,7 +72,6 @@ function Tab({ tab, isSelected, onPress }: TabProps): ReactNode {
       </View>
       <Text
         variant="label"
-        weight={isSelected ? 'semibold' : 'medium'}
         color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_FONT_SCALE}

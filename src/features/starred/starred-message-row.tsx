@@ -48,7 +48,7 @@ export const StarredMessageRow = memo(function StarredMessageRow({
             <Text weight="medium" numberOfLines={1} style={styles.title}>
               {getThreadTitle(thread)}
             </Text>
-            <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+            <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={1.3} style={styles.time}>
               {formatRowTime(message.dateMs, clock.getTimeMs())}
             </Text>
           </View>
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
     gap: 6,
     justifyContent: 'space-between',
   },
+  time: { flexShrink: 0 },
   title: { flexShrink: 1 },
 });

@@ -104,7 +104,7 @@ export const ThreadRow = memo(function ThreadRow({
                   variant="label"
                   weight={weight}
                   color={isUnread ? 'primary' : 'onSurfaceVariant'}
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={1.3} style={styles.time}
                 >
                   {formatRowTime(lastActivityAtMs, nowMs)}
                 </Text>
@@ -151,6 +151,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   lines: { flex: 1, gap: 3 },
   line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  time: { flexShrink: 0 },
   title: { flexShrink: 1, marginEnd: 'auto' },
   codeChip: {
     alignSelf: 'flex-start',

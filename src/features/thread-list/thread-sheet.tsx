@@ -10,7 +10,7 @@ import { formatPhoneNumber } from '../../i18n/format-phone-number';
 import { getThreadTitle } from '../../i18n/thread-title';
 import { ActionRow } from '../../ui/action-row';
 import { BottomSheet } from '../../ui/bottom-sheet';
-import { Chip } from '../../ui/chip';
+import { Chip, ChipRow } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { ThreadAvatar } from '../../ui/thread-avatar';
@@ -57,7 +57,7 @@ export function ThreadSheet({ thread, actions, onSelect, onDismiss }: Props): Re
       <Text variant="label" color="onSurfaceVariant" style={styles.caption}>
         {t('inbox.actions.moveTo')}
       </Text>
-      <View style={styles.chips}>
+      <ChipRow>
         {moveTargets.map((category) => {
           const label = t(`common.categories.${category}`);
           return (
@@ -69,7 +69,7 @@ export function ThreadSheet({ thread, actions, onSelect, onDismiss }: Props): Re
             />
           );
         })}
-      </View>
+      </ChipRow>
       <ActionRow {...prependCallback(commands.read, onDismiss)} />
       <ActionRow {...prependCallback(selectCommand, onDismiss)} />
       <ActionRow {...prependCallback(blockCommand, onDismiss)} isDanger={!isBlocked} />
@@ -132,11 +132,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   tileLabel: { minWidth: 56 },
   caption: { paddingHorizontal: 24, paddingTop: 18 },
-  chips: {
-    columnGap: 6,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingBottom: 2,
-    paddingHorizontal: 16,
-  },
 }));

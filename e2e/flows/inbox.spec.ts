@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+
+import type { AppDriver } from '../support/app-driver';
+import { expect, test } from '../support/fixtures';
+import { getRow, openRowSheet, pressButton, pressMenuItem, runSheetCommand, selectTab, swipeRow } from '../support/inbox-steps';
+import { listAccessibilityViolations } from '../support/list-accessibility-violations';
+
+/** Opens Unknown with 100 threads, from "Hello 99" at the top to "Hello 0". */
+async function openLongList(app: AppDriver, page: Page) {
+  await app.open({
+    hasSampleInbox: false,
+    preparePhone: async (phone) => {
+      phone.smsRole.setHeld(false);
+      for (let index = 0; index < 100; index++) {
+        phone.clock.advanceTime(1000);
+        await phone.receiveSms({ address: `+91${9800000000 + index}`, body: `Hello ${index}` });
+      }
+      phone.smsRole.setHeld(true);
+    },
+  });
+  await selectTab(page, 'Unknown');
+  await getRow(page, 'Hello 99').hover();
+}
+
+async function scrollToRow(page: Page, text: string) {
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(getRow(page, text)).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+}
+
+test('a swipe to the right archives, and Undo restores', async ({ app, page }) => {
+  await app.open();
+
+  await swipeRow(page, 'Ananya Rao', 180);
+  await expect(getRow(page, 'Ananya Rao')).toBeHidden();
+  await pressButton(page, 'Undo');
+
+  await expect(getRow(page, 'Ananya Rao')).toBeInViewport({ ratio: 1 });
+});
+
+test('a swipe to the left deletes after confirmation', async ({ app, page }) => {
+  await app.open();
+
+  await swipeRow(page, 'Ananya Rao', -180);
+  await pressButton(page, 'Delete');
+
+  await expect(getRow(page, 'Mum')).toBeVisible();
+  await expect(getRow(page, 'Ananya Rao')).toBeHidden();
+});
+
+test('a short swipe returns the row', async ({ app, page }) => {
+  await app.open();
+
+  await swipeRow(page, 'Ananya Rao', 80);
+
+  await expect(getRow(page, 'Ananya Rao')).toBeInViewport({ ratio: 1 });
+  await expect(page).toHaveURL('/');
+});
+
+test('a sender who is blocked and reported is listed under Blocked', async ({ app, page }) => {
+  await app.open();
+  await selectTab(page, 'Spam');
+
+  await runSheetCommand(page, '+1 (202) 555-0147', 'Block and report spam');
+  await pressButton(page, 'Block and report');
+  await pressMenuItem(page, 'Blocked');
+
+  await expect(page.getByText('All messages · Reported Jan 22')).toBeVisible();
+});
+
+test('a tab keeps its scroll position on a later page', async ({ app, page }) => {
+  await openLongList(app, page);
+  await scrollToRow(page, 'Hello 30');
+
+  await selectTab(page, 'People');
+  await selectTab(page, 'Unknown');
+
+  await expect(getRow(page, 'Hello 30')).toBeInViewport();
+});
+
+test('a new thread appears at the top of a long list', async ({ app, page }) => {
+  await openLongList(app, page);
+
+  await app.runOnPhone((phone) => phone.receiveSms({ address: '+919811111111', body: 'Hi' }));
+
+  await expect(getRow(page, 'Hi')).toBeInViewport({ ratio: 1 });
+});
+
+test('the inbox and its sheet have no accessibility violation', async ({ app, page }) => {
+  await app.open();
+  await getRow(page, 'Mum').waitFor();
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+
+  await openRowSheet(page, 'Mum');
+
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+});
