@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
-import { getRow, openRowSheet, pressButton, pressMenuItem, runSheetCommand, selectTab, swipeRow } from '../support/inbox-steps';
+import {
+  getRow,
+  openRowSheet,
+  pressButton,
+  pressMenuItem,
+  runSheetCommand,
+  selectTab,
+  swipeRow,
+} from '../support/inbox-steps';
 import { listAccessibilityViolations } from '../support/list-accessibility-violations';
 
 /** Opens Unknown with 100 threads, from "Hello 99" at the top to "Hello 0". */

@@ -1,5 +1,12 @@
 import { expect, test } from '../support/fixtures';
-import { dragRow, getRow, openRowSheet, pressButton, runSheetCommand, selectTab } from '../support/inbox-steps';
+import {
+  dragRow,
+  getRow,
+  openRowSheet,
+  pressButton,
+  runSheetCommand,
+  selectTab,
+} from '../support/inbox-steps';
 
 const TAB_NAMES = ['People', 'Transactions', 'Promotions', 'Spam', 'Unknown'];
 
@@ -89,7 +96,8 @@ test('import in progress', async ({ app, page }) => {
         { rangeKey: 'imported', checksum: '', messageCount: 18_400, newestDateMs: 2 },
         { rangeKey: 'pending', checksum: '', messageCount: 31_600, newestDateMs: 1 },
       ];
-      messageStore.listMessages = async (rangeKey) => (rangeKey === 'imported' ? [] : new Promise(() => {}));
+      messageStore.listMessages = async (rangeKey) =>
+        rangeKey === 'imported' ? [] : new Promise(() => {});
     },
   });
   await expect(page.getByText('18,400 of 50,000')).toBeVisible();

@@ -15,7 +15,10 @@ test('loading', async ({ app }) => {
 });
 
 test('error', async ({ app }) => {
-  await app.open({ hasSampleInbox: false, beforeRender: (phone) => phone.databaseFile.failStatements() });
+  await app.open({
+    hasSampleInbox: false,
+    beforeRender: (phone) => phone.databaseFile.failStatements(),
+  });
   for (const [name, path] of Object.entries(PATHS)) {
     await app.openRoute(path);
     await app.captureScreenshots(`${name}-error`);
@@ -49,7 +52,12 @@ test('archived', async ({ app, page }) => {
 test('starred', async ({ app, page }) => {
   await app.open({
     path: '/starred',
-    beforeRender: ({ database }) => database.updateTable('messages').set({ isStarred: 1 }).where('body', 'like', '%ticket%').execute(),
+    beforeRender: ({ database }) =>
+      database
+        .updateTable('messages')
+        .set({ isStarred: 1 })
+        .where('body', 'like', '%ticket%')
+        .execute(),
   });
   await app.captureScreenshots('starred-threads');
   await page.getByRole('radio', { name: 'Messages' }).click();

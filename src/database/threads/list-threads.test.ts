@@ -9,8 +9,16 @@ import { listThreadPage, THREAD_PAGE_SIZE } from './list-threads';
 async function createDatabaseWithThreads(threads) {
   const { database } = await createTestPhone();
   const rows = threads.map((columns, index) => ({
-    id: index, participantsKey: `sender${index}`, kind: 'phoneNumber', category: 'people', lastActivityAtMs: index,
-    unreadCount: 0, isArchived: 0, isPinned: 0, isStarred: 0, ...columns,
+    id: index,
+    participantsKey: `sender${index}`,
+    kind: 'phoneNumber',
+    category: 'people',
+    lastActivityAtMs: index,
+    unreadCount: 0,
+    isArchived: 0,
+    isPinned: 0,
+    isStarred: 0,
+    ...columns,
   }));
   await insertRows(database, 'threads', rows);
   return database;
@@ -37,7 +45,9 @@ describe('listThreadPage', () => {
 
   test('lists each thread once when equal times span pages', async () => {
     const threadIds = range(2 * THREAD_PAGE_SIZE + 1);
-    const database = await createDatabaseWithThreads(threadIds.map(() => ({ lastActivityAtMs: 5 })));
+    const database = await createDatabaseWithThreads(
+      threadIds.map(() => ({ lastActivityAtMs: 5 })),
+    );
 
     expect(await listIdsOfAllPages(database)).toEqual(threadIds.toReversed());
   });
@@ -50,9 +60,16 @@ describe('listThreadPage', () => {
   });
 
   test('interleaves several categories by time', async () => {
-    const database = await createDatabaseWithThreads([{}, { category: 'unknown' }, {}, { category: 'spam' }]);
+    const database = await createDatabaseWithThreads([
+      {},
+      { category: 'unknown' },
+      {},
+      { category: 'spam' },
+    ]);
 
-    expect(await listIdsOfAllPages(database, { categories: ['people', 'unknown'] })).toEqual([2, 1, 0]);
+    expect(await listIdsOfAllPages(database, { categories: ['people', 'unknown'] })).toEqual([
+      2, 1, 0,
+    ]);
   });
 
   test('omits an empty thread', async () => {
@@ -67,7 +84,11 @@ describe('listThreadPage', () => {
     [{ subset: 'unread' }, [2]],
     [{ location: 'any', subset: 'starred' }, [1, 0]],
   ])('applies the filter %j', async (filter, expectedIds) => {
-    const database = await createDatabaseWithThreads([{ isArchived: 1, isStarred: 1 }, { isStarred: 1 }, { unreadCount: 1 }]);
+    const database = await createDatabaseWithThreads([
+      { isArchived: 1, isStarred: 1 },
+      { isStarred: 1 },
+      { unreadCount: 1 },
+    ]);
 
     expect(await listIdsOfAllPages(database, filter)).toEqual(expectedIds);
   });
@@ -75,7 +96,11 @@ describe('listThreadPage', () => {
 
 describe('getUnreadCounts', () => {
   test('sums the messages of the threads that are not archived', async () => {
-    const database = await createDatabaseWithThreads([{ unreadCount: 2 }, { unreadCount: 1 }, { unreadCount: 4, isArchived: 1 }]);
+    const database = await createDatabaseWithThreads([
+      { unreadCount: 2 },
+      { unreadCount: 1 },
+      { unreadCount: 4, isArchived: 1 },
+    ]);
 
     expect(await getUnreadCounts(database)).toMatchObject({ people: 3, spam: 0 });
   });

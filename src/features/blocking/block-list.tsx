@@ -19,7 +19,11 @@ export function BlockList<Item>({ items, note, getKey, renderRowContent }: Props
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.row}>{renderRowContent(item)}</View>}
       ListHeaderComponent={
-        <View style={styles.note}><Text variant="bodySmall" color="onSurfaceVariant">{note}</Text></View>
+        <View style={styles.note}>
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {note}
+          </Text>
+        </View>
       }
       recycleItems
       style={styles.list}

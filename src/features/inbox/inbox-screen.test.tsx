@@ -2,8 +2,21 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createTestPhone } from '../../../test/create-test-phone';
-import { pressMenuItem, runRowAction, runSheetCommand, selectTab, waitUntilTextIsAbsent } from '../../../test/inbox-steps';
-import { BANK_ADDRESS, DEBIT_BODY, OFFER_BODY, PERSON_ADDRESS, receiveSms, sendSms } from '../../../test/messaging-steps';
+import {
+  pressMenuItem,
+  runRowAction,
+  runSheetCommand,
+  selectTab,
+  waitUntilTextIsAbsent,
+} from '../../../test/inbox-steps';
+import {
+  BANK_ADDRESS,
+  DEBIT_BODY,
+  OFFER_BODY,
+  PERSON_ADDRESS,
+  receiveSms,
+  sendSms,
+} from '../../../test/messaging-steps';
 import { renderApp } from '../../../test/render-app';
 import { pressButton, pressRole } from '../../../test/screen-steps';
 import { insertBlockedPhrase } from '../../database/blocked-phrases';
@@ -32,7 +45,9 @@ describe('a row', () => {
 
     await renderApp(phone);
 
-    expect(await screen.findByRole('button', { name: /See you/ })).toHaveTextContent(/Draft:See you/);
+    expect(await screen.findByRole('button', { name: /See you/ })).toHaveTextContent(
+      /Draft:See you/,
+    );
   });
 
   test('says that the last message was not sent', async () => {
@@ -57,7 +72,10 @@ describe('a row', () => {
     expect(phone.clipboard.getText()).toBe('482916');
   });
 
-  test.each([['granted', 1], ['denied', 0]] as const)('with the phone permission %s has %i SIM badges', async (status, expectedCount) => {
+  test.each([
+    ['granted', 1],
+    ['denied', 0],
+  ] as const)('with the phone permission %s has %i SIM badges', async (status, expectedCount) => {
     const { phone } = await createPhoneWithThread();
     phone.permissions.setStatus('phone', status);
 
@@ -121,12 +139,17 @@ describe('access', () => {
   });
 });
 
-test.each([[200, 0], [50_000, 1]])('an import of %i messages shows %i progress cards', async (totalCount, expectedCount) => {
+test.each([
+  [200, 0],
+  [50_000, 1],
+])('an import of %i messages shows %i progress cards', async (totalCount, expectedCount) => {
   const phone = await createTestPhone();
   await renderApp(phone);
   await act(() => syncWithPhone(phone));
 
-  await act(() => phone.store.set(syncStatusAtom, { state: 'importing', importedCount: 0, totalCount }));
+  await act(() =>
+    phone.store.set(syncStatusAtom, { state: 'importing', importedCount: 0, totalCount }),
+  );
 
   expect(screen.queryAllByText('Sorting your messages')).toHaveLength(expectedCount);
 });

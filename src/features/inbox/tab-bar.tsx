@@ -62,14 +62,6 @@ function Tab({ tab, isSelected, onPress }: TabProps): ReactNode {
       onPress={onPress}
       style={styles.tab}
     >
-      <View style={styles.iconFrame}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.indicator, indicatorStyle]} />
-        <Icon
-          source={CATEGORY_ICONS[tab.name][isSelected ? 'filled' : 'outlined']}
-          color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
-        />
-        <CountBadge count={unreadCount} isMuted={isSilentCategory(tab.name)} style={styles.badge} />
-      </View>
       <Text
         variant="label"
         color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
@@ -79,6 +71,14 @@ function Tab({ tab, isSelected, onPress }: TabProps): ReactNode {
       >
         {label}
       </Text>
+      <View style={styles.iconFrame}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.indicator, indicatorStyle]} />
+        <Icon
+          source={CATEGORY_ICONS[tab.name][isSelected ? 'filled' : 'outlined']}
+          color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+        />
+        <CountBadge count={unreadCount} isMuted={isSilentCategory(tab.name)} style={styles.badge} />
+      </View>
     </Touchable>
   );
 }
@@ -89,6 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tab: {
     alignItems: 'center',
     borderRadius: RADIUS.field,
+    flexDirection: 'column-reverse', // The label is read before the count, and drawn below it.
     flexGrow: 1,
     flexShrink: 1,
     gap: 4,

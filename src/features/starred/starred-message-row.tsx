@@ -48,7 +48,12 @@ export const StarredMessageRow = memo(function StarredMessageRow({
             <Text weight="medium" numberOfLines={1} style={styles.title}>
               {getThreadTitle(thread)}
             </Text>
-            <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={1.3} style={styles.time}>
+            <Text
+              variant="label"
+              color="onSurfaceVariant"
+              maxFontSizeMultiplier={1.3}
+              style={styles.time}
+            >
               {formatRowTime(message.dateMs, clock.getTimeMs())}
             </Text>
           </View>

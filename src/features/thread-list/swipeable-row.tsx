@@ -83,7 +83,7 @@ export function SwipeableRow({ children, commands, isEnabled }: Props): ReactNod
     <View style={styles.container}>
       {revealedEdge !== null && <Backdrop command={commands[revealedEdge]} edge={revealedEdge} />}
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[styles.content, revealedEdge !== null && styles.slidingContent, slideStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.content, slideStyle]}>{children}</Animated.View>
       </GestureDetector>
     </View>
   );
@@ -124,7 +124,5 @@ function isCommitted(distance: number): boolean {
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { overflow: 'hidden' },
   content: { backgroundColor: colors.surface, borderRadius: RADIUS.card },
-  // A row ignores presses until it is back at rest.
-  slidingContent: { pointerEvents: 'box-only' },
   backdrop: { alignItems: 'center', gap: 8, paddingHorizontal: 20 },
 }));

@@ -104,7 +104,8 @@ export const ThreadRow = memo(function ThreadRow({
                   variant="label"
                   weight={weight}
                   color={isUnread ? 'primary' : 'onSurfaceVariant'}
-                  maxFontSizeMultiplier={1.3} style={styles.time}
+                  maxFontSizeMultiplier={1.3}
+                  style={styles.time}
                 >
                   {formatRowTime(lastActivityAtMs, nowMs)}
                 </Text>

@@ -1,6 +1,15 @@
 import { INDIAN_SIM, US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone } from '../../../test/create-test-phone';
-import { BANK_ADDRESS, DEBIT_BODY, listAllThreads, OFFER_BODY, PERSON_ADDRESS, receiveSms, SCAM_BODY, sendSms } from '../../../test/messaging-steps';
+import {
+  BANK_ADDRESS,
+  DEBIT_BODY,
+  listAllThreads,
+  OFFER_BODY,
+  PERSON_ADDRESS,
+  receiveSms,
+  SCAM_BODY,
+  sendSms,
+} from '../../../test/messaging-steps';
 import { getDraft } from '../../database/drafts';
 import { listSenderRules } from '../../database/sender-rules';
 import { openThread } from '../threads/open-thread';
@@ -21,15 +30,21 @@ test('moves the thread to Spam and marks it read', async () => {
   expect(await listAllThreads(phone)).toMatchObject([{ category: 'spam', unreadCount: 0 }]);
 });
 
-test.each([['similarMessages', 'transactions'], ['allMessages', 'spam']] as const)('blocking a bank’s offer with the extent %s files its next alert under %s', async (extent, expectedCategory) => {
-  const phone = await createTestPhone();
-  const offer = await receiveSms(phone, BANK_ADDRESS, OFFER_BODY);
-  await blockThread(phone, offer.thread.id, { extent, report: null });
+test.each([
+  ['similarMessages', 'transactions'],
+  ['allMessages', 'spam'],
+] as const)(
+  'blocking a bank’s offer with the extent %s files its next alert under %s',
+  async (extent, expectedCategory) => {
+    const phone = await createTestPhone();
+    const offer = await receiveSms(phone, BANK_ADDRESS, OFFER_BODY);
+    await blockThread(phone, offer.thread.id, { extent, report: null });
 
-  const alert = await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
+    const alert = await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
 
-  expect(alert.thread.category).toBe(expectedCategory);
-});
+    expect(alert.thread.category).toBe(expectedCategory);
+  },
+);
 
 describe('the report', () => {
   test('records reportedAtMs', async () => {
@@ -38,7 +53,9 @@ describe('the report', () => {
 
     await blockAndReport(phone, thread);
 
-    expect(await listSenderRules(phone.database)).toMatchObject([{ reportedAtMs: phone.clock.getTimeMs() }]);
+    expect(await listSenderRules(phone.database)).toMatchObject([
+      { reportedAtMs: phone.clock.getTimeMs() },
+    ]);
   });
 
   test('goes to 7726 from the US SIM that received the message', async () => {
@@ -47,7 +64,9 @@ describe('the report', () => {
 
     await blockAndReport(phone, thread);
 
-    expect(phone.telephony.sentMessages).toMatchObject([{ address: '7726', body: SCAM_BODY, subId: US_SIM.subId }]);
+    expect(phone.telephony.sentMessages).toMatchObject([
+      { address: '7726', body: SCAM_BODY, subId: US_SIM.subId },
+    ]);
   });
 
   test('leaves the sender as a draft for the question from 7726', async () => {
@@ -65,7 +84,10 @@ describe('the report', () => {
     const { thread } = await receiveSms(phone, PERSON_ADDRESS, 'Buy now');
     await sendSms(phone, PERSON_ADDRESS, 'Stop');
 
-    expect(await prepareSpamReport(phone, thread.id)).toMatchObject({ recipient: '1909', body: 'Buy now, +919812345678, 15/01/27' });
+    expect(await prepareSpamReport(phone, thread.id)).toMatchObject({
+      recipient: '1909',
+      body: 'Buy now, +919812345678, 15/01/27',
+    });
   });
 
   test.each([
@@ -82,7 +104,9 @@ describe('the report', () => {
   test('is sent once when a failed block is retried', async () => {
     const phone = await createTestPhone();
     const { thread } = await receiveSms(phone, PERSON_ADDRESS, SCAM_BODY);
-    jest.spyOn(phone.notifier, 'setSilentSenders').mockRejectedValueOnce(new Error('Binder failure'));
+    jest
+      .spyOn(phone.notifier, 'setSilentSenders')
+      .mockRejectedValueOnce(new Error('Binder failure'));
     await expect(blockAndReport(phone, thread)).rejects.toThrow('Binder failure');
 
     await blockAndReport(phone, thread);

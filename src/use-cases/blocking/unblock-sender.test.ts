@@ -1,5 +1,12 @@
 import { createTestPhone } from '../../../test/create-test-phone';
-import { BANK_ADDRESS, DEBIT_BODY, listAllThreads, OFFER_BODY, PERSON_ADDRESS, receiveSms } from '../../../test/messaging-steps';
+import {
+  BANK_ADDRESS,
+  DEBIT_BODY,
+  listAllThreads,
+  OFFER_BODY,
+  PERSON_ADDRESS,
+  receiveSms,
+} from '../../../test/messaging-steps';
 import { blockThread } from './block-thread';
 import { restoreBlock, unblockSender, unblockThread } from './unblock-sender';
 
@@ -23,7 +30,9 @@ test('restoreBlock returns the thread to Spam', async () => {
 
   await restoreBlock(phone, snapshot);
 
-  expect(await listAllThreads(phone)).toMatchObject([{ category: 'spam', categorySource: 'blocked' }]);
+  expect(await listAllThreads(phone)).toMatchObject([
+    { category: 'spam', categorySource: 'blocked' },
+  ]);
 });
 
 test('unblockThread resolves to the thread that the newest message merged into', async () => {
@@ -31,7 +40,11 @@ test('unblockThread resolves to the thread that the newest message merged into',
   const alert = await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
   const offer = await receiveSms(phone, BANK_ADDRESS, OFFER_BODY);
   await blockThread(phone, offer.thread.id, BLOCK_OPTIONS);
-  const blockedAlert = await receiveSms(phone, BANK_ADDRESS, '482916 is your OTP. Do not share it.');
+  const blockedAlert = await receiveSms(
+    phone,
+    BANK_ADDRESS,
+    '482916 is your OTP. Do not share it.',
+  );
 
   expect(await unblockThread(phone, blockedAlert.thread)).toBe(alert.thread.id);
 });

@@ -1,5 +1,11 @@
 import { createTestPhone } from '../../../test/create-test-phone';
-import { BANK_ADDRESS, DEBIT_BODY, OFFER_BODY, PERSON_ADDRESS, receiveSms } from '../../../test/messaging-steps';
+import {
+  BANK_ADDRESS,
+  DEBIT_BODY,
+  OFFER_BODY,
+  PERSON_ADDRESS,
+  receiveSms,
+} from '../../../test/messaging-steps';
 import { shouldOfferRuleExtent } from './should-offer-rule-extent';
 
 test.each([
