@@ -1,6 +1,7 @@
 // First, because it installs the globals that Hermes lacks, such as URL and structuredClone.
 import 'expo';
 
+import { createBackupServices } from './src/device/create-backup-services';
 import { createMessagingServices } from './src/device/create-messaging-services';
 import { deferAppRegistration } from './src/device/defer-app-registration';
 import { registerBackgroundTask } from './src/device/register-background-task';
@@ -8,6 +9,7 @@ import { createServicesLoader, type PlatformServices } from './src/services/serv
 import { runBackgroundTask } from './src/use-cases/events/run-background-task';
 
 const platformServices: PlatformServices = {
+  ...createBackupServices(),
   ...createMessagingServices(),
 };
 const loadServices = createServicesLoader(platformServices);

@@ -1,5 +1,6 @@
 import { createSystemMessage } from '../../src/domain/messages/system-message';
 import type { DatabaseFile } from '../../src/services/database-file';
+import { createFakeBackupServices, type FakeBackupServices } from './create-fake-backup-services';
 import {
   createFakeMessagingServices,
   type FakeMessagingServices,
@@ -10,13 +11,14 @@ import type { FakeClock } from './fake-clock';
 export type IncomingSms = { address: string | null; body: string; subId?: number };
 
 /** The `PlatformServices` of a simulated phone, with controls for what happens to it. */
-export type FakePhone = FakeMessagingServices & {
-  /** Without the SMS role, another app stores the message and this app gets no event. */
-  receiveSms(sms: IncomingSms): Promise<void>;
-  rebootPhone(): Promise<void>;
-  /** Grants the SMS role and the permissions that onboarding asks for. */
-  grantMessagingAccess(): void;
-};
+export type FakePhone = FakeBackupServices &
+  FakeMessagingServices & {
+    /** Without the SMS role, another app stores the message and this app gets no event. */
+    receiveSms(sms: IncomingSms): Promise<void>;
+    rebootPhone(): Promise<void>;
+    /** Grants the SMS role and the permissions that onboarding asks for. */
+    grantMessagingAccess(): void;
+  };
 
 /** The app is freshly installed: it has no role and no permission. */
 export function createFakePhone(clock: FakeClock, databaseFile: DatabaseFile): FakePhone {
@@ -26,6 +28,7 @@ export function createFakePhone(clock: FakeClock, databaseFile: DatabaseFile): F
 
   return {
     ...services,
+    ...createFakeBackupServices(services.files),
     receiveSms: async ({ address, body, subId: receivingSubId }) => {
       const subId = receivingSubId ?? telephony.network.sims[0]?.subId ?? null;
       const timestamp = clock.getTimeMs();

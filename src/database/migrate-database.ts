@@ -3,10 +3,16 @@ import { sql } from 'kysely';
 import { MESSAGES_MIGRATION } from './migrations/0001-messages';
 import { SPENDING_MIGRATION } from './migrations/0002-spending';
 import { MMS_MIGRATION } from './migrations/0003-mms';
+import { BACKUP_MIGRATION } from './migrations/0004-backup';
 import type { Database } from './schema';
 
 /** Each is a list of single statements. Append new migrations; never edit a released one. */
-const MIGRATIONS: string[][] = [MESSAGES_MIGRATION, SPENDING_MIGRATION, MMS_MIGRATION];
+const MIGRATIONS: string[][] = [
+  MESSAGES_MIGRATION,
+  SPENDING_MIGRATION,
+  MMS_MIGRATION,
+  BACKUP_MIGRATION,
+];
 
 /** Applies the pending migrations and the new `user_version` in one transaction. */
 export async function migrateDatabase(

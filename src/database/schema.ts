@@ -8,6 +8,7 @@ import type { ScheduledMessageState } from '../domain/messages/scheduled-message
 import type { PendingDownload } from '../domain/messages/system-message';
 import type { RuleScope } from '../domain/threads/sender-rule';
 import type { CategorySource, Contact, ThreadKind } from '../domain/threads/thread';
+import type { BackupSchema } from './backup/backup-schema';
 import type { Flag } from './flag';
 import type { MmsSchema } from './mms/mms-schema';
 import type { SpendingSchema } from './spending/spending-schema';
@@ -107,7 +108,7 @@ type SenderRulesTable = {
   reportedAtMs: number | null;
 };
 
-export type Schema = MessagingSchema & MmsSchema & SpendingSchema;
+export type Schema = BackupSchema & MessagingSchema & MmsSchema & SpendingSchema;
 
 type MessagingSchema = {
   threads: ThreadsTable;

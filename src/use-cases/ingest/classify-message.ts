@@ -4,7 +4,7 @@ import type { MessageAnalysis } from '../../domain/analysis/message-analysis';
 import { containsBlockedPhrase } from '../../domain/blocking/contains-blocked-phrase';
 import type { AddressedMessage } from './addressed-message';
 
-const BLOCKED_PHRASE_ANALYSIS: MessageAnalysis = {
+export const BLOCKED_PHRASE_ANALYSIS: MessageAnalysis = {
   category: 'spam',
   reasons: ['blockedPhrase'],
   oneTimeCode: null,

@@ -1,6 +1,12 @@
-import { listOutdatedMessages } from '../../database/messages/outdated-messages';
+import type { CountryCode } from 'libphonenumber-js/min';
+
+import {
+  listOutdatedMessages,
+  type OutdatedMessage,
+} from '../../database/messages/outdated-messages';
 import { updateMessages } from '../../database/messages/update-messages';
-import { loadSenderContext } from '../../database/sender-context';
+import type { Database } from '../../database/schema';
+import { loadSenderContext, type SenderContext } from '../../database/sender-context';
 import { getSettings, updateSettings } from '../../database/settings';
 import {
   deleteMessageFacts,
@@ -12,6 +18,7 @@ import { getOrCreateThreadId, resolveRoute } from '../../database/threads/route-
 import { parseAddress } from '../../domain/addresses/parse-address';
 import { analyzeMessage } from '../../domain/analysis/analyze-message';
 import { ANALYZER_VERSION } from '../../domain/analysis/message-analysis';
+import type { MessageAnalysis } from '../../domain/analysis/message-analysis';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 
@@ -39,6 +46,32 @@ async function reanalyzeBatch(
     await updateSettings(database, { completedAnalyzerVersion: ANALYZER_VERSION });
     return null;
   }
+  await replaceAnalyses(database, messages, (message, senderContext) =>
+    analyzeStoredMessage(message, telephony.getCountryCode(message.subId), senderContext),
+  );
+  return Math.min(...messages.map(({ id }) => id));
+}
+
+export function analyzeStoredMessage(
+  { senderAddress, body, dateMs, participantsKey }: OutdatedMessage,
+  countryCode: CountryCode,
+  senderContext: SenderContext,
+): MessageAnalysis {
+  return analyzeMessage({
+    sender: parseAddress(senderAddress ?? '', countryCode),
+    body,
+    dateMs,
+    countryCode,
+    isMovedToTransactions: senderContext.isMovedToTransactions(participantsKey),
+  });
+}
+
+/** Stores the result of `getAnalysis` for each of `messages`, and moves those whose category changes. */
+export async function replaceAnalyses<Message extends OutdatedMessage>(
+  database: Database,
+  messages: Message[],
+  getAnalysis: (message: Message, senderContext: SenderContext) => MessageAnalysis,
+): Promise<void> {
   const messageIds = messages.map(({ id }) => id);
   const threadIds = new Set(messages.map(({ threadId }) => threadId));
   const senderContext = await loadSenderContext(
@@ -48,14 +81,7 @@ async function reanalyzeBatch(
 
   const analyzedMessages: AnalyzedMessage[] = [];
   for (const message of messages) {
-    const countryCode = telephony.getCountryCode(message.subId);
-    const analysis = analyzeMessage({
-      sender: parseAddress(message.senderAddress ?? '', countryCode),
-      body: message.body,
-      dateMs: message.dateMs,
-      countryCode,
-      isMovedToTransactions: senderContext.isMovedToTransactions(message.participantsKey),
-    });
+    const analysis = getAnalysis(message, senderContext);
     const route = resolveRoute(message, analysis.category, senderContext);
     const threadId =
       analysis.category === message.category
@@ -74,5 +100,4 @@ async function reanalyzeBatch(
   await deleteMessageFacts(database, messageIds);
   await insertMessageFacts(database, analyzedMessages);
   await refreshThreads(database, [...threadIds]);
-  return Math.min(...messageIds);
 }
