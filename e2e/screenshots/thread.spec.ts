@@ -50,7 +50,10 @@ test('composing', async ({ app, page }) => {
 test('kinds of thread', async ({ app, page }) => {
   await app.open();
   await app.runOnPhone(async ({ receiveSms }) => {
-    await receiveSms({ address: '+14155550177', body: 'Photos: https://example.com/shelf' });
+    await receiveSms({
+      address: '+14155550177',
+      body: 'Here is the corner I have in mind for it https://example.com/shelf',
+    });
     await receiveSms({ address: '+14155550188', body: 'Your verification code is 482916' });
     await receiveSms({
       address: '+14155550188',

@@ -3,29 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PlainTextInput } from '../../ui/text-field';
-import { RADIUS, SIZE } from '../../ui/theme';
+import { RADIUS } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/use-theme';
 
 type Props = {
   body: string;
   onChangeBody: (body: string) => void;
-  leading?: ReactNode;
   trailing: ReactNode;
 };
 
-/** About the number of characters that fit between the buttons at the default text size. */
+/** About the number of characters that fit beside the buttons at the default text size. */
 const MAX_INLINE_LENGTH = 16;
 const MAX_INPUT_HEIGHT = 160;
 
-/** A short body sits between the buttons. A longer one takes the full width, above them. */
-export function ComposerField({ body, onChangeBody, leading, trailing }: Props): ReactNode {
+/** A short body sits beside the buttons. A longer one takes the full width, above them. */
+export function ComposerField({ body, onChangeBody, trailing }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const isExpanded = body.length * fontScale > MAX_INLINE_LENGTH || body.includes('\n');
   return (
     <View style={[styles.field, isExpanded && styles.expandedField]}>
-      <View style={styles.leading}>{leading}</View>
       <PlainTextInput
         multiline
         aria-label={t('composer.placeholder')}
@@ -48,9 +46,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: 4,
   },
   expandedField: { flexDirection: 'column' },
-  leading: { bottom: 4, position: 'absolute', start: 4 },
   input: { maxHeight: MAX_INPUT_HEIGHT, paddingTop: 13 },
-  inlineInput: { flex: 1, marginStart: SIZE.touchTarget, paddingBottom: 13 },
+  inlineInput: { flex: 1, paddingStart: 14, paddingBottom: 13 },
   expandedInput: { paddingHorizontal: 14 },
   trailing: { alignSelf: 'flex-end', flexDirection: 'row' },
 }));

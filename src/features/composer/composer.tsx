@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { isSendable } from '../../domain/messages/message-content';
 import type { Thread } from '../../domain/threads/thread';
 import { IconButton } from '../../ui/icon-button';
+import { useToast } from '../../ui/toast';
 import { useDeviceAccess } from '../data/use-device-access';
 import { SchedulePicker } from '../scheduled/schedule-picker';
 import { ComposerField } from './composer-field';
@@ -36,6 +37,7 @@ export function Composer(props: Props): ReactNode {
 
 function ComposerForm({ thread, ...submitOptions }: Props): ReactNode {
   const { t } = useTranslation();
+  const showToast = useToast();
   const { content, updateContent } = submitOptions;
   const [chosenSubId, setChosenSubId] = useState<number | null>(null);
   const [isScheduling, setIsScheduling] = useState(false);
@@ -47,6 +49,14 @@ function ComposerForm({ thread, ...submitOptions }: Props): ReactNode {
   const canSubmit = thread !== null && isSendable(content);
   const isMms =
     content.attachments.length > 0 || thread?.kind === 'group' || thread?.kind === 'email';
+
+  function openSchedulePicker(): void {
+    if (canSubmit) {
+      setIsScheduling(true);
+    } else {
+      showToast(t('composer.nothingToSchedule'));
+    }
+  }
 
   function requestDelivery(sendAtMs: number | null): void {
     const delivery = { chosenSubId, sendAtMs };
@@ -75,8 +85,7 @@ function ComposerForm({ thread, ...submitOptions }: Props): ReactNode {
               <IconButton
                 icon={scheduleIcon}
                 label={t('composer.schedule')}
-                isDisabled={!canSubmit}
-                onPress={() => setIsScheduling(true)}
+                onPress={openSchedulePicker}
               />
             </>
           }
@@ -84,7 +93,7 @@ function ComposerForm({ thread, ...submitOptions }: Props): ReactNode {
         <SendButton
           isDisabled={!canSubmit}
           onPress={() => requestDelivery(null)}
-          onLongPress={() => setIsScheduling(true)}
+          onLongPress={openSchedulePicker}
         />
       </View>
       {isScheduling && (

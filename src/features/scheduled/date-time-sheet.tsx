@@ -10,7 +10,7 @@ import { BottomSheet } from '../../ui/bottom-sheet';
 import { Button } from '../../ui/button';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
-import { useServices } from '../data/services-context';
+import { useCurrentMinuteMs } from '../data/use-current-minute';
 
 type Props = { initialTime: Date; onSelect: (timeMs: number) => void; onDismiss: () => void };
 
@@ -18,7 +18,7 @@ type Props = { initialTime: Date; onSelect: (timeMs: number) => void; onDismiss:
 export function DateTimeSheet({ initialTime, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
   const locale = usePickerLocale();
-  const nowMs = useServices().clock.getTimeMs();
+  const nowMs = useCurrentMinuteMs();
   const [panel, setPanel] = useState<'date' | 'time'>('date');
   const [day, setDay] = useState(initialTime);
   const [timeOfDay, setTimeOfDay] = useState({

@@ -15,7 +15,7 @@ import { formatDate, formatTime } from '../../i18n/format-date';
 import { ActionRow } from '../../ui/action-row';
 import { BottomSheet } from '../../ui/bottom-sheet';
 import type { IconSource } from '../../ui/icon';
-import { useServices } from '../data/services-context';
+import { useCurrentMinuteMs } from '../data/use-current-minute';
 import { useDeviceAccess } from '../data/use-device-access';
 import { DateTimeSheet } from './date-time-sheet';
 import { ExactAlarmDialog } from './exact-alarm-dialog';
@@ -42,7 +42,7 @@ const hasAskedForExactAlarmsAtom = atom(false);
 
 export function SchedulePicker({ initialTimeMs = 0, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
-  const nowMs = useServices().clock.getTimeMs();
+  const nowMs = useCurrentMinuteMs();
   const { permissions } = useDeviceAccess();
   const [hasAsked, setHasAsked] = useAtom(hasAskedForExactAlarmsAtom);
   const [isCustom, setIsCustom] = useState(false);

@@ -10,12 +10,12 @@ import type { Schedule } from '../../domain/scheduling/schedule';
 import { formatDate, formatTime } from '../../i18n/format-date';
 import { Icon } from '../../ui/icon';
 import { Span, Text } from '../../ui/text';
-import { useServices } from '../data/services-context';
+import { useCurrentMinuteMs } from '../data/use-current-minute';
 import { useDeviceAccess } from '../data/use-device-access';
 
 export function ScheduleStatus({ schedule }: { schedule: Schedule }): ReactNode {
   const { t } = useTranslation();
-  const nowMs = useServices().clock.getTimeMs();
+  const nowMs = useCurrentMinuteMs();
   const { permissions } = useDeviceAccess();
   const { isPaused } = schedule;
   const color = isPaused ? 'warning' : 'primary';

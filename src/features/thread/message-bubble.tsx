@@ -92,7 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   outgoing: { backgroundColor: colors.primary },
-  factCard: { marginTop: 4, paddingVertical: 14 },
+  factCard: { marginTop: 4, maxWidth: '100%', paddingBottom: 14, width: 340 },
   highlighted: {
     boxShadow: `0 0 0 2px ${colors.surface}, 0 0 0 4px ${colors.primary}`,
     marginVertical: 4,

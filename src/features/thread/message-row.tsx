@@ -12,6 +12,7 @@ import { Avatar } from '../../ui/avatar';
 import { Text } from '../../ui/text';
 import { DURATION_MS } from '../../ui/theme';
 import { useServices } from '../data/services-context';
+import { useCurrentMinuteMs } from '../data/use-current-minute';
 import { MessageBubble } from './message-bubble';
 import { MessageFooter } from './message-footer';
 import type { LinkMode } from './message-text';
@@ -49,11 +50,7 @@ export const MessageRow = memo(function MessageRow({
 
   return (
     <View>
-      {layout.isFirstOfDay && (
-        <Text role="heading" variant="label" color="onSurfaceVariant" isCentered style={styles.day}>
-          {formatDay(message.dateMs, nowMs)}
-        </Text>
-      )}
+      {layout.isFirstOfDay && <DaySeparator timeMs={message.dateMs} />}
       <Animated.View
         entering={isNew ? FadeInDown.duration(DURATION_MS.medium) : undefined}
         style={[styles.row, layout.isFirstOfRun && styles.firstOfRun]}
@@ -102,6 +99,15 @@ export const MessageRow = memo(function MessageRow({
     </View>
   );
 }, isEqual);
+
+function DaySeparator({ timeMs }: { timeMs: number }): ReactNode {
+  const nowMs = useCurrentMinuteMs();
+  return (
+    <Text role="heading" variant="label" color="onSurfaceVariant" isCentered style={styles.day}>
+      {formatDay(timeMs, nowMs)}
+    </Text>
+  );
+}
 
 function getLinkMode(thread: Props['thread'], message: ThreadMessage): LinkMode {
   if (isSpam(thread, message)) {
