@@ -10,7 +10,7 @@ import { useToast } from '../../ui/toast';
 import { useDeviceAccess } from '../data/use-device-access';
 import { SchedulePicker } from '../scheduled/schedule-picker';
 import { ComposerField } from './composer-field';
-import { KeyboardSpacer } from './keyboard-spacer';
+import { KeyboardSpacer } from '../../ui/keyboard-spacer';
 import { LengthNote } from './length-note';
 import { ReadOnlyNotice } from './read-only-notice';
 import { SendButton } from './send-button';

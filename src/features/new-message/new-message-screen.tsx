@@ -17,7 +17,7 @@ import { IconTile } from '../../ui/icon-tile';
 import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { startDraft } from '../../use-cases/threads/start-draft';
-import { KeyboardSpacer } from '../composer/keyboard-spacer';
+import { KeyboardSpacer } from '../../ui/keyboard-spacer';
 import { pendingComposeAtom } from '../composer/pending-compose';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';

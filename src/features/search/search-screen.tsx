@@ -10,7 +10,7 @@ import { listInboxTabs } from '../../domain/threads/inbox-tabs';
 import { Chip, ChipRow } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
-import { KeyboardSpacer } from '../composer/keyboard-spacer';
+import { KeyboardSpacer } from '../../ui/keyboard-spacer';
 import { useDeviceAccess } from '../data/use-device-access';
 import { SearchBar } from './search-bar';
 import { SearchResults } from './search-results';
