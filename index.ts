@@ -2,6 +2,7 @@
 import 'expo';
 
 import { createBackupServices } from './src/device/create-backup-services';
+import { createMediaServices } from './src/device/create-media-services';
 import { createMessagingServices } from './src/device/create-messaging-services';
 import { deferAppRegistration } from './src/device/defer-app-registration';
 import { registerBackgroundTask } from './src/device/register-background-task';
@@ -10,6 +11,7 @@ import { runBackgroundTask } from './src/use-cases/events/run-background-task';
 
 const platformServices: PlatformServices = {
   ...createBackupServices(),
+  ...createMediaServices(),
   ...createMessagingServices(),
 };
 const loadServices = createServicesLoader(platformServices);

@@ -1,6 +1,7 @@
 import { createSystemMessage } from '../../src/domain/messages/system-message';
 import type { DatabaseFile } from '../../src/services/database-file';
 import { createFakeBackupServices, type FakeBackupServices } from './create-fake-backup-services';
+import { createFakeMediaServices, type FakeMediaServices } from './create-fake-media-services';
 import {
   createFakeMessagingServices,
   type FakeMessagingServices,
@@ -12,6 +13,7 @@ export type IncomingSms = { address: string | null; body: string; subId?: number
 
 /** The `PlatformServices` of a simulated phone, with controls for what happens to it. */
 export type FakePhone = FakeBackupServices &
+  FakeMediaServices &
   FakeMessagingServices & {
     /** Without the SMS role, another app stores the message and this app gets no event. */
     receiveSms(sms: IncomingSms): Promise<void>;
@@ -29,6 +31,7 @@ export function createFakePhone(clock: FakeClock, databaseFile: DatabaseFile): F
   return {
     ...services,
     ...createFakeBackupServices(services.files),
+    ...createFakeMediaServices(services),
     receiveSms: async ({ address, body, subId: receivingSubId }) => {
       const subId = receivingSubId ?? telephony.network.sims[0]?.subId ?? null;
       const timestamp = clock.getTimeMs();

@@ -4,10 +4,11 @@ import { openDatabase } from '../database/open-database';
 import type { Database } from '../database/schema';
 import { getSettings } from '../database/settings';
 import type { BackupServices } from './backup-services';
+import type { MediaServices } from './media-services';
 import type { MessagingServices } from './messaging-services';
 
 /** What an entry point passes in: real implementations on a phone, fakes in dev/ and tests. */
-export type PlatformServices = BackupServices & MessagingServices;
+export type PlatformServices = BackupServices & MediaServices & MessagingServices;
 
 export type Services = PlatformServices & {
   database: Database;
