@@ -80,11 +80,26 @@ test('a sender who is blocked and reported is listed under Blocked', async ({ ap
 test('a tab keeps its scroll position on a later page', async ({ app, page }) => {
   await openLongList(app, page);
   await scrollToRow(page, 'Hello 30');
+  const expectedBox = await getRow(page, 'Hello 30').boundingBox();
 
   await selectTab(page, 'People');
   await selectTab(page, 'Unknown');
 
-  await expect(getRow(page, 'Hello 30')).toBeInViewport();
+  await expect.poll(() => getRow(page, 'Hello 30').boundingBox()).toEqual(expectedBox);
+});
+
+test('Transactions keeps its scroll position below its header', async ({ app, page }) => {
+  await app.open();
+  await selectTab(page, 'Transactions');
+  await getRow(page, 'HDFC Bank').hover();
+  await page.mouse.wheel(0, 350);
+  await expect(page.getByText('Electricity bill')).not.toBeInViewport();
+  const expectedBox = await getRow(page, 'HDFC Bank').boundingBox();
+
+  await selectTab(page, 'People');
+  await selectTab(page, 'Transactions');
+
+  await expect.poll(() => getRow(page, 'HDFC Bank').boundingBox()).toEqual(expectedBox);
 });
 
 test('a new thread appears at the top of a long list', async ({ app, page }) => {
@@ -93,6 +108,15 @@ test('a new thread appears at the top of a long list', async ({ app, page }) => 
   await app.runOnPhone((phone) => phone.receiveSms({ address: '+919811111111', body: 'Hi' }));
 
   await expect(getRow(page, 'Hi')).toBeInViewport({ ratio: 1 });
+});
+
+test('a contact’s first message adds a row to People', async ({ app, page }) => {
+  await app.open();
+  await getRow(page, 'Emma Walsh').waitFor();
+
+  await app.runOnPhone((phone) => phone.receiveSms({ address: '+919000010010', body: 'Hi' }));
+
+  await expect(getRow(page, 'Vikram Joshi')).toBeInViewport();
 });
 
 test('the inbox and its sheet have no accessibility violation', async ({ app, page }) => {

@@ -20,7 +20,7 @@ import { InboxEmptyState } from './inbox-empty-state';
 import { InboxMenu } from './inbox-menu';
 import { NEW_MESSAGE_BUTTON_INSET, NewMessageButton } from './new-message-button';
 import { TabBar } from './tab-bar';
-import { useSavedScrollOffset } from './use-saved-scroll-offset';
+import { useSavedScrollPosition } from './use-saved-scroll-position';
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function InboxScreen(): ReactNode {
   const tab = tabs.find(({ name }) => name === tabName) ?? tabs[0];
   const listState = useThreadList({ categories: tab.categories, location: 'inbox', subset });
   const listKey = `${tab.name}:${subset}`;
-  const scrollProps = useSavedScrollOffset(listKey);
+  const scrollProps = useSavedScrollPosition(listKey);
   const isTabEmpty = subset === 'all' && listState.query.data?.length === 0;
 
   function selectTab(name: Category): void {

@@ -1,5 +1,5 @@
-import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -15,7 +15,10 @@ import type { ThreadCommandName } from './thread-commands';
 import { ThreadRow } from './thread-row';
 import type { ThreadListState } from './use-thread-list';
 
-export type ScrollProps = Pick<LegendListProps<ThreadSummary>, 'initialScrollOffset' | 'onScroll'>;
+export type ScrollProps = Pick<
+  LegendListProps<ThreadSummary>,
+  'initialScrollIndex' | 'onMetricsChange'
+> & { ref?: Ref<LegendListRef> };
 
 type Props = ScrollProps & {
   state: ThreadListState;
@@ -26,6 +29,9 @@ type Props = ScrollProps & {
   paddingTop?: number;
   paddingBottom: number;
 };
+
+/** LegendList sizes its row pool from this, so an underestimate leaves room for new threads. */
+const ESTIMATED_ROW_HEIGHT = SIZE.threadRow / 2;
 
 export function ThreadList({
   state,
@@ -76,7 +82,7 @@ export function ThreadList({
       keyExtractor={getRowKey}
       renderItem={renderRow}
       extraData={renderRow}
-      estimatedItemSize={SIZE.threadRow}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       // A recycled row would inherit the offset of a row that was swiped away.
       recycleItems={false}
       ListHeaderComponent={header}

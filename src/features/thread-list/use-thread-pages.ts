@@ -22,7 +22,7 @@ export function useThreadPages(filter: ThreadFilter): UseInfiniteQueryResult<Thr
     initialPageParam: null as ThreadCursor | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: flattenPages,
-    // A tab can restore its scroll offset only while its pages are cached.
+    // A tab can restore its scroll position only while its pages are cached.
     gcTime: Infinity,
   });
 }
