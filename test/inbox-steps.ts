@@ -1,7 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit';
 
+import { createTestPhone } from './create-test-phone';
+import { PERSON_ADDRESS, receiveSms } from './messaging-steps';
 import { pressButton, pressRole } from './screen-steps';
+
+/** A phone with one unread message, "Hello", from the contact Asha. */
+export async function createPhoneWithThread() {
+  const phone = await createTestPhone();
+  phone.contacts.addContact({ name: 'Asha', address: PERSON_ADDRESS });
+  return { phone, ...(await receiveSms(phone, PERSON_ADDRESS, 'Hello')) };
+}
 
 function findRow(rowText: string) {
   return screen.findByRole('button', { name: new RegExp(escapeRegExp(rowText)) });
