@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { Text } from '../../src/ui/text';
 import { createThemedStyles } from '../../src/ui/use-theme';
 import type { SectionProps } from './controls';
+import { BackupSection } from './sections/backup-section';
 import { DeviceSection } from './sections/device-section';
 import { MessageFileSection } from './sections/message-file-section';
 import { MmsSection } from './sections/mms-section';
@@ -31,6 +32,7 @@ export function SimulatorPanel({ phone }: SectionProps): ReactNode {
       <DeviceSection phone={phone} />
       <MmsSection phone={phone} />
       <NetworkSection phone={phone} />
+      <BackupSection phone={phone} />
       <OtherAppsSection phone={phone} />
       <PermissionsSection phone={phone} />
     </ScrollView>

@@ -14,12 +14,15 @@ export type LocalBackup = {
   missingAttachmentCount: number;
 };
 
+/** After 'notUploaded', the file is the `localBackup`. */
+export type FailedAttempt = { outcome: 'notFinished' | 'notUploaded'; cause: BackupFailure };
+
 /** Belongs to one installation, so no backup includes it. */
 export type BackupState = {
   location: BackupLocation | null;
   lastBackupAtMs: number | null;
   /** Of the latest upload or daily backup. */
-  lastFailure: BackupFailure | null;
+  lastFailure: FailedAttempt | null;
   localBackup: LocalBackup | null;
   /** Null while the daily backup is off. */
   nextDailyAtMs: number | null;

@@ -1,4 +1,5 @@
 import type { Services } from '../../services/services';
+import { deleteAbandonedBackupFiles } from '../backup/working-files';
 import { runAllSteps } from '../concurrency/run-all-steps';
 import { flushOutbox } from '../sending/flush-outbox';
 import { applyLanguage } from '../settings/apply-language';
@@ -14,6 +15,7 @@ export function runBackgroundTask(services: Services): Promise<void> {
     () => applyLanguage(services),
     () => processTelephonyEvents(services),
     () => flushOutbox(services),
+    () => deleteAbandonedBackupFiles(services),
     () => runDueJobs(services),
   ]);
 }

@@ -1,3 +1,4 @@
+import { dailyBackupJob } from '../backup/daily-backup-job';
 import { downloadRetryJob } from '../mms/download-retry-job';
 import { scheduledSendJob } from '../scheduling/scheduled-send-job';
 import { sendTimeoutJob } from '../sending/send-timeout-job';
@@ -10,4 +11,5 @@ export const TIMED_JOBS: TimedJob[] = [
   sendTimeoutJob,
   downloadRetryJob,
   billReminderJob,
+  dailyBackupJob,
 ];

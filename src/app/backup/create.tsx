@@ -1,0 +1,1 @@
+export { CreateBackupScreen as default } from '../../features/backup/create-backup-screen';

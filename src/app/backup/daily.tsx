@@ -1,0 +1,1 @@
+export { DailyBackupScreen as default } from '../../features/backup/daily-backup-screen';

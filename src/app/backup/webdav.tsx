@@ -1,0 +1,1 @@
+export { WebDavScreen as default } from '../../features/backup/webdav-screen';

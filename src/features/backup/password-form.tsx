@@ -1,0 +1,77 @@
+import unlockedIcon from '@iconify-icons/material-symbols/lock-open-outline-rounded';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findPasswordProblem, MIN_PASSWORD_LENGTH } from '../../domain/backup/validate-inputs';
+import { Banner } from '../../ui/banner';
+import { CheckboxRow } from '../../ui/choice-rows';
+import { PasswordField } from './password-field';
+import { ActionPage } from './status-view';
+
+type Props = {
+  /** Shown above the password step. */
+  children: ReactNode;
+  submitLabel: string;
+  isBusy?: boolean;
+  /** `password` is null when the user declined one. */
+  onSubmit: (password: string | null) => void;
+};
+
+export function PasswordForm({ children, submitLabel, isBusy, onSubmit }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [isProtected, setIsProtected] = useState(true);
+  const [password, setPassword] = useState('');
+  const [confirmation, setConfirmation] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const problem = isProtected ? findPasswordProblem(password, confirmation) : null;
+  const visibleProblem = wasSubmitted ? problem : null;
+
+  function submitForm(): void {
+    setWasSubmitted(true);
+    if (problem === null) {
+      onSubmit(isProtected ? password : null);
+    }
+  }
+
+  return (
+    <ActionPage action={{ label: submitLabel, isBusy, onPress: submitForm }}>
+      {children}
+      <CheckboxRow
+        label={t('backup.password.protect')}
+        description={t('backup.password.protectHint')}
+        isChecked={isProtected}
+        onPress={() => setIsProtected(!isProtected)}
+      />
+      {isProtected ? (
+        <>
+          <PasswordField
+            label={t('backup.password.label')}
+            autoComplete="new-password"
+            hint={t('backup.password.hint')}
+            error={
+              visibleProblem === 'tooShort'
+                ? t('backup.password.tooShort', { count: MIN_PASSWORD_LENGTH })
+                : null
+            }
+            value={password}
+            onChangeText={setPassword}
+          />
+          <PasswordField
+            label={t('backup.password.confirm')}
+            autoComplete="new-password"
+            error={visibleProblem === 'mismatch' ? t('backup.password.mismatch') : null}
+            value={confirmation}
+            onChangeText={setConfirmation}
+            onSubmitEditing={submitForm}
+          />
+        </>
+      ) : (
+        <Banner
+          icon={unlockedIcon}
+          title={t('backup.password.unprotectedTitle')}
+          message={t('backup.password.unprotectedMessage')}
+        />
+      )}
+    </ActionPage>
+  );
+}

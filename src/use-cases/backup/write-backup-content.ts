@@ -1,0 +1,184 @@
+import { memoize, pick } from 'es-toolkit';
+
+import { getPreferences } from '../../database/backup/get-preferences';
+import {
+  getCorrections,
+  listMessagesAfter,
+  type StoredMessage,
+} from '../../database/backup/stored-messages';
+import { listThreadsAfter, type StoredThread } from '../../database/backup/stored-threads';
+import {
+  FORMAT_NAME,
+  FORMAT_VERSION,
+  MANIFEST_PATH,
+  MESSAGES_PATH,
+  PREFERENCES_PATH,
+  THREADS_PATH,
+  type Annotations,
+  type AttachmentRecord,
+  type Manifest,
+  type MessageRecord,
+  type ThreadRecord,
+} from '../../domain/backup/backup-format';
+import { toPortableAddresses } from '../../domain/backup/message-identity';
+import { toRecordStatus } from '../../domain/backup/message-record';
+import { toSenderKeys } from '../../domain/threads/thread';
+import type { Services } from '../../services/services';
+import { runInTransaction } from '../concurrency/run-in-transaction';
+import { reportProgress, type BackupTask } from './backup-task';
+import { writeJson, writeJsonLines, type AppendRecords } from './json-files';
+import type { MediaCollector } from './media-files';
+
+const PAGE_SIZE = 200;
+
+/** Writes the files of a backup to `directoryUri`. `expectedCount` of messages only scales the progress. */
+export async function writeBackupContent(
+  services: Services,
+  directoryUri: string,
+  media: MediaCollector,
+  expectedCount: number,
+  task: BackupTask,
+): Promise<Manifest> {
+  const { clock, database, deviceInfo, files } = services;
+  const manifest: Manifest = {
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    createdAtMs: clock.getTimeMs(),
+    appVersion: deviceInfo.appVersion,
+    messageCount: await writeJsonLines(files, directoryUri + MESSAGES_PATH, (appendRecords) =>
+      writeMessages(services, media, appendRecords, (count) =>
+        reportProgress(task, 'collecting', count / expectedCount),
+      ),
+    ),
+    threadCount: await writeJsonLines(files, directoryUri + THREADS_PATH, (appendRecords) =>
+      writeThreads(services, media, appendRecords),
+    ),
+  };
+  await writeJson(files, directoryUri + PREFERENCES_PATH, await getPreferences(database));
+  await writeJson(files, directoryUri + MANIFEST_PATH, manifest);
+  return manifest;
+}
+
+async function writeMessages(
+  services: Services,
+  media: MediaCollector,
+  appendRecords: AppendRecords<MessageRecord>,
+  onProgress: (messageCount: number) => void,
+): Promise<number> {
+  const getCountryCode = memoize((subId: number | null) =>
+    services.telephony.getCountryCode(subId),
+  );
+  let messageCount = 0;
+  for await (const messages of readPages(services, listMessagesAfter)) {
+    const corrections = await getCorrections(
+      services.database,
+      messages.map(({ id }) => id),
+    );
+    const records: MessageRecord[] = [];
+    for (const message of messages) {
+      records.push(
+        toMessageRecord(message, await media.copyAttachments(message.attachments), {
+          countryCode: getCountryCode(message.subId),
+          correction: corrections.get(message.id) ?? null,
+        }),
+      );
+    }
+    await appendRecords(records);
+    messageCount += records.length;
+    onProgress(messageCount);
+  }
+  return messageCount;
+}
+
+async function writeThreads(
+  services: Services,
+  media: MediaCollector,
+  appendRecords: AppendRecords<ThreadRecord>,
+): Promise<number> {
+  let threadCount = 0;
+  for await (const threads of readPages(services, listThreadsAfter)) {
+    const records: ThreadRecord[] = [];
+    for (const thread of threads) {
+      records.push(await toThreadRecord(thread, media));
+    }
+    await appendRecords(records);
+    threadCount += records.length;
+  }
+  return threadCount;
+}
+
+/** Each page is its own transaction, so messages are sent and received during a backup. */
+async function* readPages<Row extends { id: number }>(
+  services: Services,
+  listPage: (database: Services['database'], afterId: number, limit: number) => Promise<Row[]>,
+): AsyncGenerator<Row[]> {
+  let cursor: number | undefined = -1;
+  while (cursor !== undefined) {
+    const afterId: number = cursor;
+    const rows = await runInTransaction(services, ({ database }) =>
+      listPage(database, afterId, PAGE_SIZE),
+    );
+    cursor = rows.at(-1)?.id;
+    if (rows.length > 0) {
+      yield rows;
+    }
+  }
+}
+
+function toMessageRecord(
+  message: StoredMessage,
+  attachments: AttachmentRecord[],
+  { countryCode, correction }: Pick<Annotations, 'countryCode' | 'correction'>,
+): MessageRecord {
+  const { body, subject, dateMs, isMms, isRead, isStarred, isBlocked, tab, download } = message;
+  return {
+    ...toPortableAddresses(message),
+    dateMs,
+    body,
+    subject,
+    attachments,
+    status: toRecordStatus(message.status),
+    isMms,
+    isRead,
+    pendingDownload:
+      download && pick(download, ['contentLocation', 'transactionId', 'expiresAtMs', 'sizeBytes']),
+    annotations: {
+      isStarred,
+      isBlocked,
+      hasBlockedPhrase: message.reasons.includes('blockedPhrase'),
+      countryCode,
+      contentCategory: message.category,
+      tab,
+      correction,
+    },
+  };
+}
+
+async function toThreadRecord(thread: StoredThread, media: MediaCollector): Promise<ThreadRecord> {
+  const { draft } = thread;
+  const schedules: ThreadRecord['schedules'] = [];
+  for (const { body, attachments, sendAtMs, createdAtMs } of thread.schedules) {
+    schedules.push({
+      body,
+      attachments: await media.copyAttachments(attachments),
+      sendAtMs,
+      createdAtMs,
+    });
+  }
+  return {
+    participants: toSenderKeys(thread.participantsKey),
+    tab: { category: thread.category, source: thread.categorySource },
+    lastActivityAtMs: thread.lastActivityAtMs ?? 0,
+    name: thread.name,
+    isPinned: thread.isPinned === 1,
+    isStarred: thread.isStarred === 1,
+    isMuted: thread.isMuted === 1,
+    isArchived: thread.isArchived === 1,
+    draft: draft && {
+      body: draft.body,
+      attachments: await media.copyAttachments(draft.attachments),
+      updatedAtMs: draft.updatedAtMs,
+    },
+    schedules,
+  };
+}

@@ -1,0 +1,156 @@
+import { sumBy } from 'es-toolkit';
+
+import { BackupError, rethrowAs } from '../../domain/backup/backup-error';
+import { checkBackupSize, checkEntries } from '../../domain/backup/check-entries';
+import type { Services } from '../../services/services';
+import { openBackupStore } from '../backup/backup-location';
+import {
+  reportProgress,
+  requireFreeSpace,
+  startTransfer,
+  type BackupTask,
+} from '../backup/backup-task';
+import { deleteWorkingDirectory, openWorkingDirectory } from '../backup/working-files';
+import { convertXmlBackup } from './convert-xml-backup';
+import { validateBackup, validateRecords, type BackupSummary } from './validate-backup';
+
+export type BackupSource =
+  | { type: 'document'; uri: string; sizeBytes: number }
+  | { type: 'location'; id: string; sizeBytes: number };
+
+export type PasswordReason = 'encrypted' | 'wrongPassword';
+
+export type OpenTask = BackupTask & {
+  /** Resolves to null when the user gives up. */
+  requestPassword(reason: PasswordReason): Promise<string | null>;
+};
+
+/** Extracted and validated. Its files are unencrypted, so it must be passed to `closeBackup`. */
+export type OpenedBackup = {
+  workingDirectoryUri: string;
+  contentUri: string;
+  summary: BackupSummary;
+};
+
+/** "SMS Import / Export" writes these when it encrypts, and in its first format, a JSON array. */
+const SMS_IMPORT_EXPORT_PATTERN = /^(?:SSEF|\[\s*\{\s*"_id")/;
+const SIGNATURE_BYTES = 32;
+
+/** Reads the whole of a backup or an XML file, and changes nothing on the phone. */
+export async function openBackup(
+  services: Services,
+  source: BackupSource,
+  task: OpenTask,
+): Promise<OpenedBackup> {
+  checkBackupSize(source.sizeBytes);
+  // The copy and its content exist at the same time.
+  await requireFreeSpace(services.files, 2 * source.sizeBytes);
+  const workingDirectoryUri = openWorkingDirectory(services);
+  const copyUri = `${workingDirectoryUri}source`;
+  const contentUri = `${workingDirectoryUri}content/`;
+  try {
+    await copySource(services, source, copyUri, task);
+    const summary = await unpackFile(services, copyUri, contentUri, task);
+    await services.files.deleteEntry(copyUri);
+    reportProgress(task, 'checking', 1);
+    return { workingDirectoryUri, contentUri, summary };
+  } catch (error) {
+    await deleteWorkingDirectory(services, workingDirectoryUri);
+    throw error;
+  }
+}
+
+export function closeBackup(services: Services, backup: OpenedBackup): Promise<void> {
+  return deleteWorkingDirectory(services, backup.workingDirectoryUri);
+}
+
+/** A cloud document can be a stream without random access, which reading a zip needs. */
+async function copySource(
+  services: Services,
+  source: BackupSource,
+  copyUri: string,
+  task: BackupTask,
+): Promise<void> {
+  if (source.type === 'document') {
+    reportProgress(task, 'opening', 0);
+    return services.files.copyFile(source.uri, copyUri);
+  }
+  const store = await openBackupStore(services);
+  await store.download(source.id, copyUri, startTransfer(task, 'downloading'));
+}
+
+async function unpackFile(
+  services: Services,
+  fileUri: string,
+  contentUri: string,
+  task: OpenTask,
+): Promise<BackupSummary> {
+  const { archives, files } = services;
+  const signature = String.fromCharCode(...(await files.readChunk(fileUri, 0, SIGNATURE_BYTES)));
+  if (SMS_IMPORT_EXPORT_PATTERN.test(signature)) {
+    throw new BackupError('smsImportExport');
+  }
+  if (!signature.startsWith('PK')) {
+    return unpackXml(services, fileUri, contentUri, task);
+  }
+
+  const entries = await archives.listEntries(fileUri).catch(rethrowAs('damaged'));
+  const archiveKind = checkEntries(entries);
+  await requireFreeSpace(
+    files,
+    sumBy(entries, ({ sizeBytes }) => sizeBytes),
+  );
+  const password = entries.some(({ isEncrypted }) => isEncrypted)
+    ? await requirePassword(task, 'encrypted')
+    : null;
+  await extractArchive(services, fileUri, contentUri, password, task);
+  if (archiveKind === 'backup') {
+    return validateBackup(files, contentUri, task);
+  }
+  const xmlUri = (await files.listFiles(contentUri)).find((uri) => /\.xml$/i.test(uri));
+  if (xmlUri === undefined) {
+    throw new BackupError('damaged');
+  }
+  return unpackXml(services, xmlUri, contentUri, task);
+}
+
+async function unpackXml(
+  { files }: Services,
+  xmlUri: string,
+  contentUri: string,
+  task: BackupTask,
+): Promise<BackupSummary> {
+  const unusableCount = await convertXmlBackup(files, xmlUri, contentUri, task);
+  await files.deleteEntry(xmlUri);
+  return { ...(await validateRecords(files, contentUri, task)), createdAtMs: null, unusableCount };
+}
+
+/** Asks for another password until one is correct. */
+async function extractArchive(
+  services: Services,
+  archiveUri: string,
+  contentUri: string,
+  password: string | null,
+  task: OpenTask,
+): Promise<void> {
+  const result = await services.archives
+    .extractArchive(archiveUri, contentUri, password, startTransfer(task, 'opening'))
+    .catch(rethrowAs('damaged'));
+  if (result === 'wrongPassword') {
+    await extractArchive(
+      services,
+      archiveUri,
+      contentUri,
+      await requirePassword(task, result),
+      task,
+    );
+  }
+}
+
+async function requirePassword(task: OpenTask, reason: PasswordReason): Promise<string> {
+  const password = await task.requestPassword(reason);
+  if (password === null) {
+    throw new BackupError('cancelled');
+  }
+  return password;
+}

@@ -1,0 +1,237 @@
+import { readFileSync } from 'node:fs';
+
+import { INDIAN_SIM } from '../../../dev/fakes/fake-telephony';
+import {
+  createBackupBytes,
+  createPhoto,
+  openBytes,
+  readUserData,
+  restoreBytes,
+} from '../../../test/backup-steps';
+import { createTestPhone, TEST_TIME_MS } from '../../../test/create-test-phone';
+import {
+  addSystemMessage,
+  listAllMessages,
+  listAllThreads,
+  PERSON_ADDRESS,
+  receiveSms,
+} from '../../../test/messaging-steps';
+import { listSchedules } from '../../database/schedules';
+import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
+import { runBackgroundTask } from '../events/run-background-task';
+import { scheduleMessage } from '../scheduling/schedule-message';
+import { queueMessage } from '../sending/queue-message';
+import { moveThread } from '../threads/apply-sender-rule';
+import { openThread } from '../threads/open-thread';
+import { updateThreads } from '../threads/update-threads';
+import { restoreBackup } from './restore-backup';
+
+/** More than one batch. */
+const LARGE_MESSAGE_COUNT = 600;
+
+let oldPhone;
+let newPhone;
+
+beforeEach(async () => {
+  oldPhone = await createTestPhone();
+  newPhone = await createTestPhone();
+});
+
+async function transferBackup() {
+  return restoreBytes(newPhone, await createBackupBytes(oldPhone));
+}
+
+function createLargeBackup() {
+  for (let index = 0; index < LARGE_MESSAGE_COUNT; index++) {
+    addSystemMessage(oldPhone, { body: `नमस्ते ${index}`, dateMs: TEST_TIME_MS - index * MINUTE_MS });
+  }
+  return createBackupBytes(oldPhone);
+}
+
+test.each([
+  ['different', 'dog'],
+  ['identical', 'cat'],
+])('keeps two %s captionless photos of one second', async (_kind, secondContent) => {
+  for (const content of ['cat', secondContent]) {
+    addSystemMessage(oldPhone, {
+      isMms: true,
+      body: '',
+      attachments: [await createPhoto(oldPhone, content)],
+    });
+  }
+  addSystemMessage(newPhone, {
+    isMms: true,
+    body: '',
+    attachments: [await createPhoto(newPhone, secondContent)],
+  });
+
+  await transferBackup();
+
+  const [{ messages }] = (await readUserData(newPhone)).threads;
+  expect(messages.map(({ attachments }) => attachments[0].content)).toEqual([secondContent, 'cat']);
+});
+
+test('keeps identical messages that span several batches', async () => {
+  for (let index = 0; index < LARGE_MESSAGE_COUNT; index++) {
+    addSystemMessage(oldPhone);
+  }
+
+  expect(await transferBackup()).toMatchObject({
+    addedCount: LARGE_MESSAGE_COUNT,
+    skippedCount: 0,
+  });
+});
+
+test('keeps a message whose attachment is missing', async () => {
+  const photo = await createPhoto(oldPhone, 'cat');
+  addSystemMessage(oldPhone, { isMms: true, body: 'Look', attachments: [photo] });
+  await oldPhone.files.deleteEntry(photo.uri);
+
+  await transferBackup();
+
+  expect(await listAllMessages(newPhone)).toMatchObject([{ body: 'Look', attachments: [] }]);
+});
+
+test('restores a queued message as failed, without sending it', async () => {
+  const threadId = await openThread(oldPhone, [PERSON_ADDRESS]);
+  await queueMessage(oldPhone, { threadId, body: 'Hi', attachments: [], chosenSubId: null });
+
+  await transferBackup();
+  await runBackgroundTask(newPhone);
+
+  expect(await listAllMessages(newPhone)).toMatchObject([{ status: 'failed' }]);
+  expect(newPhone.telephony.sentMessages).toEqual([]);
+});
+
+test('keeps a restored schedule paused after its time has passed', async () => {
+  const threadId = await openThread(oldPhone, [PERSON_ADDRESS]);
+  await scheduleMessage(oldPhone, {
+    threadId,
+    body: 'Hi',
+    attachments: [],
+    chosenSubId: null,
+    sendAtMs: TEST_TIME_MS + MINUTE_MS,
+  });
+
+  await transferBackup();
+  newPhone.clock.advanceTime(DAY_MS);
+  await runBackgroundTask(newPhone);
+
+  expect(await listSchedules(newPhone.database)).toMatchObject([{ body: 'Hi', isPaused: true }]);
+  expect(newPhone.telephony.sentMessages).toEqual([]);
+});
+
+test('posts no notification for restored unread messages', async () => {
+  addSystemMessage(oldPhone, { isRead: false });
+
+  await transferBackup();
+  await runBackgroundTask(newPhone);
+
+  expect(newPhone.notifier.postedNotifications).toEqual([]);
+});
+
+test("stores a message without the old phone's subId", async () => {
+  addSystemMessage(oldPhone, { subId: INDIAN_SIM.subId });
+
+  await transferBackup();
+
+  expect(newPhone.messageStore.listAllMessages()).toMatchObject([{ subId: null }]);
+});
+
+test("keeps the phone's own rule for a sender", async () => {
+  await moveThread(oldPhone, (await receiveSms(oldPhone, '56767', 'Old')).thread.id, 'spam');
+  await moveThread(newPhone, (await receiveSms(newPhone, '56767', 'New')).thread.id, 'people');
+
+  await transferBackup();
+
+  expect(await listAllThreads(newPhone)).toMatchObject([{ category: 'people' }]);
+});
+
+test('does not archive a thread that has a message newer than the backup', async () => {
+  const { thread } = await receiveSms(oldPhone, PERSON_ADDRESS, 'Old');
+  await updateThreads(oldPhone, [thread.id], { isArchived: true });
+  newPhone.clock.advanceTime(DAY_MS);
+  await receiveSms(newPhone, PERSON_ADDRESS, 'New');
+
+  await transferBackup();
+
+  expect(await listAllThreads(newPhone)).toMatchObject([{ isArchived: false }]);
+});
+
+test('changes nothing without the SMS role', async () => {
+  addSystemMessage(oldPhone);
+  newPhone.smsRole.setHeld(false);
+
+  expect(await transferBackup()).toMatchObject({ addedCount: 0, failure: 'notDefaultApp' });
+});
+
+test('keeps the completed batches when the disk fills', async () => {
+  const { insertMessages } = newPhone.messageStore;
+  newPhone.messageStore.insertMessages = jest
+    .fn()
+    .mockImplementationOnce(insertMessages)
+    .mockRejectedValue(new Error('database or disk is full'));
+
+  const { addedCount, failure } = await restoreBytes(newPhone, await createLargeBackup());
+
+  expect(failure).toBe('noSpace');
+  expect(addedCount).toBeGreaterThan(0);
+  expect(await listAllMessages(newPhone)).toHaveLength(addedCount);
+});
+
+test('adds no duplicate after an interruption between the system store and the database', async () => {
+  const bytes = await createLargeBackup();
+  const { insertMessages } = newPhone.messageStore;
+  jest.spyOn(newPhone.messageStore, 'insertMessages').mockImplementationOnce(async (messages) => {
+    await insertMessages(messages);
+    throw new Error('Process killed');
+  });
+  await restoreBytes(newPhone, bytes);
+
+  await restoreBytes(newPhone, bytes);
+
+  expect(newPhone.messageStore.listAllMessages()).toHaveLength(LARGE_MESSAGE_COUNT);
+  expect(await listAllMessages(newPhone)).toHaveLength(LARGE_MESSAGE_COUNT);
+});
+
+test('stops after the current batch when cancelled', async () => {
+  const backup = await openBytes(newPhone, await createLargeBackup());
+  const controller = new AbortController();
+  const onProgress = (_step, fraction) => fraction > 0 && controller.abort();
+
+  const { addedCount, failure } = await restoreBackup(newPhone, backup, {
+    signal: controller.signal,
+    onProgress,
+  });
+
+  expect(failure).toBe('cancelled');
+  expect(addedCount).toBeLessThan(LARGE_MESSAGE_COUNT);
+});
+
+// Never regenerate this file: it stands for the backups that users already have.
+test('restores a backup of format version 1', async () => {
+  await restoreBytes(newPhone, readFileSync('test/fixtures/backup-version-1.zip'), ['version one']);
+
+  expect(await readUserData(newPhone)).toMatchObject({
+    preferences: {
+      settings: { theme: 'dark' },
+      blockedPhrases: ['lottery'],
+      merchantRules: [{ name: 'Corner shop' }],
+    },
+    threads: [
+      { kind: 'group', name: 'Trek', messages: [{ attachments: [{ content: 'summit' }] }] },
+      {
+        isPinned: true,
+        draft: { body: 'See you' },
+        schedules: [{ body: 'Happy birthday' }],
+        messages: [{ body: 'नमस्ते 👋', isStarred: true }],
+      },
+      { participantsKey: '56767', categorySource: 'blocked' },
+      {
+        participantsKey: 'HDFCBK',
+        category: 'transactions',
+        messages: [{ correction: { amountMinor: 120_000 } }],
+      },
+    ],
+  });
+});

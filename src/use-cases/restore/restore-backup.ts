@@ -1,0 +1,116 @@
+import { clearClaims } from '../../database/backup/stored-messages';
+import {
+  BackupError,
+  getBackupFailure,
+  type BackupFailure,
+} from '../../domain/backup/backup-error';
+import {
+  messageRecordSchema,
+  MESSAGES_PATH,
+  PREFERENCES_PATH,
+  preferencesSchema,
+  threadRecordSchema,
+  THREADS_PATH,
+} from '../../domain/backup/backup-format';
+import type { Services } from '../../services/services';
+import {
+  reportProgress,
+  requireFreeSpace,
+  runBackupOperation,
+  type BackupTask,
+} from '../backup/backup-task';
+import { readJson, readJsonLines } from '../backup/json-files';
+import { configureNotifier } from '../notifications/configure-notifier';
+import { syncMessages } from '../sync/sync-messages';
+import { registerNextAlarm } from '../timed-jobs/register-next-alarm';
+import type { OpenedBackup } from './open-backup';
+import { restoreMessages } from './restore-messages';
+import { restoreBlockedPhrases, restorePreferences } from './restore-preferences';
+import { restoreThread } from './restore-thread';
+
+type RestoreCounts = { addedCount: number; skippedCount: number; pausedScheduleCount: number };
+
+/** With a `failure`, the counts are those of the batches that were completed. */
+export type RestoreResult = RestoreCounts & { failure: BackupFailure | null };
+
+/** The rows of a message in the system store, the database and the search index. */
+const ESTIMATED_MESSAGE_BYTES = 1500;
+
+/** Merges `backup` into the phone. It deletes and sends nothing, so it can always be run again. */
+export async function restoreBackup(
+  services: Services,
+  backup: OpenedBackup,
+  task: BackupTask,
+): Promise<RestoreResult> {
+  const counts = { addedCount: 0, skippedCount: 0, pausedScheduleCount: 0 };
+  try {
+    await checkPreconditions(services, backup);
+    await runBackupOperation(services, () =>
+      mergeBackup(services, backup.contentUri, counts, task),
+    );
+    return { ...counts, failure: null };
+  } catch (error) {
+    const isDefaultApp = await services.smsRole.isHeld();
+    return {
+      ...counts,
+      failure: getBackupFailure(error, isDefaultApp ? 'unexpected' : 'notDefaultApp'),
+    };
+  }
+}
+
+async function checkPreconditions(
+  { files, smsRole }: Services,
+  { summary }: OpenedBackup,
+): Promise<void> {
+  if (!(await smsRole.isHeld())) {
+    throw new BackupError('notDefaultApp');
+  }
+  await requireFreeSpace(
+    files,
+    summary.mediaBytes + summary.messageCount * ESTIMATED_MESSAGE_BYTES,
+  );
+}
+
+/** Increases `counts` after each batch. */
+async function mergeBackup(
+  services: Services,
+  contentUri: string,
+  counts: RestoreCounts,
+  task: BackupTask,
+): Promise<void> {
+  const { database, files } = services;
+  await syncMessages(services);
+  reportProgress(task, 'restoring', 0);
+  const preferences = await readJson(files, contentUri + PREFERENCES_PATH, preferencesSchema);
+  const context = {
+    contentUri,
+    overriddenSenderKeys: await restorePreferences(services, preferences),
+  };
+
+  await clearClaims(database);
+  for await (const { records, fraction } of readJsonLines(
+    files,
+    contentUri + MESSAGES_PATH,
+    messageRecordSchema,
+  )) {
+    const addedCount = await restoreMessages(services, records, context);
+    counts.addedCount += addedCount;
+    counts.skippedCount += records.length - addedCount;
+    reportProgress(task, 'restoring', fraction);
+  }
+  await clearClaims(database);
+
+  for await (const { records } of readJsonLines(
+    files,
+    contentUri + THREADS_PATH,
+    threadRecordSchema,
+  )) {
+    for (const record of records) {
+      counts.pausedScheduleCount += await restoreThread(services, record, context);
+    }
+  }
+  // A phrase blocks only later messages, so it must not be in force while the history is added.
+  await restoreBlockedPhrases(services, preferences.blockedPhrases);
+  await configureNotifier(services);
+  await registerNextAlarm(services);
+}

@@ -1,0 +1,135 @@
+import { zip } from 'es-toolkit';
+
+import {
+  claimMessages,
+  listMessagesBySystemId,
+  type StoredMessage,
+} from '../../database/backup/stored-messages';
+import { updateMessages } from '../../database/messages/update-messages';
+import type { MessageRecord } from '../../domain/backup/backup-format';
+import { parseSender } from '../../domain/backup/message-identity';
+import { toSystemMessage } from '../../domain/backup/message-record';
+import { isGroupEcho } from '../../domain/threads/resolve-participants';
+import type { Services } from '../../services/services';
+import { locateAttachments } from '../backup/media-files';
+import { runInTransaction } from '../concurrency/run-in-transaction';
+import { ingestMessages } from '../ingest/ingest-messages';
+import { learnOwnSenderKeys } from '../ingest/learn-own-sender-keys';
+import { matchMessages } from './match-messages';
+import { restoreAnnotations } from './restore-annotations';
+import type { RestoreContext } from './restore-context';
+
+type RestoredPair = [MessageRecord, StoredMessage];
+
+/** Restores one batch in one transaction, and resolves to the number of messages that were new. */
+export function restoreMessages(
+  services: Services,
+  records: MessageRecord[],
+  context: RestoreContext,
+): Promise<number> {
+  return runInTransaction(services, async (transactionServices) => {
+    const { database, telephony } = transactionServices;
+    const countryCode = telephony.getCountryCode(null);
+    const ownSenderKeys = await learnOwnSenderKeys(
+      transactionServices,
+      records.map(({ recipients }) => ({ box: 'inbox', recipients, subId: null })),
+    );
+    const matches = await matchMessages(
+      transactionServices,
+      records,
+      context.contentUri,
+      ownSenderKeys,
+    );
+    const newRecords = records.filter(
+      (record) =>
+        !matches.has(record) &&
+        !isGroupEcho(
+          parseSender(record, countryCode),
+          record.recipients,
+          countryCode,
+          ownSenderKeys,
+        ),
+    );
+
+    await restoreReadState(transactionServices, [...matches]);
+    await restoreAnnotations(transactionServices, [...matches], context);
+    const addedPairs = await addMessages(transactionServices, newRecords, context.contentUri);
+    await restoreAnnotations(transactionServices, addedPairs, context);
+    await restoreUnreadState(transactionServices, addedPairs, context);
+    await claimMessages(
+      database,
+      [...matches, ...addedPairs].map(([, message]) => message.id),
+    );
+    return newRecords.length;
+  });
+}
+
+async function addMessages(
+  services: Services,
+  records: MessageRecord[],
+  contentUri: string,
+): Promise<RestoredPair[]> {
+  const { database, files, messageStore } = services;
+  if (records.length === 0) {
+    return [];
+  }
+  const newMessages = await Promise.all(
+    records.map(async (record) =>
+      toSystemMessage(record, await locateAttachments(files, contentUri, record.attachments)),
+    ),
+  );
+  const rows = zip(records, await messageStore.insertMessages(newMessages));
+  // The store truncates the date of an MMS to seconds; the exact date keeps the order of the thread.
+  await ingestMessages(
+    services,
+    rows.map(([{ dateMs }, row]) => ({ ...row, dateMs })),
+  );
+
+  const messages = await listMessagesBySystemId(
+    database,
+    rows.map(([, row]) => row.systemId),
+  );
+  const messagesBySystemId = new Map(messages.map((message) => [message.systemId, message]));
+  return rows.flatMap(([record, { systemId }]): RestoredPair[] => {
+    const message = messagesBySystemId.get(systemId);
+    return message === undefined ? [] : [[record, message]];
+  });
+}
+
+/** A message that was read on either side is read. */
+async function restoreReadState(
+  { database, messageStore }: Services,
+  pairs: RestoredPair[],
+): Promise<void> {
+  const messages = pairs.flatMap(([record, message]) =>
+    record.isRead && !message.isRead ? message : [],
+  );
+  if (messages.length > 0) {
+    await messageStore.setRead(
+      messages.flatMap(({ systemId }) => systemId ?? []),
+      true,
+    );
+    await updateMessages(
+      database,
+      messages.map(({ id }) => id),
+      { isRead: 1 },
+    );
+  }
+}
+
+/** Adding marks a blocked sender's messages read, including those from before the block. */
+async function restoreUnreadState(
+  { database }: Services,
+  addedPairs: RestoredPair[],
+  { overriddenSenderKeys }: RestoreContext,
+): Promise<void> {
+  const messageIds = addedPairs
+    .filter(
+      ([record, message]) =>
+        !record.isRead && record.annotations?.isBlocked === false && message.isBlocked,
+    )
+    .flatMap(([, { id, participantsKey }]) =>
+      overriddenSenderKeys.has(participantsKey) ? [] : id,
+    );
+  await updateMessages(database, messageIds, { isRead: 0 });
+}

@@ -1,0 +1,103 @@
+import { differenceBy, isEqual, pickBy, sortBy } from 'es-toolkit';
+
+import { insertBlockedPhrase } from '../../database/blocked-phrases';
+import { markThreadOutdated } from '../../database/messages/outdated-messages';
+import type { Database } from '../../database/schema';
+import { listSenderRules, saveSenderRule } from '../../database/sender-rules';
+import { getSettings, updateSettings } from '../../database/settings';
+import { listMerchantRules, saveMerchantRule } from '../../database/spending/ledger';
+import { insertTrackerMark } from '../../database/spending/trackers';
+import { listSenderThreadIds } from '../../database/threads/get-threads';
+import { rerouteThread } from '../../database/threads/reroute-thread';
+import type { Preferences } from '../../domain/backup/backup-format';
+import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
+import type { SenderRule } from '../../domain/threads/sender-rule';
+import type { Services } from '../../services/services';
+import { runInTransaction } from '../concurrency/run-in-transaction';
+import { addOwnNumbers } from '../groups/add-own-numbers';
+import { reanalyzeMessages } from '../sync/reanalyze-messages';
+
+/**
+ * Restores everything but the blocked phrases. What the user has chosen on this phone stays. Resolves
+ * to the senders whose rules differ from the backup's for that reason.
+ */
+export async function restorePreferences(
+  services: Services,
+  preferences: Preferences,
+): Promise<Set<string>> {
+  await runInTransaction(services, async (transactionServices) => {
+    await restoreSettings(transactionServices, preferences.settings);
+    await restoreSpendingRules(transactionServices.database, preferences);
+  });
+
+  const phoneRules = groupBySender(await listSenderRules(services.database));
+  const backupRules = groupBySender(preferences.senderRules);
+  for (const [senderKey, rules] of backupRules) {
+    if (!phoneRules.has(senderKey)) {
+      await runInTransaction(services, ({ database }) =>
+        addSenderRules(database, senderKey, rules),
+      );
+    }
+  }
+  await reanalyzeMessages(services);
+  return new Set(
+    [...phoneRules.keys()].filter((key) => !isEqual(phoneRules.get(key), backupRules.get(key))),
+  );
+}
+
+export function restoreBlockedPhrases(services: Services, phrases: string[]): Promise<void> {
+  return runInTransaction(services, async ({ database }) => {
+    for (const phrase of phrases) {
+      await insertBlockedPhrase(database, phrase);
+    }
+  });
+}
+
+async function restoreSettings(
+  services: Services,
+  { ownSenderKeys = [], ...settings }: Preferences['settings'],
+): Promise<void> {
+  const phoneSettings = await getSettings(services.database);
+  const changes = pickBy(settings, (_value, key) =>
+    isEqual(phoneSettings[key], DEFAULT_SETTINGS[key]),
+  );
+  if (Object.keys(changes).length > 0) {
+    await updateSettings(services.database, changes);
+  }
+  await addOwnNumbers(services, ownSenderKeys);
+}
+
+async function restoreSpendingRules(
+  database: Database,
+  { merchantRules, trackerMarks }: Preferences,
+): Promise<void> {
+  const phoneRules = await listMerchantRules(database);
+  for (const rule of differenceBy(merchantRules, phoneRules, ({ merchantKey }) => merchantKey)) {
+    await saveMerchantRule(database, rule);
+  }
+  for (const { trackerKey, mark } of trackerMarks) {
+    await insertTrackerMark(database, trackerKey, mark);
+  }
+}
+
+/** The scope 'all' sorts first, as it must: saving it replaces the sender's other rules. */
+function groupBySender(rules: SenderRule[]): Map<string, SenderRule[]> {
+  return Map.groupBy(sortBy(rules, ['scope']), ({ senderKey }) => senderKey);
+}
+
+async function addSenderRules(
+  database: Database,
+  senderKey: string,
+  rules: SenderRule[],
+): Promise<void> {
+  for (const rule of rules) {
+    await saveSenderRule(database, rule);
+  }
+  const isMovedToTransactions = rules.some(({ category }) => category === 'transactions');
+  for (const threadId of await listSenderThreadIds(database, [senderKey])) {
+    if (isMovedToTransactions) {
+      await markThreadOutdated(database, threadId);
+    }
+    await rerouteThread(database, threadId);
+  }
+}

@@ -1,0 +1,113 @@
+import {
+  findThreadKind,
+  listScheduleCreationTimes,
+  mergeThreadFlags,
+} from '../../database/backup/stored-threads';
+import { appendToDraft, getDraft } from '../../database/drafts';
+import { insertSchedule } from '../../database/schedules';
+import { getOrCreateThreadId } from '../../database/threads/route-messages';
+import type { AttachmentRecord, ThreadRecord } from '../../domain/backup/backup-format';
+import type { Attachment } from '../../domain/messages/attachment';
+import { hasThreadPerCategory, toParticipantsKey } from '../../domain/threads/thread';
+import type { Services } from '../../services/services';
+import { locateAttachments } from '../backup/media-files';
+import { runInTransaction } from '../concurrency/run-in-transaction';
+import { openThread } from '../threads/open-thread';
+import type { RestoreContext } from './restore-context';
+
+/** Restores the name, flags, draft and schedules of a thread. Resolves to the number of new schedules. */
+export async function restoreThread(
+  services: Services,
+  record: ThreadRecord,
+  { contentUri }: RestoreContext,
+): Promise<number> {
+  if (!hasUserData(record)) {
+    return 0;
+  }
+  return runInTransaction(services, async (transactionServices) => {
+    const threadId = await resolveThreadId(transactionServices, record);
+    await mergeThreadFlags(transactionServices.database, threadId, record);
+    await restoreDraft(transactionServices, threadId, record, contentUri);
+    return restoreSchedules(transactionServices, threadId, record, contentUri);
+  });
+}
+
+function hasUserData({
+  name,
+  isPinned,
+  isStarred,
+  isMuted,
+  isArchived,
+  draft,
+  schedules,
+}: ThreadRecord): boolean {
+  const hasFlag = isPinned || isStarred || isMuted || isArchived;
+  return hasFlag || name !== null || draft !== null || schedules.length > 0;
+}
+
+async function resolveThreadId(
+  services: Services,
+  { participants, tab }: ThreadRecord,
+): Promise<number> {
+  const participantsKey = toParticipantsKey(participants);
+  const kind = await findThreadKind(services.database, participantsKey);
+  if (kind === null) {
+    return openThread(services, participants);
+  }
+  const sorting = hasThreadPerCategory(kind) ? tab : null;
+  return getOrCreateThreadId(services.database, { participantsKey, kind, sorting });
+}
+
+async function restoreDraft(
+  services: Services,
+  threadId: number,
+  { draft }: ThreadRecord,
+  contentUri: string,
+): Promise<void> {
+  if (draft === null) {
+    return;
+  }
+  const { database } = services;
+  const phoneDraft = await getDraft(database, threadId);
+  const body = phoneDraft.body.includes(draft.body) ? '' : draft.body;
+  const attachments =
+    phoneDraft.attachments.length > 0
+      ? []
+      : await keepAttachments(services, draft.attachments, contentUri);
+  if (body !== '' || attachments.length > 0) {
+    await appendToDraft(database, threadId, { body, attachments }, draft.updatedAtMs);
+  }
+}
+
+/** `createdAtMs` identifies a schedule, also after the user has edited, sent or cancelled it. */
+async function restoreSchedules(
+  services: Services,
+  threadId: number,
+  { schedules }: ThreadRecord,
+  contentUri: string,
+): Promise<number> {
+  const knownTimesMs = await listScheduleCreationTimes(services.database, threadId);
+  const newSchedules = schedules.filter(({ createdAtMs }) => !knownTimesMs.includes(createdAtMs));
+  for (const { body, sendAtMs, createdAtMs, attachments: records } of newSchedules) {
+    const attachments = await keepAttachments(services, records, contentUri);
+    const schedule = { threadId, body, attachments, sendAtMs, subId: null, isPaused: true };
+    await insertSchedule(services.database, schedule, createdAtMs);
+  }
+  return newSchedules.length;
+}
+
+/** Copies attachments out of the extracted backup, which is deleted after the restore. */
+async function keepAttachments(
+  { files }: Services,
+  records: AttachmentRecord[],
+  contentUri: string,
+): Promise<Attachment[]> {
+  const attachments = await locateAttachments(files, contentUri, records);
+  return Promise.all(
+    attachments.map(async (attachment) => {
+      const uri = `${files.documentDirectoryUri}attachments/${files.createUniqueName()}`;
+      await files.copyFile(attachment.uri, uri);
+      return { ...attachment, uri };
+    }),
+  );
+}
