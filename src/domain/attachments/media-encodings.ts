@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
 
+import { getAttachmentKind, type Attachment } from '../messages/attachment';
 import { SECOND_MS } from '../time/durations';
 
 export type ImageEncoding = {
@@ -61,4 +62,16 @@ export function selectVideoEncoding(totalBitrate: number): VideoEncoding {
     return { ...bitrates, shortSide: 360, frameRate: 24 };
   }
   return { ...bitrates, shortSide: videoBitrate >= 120_000 ? 240 : 144, frameRate: 15 };
+}
+
+/** An attachment's relative share of a message's space. Zero when it cannot be compressed. */
+export function getCompressionWeight(attachment: Pick<Attachment, 'contentType'>): number {
+  switch (getAttachmentKind(attachment)) {
+    case 'video':
+      return 6;
+    case 'image':
+      return attachment.contentType === 'image/svg+xml' ? 0 : 1;
+    default:
+      return 0;
+  }
 }
