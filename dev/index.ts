@@ -3,8 +3,10 @@ import '@expo/metro-runtime';
 import { registerApp } from '../src/register-app';
 import { createPreview } from './preview/create-preview';
 import { emulateBackButton } from './preview/emulate-back-button';
+import { emulateTouchSlop } from './preview/emulate-touch-slop';
 import { PreviewFrame } from './preview/preview-frame';
 
 emulateBackButton();
+emulateTouchSlop();
 window.preview = createPreview(window.previewOptions);
 registerApp(window.preview.loadServices, window.preview.phone, PreviewFrame);
