@@ -1,5 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 
+import { decodeTransferEncoding } from '../mms/transfer-encoding';
+
 export type ContactCard = { name: string; phoneNumbers: string[]; emailAddresses: string[] };
 
 export const VCARD_CONTENT_TYPE = 'text/x-vcard';
@@ -58,7 +60,7 @@ function parseProperty(line: string): { name: string; value: string } | null {
     return null;
   }
   const value = QUOTED_PRINTABLE_PATTERN.test(line)
-    ? new TextDecoder().decode(decodeQuotedPrintable(new TextEncoder().encode(rawValue)))
+    ? new TextDecoder().decode(decodeTransferEncoding(new TextEncoder().encode(rawValue), 'quoted-printable'))
     : rawValue;
   return { name: name.toUpperCase(), value: value.replace(/\\([\\,;])/g, '$1').trim() };
 }

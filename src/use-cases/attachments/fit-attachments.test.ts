@@ -11,7 +11,7 @@ const LARGE_VIDEO = ['video/mp4', 9_000_000];
 /** Each file is `[contentType, sizeBytes]`. */
 async function createDraft(...files) {
   const phone = await createTestPhone();
-  phone.mmsTransport.carrier.config.maxMessageSizeBytes = LIMIT_BYTES;
+  phone.mmsTransport.carrier.maxMessageSizeBytes = LIMIT_BYTES;
   const attachments = await Promise.all(
     files.map(([contentType, sizeBytes]) =>
       writeAttachment(phone, { contentType, fileName: 'a', bytes: new Uint8Array(sizeBytes) }),
