@@ -41,5 +41,9 @@ function createFakeSecureWindow(): FakeSecureWindow {
     setSecure: async (value) => {
       isSecure = value;
     },
+    setFocusBlocked: async (nativeId, isBlocked) => {
+      // Jest has no document.
+      globalThis.document?.getElementById(nativeId)?.toggleAttribute('inert', isBlocked);
+    },
   };
 }

@@ -21,6 +21,8 @@ export type PinHasher = {
 export type SecureWindow = {
   /** Blocks screenshots and the recent-apps preview. The flag persists across launches. */
   setSecure(isSecure: boolean): Promise<void>;
+  /** Keeps keyboard focus out of the view whose `id` is `nativeId`, which no View prop does. */
+  setFocusBlocked(nativeId: string, isBlocked: boolean): Promise<void>;
 };
 
 /** What App Lock and the ad slot need from Android. */

@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  BackHandler,
   Pressable,
   StyleSheet,
   View,
@@ -20,6 +19,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayRegistration } from './overlay-host';
 import { DURATION_MS } from './theme';
+import { useBackPress } from './use-back-press';
 import { useTheme } from './use-theme';
 
 type Props = {
@@ -65,20 +65,7 @@ export function Overlay({ children, onDismiss, hasScrim = true, style }: Props):
   );
 }
 
-/** Subscribes once, because Back goes to the newest subscription, which must be the top overlay's. */
-function useBackPress(onBackPress: () => void): void {
-  const handleBackPress = useEffectEvent(() => {
-    onBackPress();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
-}
-
 const styles = StyleSheet.create({
   layer: { flex: 1, overflow: 'hidden' },
-  hidden: { display: 'none' },
   content: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -1,3 +1,4 @@
+import externalIcon from '@iconify-icons/material-symbols/open-in-new-rounded';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -37,6 +38,16 @@ export function SettingsRow({ onPress, ...contentProps }: SettingsRowProps): Rea
     <Touchable disabled={contentProps.isDisabled} onPress={onPress} style={styles.row}>
       <RowContent {...contentProps} />
     </Touchable>
+  );
+}
+
+/** A row that opens another app. */
+export function ExternalLinkRow(props: Omit<SettingsRowProps, 'trailing'>): ReactNode {
+  return (
+    <SettingsRow
+      {...props}
+      trailing={<Icon source={externalIcon} size={20} color="onSurfaceVariant" isDirectional />}
+    />
   );
 }
 

@@ -11,7 +11,7 @@ export function AdBanner({ onLoad, onFailure }: AdBannerProps): ReactNode {
   return (
     <BannerAd
       unitId={UNIT_ID}
-      size={BannerAdSize.ANCHORED_ADAPTIVE_BANNER}
+      size={BannerAdSize.BANNER}
       requestOptions={REQUEST_OPTIONS}
       onAdLoaded={onLoad}
       onAdFailedToLoad={onFailure}

@@ -1,9 +1,6 @@
 import type { Services } from '../../services/services';
+import { readLockRecord } from './app-lock-store';
 
-export const APP_LOCK_KEY = 'appLock';
-
-export async function isAppLockEnabled({
-  secureStore,
-}: Pick<Services, 'secureStore'>): Promise<boolean> {
-  return (await secureStore.getValue(APP_LOCK_KEY)) !== null;
+export async function isAppLockEnabled(services: Pick<Services, 'secureStore'>): Promise<boolean> {
+  return (await readLockRecord(services, 'appLock')) !== null;
 }

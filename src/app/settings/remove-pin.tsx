@@ -1,0 +1,1 @@
+export { RemovePinScreen as default } from '../../features/app-lock/remove-pin-screen';

@@ -1,0 +1,10 @@
+import { updateSettings } from '../../database/settings';
+import type { Settings } from '../../domain/settings/settings';
+import { useServices } from '../data/services-context';
+import { useAction } from '../data/use-action';
+
+/** Returns `saveSettings`, which tells the user when it fails. */
+export function useSettingsUpdate(): (changes: Partial<Settings>) => void {
+  const { database } = useServices();
+  return useAction((changes: Partial<Settings>) => updateSettings(database, changes)).mutate;
+}
