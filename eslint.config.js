@@ -22,6 +22,9 @@ const layerZones = layers.map((layer) => ({
   message: 'Imports point one way; see docs/architecture.md.',
 }));
 
+const AD_MESSAGE = 'Code that calls the ad SDK must have no access to app data.';
+const AD_PACKAGES = ['expo-constants', 'react', 'react-native-google-mobile-ads'];
+
 const HERMES_MESSAGE = 'Hermes does not implement this API, although Node and Chromium do.';
 const MISSING_HERMES_GLOBALS = ['Buffer', 'Temporal', 'WebAssembly', 'crypto', 'document'];
 const MISSING_HERMES_PROPERTIES = [
@@ -86,12 +89,12 @@ module.exports = defineConfig([
               target: './src/device/ads',
               from: './src',
               except: ['./device/ads', './services/ads.ts'],
-              message: 'Code that calls the ad SDK must have no access to app data.',
+              message: AD_MESSAGE,
             },
             {
               target: './src/device/ads',
               from: './modules',
-              message: 'Code that calls the ad SDK must have no access to app data.',
+              message: AD_MESSAGE,
             },
           ],
         },
@@ -103,6 +106,16 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...MISSING_HERMES_PROPERTIES.map((api) => ({ ...api, message: HERMES_MESSAGE })),
+      ],
+    },
+  },
+  {
+    files: ['src/device/ads/**'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: `^(?!\\.|(${AD_PACKAGES.join('|')})$)`, message: AD_MESSAGE }] },
       ],
     },
   },

@@ -4,6 +4,7 @@ import 'expo';
 import { createBackupServices } from './src/device/create-backup-services';
 import { createMediaServices } from './src/device/create-media-services';
 import { createMessagingServices } from './src/device/create-messaging-services';
+import { createPrivacyServices } from './src/device/create-privacy-services';
 import { deferAppRegistration } from './src/device/defer-app-registration';
 import { registerBackgroundTask } from './src/device/register-background-task';
 import { createServicesLoader, type PlatformServices } from './src/services/services';
@@ -13,6 +14,7 @@ const platformServices: PlatformServices = {
   ...createBackupServices(),
   ...createMediaServices(),
   ...createMessagingServices(),
+  ...createPrivacyServices(),
 };
 const loadServices = createServicesLoader(platformServices);
 

@@ -6,6 +6,10 @@ import {
   createFakeMessagingServices,
   type FakeMessagingServices,
 } from './create-fake-messaging-services';
+import {
+  createFakePrivacyServices,
+  type FakePrivacyServices,
+} from './create-fake-privacy-services';
 import type { FakeClock } from './fake-clock';
 
 /** `subId` defaults to the first SIM. */
@@ -14,7 +18,8 @@ export type IncomingSms = { address: string | null; body: string; subId?: number
 /** The `PlatformServices` of a simulated phone, with controls for what happens to it. */
 export type FakePhone = FakeBackupServices &
   FakeMediaServices &
-  FakeMessagingServices & {
+  FakeMessagingServices &
+  FakePrivacyServices & {
     /** Without the SMS role, another app stores the message and this app gets no event. */
     receiveSms(sms: IncomingSms): Promise<void>;
     rebootPhone(): Promise<void>;
@@ -32,6 +37,7 @@ export function createFakePhone(clock: FakeClock, databaseFile: DatabaseFile): F
     ...services,
     ...createFakeBackupServices(services.files),
     ...createFakeMediaServices(services),
+    ...createFakePrivacyServices(clock),
     receiveSms: async ({ address, body, subId: receivingSubId }) => {
       const subId = receivingSubId ?? telephony.network.sims[0]?.subId ?? null;
       const timestamp = clock.getTimeMs();

@@ -75,6 +75,7 @@ export function createFakeNotifier(permissions: FakePermissions): FakeNotifier {
       }
     },
     cancelAlert: async (alertKey) => updateState({ alerts: listOtherAlerts(alertKey) }),
+    cancelAllAlerts: async () => updateState({ alerts: [] }),
     removeShortcuts: async (threadIds) =>
       updateState({
         shortcutThreadIds:

@@ -8,6 +8,7 @@ export const notifier: Notifier = {
   cancelThreadNotification: (threadId) => notifierModule.cancelThreadNotification(threadId),
   postAlert: (alert) => notifierModule.postAlert(alert),
   cancelAlert: (alertKey) => notifierModule.cancelAlert(alertKey),
+  cancelAllAlerts: () => notifierModule.cancelAllAlerts(),
   removeShortcuts: (threadIds) => notifierModule.removeShortcuts(threadIds),
   openChannelSettings: (channel) => notifierModule.openChannelSettings(channel),
 };

@@ -57,6 +57,7 @@ export type Notifier = {
   cancelThreadNotification(threadId: number): Promise<void>;
   postAlert(alert: AlertNotification): Promise<void>;
   cancelAlert(alertKey: string): Promise<void>;
+  cancelAllAlerts(): Promise<void>;
   /** Removes the launcher shortcuts that conversation notifications create; null removes all. */
   removeShortcuts(threadIds: number[] | null): Promise<void>;
   /** Android owns a channel's sound and vibration, so they are changed on its settings page. */

@@ -6,9 +6,10 @@ import { getSettings } from '../database/settings';
 import type { BackupServices } from './backup-services';
 import type { MediaServices } from './media-services';
 import type { MessagingServices } from './messaging-services';
+import type { PrivacyServices } from './privacy-services';
 
 /** What an entry point passes in: real implementations on a phone, fakes in dev/ and tests. */
-export type PlatformServices = BackupServices & MediaServices & MessagingServices;
+export type PlatformServices = BackupServices & MediaServices & MessagingServices & PrivacyServices;
 
 export type Services = PlatformServices & {
   database: Database;

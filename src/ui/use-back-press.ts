@@ -12,4 +12,3 @@ export function useBackPress(onBackPress: () => void): void {
     return () => subscription.remove();
   }, []);
 }
-

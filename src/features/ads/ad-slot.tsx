@@ -19,8 +19,12 @@ export function AdSlot({ tabName }: { tabName: Category }): ReactNode {
   const { ads } = useServices();
   const isFocused = useIsFocused();
   const isLocked = useAtomValue(lockStatusAtom) === 'locked';
-  const isAllowed = isFocused && !isLocked && TABS_WITH_ADS.includes(tabName);
-  const { data: consent } = useQuery({ ...createAdConsentQuery(ads), enabled: isAllowed });
+  const isAllowed = !isLocked && TABS_WITH_ADS.includes(tabName);
+  // The inbox stays mounted under other screens, which the consent form must not cover.
+  const { data: consent } = useQuery({
+    ...createAdConsentQuery(ads),
+    enabled: isAllowed && isFocused,
+  });
 
   return isAllowed && consent?.canRequestAds ? <CollapsibleBanner /> : null;
 }

@@ -11,17 +11,20 @@ import { SettingsGroup } from '../../ui/settings-group';
 import { SettingsRow } from '../../ui/settings-rows';
 import { AdPrivacyRow } from '../ads/ad-privacy-row';
 import { AppLockRows } from '../app-lock/app-lock-rows';
+import { useLastBackupLabel } from '../backup/use-last-backup-label';
 import { useServices } from '../data/services-context';
 
 export function PrivacySettings(): ReactNode {
   const { t } = useTranslation();
+  const lastBackupLabel = useLastBackupLabel();
   return (
     <SettingsGroup title={t('settings.groups.privacy')}>
       <AppLockRows />
       <BlockedSendersRow />
       <SettingsRow
         icon={backupIcon}
-        label={t('settings.backup')}
+        label={t('backup.title')}
+        description={lastBackupLabel}
         onPress={() => router.navigate('/backup')}
       />
       <SettingsRow

@@ -42,7 +42,10 @@ export async function authenticateWithBiometrics(services: Services): Promise<vo
   if (!appLock?.isBiometricEnabled) {
     return;
   }
-  const labels = { title: i18n.t('lock.biometric.unlock'), cancel: i18n.t('lock.biometric.usePin') };
+  const labels = {
+    title: i18n.t('lock.biometric.unlock'),
+    cancel: i18n.t('lock.biometric.usePin'),
+  };
   if (await services.biometrics.authenticateUser(labels)) {
     await unlockApp(services);
   }
