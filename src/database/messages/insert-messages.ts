@@ -57,8 +57,9 @@ export async function insertMessages(
   await insertRows(database, 'attachments', attachmentRows);
   await insertRows(database, 'mmsDownloads', downloadRows);
   await insertMessageFacts(database, analyzedMessages);
-  await insertRows(database, 'messageSearch', searchRows);
   await refreshThreads(database, [...new Set(messages.map(({ threadId }) => threadId))]);
+  // Last, because any later multi-row write makes FTS5 flush before the commit.
+  await insertRows(database, 'messageSearch', searchRows);
   return messageRows.map(({ id }) => id);
 }
 

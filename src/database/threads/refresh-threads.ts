@@ -66,20 +66,24 @@ async function refreshCategories(database: Database, threadIds: number[]): Promi
     });
     const isUnchanged =
       sorting.category === thread.category && sorting.source === thread.categorySource;
-    return isUnchanged ? [] : [{ threadId: thread.id, ...sorting }];
+    return isUnchanged ? [] : [{ threadId: thread.id, sorting }];
   });
-  await setThreadCategories(database, changes);
+  for (const group of Map.groupBy(changes, ({ sorting }) => JSON.stringify(sorting)).values()) {
+    const changedIds = group.map(({ threadId }) => threadId);
+    await setThreadCategory(database, changedIds, group[0]!.sorting);
+  }
 }
 
-export async function setThreadCategories(
+export async function setThreadCategory(
   database: Database,
-  changes: (MessageSorting & { threadId: number })[],
+  threadIds: number[],
+  { category, source }: MessageSorting,
 ): Promise<void> {
-  await sql`
-    UPDATE threads SET category = value ->> 'category', categorySource = value ->> 'source'
-    FROM jsonb_each(${JSON.stringify(changes)})
-    WHERE threads.id = value ->> 'threadId'
-  `.execute(database);
+  await database
+    .updateTable('threads')
+    .set({ category, categorySource: source })
+    .where('id', 'in', selectValues(threadIds))
+    .execute();
 }
 
 function hasMessageOfCategory(category: ContentCategory | null): RawBuilder<Flag> {

@@ -4,7 +4,7 @@ import { hasThreadPerCategory } from '../../domain/threads/thread';
 import type { Database } from '../schema';
 import { loadSenderContext } from '../sender-context';
 import { mergeThreads } from './merge-threads';
-import { refreshThreads, setThreadCategories } from './refresh-threads';
+import { refreshThreads, setThreadCategory } from './refresh-threads';
 import { getOrCreateThreadId, resolveRoute } from './route-messages';
 
 /**
@@ -80,6 +80,6 @@ async function changeCategory(
   if (targetId !== threadId) {
     await mergeThreads(database, threadId, targetId);
   }
-  await setThreadCategories(database, [{ threadId: targetId, ...sorting }]);
+  await setThreadCategory(database, [targetId], sorting);
   return targetId;
 }

@@ -10,7 +10,7 @@ import {
 import { runBackgroundTask } from '../events/run-background-task';
 import { sendMessage } from '../sending/send-message';
 import { openThread } from '../threads/open-thread';
-import { syncMessages } from './sync-messages';
+import { RANGE_SIZE, syncMessages } from './sync-messages';
 import { syncStatusAtom } from './sync-status';
 
 async function createPhoneWithHistory(messageCount) {
@@ -160,4 +160,16 @@ test('imports nothing without the SMS permission', async () => {
   await syncMessages(phone);
 
   expect(await listAllMessages(phone)).toEqual([]);
+});
+
+test("pauses between ranges for a screen's consecutive queries", async () => {
+  const phone = await createPhoneWithHistory(2000);
+  const importPromise = syncMessages(phone);
+
+  for (let queryCount = 0; queryCount < 10; queryCount++) {
+    await listAllThreads(phone);
+  }
+
+  expect(await listAllMessages(phone)).toHaveLength(RANGE_SIZE);
+  await importPromise;
 });

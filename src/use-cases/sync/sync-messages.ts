@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { getImportedChecksums, saveImportedChecksum } from '../../database/imported-ranges';
+import { waitUntilIdle } from '../../database/wait-until-idle';
 import type { MessageRange } from '../../services/message-store';
 import type { Services } from '../../services/services';
 import { createProcessLock } from '../concurrency/create-process-lock';
@@ -56,5 +57,6 @@ async function importRanges(services: Services, ranges: MessageRange[]): Promise
       await saveImportedChecksum(transactionServices.database, rangeKey, checksum);
     });
     importedCount += messageCount;
+    await waitUntilIdle(services.database);
   }
 }
