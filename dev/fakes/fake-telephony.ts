@@ -27,7 +27,7 @@ export const US_SIM: FakeSim = {
   countryCode: 'US',
 };
 
-export type SentSms = { address: string; body: string; subId: number | null; messageId: number };
+type SentSms = { address: string; body: string; subId: number | null; messageId: number };
 
 /** Mutable conditions that apply to later sends. */
 export type FakeNetwork = {

@@ -7,7 +7,7 @@ import {
   type Dialect,
 } from 'kysely';
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** Executes one statement and resolves to its rows, keyed by column name. */
 export type ExecuteSql = (sql: string, parameters: SqlValue[]) => Promise<unknown[]>;

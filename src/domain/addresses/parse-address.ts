@@ -3,7 +3,7 @@ import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/
 export type AddressKind = 'phoneNumber' | 'shortCode' | 'header' | 'email';
 
 /** Promotional, service, transactional or government, as Indian operators mark a header. */
-export type HeaderSuffix = 'P' | 'S' | 'T' | 'G';
+type HeaderSuffix = 'P' | 'S' | 'T' | 'G';
 
 export type Address = {
   /** Equal for every spelling of one sender. Threads, rules and contacts are matched on it. */

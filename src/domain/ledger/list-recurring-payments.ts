@@ -4,7 +4,7 @@ import { add } from 'date-fns/add';
 import { DAY_MS } from '../time/durations';
 import { isSpending, type LedgerEntry } from './ledger-entry';
 
-export type Frequency = 'weekly' | 'fortnightly' | 'monthly' | 'quarterly';
+type Frequency = 'weekly' | 'fortnightly' | 'monthly' | 'quarterly';
 
 export type RecurringPayment = { lastEntry: LedgerEntry; frequency: Frequency; nextAtMs: number };
 
