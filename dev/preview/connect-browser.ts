@@ -2,7 +2,7 @@ import type { FakePhone } from '../fakes/create-fake-phone';
 import { downloadBrowserFile, pickBrowserFile } from './browser-files';
 
 /** Gives the fakes of Android's own screens a browser equivalent, for a person using the preview. */
-export function connectBrowser({ appActivity, contacts, documents }: FakePhone): void {
+export function connectBrowser({ appActivity, contacts, documents, fileOpener }: FakePhone): void {
   const { pickDocument, saveDocument, shareFile } = documents;
 
   documents.pickDocument = async (contentTypes) => {
@@ -22,6 +22,10 @@ export function connectBrowser({ appActivity, contacts, documents }: FakePhone):
     documents.sharedDocuments.slice(-1).forEach(downloadBrowserFile);
   };
 
+  fileOpener.openFile = async ({ uri, contentType }) => {
+    await documents.shareFile(uri, contentType);
+    return 'opened';
+  };
   contacts.openContactEditor = async (address) => {
     const name = window.prompt(`Name of the new contact for ${address}`);
     if (name) {

@@ -9,9 +9,12 @@ import { syncWithPhone } from '../../src/use-cases/sync/sync-with-phone';
 import { createFakePhone, type FakePhone } from '../fakes/create-fake-phone';
 import { createFakeClock } from '../fakes/fake-clock';
 import { addSampleInbox } from '../sample-inbox/add-sample-inbox';
+import { addSampleMedia } from '../sample-inbox/add-sample-media';
 import { organizeSampleInbox } from '../sample-inbox/organize-sample-inbox';
 import { connectBrowser } from './connect-browser';
 import { addDatabaseFaults, type DatabaseFaults } from './database-faults';
+import { connectBrowserMedia } from './media/connect-browser-media';
+import { loadTesseract } from './media/tesseract';
 import { createWasmDatabaseFile } from './wasm-database-file';
 
 declare global {
@@ -52,13 +55,17 @@ export function createPreview(options: PreviewOptions = {}): Preview {
   const phone = { ...createFakePhone(clock, databaseFile), databaseFile };
   const openServices = createServicesLoader(phone);
   setInterval(phone.alarmScheduler.fireDueAlarm, SECOND_MS);
+  connectBrowserMedia(phone);
   if (hasSimulator) {
     connectBrowser(phone);
+    // Loads now, so that Scan text works after the browser is set offline.
+    void loadTesseract();
   }
 
   const preparePhone = once(async () => {
     if (hasSampleInbox) {
       await addSampleInbox(phone);
+      await addSampleMedia(phone);
     }
     if (isOnboarded) {
       phone.grantMessagingAccess();

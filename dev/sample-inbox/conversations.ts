@@ -43,6 +43,7 @@ const CONVERSATIONS: Conversation[] = [
       [[6, '13:30'], 'sent', 'Looks steep. Send pictures!'],
       [[1, '17:52'], 'read', 'Made it to the top before sunset'],
       [[1, '18:01'], 'sent', 'That view! Take me next time'],
+      [[1, '18:03'], 'read', 'Loved “That view! Take me next time”'],
       [26, 'sent', 'Free tonight?'],
       [25, 'sent', 'I can come straight from work'],
       [3, 'unread', 'Dinner at 8? I booked the terrace'],

@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../src/ui/use-theme';
 import type { SectionProps } from './controls';
 import { BackupSection } from './sections/backup-section';
 import { DeviceSection } from './sections/device-section';
+import { MediaSection } from './sections/media-section';
 import { MessageFileSection } from './sections/message-file-section';
 import { MmsSection } from './sections/mms-section';
 import { NetworkSection } from './sections/network-section';
@@ -31,6 +32,7 @@ export function SimulatorPanel({ phone }: SectionProps): ReactNode {
       <MessageFileSection phone={phone} />
       <DeviceSection phone={phone} />
       <MmsSection phone={phone} />
+      <MediaSection phone={phone} />
       <NetworkSection phone={phone} />
       <BackupSection phone={phone} />
       <OtherAppsSection phone={phone} />

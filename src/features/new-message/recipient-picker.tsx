@@ -22,6 +22,8 @@ import { useContactOptions } from './use-contact-options';
 
 type Props = {
   onSelect: (recipient: Participant) => void;
+  /** Replaces "To" when the selection is not a recipient. */
+  label?: string;
   /** Makes the contacts checkboxes. */
   selectedKeys?: string[];
   /** Shown below the field while it is empty. */
@@ -29,7 +31,7 @@ type Props = {
 };
 
 /** A field that searches the contacts and accepts a typed number. */
-export function RecipientPicker({ onSelect, selectedKeys, children }: Props): ReactNode {
+export function RecipientPicker({ onSelect, label, selectedKeys, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { telephony } = useServices();
   const [query, setQuery] = useState('');
@@ -44,7 +46,7 @@ export function RecipientPicker({ onSelect, selectedKeys, children }: Props): Re
     <>
       <View style={styles.field}>
         <TextField
-          label={t('newMessage.to')}
+          label={label ?? t('newMessage.to')}
           placeholder={t('newMessage.placeholder')}
           value={query}
           onChangeText={setQuery}
@@ -58,7 +60,7 @@ export function RecipientPicker({ onSelect, selectedKeys, children }: Props): Re
       {typedRecipient !== null && (
         <RecipientRow
           leading={<IconTile icon={numberIcon} shape="circle" />}
-          label={t(selectedKeys ? 'newMessage.add' : 'newMessage.sendTo', {
+          label={t(selectedKeys || label ? 'newMessage.add' : 'newMessage.sendTo', {
             address: formatPhoneNumber(typedRecipient.senderKey),
           })}
           onPress={() => selectRecipient(typedRecipient)}

@@ -1,4 +1,5 @@
 import type { Services } from '../../services/services';
+import { deleteUnusedFiles } from '../attachments/attachment-files';
 import { runAllSteps } from '../concurrency/run-all-steps';
 import { configureNotifier } from '../notifications/configure-notifier';
 import { registerNextAlarm } from '../timed-jobs/register-next-alarm';
@@ -16,6 +17,7 @@ export async function syncWithPhone(services: Services): Promise<void> {
       () => syncMessages(services),
       () => reanalyzeMessages(services),
       () => registerNextAlarm(services),
+      () => deleteUnusedFiles(services),
     ]);
   } catch {
     services.store.set(syncStatusAtom, { state: 'failed' });

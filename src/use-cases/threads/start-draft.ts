@@ -1,6 +1,7 @@
 import { appendToDraft } from '../../database/drafts';
 import type { MessageContent } from '../../domain/messages/message';
 import type { Services } from '../../services/services';
+import { importAttachment } from '../attachments/import-attachment';
 import { openThread } from './open-thread';
 
 /** Adds `content` to the draft for `recipients` and resolves to their thread's id. It never sends. */
@@ -10,6 +11,10 @@ export async function startDraft(
   content: MessageContent,
 ): Promise<number> {
   const threadId = await openThread(services, recipients);
-  await appendToDraft(services.database, threadId, content, services.clock.getTimeMs());
+  const attachments = await Promise.all(
+    content.attachments.map((attachment) => importAttachment(services, attachment)),
+  );
+  const draft = { body: content.body, attachments };
+  await appendToDraft(services.database, threadId, draft, services.clock.getTimeMs());
   return threadId;
 }

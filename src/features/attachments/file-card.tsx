@@ -1,0 +1,74 @@
+import phoneIcon from '@iconify-icons/material-symbols/call-outline-rounded';
+import emailIcon from '@iconify-icons/material-symbols/mail-outline-rounded';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getDisplayName } from '../../domain/attachments/file-names';
+import type { Attachment } from '../../domain/messages/attachment';
+import { formatPhoneNumber } from '../../i18n/format-phone-number';
+import { ActionRow } from '../../ui/action-row';
+import { BottomSheet } from '../../ui/bottom-sheet';
+import { Icon, type IconSource } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { RADIUS } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import type { AttachmentBubbleProps } from './attachment-bubble-props';
+import { AttachmentSummary } from './attachment-summary';
+import { useContactCard } from './use-attachment-details';
+import { useExportActions } from './use-export-actions';
+
+/** The sender decides how many a card has. */
+const MAX_DETAIL_COUNT = 8;
+
+/** A file or a contact card. A press shows its actions, and never opens it directly. */
+export function FileCard({ attachment, style, onLongPress }: AttachmentBubbleProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Touchable onPress={() => setIsSheetOpen(true)} onLongPress={onLongPress} style={style}>
+        <AttachmentSummary attachment={attachment} />
+      </Touchable>
+      {isSheetOpen && <FileSheet attachment={attachment} onDismiss={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+type SheetProps = { attachment: Attachment; onDismiss: () => void };
+
+function FileSheet({ attachment, onDismiss }: SheetProps): ReactNode {
+  const contactCard = useContactCard(attachment);
+  const actions = useExportActions(attachment, onDismiss);
+  return (
+    <BottomSheet accessibilityLabel={getDisplayName(attachment)} onDismiss={onDismiss}>
+      <View style={styles.summary}>
+        <AttachmentSummary attachment={attachment} />
+      </View>
+      {contactCard?.phoneNumbers.slice(1, MAX_DETAIL_COUNT).map((phoneNumber) => (
+        <ContactDetail key={phoneNumber} icon={phoneIcon} text={formatPhoneNumber(phoneNumber)} />
+      ))}
+      {contactCard?.emailAddresses.slice(0, MAX_DETAIL_COUNT).map((emailAddress) => (
+        <ContactDetail key={emailAddress} icon={emailIcon} text={emailAddress} />
+      ))}
+      <ActionRow {...actions.open} />
+      <ActionRow {...actions.save} />
+      <ActionRow {...actions.share} />
+    </BottomSheet>
+  );
+}
+
+function ContactDetail({ icon, text }: { icon: IconSource; text: string }): ReactNode {
+  return (
+    <View style={styles.detail}>
+      <Icon source={icon} size={20} color="onSurfaceVariant" />
+      <Text selectable variant="bodySmall" color="onSurfaceVariant" style={styles.detailText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { borderRadius: RADIUS.card, marginBottom: 8, marginHorizontal: 16, overflow: 'hidden' },
+  detail: { flexDirection: 'row', gap: 24, paddingHorizontal: 40, paddingVertical: 6 },
+  detailText: { flex: 1 },
+});
