@@ -2,6 +2,7 @@ import { expect, test } from '../support/fixtures';
 import {
   clickButton,
   findMessageIds,
+  getBubble,
   getComposer,
   openMessageSheet,
   openThreadWith,
@@ -54,26 +55,35 @@ test('kinds of thread', async ({ app, page }) => {
       address: '+14155550177',
       body: 'Here is the corner I have in mind for it https://example.com/shelf',
     });
-    await receiveSms({ address: '+14155550188', body: 'Your verification code is 482916' });
-    await receiveSms({
-      address: '+14155550188',
-      body: 'Chase: your account is locked. Verify now at http://chase-secure.example/login',
-    });
   });
   const bodiesByName = {
     group: 'four seats free',
     failed: 'bring the shuttles',
     bank: 'at FreshMart',
-    'scam-message': 'chase-secure',
     spam: 'redelivery fee',
     unknown: 'example.com/shelf',
   };
   for (const [name, body] of Object.entries(bodiesByName)) {
     await openThreadWith(app, body);
+    await expect(getBubble(page, body).last()).toBeVisible();
     await app.captureScreenshots(`thread-${name}`);
   }
   await page.getByRole('link', { name: 'example.com/shelf' }).click();
   await app.captureScreenshots('thread-link-confirmation');
+  await clickButton(page, 'Cancel');
+
+  await getComposer(page).fill('It is, come by any time');
+  await clickButton(page, 'Send');
+  await expect(getBubble(page, 'come by')).toBeVisible();
+  await app.runOnPhone(async ({ receiveSms }) => {
+    await receiveSms({ address: '+14155550177', body: 'Loved “It is, come by any time”' });
+    await receiveSms({
+      address: '+14155550177',
+      body: 'Chase: your account is locked. Verify now at http://chase-secure.example/login',
+    });
+  });
+  await expect(getBubble(page, 'Chase')).toBeVisible();
+  await app.captureScreenshots('thread-scam-message');
 });
 
 test('menus and sheets', async ({ app, page }) => {

@@ -23,10 +23,9 @@ export function useDraft(threadId: number): Draft {
   const services = useServices();
   const showToast = useToast();
   const [editedContent, setEditedContent] = useState<MessageContent | null>(null);
-  const { data: storedContent = EMPTY_CONTENT, isPending } = useQuery({
+  const { data: storedContent = EMPTY_CONTENT, isFetchedAfterMount } = useQuery({
     queryKey: ['draft', threadId],
     queryFn: () => getDraft(services.database, threadId),
-    gcTime: 0, // A cached draft may have been sent since.
   });
   const { mutate: saveContent } = useMutation({
     mutationFn: (content: MessageContent) => storeDraft(services, threadId, content),
@@ -49,7 +48,7 @@ export function useDraft(threadId: number): Draft {
   );
 
   return {
-    isLoading: isPending,
+    isLoading: !isFetchedAfterMount, // A cached draft may have been sent since.
     content: editedContent ?? storedContent,
     updateContent: (update) => setEditedContent((content) => update(content ?? storedContent)),
   };

@@ -97,6 +97,6 @@ function usePickerLocale(): string {
 
 const styles = StyleSheet.create({
   section: { gap: 8, paddingHorizontal: 24 },
-  panel: { height: 400, justifyContent: 'center', paddingHorizontal: 12 },
+  panel: { height: 432, justifyContent: 'center', paddingHorizontal: 12 },
   error: { minHeight: 20 },
 });

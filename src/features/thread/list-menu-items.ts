@@ -1,5 +1,5 @@
 import archiveIcon from '@iconify-icons/material-symbols/archive-outline-rounded';
-import blockIcon from '@iconify-icons/material-symbols/block';
+import blockIcon from '@iconify-icons/material-symbols/block-outline';
 import deleteIcon from '@iconify-icons/material-symbols/delete-outline-rounded';
 import moveIcon from '@iconify-icons/material-symbols/drive-file-move-outline-rounded';
 import groupIcon from '@iconify-icons/material-symbols/group-outline-rounded';

@@ -82,7 +82,10 @@ function ActionsSheet({
   const setPendingCompose = useSetAtom(pendingComposeAtom);
   const { id, body, attachments, entry, isStarred } = message;
   const canBeTransaction =
-    message.senderKey !== null && /\d/.test(body) && !isSpam(thread, message);
+    message.senderKey !== null &&
+    message.senderContact === null &&
+    /\d/.test(body) &&
+    !isSpam(thread, message);
 
   const copyAction = useAction(async () => {
     onDismiss();
@@ -126,7 +129,7 @@ function ActionsSheet({
       {message.download === null && (
         <ActionRow icon={forwardIcon} label={t('thread.sheet.forward')} onPress={forwardMessage} />
       )}
-      {canBeTransaction && (
+      {(entry !== null || canBeTransaction) && (
         <ActionRow
           icon={CATEGORY_ICONS.transactions.outlined}
           label={entry ? t('thread.sheet.editTransaction') : t('thread.sheet.addTransaction')}

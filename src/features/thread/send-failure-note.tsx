@@ -31,7 +31,7 @@ export function SendFailureNote({ message }: { message: Message }): ReactNode {
             {t('thread.status.failed')}
           </Text>
         </View>
-        <Text variant="label" color="onSurfaceVariant">
+        <Text variant="label" color="onSurfaceVariant" style={styles.cause}>
           {t(`messages.sendFailures.${message.sendFailure ?? 'generic'}`)}
         </Text>
       </View>
@@ -55,5 +55,6 @@ export function SendFailureNote({ message }: { message: Message }): ReactNode {
 const styles = StyleSheet.create({
   note: { alignItems: 'center', flexDirection: 'row', gap: 12, maxWidth: '100%', paddingTop: 2 },
   lines: { alignItems: 'flex-end', flexShrink: 1 },
+  cause: { textAlign: 'right' },
   status: { alignItems: 'center', flexDirection: 'row', gap: 4 },
 });

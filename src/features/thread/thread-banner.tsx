@@ -34,34 +34,39 @@ export function ThreadBanner({
     return null;
   }
   return (
-    <ScrollView style={styles.container}>
-      <Card tone={tone} style={styles.card}>
+    <Card tone={tone} style={styles.card}>
+      <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           <Icon source={icon} tint={color} />
-          <Text role="heading" variant="title" style={[styles.title, { color }]}>
+          <Text
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.title, { color }]}
+          >
             {title}
           </Text>
         </View>
         {children}
-        <View style={styles.actions}>
-          {secondaryAction && <Button {...secondaryAction} variant="text" tone={tone} />}
-          <Button {...action} tone={tone} />
-        </View>
-      </Card>
-    </ScrollView>
+      </ScrollView>
+      <View style={styles.actions}>
+        {secondaryAction && <Button {...secondaryAction} variant="text" tone={tone} />}
+        <Button {...action} tone={tone} />
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 0, maxHeight: '50%' },
   card: {
-    gap: 6,
     margin: 16,
     marginBottom: 4,
+    maxHeight: '50%',
     paddingBottom: 14,
     paddingHorizontal: 20,
     paddingTop: 20,
   },
+  content: { gap: 6 },
   heading: { alignItems: 'center', flexDirection: 'row', gap: 8, paddingBottom: 4 },
   title: { flex: 1 },
   actions: {
@@ -69,6 +74,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    paddingTop: 4,
+    paddingTop: 10,
   },
 });
