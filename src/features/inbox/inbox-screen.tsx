@@ -9,6 +9,7 @@ import type { Category } from '../../domain/classification/category';
 import { listInboxTabs } from '../../domain/threads/inbox-tabs';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
+import { AdSlot } from '../ads/ad-slot';
 import { useDeviceAccess } from '../data/use-device-access';
 import { ThreadList } from '../thread-list/thread-list';
 import { useThreadList } from '../thread-list/use-thread-list';
@@ -80,6 +81,7 @@ export function InboxScreen(): ReactNode {
           <NewMessageButton hasLabel={tab.name === 'people'} />
         )}
       </View>
+      <AdSlot tabName={tab.name} />
       <TabBar tabs={tabs} selectedName={tab.name} onSelect={selectTab} />
       {listState.overlay}
     </Screen>
