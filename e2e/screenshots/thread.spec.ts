@@ -18,11 +18,13 @@ test('composing', async ({ app, page }) => {
     await clickButton(page, 'Send');
   }
   await getComposer(page).fill('See you there');
+  await expect(page.getByText(/9:4\d AM · Delivered/)).toBeVisible();
   await app.captureScreenshots('thread-conversation');
 
   await getComposer(page).fill(
     'Take the second left after the temple, then look for a blue gate. '.repeat(3),
   );
+  await expect(page.getByText('2 texts')).toBeVisible();
   await app.captureScreenshots('thread-long-draft');
   await getComposer(page).fill('Far too long. '.repeat(200));
   await app.captureScreenshots('thread-too-long');
