@@ -5,16 +5,15 @@ import { getBillState } from './bill/get-bill-state';
 import type { BillKind, ParsedBill } from './parsed-bill';
 import type { Currency } from './parsed-transaction';
 import { markAmounts, resolveCurrency } from './terms/mark-amounts';
-import { createPhraseTrie, matchPhrases, splitPhrases } from './terms/phrase-trie';
+import { createPhraseTrie, createWordTest, matchPhrases } from './terms/phrase-trie';
 import { scanTerms } from './terms/scan-terms';
 import { findAccounts } from './terms/find-accounts';
 
 type BillContext = { dateMs: number; defaultCurrency: Currency };
 
-const BILL_WORDS = new Set(
-  splitPhrases(`due, dues, overdue, payable, bill, ebill, statement, stmt, invoice, premium, emi,
-    payment, pay, autopay, repay, remit, owe, fee, fees, rent, instalment, installment, बिल, भुगतान, देय`),
-);
+const isBillWord = createWordTest(`due, dues, overdue, payable, bill, ebill, statement, stmt,
+  invoice, premium, emi, payment, pay, paying, payby, autopay, repay, remit, owe, owes, fee, fees,
+  charges, rent, instalment, installment, बिल, भुगतान, देय`);
 const KIND_TRIE = createPhraseTrie(
   {
     creditCard:
@@ -37,7 +36,7 @@ export function parseBill(
   text: TokenizedText,
   { dateMs, defaultCurrency }: BillContext,
 ): ParsedBill | null {
-  if (!text.tokens.some((token) => BILL_WORDS.has(token))) {
+  if (!text.tokens.some(isBillWord)) {
     return null;
   }
   const terms = scanTerms(text);

@@ -1,29 +1,15 @@
 import type { TokenizedText } from '../text/tokenize-text';
+import { getParcelState } from './parcel/get-parcel-state';
 import { PARCEL_LEXICON } from './parcel/parcel-lexicon';
-import type { ParcelState, ParsedParcel } from './parsed-parcel';
-import { createPhraseTrie, matchPhrases, splitPhrases } from './terms/phrase-trie';
+import type { ParsedParcel } from './parsed-parcel';
+import { createPhraseTrie, createWordTest, matchPhrases } from './terms/phrase-trie';
 
-type ParcelTag = keyof typeof PARCEL_LEXICON;
-
-/** A message without any of these substrings is skipped, which is faster than matching phrases. */
-const PARCEL_STEMS = splitPhrases(`deliver, ship, patch, transit, arriv, package, parcel, order,
-  item, article, consignment, usps, fedex, ups, dhl, awb, track, courier, ऑर्डर, पार्सल, डिलीव`);
+/** A message without any of these words is skipped, which is faster than matching phrases. */
+const isParcelWord = createWordTest(`order, package, packages, pkg, parcel, shipment, consignment,
+  item, items, article, box, courier, awb, track, tracking, usps, ups, fedex, dhl, delivery, deliver,
+  delivered, undelivered, shipped, dispatched, despatched, transit, arrived, arrives, arriving,
+  ऑर्डर, पार्सल, डिलीवरी, डिलीवर`);
 const TRIE = createPhraseTrie(PARCEL_LEXICON, (tag) => tag);
-/** A message that has several of these tags reports the state of the first. */
-const STATES_BY_PRIORITY: [ParcelTag, ParcelState][] = [
-  ['cancelled', 'cancelled'],
-  ['missed', 'delayed'],
-  ['delivered', 'delivered'],
-  ['outForDelivery', 'outForDelivery'],
-  ['delayed', 'delayed'],
-];
-const PARCEL_TOPIC_TAGS = new Set<ParcelTag>([
-  'parcel',
-  'shipped',
-  'expected',
-  'outForDelivery',
-  'delivered',
-]);
 const ID_SUFFIX = String.raw`(?: ?(?:id|no|number|is)\b|[ .:#(-]){0,6}([a-z]{0,8}-?\d[a-z\d-]{2,32}[a-z\d])`;
 const ID_PATTERNS = [
   new RegExp(
@@ -35,57 +21,11 @@ const ID_PATTERNS = [
 
 /** Returns the state of the parcel that a courier's or a shop's update reports. */
 export function parseParcel({ lowerCaseText, tokens }: TokenizedText): ParsedParcel | null {
-  if (!PARCEL_STEMS.some((stem) => lowerCaseText.includes(stem))) {
+  if (!tokens.some(isParcelWord)) {
     return null;
   }
-  const state = getParcelState(removeConditions(matchPhrases(TRIE, tokens)));
+  const state = getParcelState(matchPhrases(TRIE, tokens));
   return state === null ? null : { state, trackingId: findTrackingId(lowerCaseText) };
-}
-
-/** Drops clauses such as "if undelivered" and "when it is out for delivery". */
-function removeConditions(tags: ParcelTag[]): ParcelTag[] {
-  let isConditional = false;
-  return tags.filter((tag) => {
-    isConditional = tag === 'condition' || (isConditional && tag !== 'clauseEnd');
-    return !isConditional;
-  });
-}
-
-function getParcelState(tags: ParcelTag[]): ParcelState | null {
-  const isAboutParcel = tags.some((tag) => PARCEL_TOPIC_TAGS.has(tag));
-  if (
-    !isAboutParcel ||
-    tags.includes('otherService') ||
-    tags.find((tag) => tag !== 'clauseEnd' && tag !== 'parcel') === 'otherTopic'
-  ) {
-    return null;
-  }
-  const state = STATES_BY_PRIORITY.find(([tag]) => tags.includes(tag))?.[1];
-  if (state !== undefined) {
-    return state;
-  }
-  if (tags.includes('notYetShipped') && !tags.includes('shipped')) {
-    return null;
-  }
-  if (isExpectedToday(tags)) {
-    return 'outForDelivery';
-  }
-  const isUnderway =
-    tags.includes('parcel') && (tags.includes('moving') || tags.includes('expected'));
-  return isUnderway || tags.includes('shipped') ? 'shipped' : null;
-}
-
-/** False for "shipped today, arrives Friday", where "today" is not in the clause of the arrival. */
-function isExpectedToday(tags: ParcelTag[]): boolean {
-  if (!tags.includes('today') || !tags.includes('expected')) {
-    return false;
-  }
-  const todayIndex = tags.lastIndexOf('today');
-  const clauseTags = tags.slice(tags.lastIndexOf('clauseEnd', todayIndex) + 1, todayIndex);
-  return (
-    clauseTags.includes('expected') ||
-    (!clauseTags.includes('shipped') && !clauseTags.includes('moving'))
-  );
 }
 
 function findTrackingId(lowerCaseText: string): string | null {

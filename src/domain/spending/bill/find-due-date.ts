@@ -55,7 +55,8 @@ function scoreDueDate(tags: Tag[], index: number, dayCount: number): number {
   if (cueTag === 'due') {
     return DUE_SCORE;
   }
-  if (cueTag === 'by' || cueTag === 'deadline') {
+  const isCollectionDate = dayCount > 0 && (cueTag === 'debited' || cueTag === 'initiated');
+  if (cueTag === 'by' || cueTag === 'deadline' || isCollectionDate) {
     return DEADLINE_SCORE;
   }
   if (dayCount > 0) {

@@ -1,12 +1,12 @@
 import type { ParsedBill } from '../parsed-bill';
 import type { Amount } from '../terms/mark-amounts';
-import { splitPhrases } from '../terms/phrase-trie';
+import { createWordTest } from '../terms/phrase-trie';
 import { VERB_TAGS } from '../terms/tag-groups';
 import { findSentence, getFirstToken, type Tag, type Terms } from '../terms/terms';
 
 const BILL_TAGS = new Set<Tag>(['bill', 'instalment']);
-const PAYMENT_WORDS = new Set(
-  splitPhrases('pay, payable, payment, autopay, repay, remit, owe, dues, overdue, भुगतान'),
+const isPaymentWord = createWordTest(
+  'pay, paying, payby, payable, payment, autopay, repay, remit, owe, owes, dues, overdue, भुगतान',
 );
 /** A reminder uses these about the bill itself, as in "statement sent to your e-mail". */
 const NON_PAYMENT_VERBS = new Set(['sent', 'arrived', 'billed', 'used', 'added', 'landed']);
@@ -25,22 +25,33 @@ export function getBillState(terms: Terms, firstAmount: Amount): ParsedBill['sta
   if (
     sentenceTags.includes('refund') ||
     sentenceTags.includes('reversed') ||
-    sentenceTags.includes('code')
+    sentenceTags.includes('code') ||
+    tokens.includes('requests')
   ) {
     return null;
   }
   if (reportsPayment(terms, sentenceTags, startIndex)) {
     return concernsBill(sentenceTags) ? 'paid' : null;
   }
-  const asksForPayment =
-    tags.some((tag) => BILL_TAGS.has(tag)) || tokens.some((token) => PAYMENT_WORDS.has(token));
-  const isOwed = tags.includes('due')
-    ? asksForPayment || (sentenceTags.includes('due') && !tags.includes('termDeposit'))
-    : (asksForPayment || (tags.includes('fee') && tags.includes('deadline'))) &&
-      !sentenceTags.includes('offer') &&
-      !tokens.includes('offer') &&
-      !isAboutOrder(tags);
-  return isOwed ? 'due' : null;
+  return isOwed(terms, sentenceTags) ? 'due' : null;
+}
+
+function isOwed({ tags, tokens }: Terms, sentenceTags: Tag[]): boolean {
+  const asksForPayment = tags.some((tag) => BILL_TAGS.has(tag)) || tokens.some(isPaymentWord);
+  if (tags.includes('due')) {
+    return asksForPayment || (sentenceTags.includes('due') && !tags.includes('termDeposit'));
+  }
+  const hasDeadline = tags.some(
+    (tag, index) => tag === 'deadline' || (tag === 'by' && tags[index + 1] === 'date'),
+  );
+  const isOffer =
+    sentenceTags.lastIndexOf('offer', sentenceTags.indexOf('amount')) !== -1 ||
+    tokens.includes('offer');
+  return (
+    (asksForPayment || (tags.includes('fee') && hasDeadline)) &&
+    !isOffer &&
+    (!isAboutOrder(tags) || tokens.includes('policy'))
+  );
 }
 
 function isAboutOrder(tags: Tag[]): boolean {
@@ -59,6 +70,7 @@ function reportsPayment(terms: Terms, sentenceTags: Tag[], startIndex: number): 
     verbOffset !== -1 &&
     !precedingTags.includes('future') &&
     !precedingTags.includes('negation') &&
+    !precedingTags.includes('footer') &&
     precedingTags.at(-1) !== 'on' &&
     !sentenceTags.includes('failure')
   );

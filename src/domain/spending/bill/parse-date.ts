@@ -1,4 +1,4 @@
-import { addDays, differenceInCalendarDays, isExists } from 'date-fns';
+import { addDays, addWeeks, differenceInCalendarDays, isExists } from 'date-fns';
 import { minBy } from 'es-toolkit';
 
 import type { Currency } from '../parsed-transaction';
@@ -13,6 +13,7 @@ const DAY_COUNT = String.raw`(\d\d?|${NUMBER_WORDS.join('|')})`;
 const DAY_COUNT_PATTERN = new RegExp(
   String.raw`in (?:the next )?${DAY_COUNT} day|\b${DAY_COUNT} days? (?:left|to pay|to go|away)`,
 );
+const ONE_WEEK_PATTERN = /\bin (?:a|one|1) week\b/;
 const WEEKDAY_PATTERN =
   /\b(?:due|on|by|this|before) (sun|mon|tue|wed|thu|fri|sat)(?:[a-z]{0,3}day)?\b(?!,? (?:\d|[a-z]+ \d))/;
 const DAY_OF_MONTH_PATTERN =
@@ -66,6 +67,9 @@ export function findImpliedDate(text: string, dateMs: number): Date | null {
       date,
       NUMBER_WORDS.includes(dayCount) ? NUMBER_WORDS.indexOf(dayCount) : Number(dayCount),
     );
+  }
+  if (ONE_WEEK_PATTERN.test(text)) {
+    return addWeeks(date, 1);
   }
   const weekday = WEEKDAY_PATTERN.exec(text)?.[1];
   if (weekday !== undefined) {

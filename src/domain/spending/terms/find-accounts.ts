@@ -22,7 +22,7 @@ export type Account = {
 const MIN_SUFFIX_LENGTH = 2;
 const MAX_SUFFIX_LENGTH = 6;
 const FULL_NUMBER_SUFFIX_LENGTH = 4;
-const MASK_INTRODUCER_TAGS = new Set<Tag>(['bank', 'from', 'to', 'in']);
+const MASK_INTRODUCER_TAGS = new Set<Tag>(['bank', 'from', 'to', 'in', 'stop']);
 const NUMBER_PREFIX_TAGS = new Set<Tag>([
   'mask',
   'numberLabel',
@@ -35,6 +35,7 @@ const NUMBER_PREFIX_TAGS = new Set<Tag>([
 const DIGIT_GROUP_SEPARATOR_TAGS = new Set<Tag>(['mask', 'dash']);
 const MODIFIER_TAGS = new Set<Tag>([
   'word',
+  'name',
   'number',
   'article',
   'income',

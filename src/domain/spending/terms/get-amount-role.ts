@@ -1,6 +1,13 @@
 import type { Amount } from './mark-amounts';
 import { NOUN_TAGS, VERB_TAGS } from './tag-groups';
-import { findNextIndex, findPreviousIndex, isCapitalized, type Tag, type Terms } from './terms';
+import {
+  findNextIndex,
+  findPreviousIndex,
+  getFirstToken,
+  isCapitalized,
+  type Tag,
+  type Terms,
+} from './terms';
 
 export type AmountRole =
   'transaction' | 'balance' | 'limit' | 'due' | 'minimum' | 'threshold' | 'price';
@@ -23,8 +30,12 @@ const LABEL_TAGS = new Set<Tag>([
 /** Decides what `amount` states from the label before it, or else from the label after it. */
 export function getAmountRole(terms: Terms, { startIndex, endIndex }: Amount): AmountRole {
   const { tags } = terms;
-  if (tags[startIndex - 1] === 'at' || tags[startIndex - 1] === 'atSign') {
+  const previousTag = tags[startIndex - 1];
+  if (previousTag === 'at' || previousTag === 'atSign') {
     return 'price';
+  }
+  if (previousTag === 'credited' && getFirstToken(terms, startIndex - 1) === 'reached') {
+    return 'threshold';
   }
   const nextIndex = findNextIndex(tags, endIndex - 1, LABEL_FILLER_TAGS);
   const role = getPrecedingRole(tags, startIndex);

@@ -14,6 +14,12 @@ export function splitPhrases(phrases: string): string[] {
   return phrases.split(/,\s+/);
 }
 
+/** Returns a test for the comma-separated `words`. A bound method is faster than a closure. */
+export function createWordTest(words: string): (token: string) => boolean {
+  const wordSet = new Set(splitPhrases(words));
+  return wordSet.has.bind(wordSet);
+}
+
 /** Each list of `phrasesByTag` is comma-separated. Throws when a phrase is listed twice. */
 export function createPhraseTrie<Tag extends string, Value>(
   phrasesByTag: Record<Tag, string>,

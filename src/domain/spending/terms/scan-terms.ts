@@ -104,7 +104,7 @@ export function scanTerms(
       terms[indexListName].push(index);
     }
     if (isContextual) {
-      if (tag === endTag && hasStatement(tags)) {
+      if (tag === endTag && startsFooter(terms, index)) {
         tokenIndex -= node.tokenCount;
         break;
       }
@@ -115,6 +115,12 @@ export function scanTerms(
   tags[index] = 'stop';
   tokenIndexes[index] = tokenIndex;
   return terms;
+}
+
+/** False for the first word of a name, as in "To Call Taxi". */
+function startsFooter(terms: Terms, index: number): boolean {
+  const previousTag = terms.tags[index - 1];
+  return previousTag !== 'to' && previousTag !== 'at' && hasStatement(terms.tags);
 }
 
 function hasStatement(tags: Tag[]): boolean {

@@ -118,3 +118,13 @@ export function isPurchase(alert: Alert): boolean {
     hasCounterparty(alert)
   );
 }
+
+/** Offers, limits and tariffs quote round amounts. */
+export function hasFractionalAmount({ amount }: Alert): boolean {
+  return amount.amountMinor % 100 !== 0;
+}
+
+/** True when the message has a date, a reference or a balance, as an account's entry does. */
+export function hasEntryDetails({ messageTags: tags }: Alert): boolean {
+  return tags.includes('date') || tags.includes('reference') || tags.includes('balance');
+}

@@ -30,7 +30,7 @@ function classifyDebit(alert: Alert, merchant: string | null): Movement | null {
   if (isOwnAccountTransfer(alert)) {
     return { type: 'transfer', purpose: null };
   }
-  if (alert.verbTag !== 'debited' && isPayeeConfirmation(alert, merchant)) {
+  if (isPayeeConfirmation(alert, merchant)) {
     return null;
   }
   if (merchant === null && alert.sentenceTags.includes('fee')) {

@@ -21,7 +21,16 @@ export function isPayeeConfirmation(alert: Alert, merchant: string | null): bool
   if (accounts.some(isPayingAccount)) {
     return false;
   }
-  if (messageTags.includes('holding')) {
+  if (verbTag === 'debited') {
+    // An insurer that "debited the premium for your policy" names no account.
+    return (
+      accounts.length === 0 && sentenceTags.includes('instalment') && sentenceTags.includes('order')
+    );
+  }
+  if (
+    messageTags.includes('holding') ||
+    (accounts.length === 1 && accounts[0]!.tag === 'loan' && !hasName(alert, 'to'))
+  ) {
     return true;
   }
   if (
@@ -73,7 +82,8 @@ export function isBillerReceipt(alert: Alert): boolean {
   }
   const isIntoAccount =
     verbTag === 'credited' || (sentenceTags.includes('in') && !sentenceTags.includes('we'));
-  if (isIntoAccount && accounts.some(hasSuffix)) {
+  const isTowardsBill = sentenceTags.includes('towards') && sentenceTags.includes('bill');
+  if (isIntoAccount && !isTowardsBill && accounts.some(hasSuffix)) {
     return false;
   }
   if (verbTag === 'paidYou' || hasName(alert, 'from') || hasName(alert, 'nameLabel')) {

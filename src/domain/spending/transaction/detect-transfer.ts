@@ -74,6 +74,14 @@ export function isOwnAccountTransfer(alert: Alert): boolean {
   if (sentenceTags.includes('termDeposit')) {
     return !sentenceTags.includes('income');
   }
+  const isDepositFromOwnAccount =
+    sentenceTags.includes('credit') &&
+    alert.amount.currency === 'USD' &&
+    accounts[0]?.tag === 'namedAccount' &&
+    accounts[0].side === 'source';
+  if (isDepositFromOwnAccount) {
+    return true;
+  }
   // A loan's instalment is spending, although the loan is the user's.
   return (
     ((accounts.length > 1 && areOwnAccounts(alert)) || isMovedToOwnAccount(alert)) &&

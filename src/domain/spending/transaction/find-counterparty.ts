@@ -1,4 +1,4 @@
-import { ACCOUNT_TAGS, AUXILIARY_TAGS } from '../terms/tag-groups';
+import { ACCOUNT_TAGS } from '../terms/tag-groups';
 import {
   findPreviousIndex,
   getFirstToken,
@@ -21,7 +21,7 @@ const STRONG_INTRODUCERS: Record<Direction, Tag[]> = {
 };
 /** These also introduce ordinary phrases, so the name must be capitalized. */
 const WEAK_INTRODUCERS: Record<Direction, Tag[]> = {
-  debit: ['with', 'on', 'by', 'from', 'for'],
+  debit: ['with', 'on', 'by', 'from', 'for', 'of'],
   credit: ['at', 'of', 'towards', 'for', 'on', 'to'],
 };
 /** The name precedes these verbs, and Hindi's postpositions. */
@@ -29,6 +29,8 @@ const SUBJECT_VERBS: Record<Direction, Tag[]> = {
   debit: ['toPostposition', 'credited', 'received', 'debited'],
   credit: ['fromPostposition', 'paidYou', 'paid', 'reversed'],
 };
+const VERB_PREFIX_TAGS = new Set<Tag>(['auxiliary', 'future']);
+const NON_NAME_TAGS = new Set<Tag>([...ACCOUNT_TAGS, 'amount', 'date', 'stop', 'amountLabel']);
 const SUBJECT_TAGS = new Set<Tag>([
   'word',
   'name',
@@ -93,6 +95,9 @@ function isNearOrProper(alert: Alert, name: Name): boolean {
 }
 
 function isProperName({ terms }: Alert, name: Name): boolean {
+  if (terms.tags[name.endIndex] === 'balance') {
+    return false;
+  }
   const text = getRangeText(terms, name);
   return text !== text.toLowerCase() || text.includes('@');
 }
@@ -111,16 +116,24 @@ function findSubject(terms: Terms, verbTags: Tag[]): TermRange | null {
 function isActiveCharge(terms: Terms, verbIndex: number): boolean {
   return (
     ['charged', 'billed'].includes(getFirstToken(terms, verbIndex)) &&
-    terms.tags[verbIndex - 1] !== 'auxiliary'
+    !['is', 'was', 'were', 'been', 'got'].includes(getFirstToken(terms, verbIndex - 1))
   );
 }
 
 /** Reads "MALHAR SWEETS credited" and "Jolene Park ($jolene) sent you". */
 function readSubject(terms: Terms, verbIndex: number): TermRange | null {
   const { tags } = terms;
-  let endIndex = findPreviousIndex(tags, verbIndex, AUXILIARY_TAGS) + 1;
+  let endIndex = findPreviousIndex(tags, verbIndex, VERB_PREFIX_TAGS) + 1;
   if (endIndex > 1 && getFirstToken(terms, endIndex - 1) === ')') {
     endIndex = tags.lastIndexOf('separator', endIndex - 2);
+  }
+  const clauseIndex = tags.lastIndexOf('separator', endIndex - 1) + 1;
+  const isWholeClause =
+    clauseIndex < endIndex &&
+    getFirstToken(terms, clauseIndex - 1) === ';' &&
+    !tags.slice(clauseIndex, endIndex).some((tag) => NON_NAME_TAGS.has(tag));
+  if (isWholeClause) {
+    return { startIndex: clauseIndex, endIndex };
   }
   let startIndex = findPreviousIndex(tags, endIndex, SUBJECT_TAGS) + 1;
   const isAccount =

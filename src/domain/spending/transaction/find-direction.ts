@@ -4,6 +4,7 @@ import { CAVEATS } from '../terms/lexicon';
 import { VERB_TAGS } from '../terms/tag-groups';
 import {
   hasCounterparty,
+  hasFractionalAmount,
   hasIdentifier,
   hasName,
   isFee,
@@ -12,8 +13,6 @@ import {
   type Direction,
 } from './alert';
 import { resolveTwoVerbs } from './resolve-two-verbs';
-
-const CARD_AMOUNT_FOLLOWER_TAGS = new Set<Tag>(['on', 'word']);
 
 /** Returns the direction for the user's own account, or null when the message states none. */
 export function findDirection(alert: Alert): Direction | null {
@@ -26,7 +25,11 @@ export function findDirection(alert: Alert): Direction | null {
   if (alert.verbTag !== null) {
     return getVerbDirection(alert, alert.verbTag);
   }
-  return getNounDirection(alert, alert.sentenceTags) ?? getHeadingDirection(alert);
+  return (
+    getNounDirection(alert, alert.sentenceTags) ??
+    getHeadingDirection(alert) ??
+    getEntryDirection(alert)
+  );
 }
 
 /** A fee, or a card's interest, is a debit even when it is "added to" the account. */
@@ -50,11 +53,26 @@ function isCharge(alert: Alert): boolean {
 /** For an amount in a sentence of its own: "A deposit posted to account 77. Amount: $9." */
 function getHeadingDirection(alert: Alert): Direction | null {
   const tags = alert.messageTags.slice(0, alert.sentence.endIndex);
-  if (tags.some((tag) => tag in CAVEATS || tag === 'limit')) {
+  if (tags.some((tag) => tag in CAVEATS) || (tags.includes('limit') && !hasCounterparty(alert))) {
     return null;
   }
   const verbTag = tags.find((tag) => VERB_TAGS.has(tag));
   return verbTag === undefined ? getNounDirection(alert, tags) : getVerbDirection(alert, verbTag);
+}
+
+/** With an unknown verb, "Rs 9 ... from A/c 4410 on 4 March. Bal Rs 50" is still an entry. */
+function getEntryDirection({
+  accounts,
+  amount,
+  messageTags,
+  sentenceTags,
+}: Alert): Direction | null {
+  const account = accounts[0];
+  const isEntry = sentenceTags.includes('date') && messageTags.includes('balance', amount.endIndex);
+  if (!isEntry || !account?.suffix || account.side === null || account.index < amount.startIndex) {
+    return null;
+  }
+  return account.side === 'source' ? 'debit' : 'credit';
 }
 
 function getVerbDirection(alert: Alert, verbTag: Tag): Direction {
@@ -81,7 +99,9 @@ function getNounDirection(alert: Alert, tags: Tag[]): Direction | null {
     !isCompleted &&
     alert.accounts.length === 0 &&
     !hasCounterparty(alert) &&
-    !hasIdentifier(alert)
+    !hasIdentifier(alert) &&
+    !hasFractionalAmount(alert) &&
+    !tags.includes('balance')
   ) {
     return null;
   }
@@ -130,12 +150,12 @@ function impliesPayment(alert: Alert, tags: Tag[]): boolean {
   if (tags.includes('loan') || (tags.includes('order') && accounts.length === 0)) {
     return false;
   }
-  // Offers and limits are round amounts, so one with cents on a card is a purchase.
-  const isOnCard =
-    accounts.some(isCard) &&
-    CARD_AMOUNT_FOLLOWER_TAGS.has(messageTags[amount.endIndex]!) &&
-    amount.amountMinor % 100 !== 0;
-  if (isOnCard) {
+
+  const isCardActivity =
+    accounts[0] === undefined
+      ? hasName(alert, 'at') && messageTags.includes('balance')
+      : isCard(accounts[0]);
+  if (isCardActivity && hasFractionalAmount(alert)) {
     return !tags.includes('bill');
   }
   if (hasCounterparty(alert)) {
@@ -155,7 +175,13 @@ function getPrepositionDirection(alert: Alert, tags: Tag[]): Direction {
     return 'debit';
   }
   if (hasName(alert, 'from')) {
-    const isCardCharge = accounts.some(isCard) && tags.includes('transaction');
+    // A "transfer from" has a payer, and a "transaction from" has a merchant.
+    const isCardCharge =
+      tags.includes('transaction') &&
+      (accounts.some(isCard) ||
+        (alert.terms.tokens.includes('transaction') &&
+          !tags.includes('channel') &&
+          accounts[0]?.side === null));
     return isCardCharge || accounts.some(({ side }) => side === 'source') ? 'debit' : 'credit';
   }
   return isUserDestination(alert) && (tags.includes('from') || tags.includes('in'))
@@ -165,7 +191,7 @@ function getPrepositionDirection(alert: Alert, tags: Tag[]): Direction {
 
 /** "Paid", "sent" and "transferred" are credits when the user's account is the destination. */
 function isUserDestination(alert: Alert): boolean {
-  const { accounts, sentenceTags } = alert;
+  const { accounts, amount, messageTags, sentenceTags } = alert;
   const source = accounts.find(({ side }) => side === 'source');
   const destination = accounts.find(({ side }) => side === 'destination');
   if (source !== undefined) {
@@ -175,7 +201,14 @@ function isUserDestination(alert: Alert): boolean {
     // Hindi puts "in" after the account.
     const isInAccount =
       accounts.length === 1 && sentenceTags[sentenceTags.indexOf('paid') - 1] === 'in';
-    return isInAccount || sentenceTags.includes('refund') || sentenceTags.includes('toYou');
+    const isUsersRequest =
+      messageTags[amount.startIndex - 1] === 'your' && messageTags[amount.endIndex] === 'request';
+    return (
+      isInAccount ||
+      isUsersRequest ||
+      sentenceTags.includes('refund') ||
+      sentenceTags.includes('toYou')
+    );
   }
   return (
     destination.isOwned ||

@@ -8,8 +8,9 @@ const END_TAGS = new Set<Tag>([
   'separator',
   'balance',
   'limit',
-  'on',
   'failure',
+  'future',
+  'auxiliary',
   'card',
   'account',
   'date',
@@ -17,26 +18,25 @@ const END_TAGS = new Set<Tag>([
   'reference',
 ]);
 const FIELD_DELIMITER_PATTERN = /[-/*:_]/;
-const NAME_FIELD_PATTERN = /^\D*[a-z]{2}\D*\d{0,4}\D*$|@/i;
+const NAME_FIELD_PATTERN = /^(?:\d\d? )?\D*[a-z]{2}\D*\d{0,4}\D*$|@/i;
 /** Fields that name a payment rail, a direction or a bank. */
 const CODE_WORDS = new Set(
   splitPhrases(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom, p2a, p2m, p2p, p2v,
     dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs, mb, mob, ib, inb,
-    ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, debit, credit, transfer, payment, cash, wdl,
+    ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, inw, pay, debit, credit, transfer, payment, cash, wdl,
     atm, txn, ind, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb, indb, ubin,
     bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm, jaka, karb, kvbl, scbl`),
 );
 
 /** Reads the name from a narration such as "UPI/P2M/6070/NIMBUS" or "Info: ACH D- SURYA-12". */
 export function findNarrationName(terms: Terms): string | null {
-  const { tags } = terms;
   const labelIndex = findLabelIndex(terms);
   if (labelIndex === -1) {
     return null;
   }
 
   let endIndex = labelIndex + 1;
-  while (!END_TAGS.has(tags[endIndex]!) && !startsSignature(terms, endIndex, labelIndex)) {
+  while (!endsNarration(terms, endIndex, labelIndex)) {
     endIndex++;
   }
   const narration = getRangeText(terms, { startIndex: labelIndex + 1, endIndex });
@@ -61,7 +61,13 @@ function findLabelIndex(terms: Terms): number {
   while (index !== -1 && !precedesDelimiter(terms, index)) {
     index = tags.indexOf('channel', index + 1);
   }
-  return index;
+  return index === -1 ? findHolderAccountIndex(tags) : index;
+}
+
+/** Finds the account number of "XX1234/ASHA RANI". */
+function findHolderAccountIndex(tags: Tag[]): number {
+  const index = tags.indexOf('slash');
+  return index > 1 && tags[index - 2] === 'mask' && tags[index + 1] === 'word' ? index - 1 : -1;
 }
 
 /** True for "UPI/" and "NEFT Cr-". */
@@ -74,7 +80,11 @@ function precedesDelimiter(terms: Terms, channelIndex: number): boolean {
   );
 }
 
-/** True at the dash of "NIMBUS PHARMA - Axis Bank". */
-function startsSignature(terms: Terms, index: number, labelIndex: number): boolean {
-  return terms.tags[index] === 'dash' && index > labelIndex + 2 && !isAttached(terms, index);
+function endsNarration(terms: Terms, index: number, labelIndex: number): boolean {
+  const tag = terms.tags[index]!;
+  if (tag === 'dash') {
+    // A signature, as in "NIMBUS PHARMA - Axis Bank".
+    return index > labelIndex + 2 && !isAttached(terms, index);
+  }
+  return tag === 'on' ? terms.tags[index + 1] !== 'name' : END_TAGS.has(tag);
 }

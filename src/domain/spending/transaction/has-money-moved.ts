@@ -4,6 +4,8 @@ import { NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import { findNextIndex, findSentence, getFirstToken, getRangeText, type Tag } from '../terms/terms';
 import {
   hasCounterparty,
+  hasEntryDetails,
+  hasIdentifier,
   hasName,
   isAsserted,
   isFee,
@@ -14,6 +16,7 @@ import {
   type Alert,
 } from './alert';
 import { isOffer, isReward } from './detect-offer';
+import { isOtherStatement } from './detect-other-statement';
 
 /** Returns true when the word at `index` shows that no money moved. */
 type CaveatRule = (alert: Alert, index: number) => boolean;
@@ -38,6 +41,7 @@ const FOLLOW_UP_TAGS = new Set<Tag>([
   'article',
 ]);
 const PAYMENT_TAGS = new Set<Tag>([...NOUN_TAGS, 'amount', 'bill', 'mandate']);
+const SETTLEMENT_TAGS = new Set<Tag>(['credited', 'credit', 'reversed', 'refund']);
 const FOLLOW_UP_WORDS = new Set([
   'it',
   'this',
@@ -47,6 +51,7 @@ const FOLLOW_UP_WORDS = new Set([
   'however',
   'but',
   'unfortunately',
+  'enroll',
 ]);
 const RULES_BY_TAG: Partial<Record<Tag, CaveatRule>> = {
   offer: isOffer,
@@ -61,6 +66,8 @@ const RULES_BY_TAG: Partial<Record<Tag, CaveatRule>> = {
   instruction: isInstruction,
   setup: isSetupOrHold,
   hold: isSetupOrHold,
+  schedule: isSchedule,
+  dispute: isDispute,
   due: isDue,
   initiated: isInitiated,
 } satisfies Record<keyof typeof CAVEATS, CaveatRule>;
@@ -68,8 +75,21 @@ const RULES_BY_TAG: Partial<Record<Tag, CaveatRule>> = {
 /** False for codes, requests, reminders, future debits, declined payments, summaries and offers. */
 export function hasMoneyMoved(alert: Alert): boolean {
   const { tags, caveatIndexes } = alert.terms;
+  if (isRhetorical(alert) || (alert.verbTag === null && isOtherStatement(alert))) {
+    return false;
+  }
   // A word that turned out to be a part of a name has lost its tag, and so its rule.
   return !caveatIndexes.some((index) => RULES_BY_TAG[tags[index]!]?.(alert, index));
+}
+
+/** True for "Spent Rs 500 on your card?". */
+function isRhetorical(alert: Alert): boolean {
+  return (
+    getFirstToken(alert.terms, alert.sentence.endIndex) === '?' &&
+    !hasEntryDetails(alert) &&
+    !hasCounterparty(alert) &&
+    alert.verbTag !== 'paidYou'
+  );
 }
 
 function isFuture(alert: Alert, index: number): boolean {
@@ -141,12 +161,20 @@ function isAboutPayment({ terms, messageTags, sentence }: Alert, index: number):
 
 /** A total has no counterparty, and a month's interest or fee is a single payment. */
 function isSummary(alert: Alert, index: number): boolean {
+  const { amount, messageTags, sentenceTags, verbTag, verbIndex } = alert;
+  const isPosting =
+    verbTag === 'debited' &&
+    verbIndex !== null &&
+    verbIndex > amount.startIndex &&
+    verbIndex < index &&
+    getFirstToken(alert.terms, verbIndex) !== 'spent' &&
+    hasIdentifier(alert);
+  const isFeeOrIncome =
+    (sentenceTags.includes('fee') || sentenceTags.includes('income')) &&
+    messageTags[amount.startIndex - 1] !== 'auxiliary';
   const isSinglePayment =
-    hasCounterparty(alert) ||
-    alert.verbTag === 'credited' ||
-    alert.sentenceTags.some((tag) => tag === 'fee' || tag === 'income');
-  const isComparison =
-    alert.messageTags[index - 1] === 'threshold' && index > alert.amount.endIndex + 1;
+    hasCounterparty(alert) || verbTag === 'credited' || isPosting || isFeeOrIncome;
+  const isComparison = messageTags[index - 1] === 'threshold' && index > amount.endIndex + 1;
   return index < alert.sentence.endIndex && !isSinglePayment && !isComparison;
 }
 
@@ -172,6 +200,14 @@ function isRequest(alert: Alert, index: number): boolean {
   const { messageTags, verbTag } = alert;
   if (!isInSentence(alert, index)) {
     return !isAsserted(alert) && isAboutPayment(alert, index);
+  }
+  const isInMemo = verbTag === 'paidYou' && index > alert.amount.endIndex + 1;
+  const isExecutedTransfer =
+    messageTags[index - 1] === 'channel' &&
+    alert.sentenceTags.includes('completed') &&
+    hasName(alert, 'to');
+  if (isInMemo || isExecutedTransfer) {
+    return false;
   }
   const isRequestForAmount =
     messageTags[index + 2] === 'amount' &&
@@ -203,9 +239,29 @@ function isSetupOrHold(alert: Alert, index: number): boolean {
   const { sentenceTags, verbTag } = alert;
   const isExecution =
     sentenceTags.includes('completed') &&
-    sentenceTags.includes('at') &&
-    sentenceTags.includes('towards');
-  return isNearAmount(alert, index) && verbTag === null && !isExecution;
+    (alert.terms.tokens.includes('executed') ||
+      (sentenceTags.includes('at') && sentenceTags.includes('towards')));
+  return (
+    isNearAmount(alert, index) &&
+    verbTag === null &&
+    !isExecution &&
+    alert.messageTags[index - 1] !== 'balance'
+  );
+}
+
+/** "Rs 20 is debited every year" describes an arrangement. */
+function isSchedule(alert: Alert, index: number): boolean {
+  return isNearAmount(alert, index) && !alert.sentenceTags.includes('date');
+}
+
+/** A complaint quotes an earlier debit, and only its settlement moves money. */
+function isDispute(alert: Alert, index: number): boolean {
+  const { amount, sentenceTags } = alert;
+  return (
+    isInSentence(alert, index) &&
+    index < amount.startIndex &&
+    !sentenceTags.some((tag) => SETTLEMENT_TAGS.has(tag))
+  );
 }
 
 /** False for the label of another amount, as in "current outstanding is Rs 9,340". */

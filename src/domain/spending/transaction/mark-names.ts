@@ -107,7 +107,13 @@ export function markNames(terms: Terms): Name[] {
 
 /** True for the "Canara" of "from Canara Bank A/c" and "from Canara Bank XX1234". */
 function namesAccount(tags: Tag[], endIndex: number): boolean {
-  if (tags[endIndex - 1] === 'upiAddress') {
+  // The user's account comes first, so a name before a later account is its holder's.
+  const isHolder =
+    tags[endIndex] === 'account' &&
+    tags[endIndex - 1] === 'word' &&
+    tags[endIndex - 2] === 'word' &&
+    tags.indexOf('account') < endIndex;
+  if (isHolder || tags[endIndex - 1] === 'upiAddress') {
     return false;
   }
   const nextIndex = tags[endIndex] === 'bank' ? endIndex + 1 : endIndex;
@@ -165,7 +171,10 @@ function isNamePart(terms: Terms, index: number, startIndex: number): boolean {
   }
   if (tag === 'number') {
     const isStoreNumber = getFirstToken(terms, index).length <= MAX_STORE_NUMBER_LENGTH;
-    return isStoreNumber || (index > startIndex && isAttached(terms, index));
+    return (
+      isStoreNumber ||
+      (index > startIndex && tags[index - 1] !== 'dash' && isAttached(terms, index))
+    );
   }
   if (CAPITALIZED_NAME_TAGS.has(tag)) {
     // The change of letter case in "NIMBUS Payment" ends the name.

@@ -1,10 +1,19 @@
 import { findAccounts } from '../terms/find-accounts';
 import type { Amount } from '../terms/mark-amounts';
 import { VERB_TAGS } from '../terms/tag-groups';
-import { findSentence, getFirstToken, type Tag, type TermRange, type Terms } from '../terms/terms';
+import {
+  findNextIndex,
+  findSentence,
+  getFirstToken,
+  type Tag,
+  type TermRange,
+  type Terms,
+} from '../terms/terms';
 import type { Alert } from './alert';
 import { findTransactionAmount } from './find-transaction-amount';
 import { markNames, type Name } from './mark-names';
+
+const CONTINUATION_TAGS = new Set<Tag>(['conjunction', 'article', 'amountLabel', 'auxiliary']);
 
 /** Returns null when each of `amounts` is a balance, a limit, a threshold or an amount due. */
 export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
@@ -18,8 +27,11 @@ export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
     markBalanceSigns(terms, amounts, amount);
   }
   const sentence = findSentence(tags, amount.startIndex);
+  const verbIndex = findVerbIndex(terms, sentence) ?? findContinuationVerbIndex(terms, sentence);
+  if (verbIndex !== null && verbIndex > sentence.endIndex) {
+    sentence.endIndex = tags.indexOf('stop', verbIndex);
+  }
   const { startIndex, endIndex } = sentence;
-  const verbIndex = findVerbIndex(terms, sentence);
   return {
     terms,
     amount,
@@ -54,6 +66,15 @@ function findVerbIndex(
     }
   }
   return null;
+}
+
+/** Finds the verb of a next sentence such as "It has been credited" or "Amount debited". */
+function findContinuationVerbIndex(terms: Terms, { endIndex }: TermRange): number | null {
+  const { tags } = terms;
+  const index = findNextIndex(tags, endIndex, CONTINUATION_TAGS);
+  const isMovement = tags[index] === 'credited' || tags[index] === 'debited';
+  const isPast = getFirstToken(terms, index - 1) !== 'is' && !tags.includes('future', index);
+  return isMovement && isPast ? index : null;
 }
 
 function listIntroducerTags(names: Name[], footerIndex: number): Tag[] {
