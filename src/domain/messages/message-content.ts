@@ -1,3 +1,5 @@
+import { differenceBy } from 'es-toolkit';
+
 import { MAX_BODY_LENGTH } from './body-length';
 import type { MessageContent } from './message';
 
@@ -12,5 +14,16 @@ export function joinContents(first: MessageContent, second: MessageContent): Mes
   return {
     body: [first.body, second.body].filter((body) => body !== '').join('\n'),
     attachments: [...first.attachments, ...second.attachments],
+  };
+}
+
+/** Keeps what was added after `removedContent`, and a body that was edited since. */
+export function removeContent(
+  { body, attachments }: MessageContent,
+  removedContent: MessageContent,
+): MessageContent {
+  return {
+    body: body.startsWith(removedContent.body) ? body.slice(removedContent.body.length) : body,
+    attachments: differenceBy(attachments, removedContent.attachments, ({ uri }) => uri),
   };
 }

@@ -51,9 +51,7 @@ export function VoiceSheet({ subId, onRecorded, onDismiss }: Props): ReactNode {
   });
 
   function finishRecording(): void {
-    if (durationMs < MIN_DURATION_MS || inputRef.current === null) {
-      onDismiss();
-    } else if (completion.isIdle) {
+    if (completion.isIdle && inputRef.current !== null) {
       completion.mutate(inputRef.current);
     }
   }
@@ -66,10 +64,11 @@ export function VoiceSheet({ subId, onRecorded, onDismiss }: Props): ReactNode {
     }
   }
 
-  useBackgroundListener(finishRecording);
+  const closeSheet = durationMs < MIN_DURATION_MS ? onDismiss : finishRecording;
+  useBackgroundListener(closeSheet);
 
   return (
-    <BottomSheet title={t('attachments.voice.title')} onDismiss={finishRecording}>
+    <BottomSheet title={t('attachments.voice.title')} onDismiss={closeSheet}>
       <Suspense>
         <AudioInput ref={inputRef} onProgress={recordProgress} onError={reportFailure} />
       </Suspense>
@@ -96,7 +95,7 @@ export function VoiceSheet({ subId, onRecorded, onDismiss }: Props): ReactNode {
             icon={stopIcon}
             label={t('common.done')}
             isBusy={completion.isPending}
-            onPress={finishRecording}
+            onPress={closeSheet}
             style={styles.action}
           />
         </View>

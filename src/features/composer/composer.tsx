@@ -1,13 +1,18 @@
+import attachIcon from '@iconify-icons/material-symbols/add-circle-outline-rounded';
+import scanIcon from '@iconify-icons/material-symbols/document-scanner-outline-rounded';
 import scheduleIcon from '@iconify-icons/material-symbols/schedule-outline-rounded';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { isSendable } from '../../domain/messages/message-content';
+import { isSendable, joinContents, removeContent } from '../../domain/messages/message-content';
 import type { Thread } from '../../domain/threads/thread';
 import { IconButton } from '../../ui/icon-button';
 import { KeyboardSpacer } from '../../ui/keyboard-spacer';
 import { useToast } from '../../ui/toast';
+import { AttachFlow, type AttachStep } from '../attachments/attach-flow';
+import { DraftAttachments } from '../attachments/draft-attachments';
+import { FitNotice } from '../attachments/fit-notice';
 import { useDeviceAccess } from '../data/use-device-access';
 import { SchedulePicker } from '../scheduled/schedule-picker';
 import { ComposerField } from './composer-field';
@@ -20,9 +25,11 @@ import { useSimSelection } from './use-sim-selection';
 import { useSubmitMessage, type Delivery, type SubmitOptions } from './use-submit-message';
 
 type Props = SubmitOptions & {
-  /** Null while a new message has no recipient, which disables sending. */
-  thread: Pick<Thread, 'kind' | 'subId'> | null;
+  thread: Pick<Thread, 'id' | 'kind' | 'subId'>;
 };
+
+/** A narrower row with a SIM picker offers Scan text only in the attach sheet. */
+const MIN_WIDTH_FOR_ALL_BUTTONS = 400;
 
 /** The last child of a Screen that has no bottom inset. It stays above the keyboard. */
 export function Composer(props: Props): ReactNode {
@@ -38,17 +45,27 @@ export function Composer(props: Props): ReactNode {
 function ComposerForm({ thread, ...submitOptions }: Props): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
+  const { subscriptions } = useDeviceAccess();
   const { content, updateContent } = submitOptions;
   const [chosenSubId, setChosenSubId] = useState<number | null>(null);
   const [isScheduling, setIsScheduling] = useState(false);
   const [deliveryWithoutSim, setDeliveryWithoutSim] = useState<Delivery | null>(null);
-  const simSelection = useSimSelection(chosenSubId, thread?.subId ?? null);
-  const submitMessage = useSubmitMessage(submitOptions);
+  const [attachStep, setAttachStep] = useState<AttachStep | null>(null);
+  const [rowWidth, setRowWidth] = useState(MIN_WIDTH_FOR_ALL_BUTTONS);
+  const simSelection = useSimSelection(chosenSubId, thread.subId);
+  const { submitMessage, fitStatus } = useSubmitMessage(thread.id, submitOptions);
   const countedBody = useDeferredValue(content.body);
 
-  const canSubmit = thread !== null && isSendable(content);
+  const isCompressing = fitStatus?.type === 'compressing';
+  const hasScanButton = subscriptions.length < 2 || rowWidth >= MIN_WIDTH_FOR_ALL_BUTTONS;
+  const canSubmit = !isCompressing && isSendable(content);
   const isMms =
-    content.attachments.length > 0 || thread?.kind === 'group' || thread?.kind === 'email';
+    content.attachments.length > 0 || thread.kind === 'group' || thread.kind === 'email';
+
+  function openAttachFlow(step: AttachStep): void {
+    Keyboard.dismiss();
+    setAttachStep(step);
+  }
 
   function openSchedulePicker(): void {
     if (canSubmit) {
@@ -74,17 +91,46 @@ function ComposerForm({ thread, ...submitOptions }: Props): ReactNode {
 
   return (
     <>
+      {fitStatus && <FitNotice status={fitStatus} />}
+      <DraftAttachments
+        attachments={content.attachments}
+        canRemove={!isCompressing}
+        onRemove={(attachment) =>
+          updateContent((current) =>
+            removeContent(current, { body: '', attachments: [attachment] }),
+          )
+        }
+      />
       <LengthNote body={countedBody} isMms={isMms} />
-      <View style={styles.row}>
+      <View
+        onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
+        style={styles.row}
+      >
         <ComposerField
           body={content.body}
           onChangeBody={(body) => updateContent((current) => ({ ...current, body }))}
+          leading={
+            <IconButton
+              icon={attachIcon}
+              label={t('attachments.attach')}
+              isDisabled={isCompressing}
+              onPress={() => openAttachFlow('sources')}
+            />
+          }
           trailing={
             <>
               <SimPicker selection={simSelection} onSelect={setChosenSubId} />
+              {hasScanButton && (
+                <IconButton
+                  icon={scanIcon}
+                  label={t('attachments.sources.scanText')}
+                  onPress={() => openAttachFlow('scanText')}
+                />
+              )}
               <IconButton
                 icon={scheduleIcon}
                 label={t('composer.schedule')}
+                isDisabled={isCompressing}
                 onPress={openSchedulePicker}
               />
             </>
@@ -96,6 +142,15 @@ function ComposerForm({ thread, ...submitOptions }: Props): ReactNode {
           onLongPress={openSchedulePicker}
         />
       </View>
+      {attachStep !== null && (
+        <AttachFlow
+          initialStep={attachStep}
+          threadId={thread.id}
+          subId={simSelection.subId}
+          onAdd={(addition) => updateContent((current) => joinContents(current, addition))}
+          onDismiss={() => setAttachStep(null)}
+        />
+      )}
       {isScheduling && (
         <SchedulePicker onSelect={requestDelivery} onDismiss={() => setIsScheduling(false)} />
       )}

@@ -2,34 +2,37 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { MessageContent } from '../../domain/messages/message';
-import { EMPTY_CONTENT, joinContents } from '../../domain/messages/message-content';
+import { joinContents, removeContent } from '../../domain/messages/message-content';
 import { useToast } from '../../ui/toast';
 import { scheduleMessage } from '../../use-cases/scheduling/schedule-message';
 import { sendMessage } from '../../use-cases/sending/send-message';
+import { useAttachmentFitting, type FitStatus } from '../attachments/use-attachment-fitting';
 import { useServices } from '../data/services-context';
 import type { UpdateContent } from './use-draft';
 
 export type SubmitOptions = {
   content: MessageContent;
   updateContent: UpdateContent;
-  /** Called on send or schedule, so that a new message creates its thread only then. */
-  getThreadId: (chosenSubId: number | null) => number | Promise<number>;
-  onSubmitted: (threadId: number) => void;
+  onSubmitted: () => void;
 };
 
 /** A null `sendAtMs` sends at once. */
 export type Delivery = { chosenSubId: number | null; sendAtMs: number | null };
 
-/** Returns `submitMessage`, which empties the composer at once and refills it after a failure. */
-export function useSubmitMessage({
-  content,
-  updateContent,
-  getThreadId,
-  onSubmitted,
-}: SubmitOptions): (delivery: Delivery) => void {
+type Submission = {
+  /** Empties the composer once the attachments fit, and refills it after a later failure. */
+  submitMessage(delivery: Delivery): void;
+  fitStatus: FitStatus | undefined;
+};
+
+export function useSubmitMessage(
+  threadId: number,
+  { content, updateContent, onSubmitted }: SubmitOptions,
+): Submission {
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useToast();
+  const { status: fitStatus, fitRequest } = useAttachmentFitting(content.attachments);
 
   function restoreContent(submittedContent: MessageContent, errorMessage: string): void {
     updateContent((typedContent) => joinContents(submittedContent, typedContent));
@@ -40,7 +43,6 @@ export function useSubmitMessage({
     sendAtMs,
     ...message
   }: MessageContent & Delivery): Promise<void> {
-    const threadId = await getThreadId(message.chosenSubId);
     const request = { ...message, body: message.body.trim(), threadId };
     if (sendAtMs === null) {
       const messageIds = await sendMessage(services, request);
@@ -50,7 +52,7 @@ export function useSubmitMessage({
     } else if ((await scheduleMessage(services, { ...request, sendAtMs })) !== 'scheduled') {
       return restoreContent(message, t('scheduled.errors.sendTimeNotInFuture'));
     }
-    onSubmitted(threadId);
+    onSubmitted();
   }
 
   const { mutate } = useMutation({
@@ -58,8 +60,19 @@ export function useSubmitMessage({
     onError: (_error, message) => restoreContent(message, t('composer.submitFailed')),
   });
 
-  return (delivery) => {
-    updateContent(() => EMPTY_CONTENT);
-    mutate({ ...content, ...delivery });
-  };
+  async function fitAndDeliver(delivery: Delivery): Promise<void> {
+    const message = { ...content, ...delivery };
+    const attachments =
+      content.attachments.length === 0 ? [] : await fitRequest({ ...message, threadId });
+    if (attachments !== null) {
+      updateContent((currentContent) => removeContent(currentContent, content));
+      mutate({ ...message, attachments });
+    }
+  }
+
+  function submitMessage(delivery: Delivery): void {
+    fitAndDeliver(delivery).catch(() => showToast(t('composer.submitFailed')));
+  }
+
+  return { submitMessage, fitStatus };
 }

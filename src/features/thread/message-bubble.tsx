@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { getMessagePreview } from '../../i18n/message-preview';
 import { Text } from '../../ui/text';
@@ -9,6 +9,8 @@ import { Touchable } from '../../ui/touchable';
 import { createThemedStyles } from '../../ui/use-theme';
 import { DownloadPlaceholder } from '../mms/download-placeholder';
 import { MessageFactCard } from '../transactions/message-fact-card';
+import { getCornerStyle } from './get-corner-style';
+import { MessageAttachments } from './message-attachments';
 import { MessageText, type LinkMode } from './message-text';
 import type { ThreadMessage } from './use-thread-messages';
 
@@ -20,18 +22,34 @@ type Props = {
   onLongPress: () => void;
 };
 
-export function MessageBubble({
-  message,
-  linkMode,
-  isHighlighted,
-  onPress,
-  onLongPress,
-}: Props): ReactNode {
+export function MessageBubble(props: Props): ReactNode {
+  const { message, linkMode, isHighlighted, onLongPress } = props;
+  const styles = useStyles();
+  if (message.attachments.length === 0) {
+    return <TextBubble {...props} />;
+  }
+  const hasText = message.body !== '' || Boolean(message.subject);
+  return (
+    <View style={{ alignItems: message.senderKey === null ? 'flex-end' : 'flex-start' }}>
+      <MessageAttachments
+        message={message}
+        isSpam={linkMode === 'disabled'}
+        isFollowedByText={hasText}
+        style={isHighlighted && !hasText && styles.highlighted}
+        onLongPress={onLongPress}
+      />
+      {hasText && <TextBubble {...props} />}
+    </View>
+  );
+}
+
+function TextBubble({ message, linkMode, isHighlighted, onPress, onLongPress }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { body, subject, download, entry, oneTimeCode, layout } = message;
   const isOutgoing = message.senderKey === null;
   const hasFactCard = linkMode !== 'disabled' && (entry !== null || oneTimeCode !== null);
+  const isFirstOfRun = layout.isFirstOfRun && message.attachments.length === 0;
   const color = isOutgoing ? 'onPrimary' : 'onSurface';
 
   return (
@@ -45,7 +63,7 @@ export function MessageBubble({
       style={[
         styles.bubble,
         isOutgoing && styles.outgoing,
-        hasFactCard ? styles.factCard : getCornerStyle(isOutgoing, layout),
+        hasFactCard ? styles.factCard : getCornerStyle(isOutgoing, { ...layout, isFirstOfRun }),
         isHighlighted && styles.highlighted,
       ]}
     >
@@ -70,18 +88,6 @@ export function MessageBubble({
       )}
     </Touchable>
   );
-}
-
-/** Tightens the corners, on the author's side, that touch another bubble of the run. */
-function getCornerStyle(
-  isOutgoing: boolean,
-  { isFirstOfRun, isLastOfRun }: Pick<ThreadMessage['layout'], 'isFirstOfRun' | 'isLastOfRun'>,
-): ViewStyle {
-  const topRadius = isFirstOfRun ? RADIUS.bubble : RADIUS.groupedCorner;
-  const bottomRadius = isLastOfRun ? RADIUS.bubble : RADIUS.groupedCorner;
-  return isOutgoing
-    ? { borderTopEndRadius: topRadius, borderBottomEndRadius: bottomRadius }
-    : { borderTopStartRadius: topRadius, borderBottomStartRadius: bottomRadius };
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

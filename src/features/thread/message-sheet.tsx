@@ -23,6 +23,7 @@ import { Dialog } from '../../ui/dialog';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { deleteMessages } from '../../use-cases/threads/delete-messages';
+import { ExportRows } from '../attachments/export-rows';
 import { pendingComposeAtom } from '../composer/pending-compose';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
@@ -129,6 +130,7 @@ function ActionsSheet({
       {message.download === null && (
         <ActionRow icon={forwardIcon} label={t('thread.sheet.forward')} onPress={forwardMessage} />
       )}
+      {!isSpam(thread, message) && <ExportRows attachments={attachments} onDismiss={onDismiss} />}
       {(entry !== null || canBeTransaction) && (
         <ActionRow
           icon={CATEGORY_ICONS.transactions.outlined}

@@ -36,7 +36,6 @@ export function ThreadComposer({ thread, onSubmitted }: Props): ReactNode {
       thread={thread}
       content={content}
       updateContent={updateContent}
-      getThreadId={() => thread.id}
       onSubmitted={onSubmitted}
     />
   );

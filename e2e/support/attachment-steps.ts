@@ -1,0 +1,58 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { AppDriver } from './app-driver';
+import { clickButton, openThreadWith } from './thread-steps';
+
+export const TEXT_IMAGE_PATH = 'test/fixtures/station-note.jpg';
+
+export function openSampleThread(app: AppDriver) {
+  return openThreadWith(app, 'Dinner at 8');
+}
+
+export async function selectSource(page: Page, name: string) {
+  await clickButton(page, 'Attach');
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+/** Answers the file chooser that the button named `buttonName` opens. */
+export async function chooseFile(page: Page, buttonName: string, file) {
+  const pendingChooser = page.waitForEvent('filechooser');
+  await clickButton(page, buttonName);
+  await (await pendingChooser).setFiles(file);
+}
+
+export async function attachFile(page: Page, source: 'Gallery' | 'File', file) {
+  await clickButton(page, 'Attach');
+  await chooseFile(page, source, file);
+}
+
+/** A JPEG of random pixels, which compresses badly and contains no text. */
+export async function createNoisePhoto(page: Page, width: number) {
+  const dataUrl = await page.evaluate((canvasWidth) => {
+    const pixels = new ImageData(canvasWidth, canvasWidth * 0.75);
+    pixels.data.set(pixels.data.map(() => Math.random() * 256));
+    const canvas = document.createElement('canvas');
+    Object.assign(canvas, { width: pixels.width, height: pixels.height });
+    canvas.getContext('2d').putImageData(pixels, 0, 0);
+    return canvas.toDataURL('image/jpeg');
+  }, width);
+  const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
+  return { name: 'noise.jpg', mimeType: 'image/jpeg', buffer };
+}
+
+export function waitForTwoRecordedSeconds(page: Page) {
+  return expect(page.getByRole('timer')).toHaveText(/^\W?0:(0[2-9]|[1-5]\d)/);
+}
+
+export async function startVideoRecording(page: Page) {
+  await selectSource(page, 'Camera');
+  await page.getByRole('radio', { name: 'Video' }).click();
+  await clickButton(page, 'Start recording');
+  await waitForTwoRecordedSeconds(page);
+}
+
+export function setMmsLimit(app: AppDriver, limitBytes: number) {
+  return app.runOnPhone(({ mmsTransport }, sizeBytes) => {
+    mmsTransport.carrier.maxMessageSizeBytes = sizeBytes;
+  }, limitBytes);
+}
