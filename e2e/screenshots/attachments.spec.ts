@@ -112,17 +112,38 @@ test('attaching and sending', async ({ app, page }) => {
   await page.getByRole('dialog').getByRole('button', { name: /Dad/ }).click();
   await setMmsLimit(app, 150 * 1024);
   await clickButton(page, 'Send');
-  await app.captureScreenshots('attach-compressing');
   await expect(page.getByText('Getting it ready')).toBeHidden({ timeout: 60_000 });
+  await expect(page.getByRole('button', { name: 'Video' }).locator('img')).toBeVisible();
   await app.captureScreenshots('attachments-sent');
   await clickButton(page, 'Video');
   await app.captureScreenshots('attachments-video');
   await clickButton(page, 'Close');
+});
 
+test('camera failure and compression progress', async ({ app, page }) => {
+  await app.open();
+  await openSampleThread(app);
   await updateMedia(app, { isCameraAvailable: false });
   await selectSource(page, 'Camera');
   await expect(page.getByText('Camera unavailable')).toBeVisible();
   await app.captureScreenshots('attach-camera-error');
+  await clickButton(page, 'Close');
+
+  await attachFile(page, 'Gallery', { ...PDF_FILE, name: 'damaged.jpg', mimeType: 'image/jpeg' });
+  await clickButton(page, 'Send');
+  await expect(page.getByText('It may be damaged')).toBeVisible();
+  await app.captureScreenshots('attach-encoding-error');
+  await clickButton(page, 'Remove Photo');
+
+  await attachFile(page, 'Gallery', [TEXT_IMAGE_PATH, TEXT_IMAGE_PATH]);
+  await app.runOnPhone(({ mediaEncoder }) => {
+    const { encodeImage } = mediaEncoder;
+    let callCount = 0;
+    mediaEncoder.encodeImage = (...parameters) =>
+      ++callCount === 1 ? encodeImage(...parameters) : new Promise(() => {});
+  });
+  await clickButton(page, 'Send');
+  await app.captureScreenshots('attach-compressing');
 });
 
 test('Scan text and Check-in', async ({ app, page }) => {

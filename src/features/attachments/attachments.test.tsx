@@ -113,6 +113,8 @@ describe('sending', () => {
 
   test('a photo is compressed before it is scheduled', async () => {
     const { phone, thread } = await renderComposer();
+    phone.permissions.setStatus('exactAlarms', 'granted');
+    await act(() => phone.appActivity.setActive(true));
     await attachFromGallery(phone, LARGE_PHOTO);
 
     await pressButton(/^Schedule/);

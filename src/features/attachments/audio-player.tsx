@@ -1,9 +1,11 @@
 import pauseIcon from '@iconify-icons/material-symbols/pause-rounded';
 import playIcon from '@iconify-icons/material-symbols/play-arrow-rounded';
 import { clamp } from 'es-toolkit';
-import { Suspense, useRef, type ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { SECOND_MS } from '../../domain/time/durations';
 import { formatDuration } from '../../i18n/format-duration';
@@ -20,6 +22,7 @@ import { useAudioPlayback } from './use-audio-playback';
 import { Waveform } from './waveform';
 
 const TRACK_WIDTH = 128;
+const TAP_SLOP = 12;
 const SEEK_STEP_MS = 5 * SECOND_MS;
 
 export function AudioPlayer(props: AttachmentBubbleProps): ReactNode {
@@ -31,10 +34,9 @@ export function AudioPlayer(props: AttachmentBubbleProps): ReactNode {
   const { data: durationMs = 0, isError: isUndecodable } = useDurationMs(attachment);
   const peaks = useAudioPeaks(attachment);
   const { positionMs, outputProps, togglePlayback, seekTo } = useAudioPlayback(attachment.uri);
-  const pressedXRef = useRef(0);
 
-  function seekToPress(): void {
-    const fraction = clamp(pressedXRef.current / TRACK_WIDTH, 0, 1);
+  function seekToTrackOffset(offset: number): void {
+    const fraction = clamp(offset / TRACK_WIDTH, 0, 1);
     seekTo(durationMs * (direction === 'rtl' ? 1 - fraction : fraction));
   }
 
@@ -42,6 +44,14 @@ export function AudioPlayer(props: AttachmentBubbleProps): ReactNode {
     const stepMs = nativeEvent.actionName === 'increment' ? SEEK_STEP_MS : -SEEK_STEP_MS;
     seekTo(clamp(positionMs + stepMs, 0, durationMs));
   }
+
+  const tapGesture = useTapGesture({
+    maxDistance: TAP_SLOP,
+    onActivate: ({ x }) => {
+      'worklet';
+      scheduleOnRN(seekToTrackOffset, x);
+    },
+  });
 
   if (isUndecodable) {
     return <FileCard {...props} />;
@@ -57,29 +67,27 @@ export function AudioPlayer(props: AttachmentBubbleProps): ReactNode {
         onLongPress={onLongPress}
         style={styles.button}
       />
-      <Pressable
-        role="slider"
-        aria-label={t('attachments.audio.position')}
-        aria-valuemin={0}
-        aria-valuemax={Math.round(durationMs)}
-        aria-valuenow={Math.round(positionMs)}
-        aria-valuetext={formatDuration(positionMs)}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={seekByStep}
-        onPressIn={({ nativeEvent }) => {
-          pressedXRef.current = nativeEvent.locationX;
-        }}
-        onPress={seekToPress}
-        onLongPress={onLongPress}
-        style={styles.track}
-      >
-        <Waveform
-          peaks={peaks}
-          height={28}
-          color="primary"
-          playedFraction={durationMs > 0 ? positionMs / durationMs : 0}
-        />
-      </Pressable>
+      <GestureDetector gesture={tapGesture}>
+        <Pressable
+          role="slider"
+          aria-label={t('attachments.audio.position')}
+          aria-valuemin={0}
+          aria-valuemax={Math.round(durationMs)}
+          aria-valuenow={Math.round(positionMs)}
+          aria-valuetext={formatDuration(positionMs)}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={seekByStep}
+          onLongPress={onLongPress}
+          style={styles.track}
+        >
+          <Waveform
+            peaks={peaks}
+            height={28}
+            color="primary"
+            playedFraction={durationMs > 0 ? positionMs / durationMs : 0}
+          />
+        </Pressable>
+      </GestureDetector>
       <Text
         variant="label"
         color="onSurfaceVariant"

@@ -69,6 +69,12 @@ function ContactDetail({ icon, text }: { icon: IconSource; text: string }): Reac
 
 const styles = StyleSheet.create({
   summary: { borderRadius: RADIUS.card, marginBottom: 8, marginHorizontal: 16, overflow: 'hidden' },
-  detail: { flexDirection: 'row', gap: 24, paddingHorizontal: 40, paddingVertical: 6 },
+  detail: {
+    flexDirection: 'row',
+    gap: 24,
+    paddingBottom: 12,
+    paddingHorizontal: 40,
+    paddingTop: 4,
+  },
   detailText: { flex: 1 },
 });

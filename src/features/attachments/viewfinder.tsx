@@ -1,6 +1,7 @@
 import switchIcon from '@iconify-icons/material-symbols/cameraswitch-outline-rounded';
 import flashOffIcon from '@iconify-icons/material-symbols/flash-off-rounded';
 import flashOnIcon from '@iconify-icons/material-symbols/flash-on-rounded';
+import { useAtomValue } from 'jotai';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +17,7 @@ import { Text } from '../../ui/text';
 import { RADIUS, SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { createThemedStyles } from '../../ui/use-theme';
+import { lockStatusAtom } from '../../use-cases/app-lock/lock-status';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
 import { useMaxRecordingDurationMs } from './use-max-recording-duration';
@@ -38,6 +40,8 @@ export function Viewfinder({ video, onCapture, onError }: Props): ReactNode {
   const { CameraPreview } = useServices().mediaViews;
   const ensurePermission = usePermissionPrompt();
   const maxDurationMs = useMaxRecordingDurationMs(video?.subId ?? null, VIDEO_BITRATE);
+  // App Lock keeps this view mounted, and Android would reopen the camera behind it.
+  const isLocked = useAtomValue(lockStatusAtom) === 'locked';
   const cameraRef = useRef<CameraHandle>(null);
   const [mode, setMode] = useState<CameraMode>('picture');
   const [isFrontFacing, setIsFrontFacing] = useState(false);
@@ -67,14 +71,16 @@ export function Viewfinder({ video, onCapture, onError }: Props): ReactNode {
   return (
     <>
       <View style={styles.preview}>
-        <CameraPreview
-          ref={cameraRef}
-          mode={mode}
-          facing={isFrontFacing ? 'front' : 'back'}
-          isFlashOn={isFlashOn}
-          onReady={() => setIsReady(true)}
-          onError={onError}
-        />
+        {!isLocked && (
+          <CameraPreview
+            ref={cameraRef}
+            mode={mode}
+            facing={isFrontFacing ? 'front' : 'back'}
+            isFlashOn={isFlashOn}
+            onReady={() => setIsReady(true)}
+            onError={onError}
+          />
+        )}
       </View>
       {video && (
         <View style={styles.modeRow}>

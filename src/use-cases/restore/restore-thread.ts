@@ -10,6 +10,7 @@ import type { AttachmentRecord, ThreadRecord } from '../../domain/backup/backup-
 import type { Attachment } from '../../domain/messages/attachment';
 import { hasThreadPerCategory, toParticipantsKey } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
+import { createAttachmentUri } from '../attachments/attachment-files';
 import { locateAttachments } from '../backup/media-files';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { openThread } from '../threads/open-thread';
@@ -98,14 +99,14 @@ async function restoreSchedules(
 
 /** Copies attachments out of the extracted backup, which is deleted after the restore. */
 async function keepAttachments(
-  { files }: Services,
+  { clock, files }: Services,
   records: AttachmentRecord[],
   contentUri: string,
 ): Promise<Attachment[]> {
   const attachments = await locateAttachments(files, contentUri, records);
   return Promise.all(
     attachments.map(async (attachment) => {
-      const uri = `${files.documentDirectoryUri}attachments/${files.createUniqueName()}`;
+      const uri = createAttachmentUri({ clock, files }, attachment.contentType);
       await files.copyFile(attachment.uri, uri);
       return { ...attachment, uri };
     }),
