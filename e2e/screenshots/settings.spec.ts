@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import { test } from '../support/fixtures';
+
+function clickButton(page: Page, name: RegExp) {
+  return page.getByRole('button', { name }).click();
+}
+
+test('settings', async ({ app, page }) => {
+  await app.open({ path: '/settings', hasSampleInbox: false });
+  await app.captureScreenshots('settings-content');
+
+  await clickButton(page, /Theme/);
+  await app.captureScreenshots('settings-theme');
+  await clickButton(page, /Cancel/);
+
+  await clickButton(page, /Default SIM/);
+  await app.captureScreenshots('settings-default-sim');
+  await clickButton(page, /Cancel/);
+
+  for (const name of ['language', 'notifications', 'permissions', 'about']) {
+    await app.openRoute(`/settings/${name}`);
+    await app.captureScreenshots(`settings-${name}`);
+  }
+  await page.getByRole('button', { name: /Material Symbols/ }).scrollIntoViewIfNeeded();
+  await app.captureScreenshots('settings-about-credits');
+});
+
+test('settings with refused permissions', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await app.open({
+    path: '/settings',
+    hasSampleInbox: false,
+    preparePhone: ({ permissions, smsRole }) => {
+      smsRole.setHeld(false);
+      permissions.setStatus('notifications', 'blocked');
+      permissions.setStatus('phone', 'denied');
+      permissions.setResponse('overlay', 'denied');
+    },
+  });
+  for (const name of ['notifications', 'permissions']) {
+    await app.openRoute(`/settings/${name}`);
+    await app.captureScreenshots(`settings-${name}-refused`);
+    await clickButton(page, /^Back$/);
+  }
+
+  await page.getByRole('switch', { name: /Pop-up/ }).click();
+  await app.captureScreenshots('settings-refused');
+});
+
+test('settings with large text', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await app.open({ path: '/settings', hasSampleInbox: false, fontScale: 2 });
+  await app.captureScreenshots('settings-large-text');
+
+  await app.openRoute('/settings/permissions');
+  await page.getByText('Microphone').scrollIntoViewIfNeeded();
+  await app.captureScreenshots('settings-permissions-large-text');
+});
+
+test('settings right to left', async ({ app }) => {
+  await app.open({ path: '/settings', hasSampleInbox: false, settings: { language: 'ar' } });
+  await app.captureScreenshots('settings-rtl');
+
+  await app.openRoute('/settings/set-pin');
+  await app.captureScreenshots('lock-choose-rtl');
+});
+
+test('ads', async ({ app, page }) => {
+  await app.open({
+    hasSimulator: true,
+    preparePhone: ({ ads }) => Object.assign(ads.consent, { hasPrivacyOptions: true }),
+  });
+  await clickButton(page, /Simulator/);
+  await page.getByRole('switch', { name: /Serve ads/ }).click();
+  await page.getByRole('button').first().click();
+  await app.captureScreenshots('inbox-ad');
+
+  await app.openRoute('/settings');
+  await page.getByRole('button', { name: /About/ }).scrollIntoViewIfNeeded();
+  await app.captureScreenshots('settings-ad-privacy');
+});
