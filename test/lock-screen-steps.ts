@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { PIN } from './app-lock-steps';
+import { waitUntilTextIsAbsent } from './inbox-steps';
 import { pressButton } from './screen-steps';
 
 export const LOCK_SCREEN_TEXT = 'Your messages are locked';
@@ -14,5 +15,5 @@ export async function enterPin(pin: string) {
 
 export async function unlockApp() {
   await enterPin(PIN);
-  await waitFor(() => expect(screen.queryByText(LOCK_SCREEN_TEXT)).not.toBeOnTheScreen());
+  await waitUntilTextIsAbsent(LOCK_SCREEN_TEXT);
 }

@@ -2,17 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { updateSettings } from '../../src/database/settings';
 import { createTestPhone } from '../create-test-phone';
+import { createPhoneWithThread } from '../inbox-steps';
 import { PERSON_ADDRESS, receiveSms } from '../messaging-steps';
 import { renderApp } from '../render-app';
 import { pressButton, pressRole } from '../screen-steps';
 import { flushTimers, renderThread } from '../thread-steps';
-
-async function createPhoneWithMessage() {
-  const phone = await createTestPhone();
-  phone.contacts.addContact({ name: 'Asha', address: PERSON_ADDRESS });
-  await receiveSms(phone, PERSON_ADDRESS, 'Hello');
-  return phone;
-}
 
 /** Runs `applyChange` while the app is in the background, as a visit to Android's settings does. */
 async function changeAndroidSettings({ appActivity }, applyChange) {
@@ -38,7 +32,7 @@ test.each(['/', '/settings', '/settings/permissions'])('opening %s requests noth
 
 describe('a refused permission', () => {
   test('phone: rows have no SIM badge', async () => {
-    const phone = await createPhoneWithMessage();
+    const { phone } = await createPhoneWithThread();
     phone.permissions.setStatus('phone', 'denied');
 
     await renderApp(phone);
@@ -70,7 +64,7 @@ describe('a refused permission', () => {
 
 describe('a revoked permission', () => {
   test('sms: the inbox asks for it again', async () => {
-    const phone = await createPhoneWithMessage();
+    const { phone } = await createPhoneWithThread();
     await renderApp(phone);
 
     await revokePermission(phone, 'sms');
@@ -79,7 +73,7 @@ describe('a revoked permission', () => {
   });
 
   test('contacts: a name becomes a number', async () => {
-    const phone = await createPhoneWithMessage();
+    const { phone } = await createPhoneWithThread();
     await renderApp(phone);
     await screen.findByText('Asha');
 
@@ -89,7 +83,7 @@ describe('a revoked permission', () => {
   });
 
   test('phone: the SIM badge disappears', async () => {
-    const phone = await createPhoneWithMessage();
+    const { phone } = await createPhoneWithThread();
     await renderApp(phone);
     await screen.findByLabelText('SIM 1');
 
@@ -99,7 +93,7 @@ describe('a revoked permission', () => {
   });
 
   test('notifications: a message arrives silently', async () => {
-    const phone = await createPhoneWithMessage();
+    const { phone } = await createPhoneWithThread();
     await renderApp(phone);
     await revokePermission(phone, 'notifications');
     const notificationCount = phone.notifier.postedNotifications.length;
@@ -125,7 +119,7 @@ describe('a revoked permission', () => {
 
 describe('a lost SMS role', () => {
   test('makes the inbox read-only', async () => {
-    const phone = await createPhoneWithMessage();
+    const { phone } = await createPhoneWithThread();
     await renderApp(phone);
 
     await changeAndroidSettings(phone, () => phone.smsRole.setHeld(false));

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { INDIAN_SIM, US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone } from '../../../test/create-test-phone';
-import { runSheetCommand, selectTab } from '../../../test/inbox-steps';
+import { pressMenuItem, runSheetCommand, selectTab } from '../../../test/inbox-steps';
 import { PERSON_ADDRESS, receiveSms, sendSms } from '../../../test/messaging-steps';
 import { renderApp } from '../../../test/render-app';
 import { pressButton, pressRole } from '../../../test/screen-steps';
@@ -81,8 +81,7 @@ test('shows the number of blocked senders', async () => {
   await runSheetCommand('Who is this?', 'Block and report spam');
   await pressButton('Block');
 
-  await pressButton('More options');
-  await pressRole('menuitem', 'Settings');
+  await pressMenuItem('Settings');
 
   expect(await screen.findByText('1 blocked')).toBeOnTheScreen();
 });
