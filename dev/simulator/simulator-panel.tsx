@@ -13,6 +13,7 @@ import { NetworkSection } from './sections/network-section';
 import { NotificationsSection } from './sections/notifications-section';
 import { OtherAppsSection } from './sections/other-apps-section';
 import { PermissionsSection } from './sections/permissions-section';
+import { PrivacySection } from './sections/privacy-section';
 import { ReceiveSection } from './sections/receive-section';
 
 export function SimulatorPanel({ phone }: SectionProps): ReactNode {
@@ -31,6 +32,7 @@ export function SimulatorPanel({ phone }: SectionProps): ReactNode {
       <NotificationsSection phone={phone} />
       <MessageFileSection phone={phone} />
       <DeviceSection phone={phone} />
+      <PrivacySection phone={phone} />
       <MmsSection phone={phone} />
       <MediaSection phone={phone} />
       <NetworkSection phone={phone} />

@@ -3,6 +3,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-nat
 
 import { DARK_THEME, LIGHT_THEME } from '../../src/ui/theme';
 import { ThemeContext } from '../../src/ui/use-theme';
+import { BiometricPrompt } from './biometric-prompt';
 import type { SectionProps } from './controls';
 import { HomeScreen } from './home-screen';
 import { PhoneStatusBar, STATUS_BAR_HEIGHT } from './phone-status-bar';
@@ -32,6 +33,7 @@ export function Simulator({ phone, children }: Props): ReactNode {
           />
           <View style={styles.fill}>
             {children}
+            <BiometricPrompt phone={phone} />
             <HomeScreen phone={phone} />
             <PopupWindow phone={phone} />
           </View>

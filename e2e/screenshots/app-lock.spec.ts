@@ -55,3 +55,19 @@ test('lock screen with large text', async ({ app, page }) => {
   await lockApp(app);
   await app.captureScreenshots('lock-large-text');
 });
+
+test('a small phone without a fingerprint', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open({
+    path: '/settings',
+    hasSampleInbox: false,
+    preparePhone: ({ biometrics }) => Object.assign(biometrics.sensor, { isEnrolled: false }),
+  });
+  await enableAppLock(page);
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await page.getByRole('button', { name: /About/ }).scrollIntoViewIfNeeded();
+  await app.captureScreenshots('settings-lock-no-biometrics');
+
+  await page.getByRole('button', { name: 'Change PIN' }).click();
+  await app.captureScreenshots('lock-change-small');
+});

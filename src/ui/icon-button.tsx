@@ -13,6 +13,7 @@ type Props = Action & {
   containerColor?: ColorName;
   /** The diameter of the touch target. */
   size?: number;
+  iconSize?: number;
   isDirectional?: boolean;
   isDisabled?: boolean;
   onLongPress?: () => void;
@@ -25,6 +26,7 @@ export function IconButton({
   color,
   containerColor,
   size = SIZE.touchTarget,
+  iconSize,
   isDirectional,
   isDisabled = false,
   style,
@@ -44,7 +46,7 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon source={icon} color={color} isDirectional={isDirectional} />
+      <Icon source={icon} size={iconSize} color={color} isDirectional={isDirectional} />
     </Touchable>
   );
 }

@@ -40,8 +40,8 @@ export function AppLockRows(): ReactNode {
           <SwitchRow
             icon={fingerprintIcon}
             label={t('lock.biometric.label')}
-            description={biometricUnlock.isEnrolled ? undefined : t('lock.biometric.notEnrolled')}
-            isDisabled={!biometricUnlock.isEnrolled}
+            description={biometricUnlock.isUnavailable ? t('lock.biometric.notEnrolled') : undefined}
+            isDisabled={biometricUnlock.isUnavailable}
             isOn={biometricUnlock.isEnabled}
             onChange={biometricAction.mutate}
           />

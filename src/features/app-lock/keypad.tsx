@@ -8,8 +8,9 @@ import { playHaptic } from '../../ui/haptics';
 import type { IconSource } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
-import { RADIUS } from '../../ui/theme';
+import { RADIUS, SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useDirection } from '../../ui/use-direction';
 import { createThemedStyles } from '../../ui/use-theme';
 
 export type IconKey = Action & { icon: IconSource };
@@ -24,6 +25,8 @@ type Props = {
 };
 
 const KEY_SIZE = 84;
+const ROW_GAP = 14;
+const ICON_KEY_PROPS = { color: 'primary', iconSize: 30 } as const;
 const DIGIT_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -33,6 +36,8 @@ const DIGIT_ROWS = [
 export function Keypad({ pin, onChange, extraKey, isDisabled }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A keypad reads left to right in every language.
+  const rowStyle = [styles.row, useDirection() === 'rtl' && styles.reversedRow];
 
   function changePin(newPin: string): void {
     playHaptic('keyPress');
@@ -47,7 +52,7 @@ export function Keypad({ pin, onChange, extraKey, isDisabled }: Props): ReactNod
         onPress={() => changePin(pin + digit)}
         style={[styles.key, styles.digitKey, isDisabled && styles.disabled]}
       >
-        <Text maxFontSizeMultiplier={1.4} style={styles.digit}>
+        <Text maxFontSizeMultiplier={1.25} style={styles.digit}>
           {digit}
         </Text>
       </Touchable>
@@ -57,23 +62,21 @@ export function Keypad({ pin, onChange, extraKey, isDisabled }: Props): ReactNod
   return (
     <View style={styles.keypad}>
       {DIGIT_ROWS.map((digits) => (
-        <View key={digits[0]} style={styles.row}>
+        <View key={digits[0]} style={rowStyle}>
           {digits.map(renderDigitKey)}
         </View>
       ))}
-      <View style={styles.row}>
-        <View style={styles.key}>
-          {extraKey && <IconButton {...extraKey} color="primary" size={KEY_SIZE} />}
-        </View>
+      <View style={rowStyle}>
+        {extraKey ? <IconButton {...ICON_KEY_PROPS} {...extraKey} style={styles.key} /> : <View style={styles.key} />}
         {renderDigitKey('0')}
         <IconButton
+          {...ICON_KEY_PROPS}
           icon={backspaceIcon}
           label={t('lock.deleteDigit')}
-          color="primary"
-          size={KEY_SIZE}
           isDisabled={isDisabled}
           onPress={() => changePin(pin.slice(0, -1))}
           onLongPress={() => onChange('')}
+          style={styles.key}
         />
       </View>
     </View>
@@ -81,10 +84,11 @@ export function Keypad({ pin, onChange, extraKey, isDisabled }: Props): ReactNod
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // A keypad has the same order in right-to-left languages.
-  keypad: { alignItems: 'center', direction: 'ltr', gap: 14 },
-  row: { flexDirection: 'row', gap: 22 },
-  key: { height: KEY_SIZE, width: KEY_SIZE },
+  // The keys take the free height first, until they are circles.
+  keypad: { alignItems: 'center', flexGrow: 100, gap: ROW_GAP, maxHeight: 4 * KEY_SIZE + 3 * ROW_GAP },
+  row: { flexBasis: SIZE.touchTarget, flexDirection: 'row', flexGrow: 1, gap: 22 },
+  reversedRow: { flexDirection: 'row-reverse' },
+  key: { height: 'auto', width: KEY_SIZE },
   digitKey: {
     alignItems: 'center',
     backgroundColor: colors.surface,

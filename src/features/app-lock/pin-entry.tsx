@@ -25,6 +25,9 @@ type Props = {
   children?: ReactNode;
 };
 
+/** Keeps the keypad on a small screen. */
+const MAX_FONT_SCALE = 1.4;
+
 /** The layout of every screen that asks for a PIN. */
 export function PinEntry({
   title,
@@ -48,13 +51,14 @@ export function PinEntry({
           size={72}
           style={styles.tile}
         />
-        <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4} isCentered>
+        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_FONT_SCALE} isCentered>
           {title}
         </Text>
         <Text
           // A live region would announce every second of the lockout's countdown.
           aria-live={isLockedOut ? 'off' : 'polite'}
           color={error === null ? 'onSurfaceVariant' : 'error'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           isCentered
         >
           {error ?? message}
@@ -71,9 +75,9 @@ export function PinEntry({
         </View>
         <View style={styles.action}>{children}</View>
       </View>
-      <View style={styles.keypad}>
-        <Keypad pin={pin} onChange={onChange} extraKey={extraKey} isDisabled={isLockedOut} />
-      </View>
+      <View style={styles.spaceAboveKeypad} />
+<Keypad pin={pin} onChange={onChange} extraKey={extraKey} isDisabled={isLockedOut} />
+<View style={styles.spaceBelowKeypad} />
     </View>
   );
 }
@@ -81,7 +85,7 @@ export function PinEntry({
 const useStyles = createThemedStyles(({ colors }) => ({
   entry: { flexGrow: 1, paddingHorizontal: 24 },
   prompt: { alignItems: 'center', flexGrow: 4, gap: 8, justifyContent: 'flex-end' },
-  tile: { marginBottom: 8 },
+  tile: { marginVertical: 8 },
   dots: { flexDirection: 'row', gap: 16, marginBottom: 8, marginTop: 20 },
   dot: {
     borderColor: colors.onSurfaceVariant,
@@ -92,5 +96,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   filledDot: { backgroundColor: colors.primary, borderColor: colors.primary },
   action: { minHeight: SIZE.touchTarget },
-  keypad: { flexGrow: 3, justifyContent: 'center', paddingVertical: 8 },
+  spaceAboveKeypad: { flexBasis: 8, flexGrow: 1 },
+  spaceBelowKeypad: { flexBasis: 16, flexGrow: 1 },
 }));

@@ -5,13 +5,13 @@ import { appLockAtom } from '../../use-cases/app-lock/lock-status';
 import { DEVICE_QUERY_KEY } from '../data/refetch-on-changes';
 import { useServices } from '../data/services-context';
 
-/** `isEnabled` is false while the phone has no fingerprint or face, whatever the setting. */
-export function useBiometricUnlock(): { isEnrolled: boolean; isEnabled: boolean } {
+/** `isUnavailable` means that the phone has no fingerprint or face, which overrides the setting. */
+export function useBiometricUnlock(): { isUnavailable: boolean; isEnabled: boolean } {
   const { biometrics } = useServices();
   const appLock = useAtomValue(appLockAtom);
-  const { data: isEnrolled = false } = useQuery({
+  const { data: isEnrolled } = useQuery({
     queryKey: [DEVICE_QUERY_KEY, 'biometricEnrollment'],
     queryFn: () => biometrics.isEnrolled(),
   });
-  return { isEnrolled, isEnabled: isEnrolled && appLock?.isBiometricEnabled === true };
+  return { isUnavailable: isEnrolled === false, isEnabled: isEnrolled === true && appLock?.isBiometricEnabled === true };
 }

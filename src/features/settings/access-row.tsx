@@ -1,7 +1,7 @@
 import checkIcon from '@iconify-icons/material-symbols/check-circle-rounded';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Action } from '../../ui/action';
 import { Button } from '../../ui/button';
@@ -27,11 +27,8 @@ export function AccessRow({ isGranted, action, ...rowProps }: Props): ReactNode 
     <Button
       variant="tonal"
       accessibilityLabel={t('permissions.button', { action: action.label, name: rowProps.label })}
-      style={styles.button}
       {...action}
     />
   );
   return <SettingsRow {...rowProps} trailing={trailing} />;
 }
-
-const styles = StyleSheet.create({ button: { maxWidth: '42%' } });
