@@ -78,16 +78,17 @@ function RowContent({
   return (
     <View style={[styles.content, isDisabled && styles.disabled]}>
       {icon && <Icon source={icon} color={isDanger ? 'error' : 'onSurfaceVariant'} />}
-<View style={styles.body}><View style={styles.text}>
-      <RowText
-        label={label}
-        description={description}
-        weight="medium"
-        color={isDanger ? 'error' : 'onSurface'}
-      />
-</View>
-      {trailing}
-</View>
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <RowText
+            label={label}
+            description={description}
+            weight="medium"
+            color={isDanger ? 'error' : 'onSurface'}
+          />
+        </View>
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -103,7 +104,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 12,
   },
   // A wide `trailing` wraps below the text, instead of narrowing it until words break.
-  body: { alignItems: 'center', columnGap: 16, flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  body: {
+    alignItems: 'center',
+    columnGap: 16,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
   text: { flexBasis: 140, flexGrow: 1 },
   disabled: { opacity: 0.38 },
 }));

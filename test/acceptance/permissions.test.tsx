@@ -20,15 +20,20 @@ function revokePermission(phone, name) {
   return changeAndroidSettings(phone, () => phone.permissions.setStatus(name, 'denied'));
 }
 
-test.each(['/', '/settings', '/settings/permissions'])('opening %s requests nothing', async (path) => {
-  const phone = await createTestPhone();
-  ['contacts', 'notifications', 'phone'].forEach((name) => phone.permissions.setStatus(name, 'denied'));
+test.each(['/', '/settings', '/settings/permissions'])(
+  'opening %s requests nothing',
+  async (path) => {
+    const phone = await createTestPhone();
+    ['contacts', 'notifications', 'phone'].forEach((name) =>
+      phone.permissions.setStatus(name, 'denied'),
+    );
 
-  await renderApp(phone, path);
-  await flushTimers();
+    await renderApp(phone, path);
+    await flushTimers();
 
-  expect(phone.permissions.requestedNames).toEqual([]);
-});
+    expect(phone.permissions.requestedNames).toEqual([]);
+  },
+);
 
 describe('a refused permission', () => {
   test('phone: rows have no SIM badge', async () => {
@@ -154,12 +159,15 @@ test.each([
   { name: 'phone', path: '/settings', buttonName: /Default SIM/ },
   { name: 'notifications', path: '/settings/notifications', buttonName: 'Open settings' },
   { name: 'camera', path: '/settings/permissions', buttonName: 'Open settings: Camera' },
-])('after "don’t ask again" for $name, its button opens Android’s settings', async ({ name, path, buttonName }) => {
-  const phone = await createTestPhone();
-  phone.permissions.setStatus(name, 'blocked');
-  await renderApp(phone, path);
+])(
+  'after "don’t ask again" for $name, its button opens Android’s settings',
+  async ({ name, path, buttonName }) => {
+    const phone = await createTestPhone();
+    phone.permissions.setStatus(name, 'blocked');
+    await renderApp(phone, path);
 
-  await pressButton(buttonName);
+    await pressButton(buttonName);
 
-  await waitFor(() => expect(phone.permissions.getSettingsOpenCount()).toBe(1));
-});
+    await waitFor(() => expect(phone.permissions.getSettingsOpenCount()).toBe(1));
+  },
+);

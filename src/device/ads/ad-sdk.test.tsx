@@ -24,10 +24,13 @@ test('a request is non-personalised and has no targeting', async () => {
 test.each([
   { canRequestAds: true, expectedCallCount: 1 },
   { canRequestAds: false, expectedCallCount: 0 },
-])('canRequestAds=$canRequestAds initializes the SDK $expectedCallCount times', async ({ canRequestAds, expectedCallCount }) => {
-  AdsConsent.gatherConsent.mockResolvedValue({ canRequestAds });
+])(
+  'canRequestAds=$canRequestAds initializes the SDK $expectedCallCount times',
+  async ({ canRequestAds, expectedCallCount }) => {
+    AdsConsent.gatherConsent.mockResolvedValue({ canRequestAds });
 
-  await gatherConsent();
+    await gatherConsent();
 
-  expect(MobileAds().initialize).toHaveBeenCalledTimes(expectedCallCount);
-});
+    expect(MobileAds().initialize).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);

@@ -40,7 +40,9 @@ export function AppLockRows(): ReactNode {
           <SwitchRow
             icon={fingerprintIcon}
             label={t('lock.biometric.label')}
-            description={biometricUnlock.isUnavailable ? t('lock.biometric.notEnrolled') : undefined}
+            description={
+              biometricUnlock.isUnavailable ? t('lock.biometric.notEnrolled') : undefined
+            }
             isDisabled={biometricUnlock.isUnavailable}
             isOn={biometricUnlock.isEnabled}
             onChange={biometricAction.mutate}

@@ -67,7 +67,11 @@ export function Keypad({ pin, onChange, extraKey, isDisabled }: Props): ReactNod
         </View>
       ))}
       <View style={rowStyle}>
-        {extraKey ? <IconButton {...ICON_KEY_PROPS} {...extraKey} style={styles.key} /> : <View style={styles.key} />}
+        {extraKey ? (
+          <IconButton {...ICON_KEY_PROPS} {...extraKey} style={styles.key} />
+        ) : (
+          <View style={styles.key} />
+        )}
         {renderDigitKey('0')}
         <IconButton
           {...ICON_KEY_PROPS}
@@ -85,7 +89,12 @@ export function Keypad({ pin, onChange, extraKey, isDisabled }: Props): ReactNod
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // The keys take the free height first, until they are circles.
-  keypad: { alignItems: 'center', flexGrow: 100, gap: ROW_GAP, maxHeight: 4 * KEY_SIZE + 3 * ROW_GAP },
+  keypad: {
+    alignItems: 'center',
+    flexGrow: 100,
+    gap: ROW_GAP,
+    maxHeight: 4 * KEY_SIZE + 3 * ROW_GAP,
+  },
   row: { flexBasis: SIZE.touchTarget, flexDirection: 'row', flexGrow: 1, gap: 22 },
   reversedRow: { flexDirection: 'row-reverse' },
   key: { height: 'auto', width: KEY_SIZE },

@@ -76,8 +76,8 @@ export function PinEntry({
         <View style={styles.action}>{children}</View>
       </View>
       <View style={styles.spaceAboveKeypad} />
-<Keypad pin={pin} onChange={onChange} extraKey={extraKey} isDisabled={isLockedOut} />
-<View style={styles.spaceBelowKeypad} />
+      <Keypad pin={pin} onChange={onChange} extraKey={extraKey} isDisabled={isLockedOut} />
+      <View style={styles.spaceBelowKeypad} />
     </View>
   );
 }

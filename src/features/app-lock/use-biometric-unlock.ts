@@ -13,5 +13,8 @@ export function useBiometricUnlock(): { isUnavailable: boolean; isEnabled: boole
     queryKey: [DEVICE_QUERY_KEY, 'biometricEnrollment'],
     queryFn: () => biometrics.isEnrolled(),
   });
-  return { isUnavailable: isEnrolled === false, isEnabled: isEnrolled === true && appLock?.isBiometricEnabled === true };
+  return {
+    isUnavailable: isEnrolled === false,
+    isEnabled: isEnrolled === true && appLock?.isBiometricEnabled === true,
+  };
 }

@@ -132,7 +132,11 @@ describe('with App Lock on', () => {
 
   test('a bill reminder has no biller and no amount', async () => {
     const phone = await createLockedPhone();
-    await receiveSms(phone, 'VM-BESCOM-S', 'Your electricity bill of Rs 940.00 is due on 20-Jan-27.');
+    await receiveSms(
+      phone,
+      'VM-BESCOM-S',
+      'Your electricity bill of Rs 940.00 is due on 20-Jan-27.',
+    );
 
     phone.clock.setTime(phone.alarmScheduler.getTriggerAtMs());
     await runBackgroundTask(phone);

@@ -27,13 +27,16 @@ test('conceals the content as soon as the app leaves the foreground', async () =
 test.each([
   { durationMs: 29_999, expectedStatus: 'unlocked' },
   { durationMs: 30_000, expectedStatus: 'locked' },
-])('is $expectedStatus after $durationMs ms in the background', async ({ durationMs, expectedStatus }) => {
-  const { phone } = await launchUnlockedApp();
+])(
+  'is $expectedStatus after $durationMs ms in the background',
+  async ({ durationMs, expectedStatus }) => {
+    const { phone } = await launchUnlockedApp();
 
-  backgroundApp(phone, durationMs);
+    backgroundApp(phone, durationMs);
 
-  expect(phone.store.get(lockStatusAtom)).toBe(expectedStatus);
-});
+    expect(phone.store.get(lockStatusAtom)).toBe(expectedStatus);
+  },
+);
 
 test('locks although the clock was set back in the background', async () => {
   const { phone } = await launchUnlockedApp();
