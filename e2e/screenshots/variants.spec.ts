@@ -1,0 +1,23 @@
+import { test } from '../support/fixtures';
+import { visitMainScreens } from '../support/visit-main-screens';
+
+const VARIANTS = {
+  narrow: {},
+  'double-text': { fontScale: 2 },
+  german: { settings: { language: 'de' } },
+  tamil: { settings: { language: 'ta' } },
+  hindi: { settings: { language: 'hi' } },
+  arabic: { settings: { language: 'ar' } },
+};
+
+for (const [variantName, options] of Object.entries(VARIANTS)) {
+  test(`the main screens at 360 dp: ${variantName}`, async ({ app, page }) => {
+    test.slow();
+    await page.setViewportSize({ width: 360, height: 780 });
+    await app.open(options);
+
+    for await (const screenName of visitMainScreens(app, page)) {
+      await app.captureScreenshots(`${screenName}-${variantName}`);
+    }
+  });
+}
