@@ -2,8 +2,12 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver } from './app-driver';
 
-/** Reanimated reports the `reducedMotion` option of playwright.config.ts. */
-const REDUCED_MOTION_NOTICE = 'Reduced motion setting is enabled';
+const EXPECTED_NOTICES = [
+  // Reanimated reports the `reducedMotion` option of playwright.config.ts.
+  'Reduced motion setting is enabled',
+  // The date picker asks for the native animation driver, which only a phone has.
+  '`useNativeDriver` is not supported',
+];
 
 /** A test that uses `app` fails on any console error, console warning or uncaught exception. */
 export const test = baseTest.extend<{ app: AppDriver }>({
@@ -12,7 +16,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
       const isProblem = message.type() === 'error' || message.type() === 'warning';
-      if (isProblem && !message.text().includes(REDUCED_MOTION_NOTICE)) {
+      if (isProblem && !EXPECTED_NOTICES.some((notice) => message.text().includes(notice))) {
         problems.push(message.text());
       }
     });
