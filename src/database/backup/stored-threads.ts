@@ -92,14 +92,13 @@ export async function listScheduleCreationTimes(
   return rows.map(({ createdAtMs }) => createdAtMs);
 }
 
-export async function findThreadKind(
+export function listParticipantThreads(
   database: Database,
   participantsKey: string,
-): Promise<ThreadsTable['kind'] | null> {
-  const row = await database
+): Promise<Pick<StoredThread, 'id' | 'kind'>[]> {
+  return database
     .selectFrom('threads')
-    .select('kind')
+    .select(['id', 'kind'])
     .where('participantsKey', '=', participantsKey)
-    .executeTakeFirst();
-  return row?.kind ?? null;
+    .execute();
 }

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { getBackupFailure, type BackupFailure } from '../../domain/backup/backup-error';
+import { SECOND_MS } from '../../domain/time/durations';
 import type { BackupStep, BackupTask } from '../../use-cases/backup/backup-task';
 
 type Operation<Result> = (task: BackupTask) => Promise<Result>;
@@ -29,8 +30,8 @@ export function useBackupTask<Result>(): TaskRunner<Result> {
   const controllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const mutation = useMutation({
-    // An operation can hold a password.
-    gcTime: 0,
+    // An operation can hold a password, so it must not stay in the cache.
+    gcTime: SECOND_MS,
     mutationFn: (operation: Operation<Result>) => {
       controllerRef.current = new AbortController();
       setProgress(INITIAL_PROGRESS);

@@ -4,7 +4,6 @@ import { BackupError } from '../../domain/backup/backup-error';
 import { MAX_RECORD_LENGTH } from '../../domain/backup/backup-format';
 import type { Files } from '../../services/files';
 
-/** About 200 messages. A restore commits the messages of one chunk in one transaction. */
 const CHUNK_BYTES = 96 * 1024;
 
 /** `fraction` is the part of the file that has been read. */

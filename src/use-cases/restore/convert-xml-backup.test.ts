@@ -125,6 +125,14 @@ test('skips an MMS that the phone has when the file was exported without media',
   });
 });
 
+test('an MMS without msg_box is outgoing when its author is not in address', async () => {
+  const addrs = `<addr address="${INDIAN_SIM.phoneNumber}" type="137" />`;
+
+  expect(await importThreads(buildMms('', addrs).replace('msg_box="1"', ''))).toMatchObject([
+    { participantsKey: PERSON_ADDRESS, messages: [{ status: 'sent' }] },
+  ]);
+});
+
 test('imports a zipped XML file', async () => {
   const bytes = await zipTexts({ 'sms-2027.xml': buildXml(buildSms()) });
 

@@ -7,6 +7,7 @@ import { openBackupStore } from '../backup/backup-location';
 import {
   reportProgress,
   requireFreeSpace,
+  runBackupOperation,
   startTransfer,
   type BackupTask,
 } from '../backup/backup-task';
@@ -60,8 +61,11 @@ export async function openBackup(
   }
 }
 
+/** Waits for a running restore, whose current batch still reads the attachments. */
 export function closeBackup(services: Services, backup: OpenedBackup): Promise<void> {
-  return deleteWorkingDirectory(services, backup.workingDirectoryUri);
+  return runBackupOperation(services, () =>
+    deleteWorkingDirectory(services, backup.workingDirectoryUri),
+  );
 }
 
 /** A cloud document can be a stream without random access, which reading a zip needs. */

@@ -1,4 +1,4 @@
-import { memoize, partition } from 'es-toolkit';
+import { isEqual, memoize, partition } from 'es-toolkit';
 import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/min';
 
 import {
@@ -9,7 +9,7 @@ import {
 import { updateMessages } from '../../database/messages/update-messages';
 import type { Database } from '../../database/schema';
 import { saveCorrection } from '../../database/spending/ledger';
-import { refreshThreads } from '../../database/threads/refresh-threads';
+import { refreshThreads, setThreadCategory } from '../../database/threads/refresh-threads';
 import { getOrCreateThreadId } from '../../database/threads/route-messages';
 import type { Annotations, MessageRecord } from '../../domain/backup/backup-format';
 import { hasThreadPerCategory } from '../../domain/threads/thread';
@@ -122,6 +122,7 @@ async function restoreTabs(database: Database, messages: AnnotatedMessage[]): Pr
       sorting: annotations.tab,
     });
     await updateMessages(database, listIds(group), { threadId });
+    await setThreadCategory(database, [threadId], annotations.tab);
     await refreshThreads(database, [previousId, threadId]);
   }
 }
@@ -130,7 +131,7 @@ async function restoreTabs(database: Database, messages: AnnotatedMessage[]): Pr
 function isInWrongTab({ kind, category, tab, annotations }: AnnotatedMessage): boolean {
   return (
     hasThreadPerCategory(kind) &&
-    tab.category !== annotations.tab.category &&
+    !isEqual(tab, annotations.tab) &&
     category === annotations.contentCategory &&
     tab.source !== 'contact'
   );

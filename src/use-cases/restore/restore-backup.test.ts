@@ -18,12 +18,16 @@ import {
 } from '../../../test/messaging-steps';
 import { listSchedules } from '../../database/schedules';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
+import { createUnattendedTask } from '../backup/backup-task';
+import { blockThread } from '../blocking/block-thread';
 import { runBackgroundTask } from '../events/run-background-task';
 import { scheduleMessage } from '../scheduling/schedule-message';
 import { queueMessage } from '../sending/queue-message';
+import { syncMessages } from '../sync/sync-messages';
 import { moveThread } from '../threads/apply-sender-rule';
 import { openThread } from '../threads/open-thread';
 import { updateThreads } from '../threads/update-threads';
+import { closeBackup } from './open-backup';
 import { restoreBackup } from './restore-backup';
 
 /** More than one batch. */
@@ -206,6 +210,29 @@ test('stops after the current batch when cancelled', async () => {
 
   expect(failure).toBe('cancelled');
   expect(addedCount).toBeLessThan(LARGE_MESSAGE_COUNT);
+});
+
+test('closing a backup during its restore loses no attachment', async () => {
+  addSystemMessage(oldPhone, { isMms: true, attachments: [await createPhoto(oldPhone, 'cat')] });
+  const backup = await openBytes(newPhone, await createBackupBytes(oldPhone));
+  const onProgress = () => void closeBackup(newPhone, backup);
+
+  await restoreBackup(newPhone, backup, { ...createUnattendedTask(), onProgress });
+
+  expect(await listAllMessages(newPhone)).toMatchObject([{ attachments: [{ sizeBytes: 3 }] }]);
+});
+
+test('blocks a group that the phone already has', async () => {
+  const groupMessage = { isMms: true, recipients: ['+919800000002', INDIAN_SIM.phoneNumber] };
+  addSystemMessage(oldPhone, groupMessage);
+  addSystemMessage(newPhone, groupMessage);
+  await syncMessages(oldPhone);
+  const [group] = await listAllThreads(oldPhone);
+  await blockThread(oldPhone, group.id, { extent: 'allMessages', report: null });
+
+  await transferBackup();
+
+  expect(await listAllThreads(newPhone)).toMatchObject([{ categorySource: 'blocked' }]);
 });
 
 // Never regenerate this file: it stands for the backups that users already have.

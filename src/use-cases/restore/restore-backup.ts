@@ -12,6 +12,7 @@ import {
   threadRecordSchema,
   THREADS_PATH,
 } from '../../domain/backup/backup-format';
+import { splitIntoBatches } from '../../domain/backup/split-into-batches';
 import type { Services } from '../../services/services';
 import {
   reportProgress,
@@ -45,9 +46,7 @@ export async function restoreBackup(
   const counts = { addedCount: 0, skippedCount: 0, pausedScheduleCount: 0 };
   try {
     await checkPreconditions(services, backup);
-    await runBackupOperation(services, () =>
-      mergeBackup(services, backup.contentUri, counts, task),
-    );
+    await runBackupOperation(services, () => mergeBackup(services, backup, counts, task));
     return { ...counts, failure: null };
   } catch (error) {
     const isDefaultApp = await services.smsRole.isHeld();
@@ -74,7 +73,7 @@ async function checkPreconditions(
 /** Increases `counts` after each batch. */
 async function mergeBackup(
   services: Services,
-  contentUri: string,
+  { contentUri, summary }: OpenedBackup,
   counts: RestoreCounts,
   task: BackupTask,
 ): Promise<void> {
@@ -88,15 +87,21 @@ async function mergeBackup(
   };
 
   await clearClaims(database);
-  for await (const { records, fraction } of readJsonLines(
+  for await (const { records } of readJsonLines(
     files,
     contentUri + MESSAGES_PATH,
     messageRecordSchema,
   )) {
-    const addedCount = await restoreMessages(services, records, context);
-    counts.addedCount += addedCount;
-    counts.skippedCount += records.length - addedCount;
-    reportProgress(task, 'restoring', fraction);
+    for (const batch of splitIntoBatches(records)) {
+      const addedCount = await restoreMessages(services, batch, context);
+      counts.addedCount += addedCount;
+      counts.skippedCount += batch.length - addedCount;
+      reportProgress(
+        task,
+        'restoring',
+        (counts.addedCount + counts.skippedCount) / summary.messageCount,
+      );
+    }
   }
   await clearClaims(database);
 

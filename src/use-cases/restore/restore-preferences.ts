@@ -1,5 +1,6 @@
 import { differenceBy, isEqual, pickBy, sortBy } from 'es-toolkit';
 
+import { listParticipantThreads } from '../../database/backup/stored-threads';
 import { insertBlockedPhrase } from '../../database/blocked-phrases';
 import { markThreadOutdated } from '../../database/messages/outdated-messages';
 import type { Database } from '../../database/schema';
@@ -7,7 +8,6 @@ import { listSenderRules, saveSenderRule } from '../../database/sender-rules';
 import { getSettings, updateSettings } from '../../database/settings';
 import { listMerchantRules, saveMerchantRule } from '../../database/spending/ledger';
 import { insertTrackerMark } from '../../database/spending/trackers';
-import { listSenderThreadIds } from '../../database/threads/get-threads';
 import { rerouteThread } from '../../database/threads/reroute-thread';
 import type { Preferences } from '../../domain/backup/backup-format';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
@@ -94,7 +94,7 @@ async function addSenderRules(
     await saveSenderRule(database, rule);
   }
   const isMovedToTransactions = rules.some(({ category }) => category === 'transactions');
-  for (const threadId of await listSenderThreadIds(database, [senderKey])) {
+  for (const { id: threadId } of await listParticipantThreads(database, senderKey)) {
     if (isMovedToTransactions) {
       await markThreadOutdated(database, threadId);
     }

@@ -1,5 +1,5 @@
 import {
-  findThreadKind,
+  listParticipantThreads,
   listScheduleCreationTimes,
   mergeThreadFlags,
 } from '../../database/backup/stored-threads';
@@ -51,10 +51,11 @@ async function resolveThreadId(
   { participants, tab }: ThreadRecord,
 ): Promise<number> {
   const participantsKey = toParticipantsKey(participants);
-  const kind = await findThreadKind(services.database, participantsKey);
-  if (kind === null) {
+  const [thread] = await listParticipantThreads(services.database, participantsKey);
+  if (thread === undefined) {
     return openThread(services, participants);
   }
+  const { kind } = thread;
   const sorting = hasThreadPerCategory(kind) ? tab : null;
   return getOrCreateThreadId(services.database, { participantsKey, kind, sorting });
 }

@@ -41,7 +41,6 @@ const BOXES: Record<string, MessageBox> = {
   6: 'queued',
 };
 const DELIVERY_STATUSES: Record<string, DeliveryStatus> = { 0: 'delivered', 64: 'failed' };
-const SEND_REQUEST_TYPE = '128';
 const FROM_ADDRESS_TYPE = '137';
 
 /** In 1973. A smaller date is in seconds. */
@@ -114,21 +113,32 @@ function parseDate(attributes: XmlAttributes): number | null {
   return date < MIN_DATE_MS ? date * SECOND_MS : date;
 }
 
-function getBox({ isMms, attributes }: XmlMessage): MessageBox {
+function getBox({ isMms, attributes, addrs }: XmlMessage): MessageBox {
   const box = BOXES[getValue(attributes, isMms ? 'msg_box' : 'type') ?? ''];
-  return box ?? (getValue(attributes, 'm_type') === SEND_REQUEST_TYPE ? 'sent' : 'inbox');
+  if (box !== undefined) {
+    return box;
+  }
+  // `address` lists the other people, so an author who is not among them is the user.
+  const [author] = listAddresses(addrs.filter(isFrom));
+  return author === undefined || listMembers(attributes).includes(author) ? 'inbox' : 'sent';
+}
+
+function listMembers(attributes: XmlAttributes): string[] {
+  return (getValue(attributes, 'address') ?? '').split(/[~;]/).filter((member) => member !== '');
+}
+
+function isFrom(addr: XmlAttributes): boolean {
+  return getValue(addr, 'type') === FROM_ADDRESS_TYPE;
 }
 
 function getAddresses(
   { isMms, attributes, addrs }: XmlMessage,
   box: MessageBox,
 ): Pick<MessageRecord, 'sender' | 'recipients'> {
-  const address = getValue(attributes, 'address');
   if (!isMms && box === 'inbox') {
-    return { sender: address, recipients: [] };
+    return { sender: getValue(attributes, 'address'), recipients: [] };
   }
-  const members = address?.split(/[~;]/).filter((member) => member !== '') ?? [];
-  const isFrom = (addr: XmlAttributes): boolean => getValue(addr, 'type') === FROM_ADDRESS_TYPE;
+  const members = listMembers(attributes);
   const recipients = listAddresses(addrs.filter((addr) => !isFrom(addr)));
   if (box !== 'inbox') {
     return { sender: null, recipients: recipients.length > 0 ? recipients : members };
