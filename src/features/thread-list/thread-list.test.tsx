@@ -46,7 +46,7 @@ describe('organizing', () => {
     await selectTab('Transactions');
     await runRowAction('HDFC Bank', 'delete');
 
-    expect(await screen.findByText(/will leave Spending/)).toBeOnTheScreen();
+    expect(await screen.findByText(/removed from Spending/)).toBeOnTheScreen();
   });
 
   test('deleting in read-only mode asks for the SMS role, then for confirmation', async () => {
