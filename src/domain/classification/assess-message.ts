@@ -20,8 +20,16 @@ export type Assessment = {
   oneTimeCode: string | null;
 };
 
+const CODE_TOPICS: Topic[] = ['code', 'entry', 'verification', 'navigation'];
+const CONTACT_POINT_TOPICS: Topic[] = ['link', 'phoneNumber', 'navigation'];
+
 const ONE_TIME_CODE_EVIDENCE: Evidence = {
-  scores: { transactions: 2, promotions: 0, spam: 0 },
+  scores: { transactions: 3.5, promotions: 0, spam: 0 },
+  reasons: {},
+};
+/** A scam needs a link or a number for its victim to use, and few personal messages have one. */
+const CONTACT_POINT_EVIDENCE: Evidence = {
+  scores: { transactions: 0.5, promotions: 1, spam: 1.5 },
   reasons: {},
 };
 const DISGUISED_TEXT_EVIDENCE: Evidence = {
@@ -36,13 +44,14 @@ export function assessMessage(
 ): Assessment {
   const links = findAssessedLinks(text);
   const { indexes, topics } = extractWordingFeatures(maskLinks(text, links), model.vocabulary);
-  const mentionsCode = topics.includes('code') || topics.includes('entry');
-  const oneTimeCode = mentionsCode ? extractOneTimeCode(text) : null;
+  const isPresent = (topic: Topic): boolean => topics.includes(topic);
+  const oneTimeCode = CODE_TOPICS.some(isPresent) ? extractOneTimeCode(text) : null;
   const evidence = [
     getScamPatternEvidence(topics),
     getLinkEvidence(text.tokens, links),
     getSenderEvidence(sender, countryCode),
     text.text !== body && hasDisguisedWord(body) ? DISGUISED_TEXT_EVIDENCE : NO_EVIDENCE,
+    CONTACT_POINT_TOPICS.some(isPresent) ? CONTACT_POINT_EVIDENCE : NO_EVIDENCE,
     oneTimeCode === null ? NO_EVIDENCE : ONE_TIME_CODE_EVIDENCE,
   ];
   const scores = evidence.reduce(

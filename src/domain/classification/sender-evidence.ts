@@ -41,7 +41,7 @@ const SENDER_EVIDENCE = {
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   tollFreeNumber: {
-    scores: { transactions: 5, promotions: 5, spam: 0.5 },
+    scores: { transactions: 6, promotions: 6, spam: 0.5 },
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   localNumber: NO_EVIDENCE,

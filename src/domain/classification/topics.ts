@@ -21,7 +21,7 @@ const TOPIC_WORDS = {
     expires expired expiring deadline required mandatory within turant तुरंत`,
   verification: `verify reverify confirm validate update updating reactivate restore unlock unblock
     authenticate recover resolve rectify submit provide fill reschedule rebook regain`,
-  entry: [...ENTRY_VERBS].join(' '),
+  entry: [...ENTRY_VERBS, 'sign', 'signin', 'authentication', 'identification'].join(' '),
   identity: `kyc ekyc pan pancard aadhaar aadhar adhar ssn identity credentials cvv details
     information documents document billing केवाईसी`,
   navigation: 'click clicking clik tap visit link login logon follow download install क्लिक लिंक',

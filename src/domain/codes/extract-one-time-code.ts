@@ -1,11 +1,13 @@
 import type { TokenizedText } from '../text/tokenize-text';
 import {
   ABBREVIATIONS,
+  ALERT_WORDS,
   AUTHENTICATION_WORDS,
   CONNECTORS,
   COPULAS,
   ENTRY_VERBS,
   GENERAL_CODE_NOUNS,
+  IDENTIFIER_NOUNS,
   NOUN_PHRASE_STARTS,
   ONE_TIME_CODE_NOUNS,
   OTHER_CODE_QUALIFIERS,
@@ -18,8 +20,9 @@ import { findCodeCandidates, type CodeCandidate } from './find-code-candidates';
 type Phrasing = (tokens: string[], candidate: CodeCandidate) => boolean;
 
 const USUAL_CODE_LENGTH = 6;
-const YEAR_PATTERN = /^20\d\d$/;
+const YEAR_PATTERN = /^(?:19|20)\d\d$/;
 const MAX_TOKENS_FROM_PURPOSE = 7;
+const MAX_LABEL_DISTANCE = 3;
 const MAX_CONNECTOR_COUNT = 4;
 const MAX_TOKENS_AFTER_CODE = 12;
 const MAX_TOKENS_BEFORE_CODE = 45;
@@ -32,6 +35,7 @@ const PHRASINGS: Phrasing[] = [
   followsEntryVerb,
   startsCodeSentence,
   followsPurpose,
+  isAloneWithCodeNoun,
 ];
 
 /** Returns the code as the user must type it, without separators. */
@@ -56,9 +60,10 @@ function canBeCode(tokens: string[], { startIndex, endIndex, hasLetters }: CodeC
   return !isOtherNumber && (!hasLetters || mentionsAuthentication(tokens, startIndex));
 }
 
-/** "OTP no. 4821", "type in 4821" */
+/** "OTP no. 4821", "type in 4821", "*4821*" */
 function introducesCode(tokens: string[], index: number): boolean {
   return (
+    (tokens[index] === '*' && tokens[index + 2] === '*') ||
     (tokens[index] === 'no' && isCodeNoun(tokens, index - 1)) ||
     (tokens[index] === 'in' && ENTRY_VERBS.has(tokens[index - 1]))
   );
@@ -114,17 +119,41 @@ function startsCodeSentence(tokens: string[], { startIndex, endIndex }: CodeCand
 }
 
 /** "Verify your number with 482913" */
-function followsPurpose(
-  tokens: string[],
-  { code, hasLetters, startIndex }: CodeCandidate,
-): boolean {
+function followsPurpose(tokens: string[], candidate: CodeCandidate): boolean {
+  const { startIndex } = candidate;
   const minIndex = Math.max(0, startIndex - MAX_TOKENS_FROM_PURPOSE);
   for (let index = startIndex - 1; index >= minIndex && !isSentenceEnd(tokens, index); index -= 1) {
     if (PURPOSE_WORDS.has(tokens[index])) {
-      return !hasLetters && !YEAR_PATTERN.test(code);
+      return isUnlabelledNumber(tokens, candidate);
     }
   }
   return false;
+}
+
+/** "Never share this code. 482913" */
+function isAloneWithCodeNoun(tokens: string[], candidate: CodeCandidate): boolean {
+  const { startIndex } = candidate;
+  if (!isUnlabelledNumber(tokens, candidate)) {
+    return false;
+  }
+  const context = getContext(tokens, startIndex);
+  // Alerts end with warnings such as "Never share your OTP", after numbers that are not codes.
+  const isAlert = context.some((token) => ALERT_WORDS.has(token));
+  return (
+    !isAlert &&
+    context.some((_, index) => isCodeNoun(context, index)) &&
+    mentionsAuthentication(tokens, startIndex)
+  );
+}
+
+function isUnlabelledNumber(
+  tokens: string[],
+  { code, hasLetters, startIndex }: CodeCandidate,
+): boolean {
+  const label = tokens.slice(Math.max(0, startIndex - MAX_LABEL_DISTANCE), startIndex);
+  return (
+    !hasLetters && !YEAR_PATTERN.test(code) && !label.some((token) => IDENTIFIER_NOUNS.has(token))
+  );
 }
 
 function hasCodeNounAfter(tokens: string[], startIndex: number): boolean {
@@ -149,9 +178,16 @@ function isCodeNoun(tokens: string[], index: number): boolean {
 }
 
 function mentionsAuthentication(tokens: string[], index: number): boolean {
-  return tokens
-    .slice(Math.max(0, index - MAX_TOKENS_BEFORE_CODE), index + 2 * MAX_TOKENS_AFTER_CODE)
-    .some((token) => AUTHENTICATION_WORDS.has(token) || ONE_TIME_CODE_NOUNS.has(token));
+  return getContext(tokens, index).some(
+    (token) => AUTHENTICATION_WORDS.has(token) || ONE_TIME_CODE_NOUNS.has(token),
+  );
+}
+
+function getContext(tokens: string[], index: number): string[] {
+  return tokens.slice(
+    Math.max(0, index - MAX_TOKENS_BEFORE_CODE),
+    index + 2 * MAX_TOKENS_AFTER_CODE,
+  );
 }
 
 function isSentenceEnd(tokens: string[], index: number): boolean {

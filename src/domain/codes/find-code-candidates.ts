@@ -8,9 +8,19 @@ export type CodeCandidate = {
   endIndex: number;
 };
 
-// The lookarounds exclude the parts of amounts, dates, times and phone numbers.
-const CANDIDATE_PATTERN =
-  /(?<!\w|\d[-/.,:]|\d{3} (?=\d{3}\b))(?:(?:[A-Z]{1,2}-)?(\d{3}[- ]\d{3}|\d{4}-\d{4}|\d{4,8})|(?!X+\d)(?=[A-Z]{0,9}\d)(?=\d{0,9}[A-Z])([A-Z\d]{4,10}))(?!\w|[-/.,:]\d)/y;
+/** "482913", "482-913", "4829 1375", "48 29 13", "4 8 2 9", with an optional label as in "G-482913". */
+const DIGITS = String.raw`(?:[A-Z]{1,2}-)?(\d{3}[- ]\d{3}|\d{4}[- ]\d{4}|\d{4,8}|\d\d \d\d \d\d|\d(?: \d){3,7})`;
+/** "K7R2QD", "k7m2q9xd", "K7R-2QD", but not a masked number such as "XX4821". */
+const LETTERS_AND_DIGITS = String.raw`(?![Xx]+\d)(?=[A-Za-z-]{0,9}\d)(?=[\d-]{0,9}[A-Za-z])(?:[A-Z\d]{3,4}-[A-Z\d]{3,4}|[A-Z\d]{4,10}|[A-Za-z\d]{6,10})`;
+/** "FGHJK", "QXT-PLM". Other upper-case words are not alone between an introduction and a full stop. */
+const LETTERS = String.raw`(?<=(?:code is|code:|is:) )(?:[A-Z]{5,6}|[A-Z]{3}-[A-Z]{3})(?=[.\n]|$)`;
+/** These exclude the parts of identifiers, amounts, dates, times and phone numbers. */
+const START_BOUNDARY = String.raw`(?:(?<=\b(?:OTP|is))|(?<!\w|\d[-/.,:]|\d{3} (?=\d{3}\b)))(?!OTP|is\d)`;
+const END_BOUNDARY = String.raw`(?=is\b|(?![\w@]|[-/.,:]\d))`;
+const CANDIDATE_PATTERN = new RegExp(
+  `${START_BOUNDARY}(?:${DIGITS}|${LETTERS_AND_DIGITS}|${LETTERS})${END_BOUNDARY}`,
+  'y',
+);
 
 export function findCodeCandidates({
   text,
@@ -27,14 +37,14 @@ export function findCodeCandidates({
     tokenEndOffset = offset + token.length;
     if (candidate !== null && offset < candidateEndOffset) {
       candidate.endIndex = index + 1;
-    } else if (canStartCandidate(token, tokens[index + 1] ?? '')) {
+    } else if (canStartCandidate(tokens, index)) {
       CANDIDATE_PATTERN.lastIndex = offset;
       const match = CANDIDATE_PATTERN.exec(text);
       if (match !== null) {
-        const [, digits = '', lettersAndDigits] = match;
+        const digits = match[1];
         candidate = {
-          code: lettersAndDigits ?? digits.replace(/\D/, ''),
-          hasLetters: lettersAndDigits !== undefined,
+          code: (digits ?? match[0]).replace(/[- ]/g, ''),
+          hasLetters: digits === undefined,
           startIndex: index,
           endIndex: index + 1,
         };
@@ -47,6 +57,14 @@ export function findCodeCandidates({
 }
 
 /** Spares most tokens the regular expression. */
-function canStartCandidate(token: string, nextToken: string): boolean {
-  return isNumberToken(token) || isNumberToken(nextToken) || nextToken === '-';
+function canStartCandidate(tokens: string[], index: number): boolean {
+  const previousToken = tokens[index - 1];
+  const nextToken = tokens[index + 1] ?? '';
+  return (
+    isNumberToken(tokens[index] ?? '') ||
+    isNumberToken(nextToken) ||
+    nextToken === '-' ||
+    previousToken === ':' ||
+    previousToken === 'is'
+  );
 }

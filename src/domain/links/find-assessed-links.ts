@@ -28,6 +28,8 @@ export type LinkKind =
 export type AssessedLink = Link & { kind: LinkKind };
 
 const BUSINESS_DOMAINS = new Set(BUSINESSES.flatMap((business) => business.domains));
+/** A digit between letters, as in "k2xvq.com", or two hyphens. */
+const GENERATED_DOMAIN_PATTERN = /^[a-z]{1,3}\d+[a-z]|-.+-/;
 const APK_PATH_PATTERN = /\.apk\b/;
 
 export function findAssessedLinks({ text, lowerCaseText }: TokenizedText): AssessedLink[] {
@@ -84,6 +86,7 @@ function isUnusual({ domain }: Link): boolean {
   return (
     FREE_HOSTING_DOMAINS.has(domain) ||
     ABUSED_TOP_LEVEL_DOMAINS.has(domain.slice(domain.lastIndexOf('.') + 1)) ||
-    (domain.includes('-') && PHISHING_HOSTNAME_WORDS.some((word) => domain.includes(word)))
+    GENERATED_DOMAIN_PATTERN.test(domain) ||
+    PHISHING_HOSTNAME_WORDS.some((word) => domain.includes(word))
   );
 }

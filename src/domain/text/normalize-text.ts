@@ -1,4 +1,5 @@
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+const INDIC_DIGIT_PATTERN = /[\u0966-\u0d6f](?<=\p{Nd})/gu;
 const GREEK_OR_CYRILLIC_PATTERN = /[\u0391-\u04ff]/;
 const WORD_PATTERN = /[A-Za-z\u0391-\u04ff]+/g;
 const LATIN_PATTERN = /[A-Za-z]/;
@@ -11,10 +12,14 @@ const DISGUISE_PATTERN = new RegExp(
   String.raw`[A-Za-z][\u200b-\u200d\u2060\ufeff${HOMOGLYPHS}]{1,4}[A-Za-z]`,
 );
 
-/** Converts styled and look-alike letters to plain ones, and removes invisible characters. */
+/** Converts styled and look-alike letters and Indic digits to ASCII, and removes invisible characters. */
 export function normalizeText(body: string): string {
   // U+0130 is the only character whose lower case is longer, which would shift offsets.
-  const text = body.normalize('NFKC').replace(INVISIBLE_PATTERN, '').replaceAll('\u0130', 'I');
+  const text = body
+    .normalize('NFKC')
+    .replace(INVISIBLE_PATTERN, '')
+    .replaceAll('\u0130', 'I')
+    .replace(INDIC_DIGIT_PATTERN, convertIndicDigit);
   return GREEK_OR_CYRILLIC_PATTERN.test(text)
     ? text.replace(WORD_PATTERN, replaceHomoglyphs)
     : text;
@@ -23,6 +28,11 @@ export function normalizeText(body: string): string {
 /** Detects a look-alike letter or an invisible character inside a Latin word. */
 export function hasDisguisedWord(body: string): boolean {
   return DISGUISE_PATTERN.test(body);
+}
+
+/** Every Indic script has its zero at a code point that ends in hexadecimal 6. */
+function convertIndicDigit(digit: string): string {
+  return String((digit.charCodeAt(0) % 16) - 6);
 }
 
 function replaceHomoglyphs(word: string): string {
