@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 
 import type { ZodType } from 'zod';
@@ -11,7 +10,7 @@ export async function* streamJsonLines<Row>(
   rowSchema: ZodType<Row>,
 ): AsyncGenerator<Row> {
   let lineNumber = 0;
-  for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+  for await (const line of splitLines(input)) {
     lineNumber += 1;
     // trim() also removes a byte order mark.
     const json = line.trim();
@@ -23,6 +22,17 @@ export async function* streamJsonLines<Row>(
 
 export function readJsonLines<Row>(filePath: string, rowSchema: ZodType<Row>): Promise<Row[]> {
   return Array.fromAsync(streamJsonLines(createReadStream(filePath), filePath, rowSchema));
+}
+
+/** node:readline also splits at U+2028 and U+2029, which a JSON string can contain. */
+async function* splitLines(input: Readable): AsyncGenerator<string> {
+  let partialLine = '';
+  for await (const chunk of input.setEncoding('utf8')) {
+    const lines = `${partialLine}${chunk}`.split('\n');
+    partialLine = lines.pop() ?? '';
+    yield* lines;
+  }
+  yield partialLine;
 }
 
 function parseRow<Row>(json: string, location: string, rowSchema: ZodType<Row>): Row {

@@ -14,7 +14,7 @@ export type ClassParameters = { bias: number; weights: Float64Array };
 
 /** Hiding random features spreads the weight over many words, which carries over to new sources. */
 const DROPOUT_PERCENT = 35;
-const EPOCH_COUNT = 10;
+const EPOCH_COUNT = 16;
 const INITIAL_LEARNING_RATE = 4;
 const BIAS_LEARNING_RATE_RATIO = 0.002;
 const WEIGHT_DECAY_PER_EPOCH = 0.015;
@@ -30,7 +30,7 @@ export function fitLogisticRegression(
     weights: new Float64Array(featureCount),
   }));
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
-    const learningRate = INITIAL_LEARNING_RATE * (1 - epoch / EPOCH_COUNT);
+    const learningRate = INITIAL_LEARNING_RATE * (1 - epoch / EPOCH_COUNT) ** 2;
     for (const parameters of classes) {
       parameters.weights = parameters.weights.map(
         (weight) => weight * (1 - learningRate * WEIGHT_DECAY_PER_EPOCH),

@@ -22,10 +22,16 @@ export function findMismatchedBusiness(tokens: string[], links: AssessedLink[]):
       candidate.tokens.every((token, offset) => token === tokens[index + offset]),
     );
     if (brand !== undefined) {
-      return brand.business;
+      return links.every((link) => canBelongTo(brand.business, link)) ? null : brand.business;
     }
   }
   return null;
+}
+
+/** A business owns its name in more countries than the directory lists. */
+function canBelongTo(business: Business, { kind, domain }: AssessedLink): boolean {
+  const name = domain.slice(0, domain.indexOf('.') + 1);
+  return kind === 'trusted' || (kind === 'ordinary' && business.domains.some((ownDomain) => ownDomain.startsWith(name)));
 }
 
 function indexBrands(): Map<string | undefined, Brand[]> {

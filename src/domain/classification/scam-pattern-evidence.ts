@@ -13,11 +13,11 @@ const SCAM_PATTERNS: ScamPattern[] = [
   {
     reason: 'accountThreat',
     allOf: ['threat', 'account'],
-    anyOf: ['link', 'verification', 'identity'],
+    anyOf: ['link', 'verification', 'identity', 'payment'],
   },
   { reason: 'accountThreat', allOf: ['failure', 'account'], anyOf: ['link'] },
   { reason: 'accountThreat', allOf: ['suspicion', 'link'], anyOf: ['account', 'movement'] },
-  { reason: 'legalThreat', allOf: ['penalty', 'payment'], anyOf: WAY_TO_RESPOND },
+  { reason: 'legalThreat', allOf: ['penalty', 'payment'], anyOf: [...WAY_TO_RESPOND, 'currency'] },
   { reason: 'detailsRequest', allOf: ['verification', 'identity'], anyOf: WAY_TO_RESPOND },
   {
     reason: 'familyImpersonation',
@@ -27,8 +27,11 @@ const SCAM_PATTERNS: ScamPattern[] = [
   { reason: 'investmentLure', allOf: ['investment'], anyOf: WAY_TO_RESPOND },
   { reason: 'jobLure', allOf: ['job', 'currency'], anyOf: WAY_TO_RESPOND },
   { reason: 'loanLure', allOf: ['loan'], anyOf: ['link', 'phoneNumber'] },
+  { reason: 'loanLure', allOf: ['loan', 'payment'], anyOf: ['callback'] },
+  { reason: 'prizeLure', allOf: ['prize', 'payment'], anyOf: ['currency'] },
   { reason: 'refundLure', allOf: ['refund'], anyOf: ['link', 'verification'] },
   { reason: 'prizeLure', allOf: ['prize'], anyOf: ['link', 'phoneNumber'] },
+  { reason: 'scamWording', allOf: ['secrecy'], anyOf: ['loyalty', 'investment', 'penalty'] },
   { reason: 'scamWording', allOf: ['adult'], anyOf: ['link', 'phoneNumber'] },
 ];
 const SCAM_PATTERN_SCORES: Scores = { transactions: -1, promotions: -1, spam: 1.5 };

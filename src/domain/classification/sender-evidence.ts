@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
 
 import type { Address } from '../addresses/parse-address';
@@ -59,6 +60,10 @@ const SENDER_EVIDENCE = {
 
 type SenderKind = keyof typeof SENDER_EVIDENCE;
 
+const getCallingPrefix = memoize(
+  (countryCode: CountryCode) => `+${getCountryCallingCode(countryCode)}`,
+);
+
 export function getSenderEvidence(sender: Address, countryCode: CountryCode): Evidence {
   return SENDER_EVIDENCE[getSenderKind(sender, countryCode)];
 }
@@ -67,7 +72,8 @@ function getSenderKind(sender: Address, countryCode: CountryCode): SenderKind {
   if (sender.kind === 'email') {
     return 'email';
   }
-  if (sender.kind === 'phoneNumber') {
+  const isWithheld = sender.senderKey === '';
+  if (sender.kind === 'phoneNumber' || isWithheld) {
     return getPhoneNumberKind(sender.senderKey, countryCode);
   }
   if (isPromotionalHeader(sender)) {
@@ -99,8 +105,7 @@ function getPhoneNumberKind(number: string, countryCode: CountryCode): SenderKin
   if (TOLL_FREE_PATTERN.test(number)) {
     return 'tollFreeNumber';
   }
-  const isForeign =
-    number.startsWith('+') && !number.startsWith(getCountryCallingCode(countryCode), 1);
+  const isForeign = number.startsWith('+') && !number.startsWith(getCallingPrefix(countryCode));
   if (isForeign) {
     return 'foreignNumber';
   }

@@ -12,7 +12,7 @@ export const ONE_TIME_CODE_NOUNS = createWordSet(
 /** Nouns that can also name a coupon, a booking or a permanent secret. */
 export const GENERAL_CODE_NOUNS =
   createWordSet(`code passcode passcodes pin password pwd token mpin tpin passkey verification
-  कोड पासवर्ड पिन কোড குறியீடு కోడ్ ಕೋಡ್ കോഡ് કોડ ਕੋਡ código codigo kode codice kod mã код رمز کوڈ
+  कोड पासवर्ड पिन কোড குறியீடு கடவுச்சொல் পাসওয়ার্ড પાસવર્ડ संकेतशब्द కోడ్ ಕೋಡ್ കോഡ് કોડ ਕੋਡ código codigo kode codice kod mã код رمز کوڈ
   bestätigungscode sicherheitscode`);
 
 /** Before a general noun, these name another kind of code. */
@@ -23,7 +23,7 @@ export const OTHER_CODE_QUALIFIERS =
   agent employee merchant product item scheme scrip course qr bar dress ussd short gate door wifi fi`);
 
 export const AUTHENTICATION_WORDS =
-  createWordSet(`verify verification verifying passcode password pickup locker authenticate
+  createWordSet(`verify verification verifying passcode password pickup locker signup unlock key access expires authenticate
   authentication authorization authorisation login log signin sign signing security secret reset
   activation activate register registration temporary share otp minutes mins verificación acceso सत्यापन लॉगिन`);
 
@@ -38,9 +38,11 @@ export const CONNECTORS = new Set([
   '\n',
 ]);
 
-export const COPULAS = createWordSet('is : - = es é est ist lautet adalah है');
+export const COPULAS = createWordSet('is are : - = es é est ist lautet adalah है');
 
 export const NOUN_PHRASE_STARTS = createWordSet('your ur the one secret');
+
+export const CLAUSE_ENDS = createWordSet('. , ! to for as');
 
 export const ENTRY_VERBS = createWordSet('use enter type key input ingrese');
 
@@ -55,6 +57,10 @@ export const ABBREVIATIONS = createWordSet('rs inr no ltd pvt inc co amt txn ref
 
 export const IDENTIFIER_NOUNS = createWordSet(`ref reference id no order booking ticket case request
   complaint policy card account acct ending helpline sms text ext flight train suite unit`);
+
+export const BOOKING_WORDS =
+  createWordSet(`flight trip booking booked reservation hotel room stay table
+  ticket tickets appointment order payment paid rental $`);
 
 export const ALERT_WORDS = createWordSet(
   'debited credited spent withdrawn changed updated blocked successful successfully beware',

@@ -33,6 +33,7 @@ test.each([
   'Confirm your phone number with 482913',
   'To log in to Acme, use 482913',
   'Acme login: 482913',
+  'Someone is signing in. If it is you, the number is 482913',
   '482913 आपका OTP है',
   'आपका सत्यापन कोड 482913 है',
   'आपका ओटीपी ४८२९१३ है',

@@ -1,16 +1,21 @@
 import type { TokenizedText } from '../text/tokenize-text';
 import {
-  ABBREVIATIONS,
+  getContext,
+  hasCodeNounAfter,
+  isAbbreviationDot,
+  isCodeNoun,
+  isSentenceEnd,
+  MAX_TOKENS_BEFORE_CODE,
+  mentionsAuthentication,
+} from './code-context';
+import {
   ALERT_WORDS,
-  AUTHENTICATION_WORDS,
+  CLAUSE_ENDS,
   CONNECTORS,
   COPULAS,
   ENTRY_VERBS,
-  GENERAL_CODE_NOUNS,
   IDENTIFIER_NOUNS,
   NOUN_PHRASE_STARTS,
-  ONE_TIME_CODE_NOUNS,
-  OTHER_CODE_QUALIFIERS,
   OTHER_NUMBER_PREFIXES,
   OTHER_NUMBER_SUFFIXES,
   PURPOSE_WORDS,
@@ -20,12 +25,10 @@ import { findCodeCandidates, type CodeCandidate } from './find-code-candidates';
 type Phrasing = (tokens: string[], candidate: CodeCandidate) => boolean;
 
 const USUAL_CODE_LENGTH = 6;
-const YEAR_PATTERN = /^(?:19|20)\d\d$/;
+const YEAR_PATTERN = /^(?:19\d|20[0-4])\d$/;
 const MAX_TOKENS_FROM_PURPOSE = 7;
 const MAX_LABEL_DISTANCE = 3;
 const MAX_CONNECTOR_COUNT = 4;
-const MAX_TOKENS_AFTER_CODE = 12;
-const MAX_TOKENS_BEFORE_CODE = 45;
 
 /** The ways to introduce a code, from the most to the least certain. */
 const PHRASINGS: Phrasing[] = [
@@ -35,7 +38,7 @@ const PHRASINGS: Phrasing[] = [
   followsEntryVerb,
   startsCodeSentence,
   followsPurpose,
-  isAloneWithCodeNoun,
+  standsAlone,
 ];
 
 /** Returns the code as the user must type it, without separators. */
@@ -102,11 +105,18 @@ function completesCodeSentence(tokens: string[], { startIndex }: CodeCandidate):
 }
 
 /** "Enter 482913 to sign in" */
-function followsEntryVerb(tokens: string[], { code, startIndex }: CodeCandidate): boolean {
+function followsEntryVerb(
+  tokens: string[],
+  { code, startIndex, endIndex }: CodeCandidate,
+): boolean {
   const verb = tokens[tokens[startIndex - 1] === 'in' ? startIndex - 2 : startIndex - 1];
+  // "Use 1000 points" counts something; a code is followed by a purpose or by nothing.
+  const isWholeObject = endIndex === tokens.length || CLAUSE_ENDS.has(tokens[endIndex]);
   return (
     ENTRY_VERBS.has(verb) &&
-    (code.length === USUAL_CODE_LENGTH || mentionsAuthentication(tokens, startIndex))
+    (isWholeObject ||
+      code.length === USUAL_CODE_LENGTH ||
+      mentionsAuthentication(tokens, startIndex))
   );
 }
 
@@ -131,18 +141,17 @@ function followsPurpose(tokens: string[], candidate: CodeCandidate): boolean {
 }
 
 /** "Never share this code. 482913" */
-function isAloneWithCodeNoun(tokens: string[], candidate: CodeCandidate): boolean {
-  const { startIndex } = candidate;
-  if (!isUnlabelledNumber(tokens, candidate)) {
-    return false;
-  }
+function standsAlone(tokens: string[], candidate: CodeCandidate): boolean {
+  const { startIndex, endIndex } = candidate;
   const context = getContext(tokens, startIndex);
   // Alerts end with warnings such as "Never share your OTP", after numbers that are not codes.
-  const isAlert = context.some((token) => ALERT_WORDS.has(token));
+  if (!isUnlabelledNumber(tokens, candidate) || context.some((token) => ALERT_WORDS.has(token))) {
+    return false;
+  }
+  const isStated = COPULAS.has(tokens[startIndex - 1]) || tokens[endIndex] === 'is';
   return (
-    !isAlert &&
-    context.some((_, index) => isCodeNoun(context, index)) &&
-    mentionsAuthentication(tokens, startIndex)
+    mentionsAuthentication(tokens, startIndex) &&
+    (isStated || context.some((_token, index) => isCodeNoun(context, index)))
   );
 }
 
@@ -154,47 +163,4 @@ function isUnlabelledNumber(
   return (
     !hasLetters && !YEAR_PATTERN.test(code) && !label.some((token) => IDENTIFIER_NOUNS.has(token))
   );
-}
-
-function hasCodeNounAfter(tokens: string[], startIndex: number): boolean {
-  const endIndex = Math.min(tokens.length, startIndex + MAX_TOKENS_AFTER_CODE);
-  for (let index = startIndex; index < endIndex && !isSentenceEnd(tokens, index); index += 1) {
-    if (isCodeNoun(tokens, index)) {
-      return true;
-    }
-  }
-  return false;
-}
-
-function isCodeNoun(tokens: string[], index: number): boolean {
-  if (!GENERAL_CODE_NOUNS.has(tokens[index])) {
-    return ONE_TIME_CODE_NOUNS.has(tokens[index]);
-  }
-  const qualifier = tokens[index - 1];
-  // In India a "PIN code" is usually a postal code.
-  return qualifier === 'pin'
-    ? mentionsAuthentication(tokens, index)
-    : !OTHER_CODE_QUALIFIERS.has(qualifier);
-}
-
-function mentionsAuthentication(tokens: string[], index: number): boolean {
-  return getContext(tokens, index).some(
-    (token) => AUTHENTICATION_WORDS.has(token) || ONE_TIME_CODE_NOUNS.has(token),
-  );
-}
-
-function getContext(tokens: string[], index: number): string[] {
-  return tokens.slice(
-    Math.max(0, index - MAX_TOKENS_BEFORE_CODE),
-    index + 2 * MAX_TOKENS_AFTER_CODE,
-  );
-}
-
-function isSentenceEnd(tokens: string[], index: number): boolean {
-  const isHostnameDot = tokens[index + 1] === 'com' || tokens[index + 1] === 'in';
-  return tokens[index] === '.' && !isAbbreviationDot(tokens, index) && !isHostnameDot;
-}
-
-function isAbbreviationDot(tokens: string[], index: number): boolean {
-  return tokens[index] === '.' && ABBREVIATIONS.has(tokens[index - 1]);
 }

@@ -13,7 +13,7 @@ const DIGITS = String.raw`(?:[A-Z]{1,2}-)?(\d{3}[- ]\d{3}|\d{4}[- ]\d{4}|\d{4,8}
 /** "K7R2QD", "k7m2q9xd", "K7R-2QD", but not a masked number such as "XX4821". */
 const LETTERS_AND_DIGITS = String.raw`(?![Xx]+\d)(?=[A-Za-z-]{0,9}\d)(?=[\d-]{0,9}[A-Za-z])(?:[A-Z\d]{3,4}-[A-Z\d]{3,4}|[A-Z\d]{4,10}|[A-Za-z\d]{6,10})`;
 /** "FGHJK", "QXT-PLM". Other upper-case words are not alone between an introduction and a full stop. */
-const LETTERS = String.raw`(?<=(?:code is|code:|is:) )(?:[A-Z]{5,6}|[A-Z]{3}-[A-Z]{3})(?=[.\n]|$)`;
+const LETTERS = String.raw`(?<=(?:code is|code:|is:|[Kk]ey is) )(?:[A-Z]{5,6}|[A-Z]{3}-[A-Z]{3}|[A-Z]{4} [A-Z]{4})(?=[.\n]|$)`;
 /** These exclude the parts of identifiers, amounts, dates, times and phone numbers. */
 const START_BOUNDARY = String.raw`(?:(?<=\b(?:OTP|is))|(?<!\w|\d[-/.,:]|\d{3} (?=\d{3}\b)))(?!OTP|is\d)`;
 const END_BOUNDARY = String.raw`(?=is\b|(?![\w@]|[-/.,:]\d))`;

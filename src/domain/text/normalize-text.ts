@@ -1,7 +1,8 @@
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 const INDIC_DIGIT_PATTERN = /[\u0966-\u0d6f](?<=\p{Nd})/gu;
 const GREEK_OR_CYRILLIC_PATTERN = /[\u0391-\u04ff]/;
-const WORD_PATTERN = /[A-Za-z\u0391-\u04ff]+/g;
+const WORD_PATTERN = /\S+/g;
+const HOSTNAME_DOT_PATTERN = /\.\p{L}/u;
 const LATIN_PATTERN = /[A-Za-z]/;
 
 /** Cyrillic and Greek letters, and at the same index the Latin letter that each one resembles. */
@@ -36,7 +37,8 @@ function convertIndicDigit(digit: string): string {
 }
 
 function replaceHomoglyphs(word: string): string {
-  return LATIN_PATTERN.test(word)
+  // A hostname keeps its homoglyphs, or an imitation would become the trusted domain.
+  return LATIN_PATTERN.test(word) && !HOSTNAME_DOT_PATTERN.test(word)
     ? word.replace(HOMOGLYPH_PATTERN, (letter) => LATIN_LETTERS.charAt(HOMOGLYPHS.indexOf(letter)))
     : word;
 }

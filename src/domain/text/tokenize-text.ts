@@ -12,6 +12,8 @@ export type TokenizedText = {
   tokens: string[];
 };
 
+const ZERO_CODE = '0'.charCodeAt(0);
+const NINE_CODE = '9'.charCodeAt(0);
 const NON_ASCII_PATTERN = /[\x80-\uffff]/;
 const ASCII_TOKEN_PATTERN = /[a-z]+|\d+(?:[,.]\d+)*|[\n!-~]/g;
 const UNICODE_TOKEN_PATTERN = /[\p{L}\p{M}]+|\d+(?:[,.]\d+)*|\n|\S/gu;
@@ -25,6 +27,6 @@ export function tokenizeText(body: string): TokenizedText {
 }
 
 export function isNumberToken(token: string): boolean {
-  // ':' is the character after '9'.
-  return token >= '0' && token < ':';
+  const characterCode = token.charCodeAt(0);
+  return characterCode >= ZERO_CODE && characterCode <= NINE_CODE;
 }

@@ -1,0 +1,30 @@
+import { analyzeMessage } from '../../src/domain/analysis/analyze-message';
+import { createAnalysisInput } from '../create-analysis-input';
+import { HOLDOUT_DIRECTORY, readSources } from '../labelled-messages';
+import { measureRate, METRICS } from './sorting-metrics';
+
+let outcomes;
+
+beforeAll(async () => {
+  const sources = await readSources(HOLDOUT_DIRECTORY);
+  outcomes = sources
+    .flatMap((source) => source.messages)
+    .map((message) => ({ message, prediction: analyzeMessage(createAnalysisInput(message)) }));
+});
+
+test.each([
+  ['scamRecall', 0.93],
+  ['transactionRecall', 0.97],
+  ['promotionRecall', 0.93],
+  ['codeAccuracy', 0.98],
+])('%s on the holdout set is at least %d', (metricName, target) => {
+  expect(measureRate(METRICS[metricName], outcomes)).toBeGreaterThanOrEqual(target);
+});
+
+test.each([
+  ['personalInSpam', 0.0005],
+  ['transactionsInSpam', 0.004],
+  ['falseCodes', 0.01],
+])('%s on the holdout set is under %d', (metricName, target) => {
+  expect(measureRate(METRICS[metricName], outcomes)).toBeLessThan(target);
+});

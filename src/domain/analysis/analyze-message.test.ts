@@ -1,0 +1,198 @@
+import { parseAddress } from '../addresses/parse-address';
+import { analyzeMessage } from './analyze-message';
+
+const US_NUMBER = '+12025550147';
+const INDIAN_NUMBER = '+919812345670';
+const DEBIT_BODY = 'Your A/c XX4410 is debited INR 1,250.00 at FreshMart. Avl bal INR 8,000.00';
+const OFFER_BODY = 'Sale! Rs 500 off on all shoes this weekend. Shop now';
+const PARCEL_SCAM_BODY =
+  'USPS: Your parcel is on hold. Pay the $1.95 redelivery fee within 12 hours at usps-redeliver.example/pay or it will be returned.';
+
+function analyzeBody(sender, body, overrides = {}) {
+  return analyzeMessage({
+    sender: parseAddress(sender, 'US'),
+    body,
+    dateMs: Date.UTC(2026, 2, 10),
+    countryCode: sender.startsWith('+91') ? 'IN' : 'US',
+    isMovedToTransactions: false,
+    ...overrides,
+  });
+}
+
+describe('category', () => {
+  test.each([
+    ['transactions', 'VM-HDFCBK', 'Your A/c debited INR 1,250.00 at FreshMart'],
+    [
+      'transactions',
+      'VM-HDFCBK-S',
+      'Your home loan application 88120 for Rs 25,00,000 is approved',
+    ],
+    [
+      'transactions',
+      '+18335550142',
+      'Reminder: your dental appointment is on Tue at 3 PM. Reply C to confirm',
+    ],
+    ['promotions', 'VM-SHOEZZ', OFFER_BODY],
+    [
+      'promotions',
+      'VM-HDFCBK-P',
+      'Get a pre-approved loan of Rs 5,00,000 in minutes. Apply now. T&C',
+    ],
+    ['spam', US_NUMBER, PARCEL_SCAM_BODY],
+    [
+      'spam',
+      INDIAN_NUMBER,
+      'Congratulations! You won a lottery prize of Rs 25 lakh. Call 9000012345 to claim',
+    ],
+    [
+      'spam',
+      'VM-HDFCBK',
+      'Your HDFC account is blocked. Update your KYC immediately at http://hdfc-kyc.top/a',
+    ],
+    [
+      'unknown',
+      US_NUMBER,
+      'Hi Sam, the team loved meeting you and we would like to make you an offer. Free at 3?',
+    ],
+    ['unknown', US_NUMBER, 'this is the place I meant, looks good? https://trattorialuna.com/menu'],
+    ['unknown', US_NUMBER, 'Urgent!!'],
+    ['unknown', US_NUMBER, ''],
+    ['unknown', '', 'Guess who'],
+  ])('is %s from %s for %j', (expected, sender, body) => {
+    expect(analyzeBody(sender, body).category).toBe(expected);
+  });
+});
+
+describe('transaction', () => {
+  test.each([
+    'VM-HDFCBK-S',
+    'JD-ZZCOOP',
+    'HDFCBK',
+    'Chase',
+    'Some Credit Union',
+    '55123',
+    '+18005550142',
+    US_NUMBER,
+  ])('is read from an alert sent by %s', (sender) => {
+    expect(analyzeBody(sender, DEBIT_BODY).transaction).toMatchObject({
+      type: 'debit',
+      amountMinor: 125_000,
+    });
+  });
+
+  test('is read from an alert that carries an advertisement', () => {
+    const body = `${DEBIT_BODY}. Get flat 20% off and exclusive festive offers with our credit card. Apply now! T&C`;
+
+    expect(analyzeBody('JD-ZZCOOP', body).transaction).toMatchObject({ amountMinor: 125_000 });
+  });
+
+  test.each([
+    ['a person', US_NUMBER, 'I paid $40 at the store, you can get the next one'],
+    [
+      'an offer',
+      'VM-SHOEZZ-P',
+      'Rs 200 credited to your wallet! Shop now and get flat 40% off. T&C',
+    ],
+    [
+      'a fake alert from an Indian mobile',
+      INDIAN_NUMBER,
+      'Rs 25,000.00 credited to a/c XX9082 by VPA ravi@ybl (UPI Ref No 503412345678)',
+    ],
+    [
+      'a phishing alert',
+      US_NUMBER,
+      'Chase: $940.00 was debited from your account 4410. Not you? Cancel at chase-secure.top/a',
+    ],
+  ])('is null for %s', (_name, sender, body) => {
+    expect(analyzeBody(sender, body).transaction).toBeNull();
+  });
+
+  test('is read from any sender that the user moved to Transactions', () => {
+    const analysis = analyzeBody(INDIAN_NUMBER, DEBIT_BODY, { isMovedToTransactions: true });
+
+    expect(analysis.transaction).toMatchObject({ amountMinor: 125_000 });
+  });
+
+  test.each([
+    ['VM-ZZCOOP', 'INR'],
+    ['55123', 'USD'],
+  ])('from %s defaults to %s', (sender, expectedCurrency) => {
+    const analysis = analyzeBody(
+      sender,
+      'A/C X4410 debited by 120.00 trf to RAJU STORES Refno 507112345678',
+    );
+
+    expect(analysis.transaction?.currency).toBe(expectedCurrency);
+  });
+});
+
+describe('oneTimeCode', () => {
+  test.each(['VM-ZZCOOP', '55123', US_NUMBER, '+447700900123'])('is read from %s', (sender) => {
+    expect(analyzeBody(sender, 'Your verification code is 482913').oneTimeCode).toBe('482913');
+  });
+
+  test('is null in a personal message', () => {
+    expect(analyzeBody(US_NUMBER, 'hey the code is 4471, just come on up').oneTimeCode).toBeNull();
+  });
+});
+
+describe('reasons', () => {
+  test.each([
+    ['urgentPaymentLink', US_NUMBER, PARCEL_SCAM_BODY],
+    ['brandLinkMismatch', US_NUMBER, PARCEL_SCAM_BODY],
+    ['foreignSender', '+639171234567', PARCEL_SCAM_BODY],
+    ['emailSender', 'notice@mailer.example', PARCEL_SCAM_BODY],
+    ['disguisedText', US_NUMBER, PARCEL_SCAM_BODY.replace('parcel', 'p\u0430rcel')],
+    ['knownSender', 'VM-HDFCBK', DEBIT_BODY],
+    ['paymentWording', 'VM-HDFCBK', DEBIT_BODY],
+    ['promotionalSender', 'VM-SHOEZZ-P', OFFER_BODY],
+    ['personalWording', US_NUMBER, 'see you at six'],
+  ])('include %s', (expectedReason, sender, body) => {
+    expect(analyzeBody(sender, body).reasons).toContain(expectedReason);
+  });
+
+  test('omit evidence against the category', () => {
+    const analysis = analyzeBody('VM-HDFCBK', `${DEBIT_BODY}. Details: bit.ly/3xKq9`);
+
+    expect(analysis.reasons).toEqual(['paymentWording', 'knownSender']);
+  });
+});
+
+describe('running time', () => {
+  function measureMinDurationMs(body) {
+    const durationsMs = Array.from({ length: 15 }, () => {
+      const startMs = performance.now();
+      analyzeBody('VM-ZZCOOP', body, { isMovedToTransactions: true });
+      return performance.now() - startMs;
+    });
+    return Math.min(...durationsMs);
+  }
+
+  test.each([
+    'a',
+    '1',
+    'a.',
+    '1.',
+    '1,',
+    'a-',
+    '.1',
+    '-.a',
+    'a.com ',
+    'http://',
+    'a.b@',
+    'otp 1234 ',
+    'code A1B2 ',
+    '1234 verify. ',
+    'hdfc bit.ly/a ',
+    'p\u0430',
+    'a\u200b',
+    '😀',
+    'Rs 1 debited at ',
+  ])('is linear for a body that repeats %j', (unit) => {
+    const longDurationMs = measureMinDurationMs(''.padEnd(10_000, unit));
+    const shortDurationMs = measureMinDurationMs(''.padEnd(500, unit));
+
+    // Linear time gives a ratio of 20, and quadratic time 400.
+    expect(longDurationMs / shortDurationMs).toBeLessThan(120);
+  });
+});

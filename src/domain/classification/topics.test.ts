@@ -1,0 +1,19 @@
+import { parseWordingModel } from './linear-model';
+import { listTopicWords, TOPICS } from './topics';
+import { countFeatures } from './wording-features';
+import serializedModel from './wording-model.json';
+
+const model = parseWordingModel(serializedModel);
+const topicWords = TOPICS.flatMap(listTopicWords);
+
+test('no word has two topics', () => {
+  expect(topicWords.filter((word, index) => topicWords.indexOf(word) !== index)).toEqual([]);
+});
+
+test('the shipped model was trained with every topic word', () => {
+  expect(topicWords.filter((word) => !model.vocabulary.has(word))).toEqual([]);
+});
+
+test('the shipped model has one weight per feature', () => {
+  expect(model.weights.spam).toHaveLength(countFeatures(model.vocabulary));
+});
