@@ -14,7 +14,7 @@ export type ClassParameters = { bias: number; weights: Float64Array };
 
 /** Hiding random features spreads the weight over many words, which carries over to new sources. */
 const DROPOUT_PERCENT = 35;
-const EPOCH_COUNT = 16;
+const EPOCH_COUNT = 12;
 const INITIAL_LEARNING_RATE = 4;
 const BIAS_LEARNING_RATE_RATIO = 0.002;
 const WEIGHT_DECAY_PER_EPOCH = 0.015;

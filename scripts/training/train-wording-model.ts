@@ -30,6 +30,8 @@ const MAX_REPORTED_TRANSACTIONS_MARGIN = 1;
 const PROJECT_MESSAGE_IMPORTANCE = 3;
 /** One campaign is reported many times, with small edits. */
 const USER_REPORTED_MESSAGE_IMPORTANCE = 0.5;
+/** The chat corpora predate link sharing, so any link would otherwise look like a scam. */
+const ADDED_CHAT_LINK_PERCENT = 1;
 const MIN_MESSAGES_PER_WORD = 3;
 const MAX_SIGNED_BYTE = 127;
 
@@ -51,11 +53,11 @@ export function isTrainingSource(source: Source): boolean {
 export function trainWordingModel(sources: Source[]): SerializedWordingModel {
   const getRandomInteger = createRandom();
   const messages = sources.filter(isTrainingSource).flatMap((source) =>
-    source.messages.map(({ body, label }) => ({
-      source,
-      label,
-      words: listWords(replacePlaceholders(body, getRandomInteger)),
-    })),
+    source.messages.map(({ body, label }) => {
+      const words = listWords(replacePlaceholders(body, getRandomInteger));
+      const addsLink = label === 'personal' && getRandomInteger(100) < ADDED_CHAT_LINK_PERCENT;
+      return { source, label, words: addsLink ? [...words, '<link>'] : words };
+    }),
   );
   return fitWordingModel(removeMisreportedMessages(messages));
 }

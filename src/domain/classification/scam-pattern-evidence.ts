@@ -34,7 +34,7 @@ const SCAM_PATTERNS: ScamPattern[] = [
   { reason: 'scamWording', allOf: ['secrecy'], anyOf: ['loyalty', 'investment', 'penalty'] },
   { reason: 'scamWording', allOf: ['adult'], anyOf: ['link', 'phoneNumber'] },
 ];
-const SCAM_PATTERN_SCORES: Scores = { transactions: -1, promotions: -1, spam: 1.5 };
+const SCAM_PATTERN_SCORES: Scores = { transactions: 0, promotions: -0.5, spam: 2.5 };
 
 export function getScamPatternEvidence(topics: Topic[]): Evidence {
   const isPresent = (topic: Topic): boolean => topics.includes(topic);

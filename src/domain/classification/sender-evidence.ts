@@ -42,18 +42,18 @@ const SENDER_EVIDENCE = {
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   tollFreeNumber: {
-    scores: { transactions: 6, promotions: 6, spam: 0.5 },
+    scores: { transactions: 6.5, promotions: 6.5, spam: 0.5 },
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   localNumber: NO_EVIDENCE,
   // Indian businesses must send from a registered header; US businesses also use ordinary numbers.
   indianMobileNumber: { scores: { transactions: -8, promotions: -1, spam: 0 }, reasons: {} },
   foreignNumber: {
-    scores: { transactions: -2, promotions: -2, spam: 2 },
+    scores: { transactions: -1, promotions: -1, spam: 3 },
     reasons: { spam: ['foreignSender'] },
   },
   email: {
-    scores: { transactions: -2, promotions: -2, spam: 3 },
+    scores: { transactions: -1, promotions: -1, spam: 4.5 },
     reasons: { spam: ['emailSender'] },
   },
 } satisfies Record<string, Evidence>;

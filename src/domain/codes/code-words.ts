@@ -65,3 +65,5 @@ export const BOOKING_WORDS =
 export const ALERT_WORDS = createWordSet(
   'debited credited spent withdrawn changed updated blocked successful successfully beware',
 );
+
+export const OFFER_WORDS = createWordSet('% off offer sale presale discount cashback coupon bonus');

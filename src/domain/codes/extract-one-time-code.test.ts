@@ -53,7 +53,7 @@ test.each([
   ['0042', '0042'],
   ['K7R2QD', 'K7R2QD'],
   ['k7m2q9xd', 'k7m2q9xd'],
-  ['K7R-2QD', 'K7R2QD'],
+  ['K7R-2QD', 'K7R-2QD'],
   ['FGHJK', 'FGHJK'],
 ])('reads %j as %j', (written, expected) => {
   expect(extractCode(`Your verification code is ${written}.`)).toBe(expected);
@@ -81,6 +81,7 @@ test.each([
   'Your password was changed on 12 March 2026',
   'Use promo code 4821 for 20% off',
   'Use code SAVE20 at checkout',
+  'Sign up with code SAVE20 for 20% off',
   'Your flight confirmation code is K7R2QD',
   'We now deliver to PIN code 560034',
   'Payment failed with error code 5003',

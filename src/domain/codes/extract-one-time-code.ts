@@ -16,6 +16,7 @@ import {
   ENTRY_VERBS,
   IDENTIFIER_NOUNS,
   NOUN_PHRASE_STARTS,
+  OFFER_WORDS,
   OTHER_NUMBER_PREFIXES,
   OTHER_NUMBER_SUFFIXES,
   PURPOSE_WORDS,
@@ -41,7 +42,7 @@ const PHRASINGS: Phrasing[] = [
   standsAlone,
 ];
 
-/** Returns the code as the user must type it, without separators. */
+/** Returns the code as the user must type it. Digits lose the separators that group them. */
 export function extractOneTimeCode(text: TokenizedText): string | null {
   const { tokens } = text;
   const candidates = findCodeCandidates(text).filter((candidate) => canBeCode(tokens, candidate));
@@ -59,8 +60,11 @@ function canBeCode(tokens: string[], { startIndex, endIndex, hasLetters }: CodeC
   const isOtherNumber =
     (OTHER_NUMBER_PREFIXES.has(tokens[prefixIndex]) && !introducesCode(tokens, prefixIndex)) ||
     OTHER_NUMBER_SUFFIXES.has(tokens[endIndex]);
-  // Coupons and booking references also mix letters and digits.
-  return !isOtherNumber && (!hasLetters || mentionsAuthentication(tokens, startIndex));
+  return !isOtherNumber && !(hasLetters && canBeCouponOrReference(tokens, startIndex));
+}
+
+function canBeCouponOrReference(tokens: string[], index: number): boolean {
+  return !mentionsAuthentication(tokens, index) || getContext(tokens, index).some((token) => OFFER_WORDS.has(token));
 }
 
 /** "OTP no. 4821", "type in 4821", "*4821*" */

@@ -43,7 +43,7 @@ export function findCodeCandidates({
       if (match !== null) {
         const digits = match[1];
         candidate = {
-          code: (digits ?? match[0]).replace(/[- ]/g, ''),
+          code: digits?.replace(/\D/g, '') ?? match[0].replace(' ', ''),
           hasLetters: digits === undefined,
           startIndex: index,
           endIndex: index + 1,

@@ -29,7 +29,7 @@ export type AssessedLink = Link & { kind: LinkKind };
 
 const BUSINESS_DOMAINS = new Set(BUSINESSES.flatMap((business) => business.domains));
 /** A digit between letters, as in "k2xvq.com", or two hyphens. */
-const GENERATED_DOMAIN_PATTERN = /^[a-z]{1,3}\d+[a-z]|-.+-/;
+const GENERATED_DOMAIN_PATTERN = /^[a-z]{1,2}\d+[a-z]|-.+-/;
 const APK_PATH_PATTERN = /\.apk\b/;
 
 export function findAssessedLinks({ text, lowerCaseText }: TokenizedText): AssessedLink[] {
