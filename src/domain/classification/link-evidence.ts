@@ -1,5 +1,5 @@
 import type { AssessedLink, LinkKind } from '../links/find-assessed-links';
-import { NO_EVIDENCE, type Evidence } from './evidence';
+import { NO_EVIDENCE, type Evidence, type Scores } from './evidence';
 import { findMismatchedBusiness } from './find-impersonated-business';
 import type { Reason } from './reason';
 
@@ -15,8 +15,9 @@ const LINK_RISKS: LinkRisk[] = [
   { kind: 'shortened', spamScore: 1, reasons: ['shortenedLink'] },
   { kind: 'ordinary', spamScore: 0.5, reasons: [] },
 ];
-const BRAND_MISMATCH_BUSINESS_SCORE = -2.5;
-const UNTRUSTED_LINK_BUSINESS_SCORE = -0.5;
+const UNTRUSTED_LINK_SCORES: Scores = { transactions: 0, promotions: -1, spam: 0.5 };
+/** A mismatch is evidence against the named business, not against a person who mentions it. */
+const BRAND_MISMATCH_SCORES: Scores = { transactions: -2, promotions: -2.5, spam: 0.5 };
 const TRUSTED_LINK_EVIDENCE: Evidence = {
   scores: { transactions: 0, promotions: 0, spam: -2.5 },
   reasons: {},
@@ -30,15 +31,10 @@ export function getLinkEvidence(tokens: string[], links: AssessedLink[]): Eviden
   if (risk === undefined) {
     return TRUSTED_LINK_EVIDENCE;
   }
-  // A mismatch is evidence against the named business, not against a person who mentions it.
   const hasMismatch = findMismatchedBusiness(tokens, links) !== null;
-  const businessScore = hasMismatch ? BRAND_MISMATCH_BUSINESS_SCORE : UNTRUSTED_LINK_BUSINESS_SCORE;
+  const { transactions, promotions, spam } = hasMismatch ? BRAND_MISMATCH_SCORES : UNTRUSTED_LINK_SCORES;
   return {
-    scores: {
-      transactions: businessScore,
-      promotions: businessScore,
-      spam: risk.spamScore,
-    },
+    scores: { transactions, promotions, spam: spam + risk.spamScore },
     reasons: { spam: hasMismatch ? ['brandLinkMismatch', ...risk.reasons] : risk.reasons },
   };
 }
