@@ -53,7 +53,8 @@ export const METRICS = {
     title: 'One-time codes read exactly (target: 98% or more)',
     appliesTo: ({ oneTimeCode }) => typeof oneTimeCode === 'string',
     // Some sources label "482-913" as written, and others as the digits that the user types.
-    isCounted: ({ message, prediction }) => prediction.oneTimeCode === message.oneTimeCode?.replace(/^(\d+)[- ](\d+)$/, '$1$2'),
+    isCounted: ({ message, prediction }) =>
+      prediction.oneTimeCode === message.oneTimeCode?.replace(/^(\d+)[- ](\d+)$/, '$1$2'),
   },
   falseCodes: {
     title: 'Other messages given a code (target: under 1%)',

@@ -53,7 +53,7 @@ export function assessMessage(
     text.text !== body && hasDisguisedWord(body) ? DISGUISED_TEXT_EVIDENCE : NO_EVIDENCE,
     CONTACT_POINT_TOPICS.some(isPresent) ? CONTACT_POINT_EVIDENCE : NO_EVIDENCE,
     oneTimeCode === null ? NO_EVIDENCE : ONE_TIME_CODE_EVIDENCE,
-  ];
+  ].filter((item) => item !== NO_EVIDENCE);
   const scores = evidence.reduce(
     (total, item) => addScores(total, item.scores),
     scoreWording(model, indexes),

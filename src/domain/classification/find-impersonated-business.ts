@@ -31,7 +31,10 @@ export function findMismatchedBusiness(tokens: string[], links: AssessedLink[]):
 /** A business owns its name in more countries than the directory lists. */
 function canBelongTo(business: Business, { kind, domain }: AssessedLink): boolean {
   const name = domain.slice(0, domain.indexOf('.') + 1);
-  return kind === 'trusted' || (kind === 'ordinary' && business.domains.some((ownDomain) => ownDomain.startsWith(name)));
+  return (
+    kind === 'trusted' ||
+    (kind === 'ordinary' && business.domains.some((ownDomain) => ownDomain.startsWith(name)))
+  );
 }
 
 function indexBrands(): Map<string | undefined, Brand[]> {

@@ -32,7 +32,9 @@ export function getLinkEvidence(tokens: string[], links: AssessedLink[]): Eviden
     return TRUSTED_LINK_EVIDENCE;
   }
   const hasMismatch = findMismatchedBusiness(tokens, links) !== null;
-  const { transactions, promotions, spam } = hasMismatch ? BRAND_MISMATCH_SCORES : UNTRUSTED_LINK_SCORES;
+  const { transactions, promotions, spam } = hasMismatch
+    ? BRAND_MISMATCH_SCORES
+    : UNTRUSTED_LINK_SCORES;
   return {
     scores: { transactions, promotions, spam: spam + risk.spamScore },
     reasons: { spam: hasMismatch ? ['brandLinkMismatch', ...risk.reasons] : risk.reasons },

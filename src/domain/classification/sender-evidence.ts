@@ -14,23 +14,23 @@ const NUMERIC_HEADER_PATTERN = /^\d+$/;
  */
 const SENDER_EVIDENCE = {
   knownBusiness: {
-    scores: { transactions: 12, promotions: 12, spam: 3 },
+    scores: { transactions: 12, promotions: 12, spam: 1.5 },
     reasons: { transactions: ['knownSender'], promotions: ['knownSender'] },
   },
   governmentHeader: {
-    scores: { transactions: 14, promotions: 9, spam: 3 },
+    scores: { transactions: 14, promotions: 9, spam: 1 },
     reasons: { transactions: ['governmentSender'] },
   },
   serviceHeader: {
-    scores: { transactions: 12, promotions: 11.5, spam: 3 },
+    scores: { transactions: 12, promotions: 11.5, spam: 0.5 },
     reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
   },
   promotionalHeader: {
-    scores: { transactions: 9, promotions: 14, spam: 5 },
+    scores: { transactions: 9, promotions: 14, spam: 4 },
     reasons: { transactions: ['registeredSender'], promotions: ['promotionalSender'] },
   },
   registeredHeader: {
-    scores: { transactions: 12, promotions: 12, spam: 4 },
+    scores: { transactions: 12, promotions: 12, spam: 3 },
     reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
   },
   senderName: {
@@ -38,7 +38,7 @@ const SENDER_EVIDENCE = {
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   shortCode: {
-    scores: { transactions: 9, promotions: 9, spam: 1.5 },
+    scores: { transactions: 9, promotions: 9, spam: 0 },
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   tollFreeNumber: {

@@ -46,6 +46,9 @@ const PHRASINGS: Phrasing[] = [
 export function extractOneTimeCode(text: TokenizedText): string | null {
   const { tokens } = text;
   const candidates = findCodeCandidates(text).filter((candidate) => canBeCode(tokens, candidate));
+  if (candidates.length === 0) {
+    return null;
+  }
   for (const phrasing of PHRASINGS) {
     const match = candidates.find((candidate) => phrasing(tokens, candidate));
     if (match !== undefined) {
@@ -64,7 +67,10 @@ function canBeCode(tokens: string[], { startIndex, endIndex, hasLetters }: CodeC
 }
 
 function canBeCouponOrReference(tokens: string[], index: number): boolean {
-  return !mentionsAuthentication(tokens, index) || getContext(tokens, index).some((token) => OFFER_WORDS.has(token));
+  return (
+    !mentionsAuthentication(tokens, index) ||
+    getContext(tokens, index).some((token) => OFFER_WORDS.has(token))
+  );
 }
 
 /** "OTP no. 4821", "type in 4821", "*4821*" */

@@ -43,7 +43,9 @@ export const POPULAR_DOMAINS = new Set(
     partiful.com calendly.com opentable.com resy.com nytimes.com cnn.com bbc.com bbc.co.uk espn.com
     npr.org theguardian.com washingtonpost.com ndtv.com thehindu.com indiatimes.com cricbuzz.com
     espncricinfo.com allrecipes.com alltrails.com strava.com splitwise.com signupgenius.com
-    gofundme.com squareup.com toasttab.com stripe.com docusign.net imgur.com twitch.tv vimeo.com`),
+    gofundme.com clover.com rentcafe.com appfolio.com getjobber.com housecallpro.com vagaro.com
+    mindbodyonline.com zocdoc.com healow.com doxy.me nixle.us remind.com parentsquare.com
+    squareup.com toasttab.com stripe.com docusign.net imgur.com twitch.tv vimeo.com`),
 );
 
 export const POPULAR_HOSTNAMES = new Set(splitWords('maps.app.goo.gl photos.app.goo.gl'));
