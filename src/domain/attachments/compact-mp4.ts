@@ -8,6 +8,8 @@ const TYPE_OFFSET = 4;
 /** A chunk offset table starts with a version, flags and an entry count. */
 const OFFSET_TABLE_HEADER_SIZE = 8;
 const PADDING_TYPES = ['free', 'skip'];
+/** Bounds the work for each chunk offset in a malformed file. */
+const MAX_PADDING_BOX_COUNT = 16;
 const METADATA_TYPES = ['meta', 'udta', 'uuid'];
 const FREE_TYPE_BYTES = [0x66, 0x72, 0x65, 0x65];
 
@@ -16,7 +18,7 @@ const FREE_TYPE_BYTES = [0x66, 0x72, 0x65, 0x65];
  * metadata boxes, which hold the location. Other formats, and fragmented MP4, keep their layout.
  */
 export function compactMp4(sourceBytes: Uint8Array): Uint8Array {
-  const bytes = sourceBytes.slice();
+  const bytes = new Uint8Array(sourceBytes);
   const view = new DataView(bytes.buffer);
   const boxes = listBoxes(view, 0, bytes.length);
   const movies = boxes.filter(({ type }) => type === 'moov');
@@ -33,7 +35,9 @@ export function compactMp4(sourceBytes: Uint8Array): Uint8Array {
     return bytes;
   }
 
-  const paddingBoxes = boxes.filter(({ type }) => PADDING_TYPES.includes(type));
+  const paddingBoxes = boxes
+    .filter(({ type }) => PADDING_TYPES.includes(type))
+    .slice(0, MAX_PADDING_BOX_COUNT);
   const mediaInfoBoxes = listChildren(view, listChildren(view, tracks, ['mdia']), ['minf']);
   const sampleTables = listChildren(view, mediaInfoBoxes, ['stbl']);
   for (const offsetTable of listChildren(view, sampleTables, ['stco', 'co64'])) {
