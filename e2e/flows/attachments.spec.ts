@@ -1,6 +1,6 @@
 import type { AppDriver } from '../support/app-driver';
 import {
-  attachFile,
+  attachFromGallery,
   chooseFile,
   createNoisePhoto,
   openSampleThread,
@@ -52,7 +52,7 @@ test('check 11: scans a real image into the composer while offline', async ({ co
 
 test('compresses a large photo to the limit', async ({ app, page }) => {
   await setMmsLimit(app, 300 * 1024);
-  await attachFile(page, 'Gallery', await createNoisePhoto(page, 2000));
+  await attachFromGallery(page, await createNoisePhoto(page, 2000));
 
   await clickButton(page, 'Send');
 
@@ -62,7 +62,7 @@ test('compresses a large photo to the limit', async ({ app, page }) => {
 test('removes Exif data from a photo that already fits', async ({ app, page }) => {
   const photo = await createNoisePhoto(page, 80);
   const buffer = insertExifSegment(photo.buffer, 'GPSLatitude');
-  await attachFile(page, 'File', { ...photo, buffer });
+  await attachFromGallery(page, { ...photo, buffer });
 
   await clickButton(page, 'Send');
 
@@ -91,6 +91,7 @@ test('records and sends a voice message', async ({ app, page }) => {
 
 test('plays a voice message from a tapped position to its end', async ({ page }) => {
   const slider = page.getByRole('slider');
+  await expect(page.getByText('0:12')).toBeVisible();
   await slider.click({ position: { x: 108, y: 24 } });
   await expect(slider).toHaveAttribute('aria-valuetext', '0:10');
 
@@ -124,7 +125,7 @@ test('checks in with another contact and a location', async ({ page }) => {
 });
 
 test('the attach sheet and the previews pass the accessibility audit', async ({ page }) => {
-  await attachFile(page, 'Gallery', TEXT_IMAGE_PATH);
+  await attachFromGallery(page, TEXT_IMAGE_PATH);
   await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
   await clickButton(page, 'Attach');
 

@@ -1,6 +1,6 @@
 import type { AppDriver } from '../support/app-driver';
 import {
-  attachFile,
+  attachFromGallery,
   chooseFile,
   openSampleThread,
   selectSource,
@@ -36,6 +36,17 @@ function receiveFiles(app: AppDriver, from: string, body: string, files: string[
   );
 }
 
+function deleteStoredFile(app: AppDriver, contentType: string) {
+  return app.runOnPhone(async ({ database, files }, type) => {
+    const { uri } = await database
+      .selectFrom('attachments')
+      .select('uri')
+      .where('contentType', '=', type)
+      .executeTakeFirstOrThrow();
+    await files.deleteEntry(uri);
+  }, contentType);
+}
+
 function updateMedia(app: AppDriver, changes: object) {
   return app.runOnPhone(({ media }, values) => void Object.assign(media, values), changes);
 }
@@ -43,6 +54,7 @@ function updateMedia(app: AppDriver, changes: object) {
 test('received attachments', async ({ app, page }) => {
   await app.open();
   await openSampleThread(app);
+  await expect(page.getByText('0:12')).toBeVisible();
   await page.getByRole('slider').click({ position: { x: 48, y: 24 } });
   await app.captureScreenshots('attachments-thread');
   await clickButton(page, 'Photo');
@@ -55,20 +67,13 @@ test('received attachments', async ({ app, page }) => {
     ['application/pdf', 'Skandagiri trek permit, January 2027.pdf', ' '.repeat(84_000)],
   ]);
   await expect(page.getByText('Tenzin Dorje')).toBeVisible();
-  await app.runOnPhone(async ({ appActivity, database, files }) => {
-    const rows = await database.selectFrom('attachments').selectAll().execute();
-    await files.deleteEntry(rows.find(({ contentType }) => contentType === 'audio/wav').uri);
-    appActivity.setActive(true);
-  });
+  await deleteStoredFile(app, 'video/mp4');
+  await app.runOnPhone(({ appActivity }) => appActivity.setActive(true));
   await expect(page.getByText('No longer on this phone')).toBeVisible();
   await app.captureScreenshots('attachments-cards');
   await clickButton(page, /Tenzin Dorje/);
   await app.captureScreenshots('attachments-contact-sheet');
   await page.keyboard.press('Escape');
-  await clickButton(page, 'Video');
-  await expect(page.getByText('Can’t show this here')).toBeVisible();
-  await app.captureScreenshots('attachments-viewer-error');
-  await clickButton(page, 'Close');
 
   const scamBody = 'USPS: Your parcel is held. Pay the $2.10 fee now at usps-fees.example/pay';
   await receiveFiles(app, '+12025550188', scamBody, [['image/jpeg', 'label.jpg', 'x']]);
@@ -103,7 +108,7 @@ test('attaching and sending', async ({ app, page }) => {
   await app.captureScreenshots('attach-camera-recording');
   await clickButton(page, 'Stop recording');
 
-  await setMmsLimit(app, 20 * 1024);
+  await setMmsLimit(app, 8 * 1024);
   await clickButton(page, 'Send');
   await expect(page.getByText('Too large to send')).toBeVisible();
   await app.captureScreenshots('attach-too-large');
@@ -118,6 +123,10 @@ test('attaching and sending', async ({ app, page }) => {
   await clickButton(page, 'Video');
   await app.captureScreenshots('attachments-video');
   await clickButton(page, 'Close');
+  await deleteStoredFile(app, 'video/webm');
+  await clickButton(page, 'Video');
+  await expect(page.getByText('Can’t show this here')).toBeVisible();
+  await app.captureScreenshots('attachments-viewer-error');
 });
 
 test('camera failure and compression progress', async ({ app, page }) => {
@@ -129,13 +138,13 @@ test('camera failure and compression progress', async ({ app, page }) => {
   await app.captureScreenshots('attach-camera-error');
   await clickButton(page, 'Close');
 
-  await attachFile(page, 'Gallery', { ...PDF_FILE, name: 'damaged.jpg', mimeType: 'image/jpeg' });
+  await attachFromGallery(page, { ...PDF_FILE, name: 'damaged.jpg', mimeType: 'image/jpeg' });
   await clickButton(page, 'Send');
   await expect(page.getByText('It may be damaged')).toBeVisible();
   await app.captureScreenshots('attach-encoding-error');
   await clickButton(page, 'Remove Photo');
 
-  await attachFile(page, 'Gallery', [TEXT_IMAGE_PATH, TEXT_IMAGE_PATH]);
+  await attachFromGallery(page, [TEXT_IMAGE_PATH, TEXT_IMAGE_PATH]);
   await app.runOnPhone(({ mediaEncoder }) => {
     const { encodeImage } = mediaEncoder;
     let callCount = 0;
@@ -182,7 +191,16 @@ for (const fontScale of [1, 2]) {
     await page.setViewportSize({ width: 360, height: 740 });
     await app.open({ fontScale });
     await openSampleThread(app);
-    await attachFile(page, 'File', PDF_FILE);
+    await app.runOnPhone(
+      ({ documents }, fileName) =>
+        documents.setNextDocument({
+          fileName,
+          contentType: 'application/pdf',
+          bytes: new Uint8Array(9000),
+        }),
+      PDF_FILE.name,
+    );
+    await selectSource(page, 'File');
     await expect(page.getByText(PDF_FILE.name)).toBeVisible();
     await app.captureScreenshots(`attach-previews-narrow-${fontScale}x`);
     await clickButton(page, 'Attach');

@@ -21,9 +21,9 @@ export async function chooseFile(page: Page, buttonName: string, file) {
   await (await pendingChooser).setFiles(file);
 }
 
-export async function attachFile(page: Page, source: 'Gallery' | 'File', file) {
+export async function attachFromGallery(page: Page, file) {
   await clickButton(page, 'Attach');
-  await chooseFile(page, source, file);
+  await chooseFile(page, 'Gallery', file);
 }
 
 /** A JPEG of random pixels, which compresses badly and contains no text. */

@@ -5,28 +5,19 @@ import { getAttachmentKind } from '../../domain/messages/attachment';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Touchable } from '../../ui/touchable';
 import type { AttachmentBubbleProps } from './attachment-bubble-props';
-import { HiddenSummary, MissingSummary } from './attachment-summary';
+import { HiddenSummary } from './attachment-summary';
 import { AudioPlayer } from './audio-player';
 import { FileCard } from './file-card';
 import { MediaTile } from './media-tile';
-import { useIsFileMissing } from './use-attachment-details';
 
 type Props = AttachmentBubbleProps & {
   /** The height of a photo or a video. */
   mediaHeight: number;
 };
 
+/** Media that is missing or undecodable falls back to a FileCard. */
 export function AttachmentBubble({ mediaHeight, ...bubbleProps }: Props): ReactNode {
-  const { attachment, style, onLongPress } = bubbleProps;
-  const isMissing = useIsFileMissing(attachment);
-  if (isMissing) {
-    return (
-      <Touchable role="group" onPress={onLongPress} onLongPress={onLongPress} style={style}>
-        <MissingSummary attachment={attachment} />
-      </Touchable>
-    );
-  }
-  switch (getAttachmentKind(attachment)) {
+  switch (getAttachmentKind(bubbleProps.attachment)) {
     case 'image':
     case 'video':
       return <MediaTile {...bubbleProps} height={mediaHeight} />;

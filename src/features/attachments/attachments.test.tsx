@@ -37,8 +37,8 @@ function pauseImageEncoder({ mediaEncoder }) {
   return () => act(async () => resolve());
 }
 
-function receivePhoto(phone) {
-  return receiveMms(phone, { from: PERSON_ADDRESS, attachments: [PHOTO] });
+function receiveFile(phone, file = PHOTO) {
+  return receiveMms(phone, { from: PERSON_ADDRESS, attachments: [file] });
 }
 
 describe('attaching', () => {
@@ -154,7 +154,7 @@ describe('sending', () => {
 
 describe('received attachments', () => {
   test('the viewer saves the original bytes', async () => {
-    const { phone } = await renderThread({ beforeRender: receivePhoto });
+    const { phone } = await renderThread({ beforeRender: receiveFile });
 
     await pressButton('Photo');
     await pressButton('Save');
@@ -162,14 +162,19 @@ describe('received attachments', () => {
     await waitFor(() => expect(phone.documents.savedDocuments).toEqual([PHOTO]));
   });
 
-  test('a missing file shows a notice', async () => {
-    await renderThread({
-      beforeRender: async (phone) =>
-        phone.files.deleteEntry((await receivePhoto(phone)).message.attachments[0].uri),
-    });
+  test.each(['application/pdf', 'audio/mp4', 'video/mp4'])(
+    'a missing %s file shows a notice',
+    async (contentType) => {
+      await renderThread({
+        beforeRender: async (phone) => {
+          const { message } = await receiveFile(phone, { ...PHOTO, contentType });
+          await phone.files.deleteEntry(message.attachments[0].uri);
+        },
+      });
 
-    expect(await screen.findByText('No longer on this phone')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText('No longer on this phone')).toBeOnTheScreen();
+    },
+  );
 
   test('a photo in a scam is decoded only after a confirmation', async () => {
     const ImageView = jest.fn(() => null);

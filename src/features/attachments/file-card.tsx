@@ -13,8 +13,8 @@ import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { AttachmentBubbleProps } from './attachment-bubble-props';
-import { AttachmentSummary } from './attachment-summary';
-import { useContactCard } from './use-attachment-details';
+import { AttachmentSummary, MissingSummary } from './attachment-summary';
+import { useContactCard, useIsFileMissing } from './use-attachment-details';
 import { useExportActions } from './use-export-actions';
 
 /** The sender decides how many a card has. */
@@ -23,6 +23,14 @@ const MAX_DETAIL_COUNT = 8;
 /** A file or a contact card. A press shows its actions, and never opens it directly. */
 export function FileCard({ attachment, style, onLongPress }: AttachmentBubbleProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isMissing = useIsFileMissing(attachment);
+  if (isMissing) {
+    return (
+      <Touchable role="group" onPress={onLongPress} onLongPress={onLongPress} style={style}>
+        <MissingSummary attachment={attachment} />
+      </Touchable>
+    );
+  }
   return (
     <>
       <Touchable onPress={() => setIsSheetOpen(true)} onLongPress={onLongPress} style={style}>

@@ -1,5 +1,5 @@
 import playIcon from '@iconify-icons/material-symbols/play-arrow-rounded';
-import { Suspense, type ReactNode } from 'react';
+import { Suspense, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getAttachmentKind, type Attachment } from '../../domain/messages/attachment';
@@ -20,7 +20,7 @@ export function Thumbnail({ attachment, ...handlers }: Props): ReactNode {
   return (
     <Suspense>
       {getAttachmentKind(attachment) === 'video' ? (
-        <VideoThumbnail attachment={attachment} onLoad={handlers.onLoad} />
+        <VideoThumbnail attachment={attachment} {...handlers} />
       ) : (
         <ImageView uri={attachment.uri} contentFit="cover" {...handlers} />
       )}
@@ -28,10 +28,17 @@ export function Thumbnail({ attachment, ...handlers }: Props): ReactNode {
   );
 }
 
-function VideoThumbnail({ attachment, onLoad }: Props): ReactNode {
+function VideoThumbnail({ attachment, onLoad, onError }: Props): ReactNode {
   const { ImageView } = useServices().mediaViews;
-  const { data: posterUri } = usePosterUri(attachment);
+  const { data: posterUri, isLoadingError } = usePosterUri(attachment);
   const { data: durationMs } = useDurationMs(attachment);
+
+  useEffect(() => {
+    if (isLoadingError) {
+      onError?.();
+    }
+  }, [isLoadingError, onError]);
+
   return (
     <View style={[StyleSheet.absoluteFill, styles.video]}>
       {posterUri !== undefined && <ImageView uri={posterUri} contentFit="cover" onLoad={onLoad} />}
