@@ -4,7 +4,7 @@ export type TransferOptions = {
   onProgress(fraction: number): void;
 };
 
-export type ArchiveEntry = { path: string; sizeBytes: number; isEncrypted: boolean };
+type ArchiveEntry = { path: string; sizeBytes: number; isEncrypted: boolean };
 
 /** Standard zip files. Every URI is a `file:` URI, and a null `password` means no encryption. */
 export type Archives = {

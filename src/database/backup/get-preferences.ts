@@ -1,6 +1,7 @@
 import type { Preferences } from '../../domain/backup/backup-format';
 import { portableSettingsSchema } from '../../domain/settings/settings';
 import { listBlockedPhrases } from '../blocked-phrases';
+import { listRejectedOwnNumbers } from '../groups/own-number-evidence';
 import type { Database } from '../schema';
 import { listSenderRules } from '../sender-rules';
 import { getSettings } from '../settings';
@@ -12,6 +13,7 @@ export async function getPreferences(database: Database): Promise<Preferences> {
     settings: portableSettingsSchema.parse(await getSettings(database)),
     senderRules: await listSenderRules(database),
     blockedPhrases: await listBlockedPhrases(database),
+    rejectedOwnNumbers: await listRejectedOwnNumbers(database),
     merchantRules: await listMerchantRules(database),
     trackerMarks: await database.selectFrom('trackerMarks').selectAll().execute(),
   };

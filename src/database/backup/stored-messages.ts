@@ -47,7 +47,7 @@ export async function listMessagesBySystemId(
   );
 }
 
-/** Lists the unclaimed messages that are in the same second as any of `datesMs`. */
+/** Lists the unclaimed messages that are in the same second as one of `datesMs`. */
 export async function listUnclaimedMessages(
   database: Database,
   datesMs: number[],

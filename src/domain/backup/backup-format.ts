@@ -124,6 +124,8 @@ export const preferencesSchema = z.object({
     }),
   ),
   blockedPhrases: z.array(z.string().check(z.minLength(1))),
+  /** The numbers that the user said are not theirs. */
+  rejectedOwnNumbers: z._default(z.array(z.string()), []),
   merchantRules: z.array(
     z.object({ merchantKey: z.string(), name: z.string(), category: z.enum(SPENDING_CATEGORIES) }),
   ),
@@ -143,6 +145,7 @@ export const EMPTY_PREFERENCES: Preferences = {
   settings: {},
   senderRules: [],
   blockedPhrases: [],
+  rejectedOwnNumbers: [],
   merchantRules: [],
   trackerMarks: [],
 };

@@ -17,10 +17,13 @@ import {
   receiveSms,
 } from '../../../test/messaging-steps';
 import { listSchedules } from '../../database/schedules';
+import { getSettings } from '../../database/settings';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import { createUnattendedTask } from '../backup/backup-task';
 import { blockThread } from '../blocking/block-thread';
 import { runBackgroundTask } from '../events/run-background-task';
+import { addOwnNumbers } from '../groups/add-own-numbers';
+import { removeOwnNumber } from '../groups/remove-own-number';
 import { scheduleMessage } from '../scheduling/schedule-message';
 import { queueMessage } from '../sending/queue-message';
 import { syncMessages } from '../sync/sync-messages';
@@ -233,6 +236,15 @@ test('blocks a group that the phone already has', async () => {
   await transferBackup();
 
   expect(await listAllThreads(newPhone)).toMatchObject([{ categorySource: 'blocked' }]);
+});
+
+test('removes an own number that the user had rejected', async () => {
+  await removeOwnNumber(oldPhone, PERSON_ADDRESS);
+  await addOwnNumbers(newPhone, [PERSON_ADDRESS]);
+
+  await transferBackup();
+
+  expect((await getSettings(newPhone.database)).ownSenderKeys).not.toContain(PERSON_ADDRESS);
 });
 
 // Never regenerate this file: it stands for the backups that users already have.

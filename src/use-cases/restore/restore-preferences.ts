@@ -1,7 +1,8 @@
-import { differenceBy, isEqual, pickBy, sortBy } from 'es-toolkit';
+import { difference, differenceBy, isEqual, pickBy, sortBy } from 'es-toolkit';
 
 import { listParticipantThreads } from '../../database/backup/stored-threads';
 import { insertBlockedPhrase } from '../../database/blocked-phrases';
+import { listRejectedOwnNumbers } from '../../database/groups/own-number-evidence';
 import { markThreadOutdated } from '../../database/messages/outdated-messages';
 import type { Database } from '../../database/schema';
 import { listSenderRules, saveSenderRule } from '../../database/sender-rules';
@@ -15,6 +16,7 @@ import type { SenderRule } from '../../domain/threads/sender-rule';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { addOwnNumbers } from '../groups/add-own-numbers';
+import { removeOwnNumber } from '../groups/remove-own-number';
 import { reanalyzeMessages } from '../sync/reanalyze-messages';
 
 /**
@@ -25,6 +27,7 @@ export async function restorePreferences(
   services: Services,
   preferences: Preferences,
 ): Promise<Set<string>> {
+  await restoreOwnNumbers(services, preferences);
   await runInTransaction(services, async (transactionServices) => {
     await restoreSettings(transactionServices, preferences.settings);
     await restoreSpendingRules(transactionServices.database, preferences);
@@ -55,7 +58,7 @@ export function restoreBlockedPhrases(services: Services, phrases: string[]): Pr
 
 async function restoreSettings(
   services: Services,
-  { ownSenderKeys = [], ...settings }: Preferences['settings'],
+  { ownSenderKeys, ...settings }: Preferences['settings'],
 ): Promise<void> {
   const phoneSettings = await getSettings(services.database);
   const changes = pickBy(settings, (_value, key) =>
@@ -64,7 +67,17 @@ async function restoreSettings(
   if (Object.keys(changes).length > 0) {
     await updateSettings(services.database, changes);
   }
-  await addOwnNumbers(services, ownSenderKeys);
+}
+
+async function restoreOwnNumbers(
+  services: Services,
+  { rejectedOwnNumbers, settings }: Preferences,
+): Promise<void> {
+  const phoneRejectedKeys = await listRejectedOwnNumbers(services.database);
+  for (const senderKey of difference(rejectedOwnNumbers, phoneRejectedKeys)) {
+    await removeOwnNumber(services, senderKey);
+  }
+  await addOwnNumbers(services, difference(settings.ownSenderKeys ?? [], phoneRejectedKeys));
 }
 
 async function restoreSpendingRules(
