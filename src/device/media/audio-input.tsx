@@ -1,8 +1,9 @@
 import { RecordingPresets, useAudioRecorder, type RecordingOptions } from 'expo-audio';
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
 import { AUDIO_BITRATE } from '../../domain/attachments/media-encodings';
 import type { AudioInputProps } from '../../services/media-views';
+import { files } from '../files';
 
 /** Mono AAC in MP4, which both Android and iOS play. */
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -16,6 +17,8 @@ const PROGRESS_INTERVAL_MS = 100;
 
 export default function AudioInput({ ref, onProgress, onError }: AudioInputProps): null {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  // expo-audio leaves the file of a discarded recording in the cache.
+  const unclaimedUriRef = useRef<string | null>(null);
   const reportError = useEffectEvent(onError);
   const reportProgress = useEffectEvent(() => {
     const { isRecording, durationMillis, metering: decibels = -Infinity } = recorder.getStatus();
@@ -27,15 +30,24 @@ export default function AudioInput({ ref, onProgress, onError }: AudioInputProps
   useEffect(() => {
     recorder
       .prepareToRecordAsync()
-      .then(() => recorder.record())
+      .then(() => {
+        unclaimedUriRef.current = recorder.uri;
+        recorder.record();
+      })
       .catch(() => reportError());
     const timer = setInterval(() => reportProgress(), PROGRESS_INTERVAL_MS);
-    return () => clearInterval(timer);
+    return () => {
+      clearInterval(timer);
+      if (unclaimedUriRef.current) {
+        void files.deleteEntry(unclaimedUriRef.current);
+      }
+    };
   }, [recorder]);
 
   useImperativeHandle(ref, () => ({
     stopRecording: async () => {
-      const { uri } = recorder;
+      const uri = unclaimedUriRef.current;
+      unclaimedUriRef.current = null;
       await recorder.stop();
       if (!uri) {
         throw new Error('The recorder has no output file');
