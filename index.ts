@@ -7,6 +7,8 @@ import { createMessagingServices } from './src/device/create-messaging-services'
 import { createPrivacyServices } from './src/device/create-privacy-services';
 import { deferAppRegistration } from './src/device/defer-app-registration';
 import { registerBackgroundTask } from './src/device/register-background-task';
+import { reloadOnTimeZoneChange } from './src/device/reload-on-time-zone-change';
+import { runtime } from './src/device/runtime';
 import { createServicesLoader, type PlatformServices } from './src/services/services';
 import { runBackgroundTask } from './src/use-cases/events/run-background-task';
 
@@ -19,6 +21,8 @@ const platformServices: PlatformServices = {
 const loadServices = createServicesLoader(platformServices);
 
 registerBackgroundTask(async () => runBackgroundTask(await loadServices()));
+
+reloadOnTimeZoneChange(runtime, platformServices.appActivity, loadServices);
 
 deferAppRegistration(() => {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- import() is not synchronous.
