@@ -50,7 +50,8 @@ export function createFakeArchives(files: Files, listDescendants: ListDescendant
       try {
         for (const [index, entry] of entries.entries()) {
           throwIfCancelled(signal);
-          await entry.getData(await createWritable(files, directoryUri + entry.filename), {
+          const uri = directoryUri + entry.filename.split('/').map(encodeURIComponent).join('/');
+          await entry.getData(await createWritable(files, uri), {
             checkSignature: true,
             password: password ?? undefined,
           });

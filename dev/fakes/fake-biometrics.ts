@@ -21,8 +21,10 @@ export function createFakeBiometrics(): FakeBiometrics {
     answerPrompt,
     isPromptOpen: () => resolvePrompt !== null,
     isEnrolled: async () => sensor.isEnrolled,
-    authenticateUser: () => {
-      answerPrompt(false);
+    authenticateUser: async () => {
+      if (!sensor.isEnrolled || resolvePrompt !== null) {
+        return false;
+      }
       return new Promise((resolve) => {
         resolvePrompt = resolve;
       });

@@ -3,6 +3,7 @@ import type { FakePermissions } from './fake-permissions';
 
 /** Android's lookup ignores formatting and prefixes by comparing trailing digits. */
 const MATCHED_DIGIT_COUNT = 9;
+const LETTER_PATTERN = /\p{L}/u;
 
 export type FakeContacts = Contacts & {
   /** The addresses for which the app opened the contact editor. */
@@ -20,10 +21,15 @@ export function createFakeContacts(permissions: FakePermissions): FakeContacts {
   return {
     editedAddresses,
     listContactNumbers: async () => listReadableNumbers(),
-    findContactNumber: async (address) =>
-      listReadableNumbers().find(
-        (number) => getTrailingDigits(number.address) === getTrailingDigits(address),
-      ) ?? null,
+    findContactNumber: async (address) => {
+      if (LETTER_PATTERN.test(address)) {
+        return null;
+      }
+      const digits = getTrailingDigits(address);
+      return (
+        listReadableNumbers().find((number) => getTrailingDigits(number.address) === digits) ?? null
+      );
+    },
     openContactEditor: async (address) => void editedAddresses.push(address),
     addContact: (contact) => {
       numbers = [...numbers, { label: 'Mobile', photoUri: null, ...contact }];

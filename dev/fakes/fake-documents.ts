@@ -37,6 +37,9 @@ export function createFakeDocuments(files: Files): FakeDocuments {
       return 'saved';
     },
     shareFile: async (uri, contentType) => {
+      if (!uri.startsWith('file:')) {
+        throw new Error(`uri is not a file: URI: uri=${uri}`);
+      }
       const fileName = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
       sharedDocuments.push({ fileName, contentType, bytes: await files.readBytes(uri) });
     },

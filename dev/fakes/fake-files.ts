@@ -44,6 +44,7 @@ export function createFakeFiles(): FakeFiles {
     readChunk: async (uri, offset, byteCount) => readBytes(uri).slice(offset, offset + byteCount),
     writeBytes: async (uri, bytes) => writeBytes(uri, bytes),
     openWriter: async (uri) => {
+      writeBytes(uri, new Uint8Array());
       const chunks: Uint8Array[] = [];
       return {
         writeBytes: async (bytes) => void chunks.push(bytes.slice()),

@@ -44,14 +44,20 @@ export function createFakeMessageStore(
     return storedMessage;
   }
 
+  function findRow(systemId: string): SystemMessage | undefined {
+    const [tableName, rowId] = parseKey(systemId);
+    const row = tables[tableName][rowId];
+    return row?.systemId === systemId ? row : undefined;
+  }
+
   function replaceRow(
     systemId: string,
     getReplacement: (row: SystemMessage) => SystemMessage | undefined,
   ): void {
     const [tableName, rowId] = parseKey(systemId);
     const table = tables[tableName];
-    const row = table[rowId];
-    if (row?.systemId === systemId) {
+    const row = findRow(systemId);
+    if (row !== undefined) {
       table[rowId] = getReplacement(row);
       table.length = table.findLastIndex((other) => other !== undefined) + 1;
     }
@@ -117,7 +123,9 @@ export function createFakeMessageStore(
     },
     deleteMessages: async (systemIds) => {
       smsRole.requireRole();
+      const attachments = systemIds.flatMap((systemId) => findRow(systemId)?.attachments ?? []);
       systemIds.forEach(removeMessage);
+      await Promise.all(attachments.map(({ uri }) => files.deleteEntry(uri)));
     },
   };
 }

@@ -83,6 +83,12 @@ export function createFakeTelephony(
     hasService: async () => network.hasService,
     sendSms: async (addresses, body, subId, messageId) => {
       permissions.requirePermission('sms');
+      if (addresses.length === 0 || addresses.some((address) => address.trim() === '')) {
+        throw new Error(`addresses is empty or has a blank entry: messageId=${messageId}`);
+      }
+      if (body === '') {
+        throw new Error(`body is empty: messageId=${messageId}`);
+      }
       const hasService = network.hasService && findSim(subId) !== undefined;
       const error = hasService ? network.sendError : 'noService';
       if (error === null) {

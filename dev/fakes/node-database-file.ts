@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import { renameSync } from 'node:fs';
-import { DatabaseSync } from 'node:sqlite';
+import { DatabaseSync, type SQLInputValue, type SQLOutputValue } from 'node:sqlite';
 
 import type { DatabaseFile } from '../../src/services/database-file';
 
@@ -13,9 +14,10 @@ export function createNodeDatabaseFile(path: string = IN_MEMORY_PATH): DatabaseF
       if (connection.isTransaction) {
         connection.exec('ROLLBACK');
       }
-      // The driver's rows have no prototype; expo-sqlite returns plain objects.
-      return async (sql, parameters) =>
-        Array.from(connection.prepare(sql).all(...parameters), (row) => ({ ...row }));
+      return async (sql, parameters) => {
+        const rows = connection.prepare(sql).all(...parameters.map(convertParameter));
+        return Array.from(rows, (row) => mapValues(row, convertColumnValue));
+      };
     },
     archiveFile: async () => {
       connection.close();
@@ -25,4 +27,16 @@ export function createNodeDatabaseFile(path: string = IN_MEMORY_PATH): DatabaseF
       connection = new DatabaseSync(path);
     },
   };
+}
+
+/** expo-sqlite binds a whole number as INTEGER, whereas node:sqlite binds every number as REAL. */
+function convertParameter(value: SQLInputValue): SQLInputValue {
+  return typeof value === 'number' && Number.isSafeInteger(value) ? BigInt(value) : value;
+}
+
+/** On Android, expo-sqlite reads text only up to its first U+0000. */
+function convertColumnValue(value: SQLOutputValue): SQLOutputValue {
+  return typeof value === 'string' && value.includes('\0')
+    ? value.slice(0, value.indexOf('\0'))
+    : value;
 }
