@@ -11,6 +11,7 @@ import { syncWithPhone } from '../../src/use-cases/sync/sync-with-phone';
 import { deleteMessages } from '../../src/use-cases/threads/delete-messages';
 import { openThread } from '../../src/use-cases/threads/open-thread';
 import { markThreadsRead } from '../../src/use-cases/threads/set-read-state';
+import { restoreBytes } from '../backup-steps';
 import { ADDRESSES, PEOPLE_ADDRESSES, type InboxModel } from './inbox-model';
 
 /** `phone` is the outside world, which faults do not affect. `services` is the app's process. */
@@ -133,6 +134,20 @@ export const COMMANDS: Record<string, (context: Context, choice: number) => Prom
     const threadId = await openThread(services, [address]);
     model.recordRead(address);
     await markThreadsRead(services, [threadId]);
+  },
+
+  /** Every backup holds the messages of the earlier ones and one more. */
+  async restoreBackup({ model, services }, choice) {
+    model.addMessage(selectItem(ADDRESSES, choice), { presence: 'optional', isInBackup: true });
+    const messages = model.messages.filter(({ isInBackup }) => isInBackup);
+    const elements = messages.map(
+      ({ address, body }, index) =>
+        `<sms type="1" address="${address}" body="${body}" date="${1.7e12 + index * DAY_MS}" />`,
+    );
+    const { failure } = await restoreBytes(services, `<smses>${elements.join('')}</smses>`);
+    if (failure === null) {
+      messages.forEach((message) => (message.presence = 'required'));
+    }
   },
 
   runBackgroundTask: ({ services }) => runBackgroundTask(services),

@@ -13,6 +13,8 @@ export type ModelMessage = {
   presence: 'required' | 'optional' | 'absent';
   isDeleteAttempted?: boolean;
   isDeleted?: boolean;
+  /** A restore may bring it back after a delete. */
+  isInBackup?: boolean;
   shouldNotify: boolean;
   maxSendCount: number;
 };

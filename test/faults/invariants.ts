@@ -51,7 +51,10 @@ async function checkMessage(phone: TestPhone, messages, expected: ModelMessage) 
       stored && stored.status !== 'failed' && !isDeleteAttempted && systemCount === 0,
     ],
     [`${marker} is duplicated`, countBodies(messages) > 1 || systemCount > 1],
-    [`${marker} should not exist`, stored && (presence === 'absent' || isDeleted)],
+    [
+      `${marker} should not exist`,
+      stored && (presence === 'absent' || (isDeleted && !expected.isInBackup)),
+    ],
     [`${marker} was sent too often`, sendCount > expected.maxSendCount],
     [
       `${marker} is shown as sent but was not`,
