@@ -11,6 +11,11 @@ export function countStatement(database: Database): void {
   statementCounts.set(database, (statementCounts.get(database) ?? 0) + 1);
 }
 
+/** Awaits a trivial statement. A timer would be slower, and Android pauses it in the background. */
+export async function yieldToEventLoop(database: Database): Promise<void> {
+  await sql`SELECT 1`.execute(database);
+}
+
 /**
  * Call it between the batches of long work. Callers take turns on the connection, so without it each
  * of a screen's or a send's consecutive queries would wait for a whole batch.
@@ -18,7 +23,7 @@ export function countStatement(database: Database): void {
 export async function waitUntilIdle(database: Database): Promise<void> {
   for (let turnCount = 0; turnCount < MAX_TURN_COUNT; turnCount++) {
     const previousCount = statementCounts.get(database) ?? 0;
-    await sql`SELECT 1`.execute(database);
+    await yieldToEventLoop(database);
     if (statementCounts.get(database) === previousCount + 1) {
       return;
     }

@@ -9,6 +9,7 @@ import { parseAddress } from '../../domain/addresses/parse-address';
 import { getImportedStatus } from '../../domain/messages/message-status';
 import { isGroupEcho, resolveParticipants } from '../../domain/threads/resolve-participants';
 import type { Services } from '../../services/services';
+import { mapInSteps } from '../concurrency/map-in-steps';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { inferOwnNumbers } from '../groups/infer-own-numbers';
 import { deleteReplacedPlaceholders } from '../mms/delete-replaced-placeholders';
@@ -46,15 +47,16 @@ async function resolveAddresses(
   const getCountryCode = memoize((subId: number | null) =>
     services.telephony.getCountryCode(subId),
   );
-  return sources.flatMap((source) => {
+  const messages = await mapInSteps(services.database, sources, (source) => {
     const countryCode = getCountryCode(source.subId);
     const sender = source.box === 'inbox' ? parseAddress(source.sender ?? '', countryCode) : null;
     if (isGroupEcho(sender, source.recipients, countryCode, ownSenderKeys)) {
-      return [];
+      return null;
     }
     const participants = resolveParticipants(sender, source.recipients, countryCode, ownSenderKeys);
     return { source, countryCode, sender, participants };
   });
+  return messages.filter((message) => message !== null);
 }
 
 async function insertNewMessages(
@@ -66,7 +68,7 @@ async function insertNewMessages(
     ...messages.map(({ participants }) => participants.participantsKey),
     ...messages.map(({ sender }) => sender?.senderKey ?? ''),
   ]);
-  const routedMessages = messages.map((message) => {
+  const routedMessages = await mapInSteps(database, messages, (message) => {
     const { analysis, isBlocked } = classifyMessage(message, senderContext, blockedPhrases);
     const route = resolveRoute(message.participants, analysis?.category ?? null, senderContext);
     return { message, analysis, isBlocked, route };

@@ -7,6 +7,7 @@ import { parseAddress } from '../../domain/addresses/parse-address';
 import type { Contact } from '../../domain/threads/thread';
 import type { ContactNumber } from '../../services/contacts';
 import type { Services } from '../../services/services';
+import { mapInSteps } from '../concurrency/map-in-steps';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 
 type ContactServices = Pick<Services, 'contacts' | 'database' | 'telephony'>;
@@ -31,15 +32,19 @@ export async function syncContact(services: ContactServices, address: string): P
 
 /** A number saved without a calling code gets a key for the country of each SIM. */
 async function indexBySenderKey(
-  { telephony }: ContactServices,
+  { database, telephony }: ContactServices,
   contactNumbers: ContactNumber[],
 ): Promise<Map<string, Contact>> {
   const subIds = (await telephony.listSubscriptions()).map(({ subId }) => subId);
   const countryCodes = new Set([null, ...subIds].map((subId) => telephony.getCountryCode(subId)));
   const contacts = new Map<string, Contact>();
   for (const countryCode of countryCodes) {
-    for (const { address, name, label, photoUri } of contactNumbers) {
-      contacts.set(parseAddress(address, countryCode).senderKey, { name, label, photoUri });
+    const keyedNumbers = await mapInSteps(database, contactNumbers, (contactNumber) => ({
+      ...contactNumber,
+      senderKey: parseAddress(contactNumber.address, countryCode).senderKey,
+    }));
+    for (const { senderKey, name, label, photoUri } of keyedNumbers) {
+      contacts.set(senderKey, { name, label, photoUri });
     }
   }
   return contacts;

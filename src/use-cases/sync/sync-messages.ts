@@ -10,7 +10,7 @@ import { ingestMessages } from '../ingest/ingest-messages';
 import { syncStatusAtom } from './sync-status';
 
 /** A range is one transaction, so this bounds how long a send or a screen waits for an import. */
-export const RANGE_SIZE = 200;
+export const RANGE_SIZE = 500;
 
 const runExclusively = createProcessLock();
 
