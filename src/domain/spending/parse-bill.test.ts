@@ -39,6 +39,8 @@ test.each([
   ['April 6, 2026', '2026-04-06'],
   ['tomorrow', '2026-03-13'],
   ['in three days', '2026-03-15'],
+  ['in one week', '2026-03-19'],
+  ['by the end of the month', '2026-03-31'],
   ['Monday', '2026-03-16'],
   ['on the 1st', '2026-04-01'],
 ])('reads the due date "%s"', (phrase, dueDate) => {
@@ -74,6 +76,7 @@ test.each([
   ['a purchase', 'Rs.412 charged at Basketly. It will appear on your bill due 31 Mar.'],
   ['an offer', 'Pay your electricity bill by 31 March and get Rs.50 cashback.'],
   ['a statement with nothing to pay', 'Statement: Total Amt Due Rs 0.00 by 01/04/2026.'],
+  ['an incoming payment', 'Your payment of $1,840.00 will be deposited on 03/20.'],
   ['an impossible date', 'Your bill of Rs 500 is due on 31-02-2026.'],
 ])('returns null for %s', (_kind, body) => {
   expect(parseBody(body)).toBeNull();

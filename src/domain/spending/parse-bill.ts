@@ -13,7 +13,7 @@ type BillContext = { dateMs: number; defaultCurrency: Currency };
 
 const isBillWord = createWordTest(`due, dues, overdue, payable, bill, ebill, statement, stmt,
   invoice, premium, emi, payment, pay, paying, payby, autopay, repay, remit, owe, owes, fee, fees,
-  charges, rent, instalment, installment, बिल, भुगतान, देय`);
+  settle, unpaid, remitted, charges, rent, instalment, installment, बिल, भुगतान, देय`);
 const KIND_TRIE = createPhraseTrie(
   {
     creditCard:

@@ -15,6 +15,20 @@ test.each([
   expect(parseBody(body).state).toBe(state);
 });
 
+test.each([
+  ['delayed', 'a negated arrival', "Your order won't reach you today."],
+  ['delayed', 'an apology', 'Sorry, we have an update about your package.'],
+  ['delivered', 'a destination', 'Your package is on the porch.'],
+  ['outForDelivery', 'a courier', 'Our rider has started with your order.'],
+  ['shipped', 'a tracking number', 'Your order has begun its journey, AWB 4412001234.'],
+])('infers the state %s from %s', (state, _hint, body) => {
+  expect(parseBody(body).state).toBe(state);
+});
+
+test('ignores a state inside a question', () => {
+  expect(parseBody('Your order was delivered. Not delivered? Tell us.').state).toBe('delivered');
+});
+
 test('ignores a state inside a condition', () => {
   const parcel = parseBody('Your order has shipped. We will text you when it is delivered.');
 

@@ -33,6 +33,10 @@ test.each([
   ['a keyword inside a name', 'Rs.250 paid from A/c X5518 to CREDIT CORNER.'],
   ['a warning after the alert', 'Debit of Rs.250 in A/c X47. Report suspicious activity on 1930.'],
   ['an offer after the alert', 'Rs.250 spent at CROMA on Card 4419. Get Rs.50 off next time.'],
+  ['a verb in the next sentence', 'NEFT of Rs 250 initiated from A/c XX218. Amount debited.'],
+  ['an unknown verb in an entry', 'Rs.250 appropriated from A/c XX44 on 12-03-26. Bal Rs.5,584'],
+  ['a minus sign', 'Checking 4410: -$250.00 KROGER 03/12'],
+  ['the fee in an overdraft notice', 'We paid a $84 item on acct 33 and charged a $250 overdraft fee.'],
 ])('reads a debit from %s', (_kind, body) => {
   expect(parseBody(body)).toMatchObject({ type: 'debit', amountMinor: 25_000 });
 });
@@ -47,6 +51,7 @@ test.each([
   ['a payer that is debited', 'A/c XX19 debited and your A/c XX3825 credited for INR 250.'],
   ['a refund', 'For your purchase of Rs 900 at SWIGGY, Rs 250 has been refunded to Card XX7004.'],
   ['the reversal of a failed debit', 'Rs.250 debited for a failed txn is reversed to A/C X8340.'],
+  ['a memo that contains a keyword', 'Jo sent you $250 for the failed bet'],
 ])('reads a credit from %s', (_kind, body) => {
   expect(parseBody(body)).toMatchObject({ type: 'credit', amountMinor: 25_000 });
 });
@@ -80,6 +85,13 @@ test.each([
   ['an offer', 'Get Rs.250 credited to your A/c with a pre-approved loan.'],
   ['a fraud check', 'Did you use card ending 7745 for $250 at WALMART? Reply YES or NO.'],
   ['an order update', 'Your order 88214 worth Rs.250 is out for delivery.'],
+  ['an unknown predicate', 'Your mandate towards Netflix for Rs 250 on Acct XX566 is successfully resumed.'],
+  ['an imperative', 'Spend INR 250 on your Card XX0818 at Amazon by 31-03.'],
+  ['a rhetorical question', 'Purchased a phone for INR 250 on Card X3310? Split it on the app.'],
+  ['a complaint', 'Your complaint regarding Rs.250 debited from A/c XX2209 is registered.'],
+  ['a recurring arrangement', 'Rs.250 is debited every year from A/c XX4417.'],
+  ['the delivery of a bill', 'Your bill of Rs.250 for account 4412 has been sent to your email.'],
+  ['reward points', '1,000 points worth Rs.250 have been credited to your Card ending 5667.'],
   ['an empty message', ''],
 ])('returns null for %s', (_kind, body) => {
   expect(parseBody(body)).toBeNull();
@@ -88,6 +100,8 @@ test.each([
 test.each([
   ['Rs 1,02,00,000.50', 1_020_000_050, 'INR'],
   ['Rs:615.5', 61_550, 'INR'],
+  ['Rs.****2500.00', 250_000, 'INR'],
+  ['Rs 1.5 lakh', 15_000_000, 'INR'],
   ['1200/-', 120_000, 'INR'],
   ['480.00 INR', 48_000, 'INR'],
   ['$.99', 99, 'USD'],
@@ -105,6 +119,8 @@ test('uses defaultCurrency for an amount without a currency mark', () => {
 test.each([
   ['FreshMart', 'Your A/c debited INR 1,250.00 at FreshMart'],
   ['asha.k-1@okaxis', 'Rs 72 debited from a/c **4410 to VPA asha.k-1@okaxis.Ref 309312345678'],
+  ['pay98765@paytm', 'Sent Rs.99 from AC X5521 to pay98765@paytm on 12-03-26.'],
+  ['RAM AND SONS', 'Acct XX566 debited for Rs 90.00 on 12-Mar-26; RAM AND SONS credited.'],
   ['NIMBUS PHARMA', 'INR 99 debited\nA/c XX39\nUPI/P2M/607042918835/NIMBUS PHARMA\nNot you?'],
   ['M/S K.P. OPTICALS', 'INR 99 billed at M/S K.P. OPTICALS on 25-03-2026 on Card 9036.'],
   ['IN-N-OUT BURGER', 'You made a purchase of $9 at IN-N-OUT BURGER with your Card 6100.'],

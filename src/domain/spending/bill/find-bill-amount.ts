@@ -7,7 +7,7 @@ import { findPreviousIndex, type Tag, type Terms } from '../terms/terms';
 /** From the least to the most likely to be the sum that the user should pay. */
 const AMOUNT_KINDS = ['unrelated', 'minimum', 'unlabelled', 'labelled', 'total'] as const;
 
-const LABEL_TOKEN_COUNT = 5;
+const LABEL_TOKEN_COUNT = 6;
 const LABEL_FILLER_TAGS = new Set<Tag>([
   'of',
   'colon',

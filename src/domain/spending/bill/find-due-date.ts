@@ -2,7 +2,7 @@ import { differenceInCalendarDays, lightFormat } from 'date-fns';
 import { maxBy } from 'es-toolkit';
 
 import type { Currency } from '../parsed-transaction';
-import { findPreviousIndex, getRangeText, type Tag, type Terms } from '../terms/terms';
+import { findPreviousIndex, getRangeText, includesAny, type Tag, type Terms } from '../terms/terms';
 import { findImpliedDate, parseDate } from './parse-date';
 
 const CUE_FILLER_TAGS = new Set<Tag>([
@@ -21,6 +21,7 @@ const CUE_FILLER_TAGS = new Set<Tag>([
   'lineBreak',
   'amount',
 ]);
+const OBLIGATION_TAGS = new Set<Tag>(['due', 'deadline', 'future']);
 const DUE_SCORE = 4;
 const DEADLINE_SCORE = 3;
 const FUTURE_SCORE = 2;
@@ -64,7 +65,7 @@ function scoreDueDate(tags: Tag[], index: number, dayCount: number): number {
   }
   const followsDue = tags.lastIndexOf('due', index) > tags.lastIndexOf('stop', index);
   return (followsDue && cueTag !== 'bill') ||
-    (tags[index] === 'relativeDate' && tags.includes('due'))
+    (tags[index] === 'relativeDate' && includesAny(tags, OBLIGATION_TAGS))
     ? UNLABELLED_SCORE
     : 0;
 }

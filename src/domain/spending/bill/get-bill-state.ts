@@ -2,12 +2,13 @@ import type { ParsedBill } from '../parsed-bill';
 import type { Amount } from '../terms/mark-amounts';
 import { createWordTest } from '../terms/phrase-trie';
 import { VERB_TAGS } from '../terms/tag-groups';
-import { findSentence, getFirstToken, type Tag, type Terms } from '../terms/terms';
+import { findSentence, getFirstToken, includesAny, type Tag, type Terms } from '../terms/terms';
 
 const BILL_TAGS = new Set<Tag>(['bill', 'instalment']);
-const isPaymentWord = createWordTest(
-  'pay, paying, payby, payable, payment, autopay, repay, remit, owe, owes, dues, overdue, भुगतान',
-);
+const isPaymentWord = createWordTest(`pay, paying, payby, payable, payment, autopay, repay, remit,
+  remitted, settle, unpaid, owe, owes, dues, overdue, भुगतान`);
+/** Without the word "due", these mark an advertisement or money that the user will receive. */
+const isOtherTopicWord = createWordTest('offer, convert, deposited, credited');
 /** A reminder uses these about the bill itself, as in "statement sent to your e-mail". */
 const NON_PAYMENT_VERBS = new Set(['sent', 'arrived', 'billed', 'used', 'added', 'landed']);
 /** "जमा करें" asks for a payment, whereas "जमा" alone reports one. */
@@ -37,19 +38,19 @@ export function getBillState(terms: Terms, firstAmount: Amount): ParsedBill['sta
 }
 
 function isOwed({ tags, tokens }: Terms, sentenceTags: Tag[]): boolean {
-  const asksForPayment = tags.some((tag) => BILL_TAGS.has(tag)) || tokens.some(isPaymentWord);
+  const asksForPayment = includesAny(tags, BILL_TAGS) || tokens.some(isPaymentWord);
   if (tags.includes('due')) {
     return asksForPayment || (sentenceTags.includes('due') && !tags.includes('termDeposit'));
   }
   const hasDeadline = tags.some(
     (tag, index) => tag === 'deadline' || (tag === 'by' && tags[index + 1] === 'date'),
   );
-  const isOffer =
+  const isOtherTopic =
     sentenceTags.lastIndexOf('offer', sentenceTags.indexOf('amount')) !== -1 ||
-    tokens.includes('offer');
+    tokens.some(isOtherTopicWord);
   return (
     (asksForPayment || (tags.includes('fee') && hasDeadline)) &&
-    !isOffer &&
+    !isOtherTopic &&
     (!isAboutOrder(tags) || tokens.includes('policy'))
   );
 }
@@ -91,5 +92,5 @@ function concernsBill(tags: Tag[]): boolean {
     (tags.includes('received') ||
       tags.includes('credited') ||
       (tags.includes('your') && !tags.includes('to')));
-  return isAcknowledged || tags.includes('receipt') || tags.some((tag) => BILL_TAGS.has(tag));
+  return isAcknowledged || tags.includes('receipt') || includesAny(tags, BILL_TAGS);
 }

@@ -1,4 +1,4 @@
-import { addDays, addWeeks, differenceInCalendarDays, isExists } from 'date-fns';
+import { addDays, addWeeks, differenceInCalendarDays, isExists, lastDayOfMonth } from 'date-fns';
 import { minBy } from 'es-toolkit';
 
 import type { Currency } from '../parsed-transaction';
@@ -8,12 +8,14 @@ const MONTH_PREFIXES = [
   ...'जनवरी फरवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर'.split(' '),
 ];
 const WEEKDAY_PREFIXES = 'sun mon tue wed thu fri sat'.split(' ');
+const DAY_OFFSETS: Record<string, number> = { yesterday: -1, tomorrow: 1, tmrw: 1 };
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 const DAY_COUNT = String.raw`(\d\d?|${NUMBER_WORDS.join('|')})`;
 const DAY_COUNT_PATTERN = new RegExp(
-  String.raw`in (?:the next )?${DAY_COUNT} day|\b${DAY_COUNT} days? (?:left|to pay|to go|away)`,
+  String.raw`in (?:the next )?${DAY_COUNT} day|\b${DAY_COUNT} days? (?:left|remain|to pay|to go|away)`,
 );
 const ONE_WEEK_PATTERN = /\bin (?:a|one|1) week\b/;
+const MONTH_END_PATTERN = /\bend of (?:the |this )?month\b/;
 const WEEKDAY_PATTERN =
   /\b(?:due|on|by|this|before) (sun|mon|tue|wed|thu|fri|sat)(?:[a-z]{0,3}day)?\b(?!,? (?:\d|[a-z]+ \d))/;
 const DAY_OF_MONTH_PATTERN =
@@ -26,7 +28,7 @@ export function parseDate(text: string, dateMs: number, currency: Currency): Dat
   }
   const numbers = text.match(/\d+/g)?.map(Number);
   if (numbers === undefined) {
-    return addDays(dateMs, Number(text === 'tomorrow') - Number(text === 'yesterday'));
+    return addDays(dateMs, DAY_OFFSETS[text] ?? 0);
   }
   const [first = 0, second, third] = numbers;
   const monthIndex = MONTH_PREFIXES.findIndex((prefix) => text.includes(prefix));
@@ -70,6 +72,9 @@ export function findImpliedDate(text: string, dateMs: number): Date | null {
   }
   if (ONE_WEEK_PATTERN.test(text)) {
     return addWeeks(date, 1);
+  }
+  if (MONTH_END_PATTERN.test(text)) {
+    return lastDayOfMonth(date);
   }
   const weekday = WEEKDAY_PATTERN.exec(text)?.[1];
   if (weekday !== undefined) {

@@ -4,6 +4,7 @@ import {
   findNextIndex,
   findPreviousIndex,
   getFirstToken,
+  getLastToken,
   isCapitalized,
   type Tag,
   type Terms,
@@ -38,13 +39,17 @@ export function getAmountRole(terms: Terms, { startIndex, endIndex }: Amount): A
     return 'threshold';
   }
   const nextIndex = findNextIndex(tags, endIndex - 1, LABEL_FILLER_TAGS);
-  const role = getPrecedingRole(tags, startIndex);
+  // "Your A/c has Rs 310 Cr".
+  const isHeld = previousTag === 'auxiliary' && getLastToken(terms, startIndex - 1) === 'has';
+  const role =
+    isHeld && tags[nextIndex] !== 'debit' ? 'balance' : getPrecedingRole(tags, startIndex);
   if (role === null) {
     return getFollowingRole(tags, nextIndex) ?? 'transaction';
   }
   // "Balance of Rs 230 used at" is a payment. A capitalized verb starts another statement.
   const isSubject = VERB_TAGS.has(tags[nextIndex]!) && !isCapitalized(terms, nextIndex);
-  return isSubject && role !== 'threshold' ? 'transaction' : role;
+  const isRaisedLimit = role === 'limit' && tags[nextIndex] === 'credited';
+  return isSubject && role !== 'threshold' && !isRaisedLimit ? 'transaction' : role;
 }
 
 function getPrecedingRole(tags: Tag[], amountIndex: number): AmountRole | null {

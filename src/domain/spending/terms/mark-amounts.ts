@@ -19,6 +19,7 @@ export type Amount = TermRange & {
   currency: CurrencyTag | null;
 };
 
+const LAKH = 100_000;
 const MAX_AMOUNT_MINOR = 1e13;
 const MAX_UNMARKED_INTEGER_LENGTH = 6;
 /** "S$", "C$" and "R$" are other countries' currencies. */
@@ -53,9 +54,7 @@ export function markAmounts(terms: Terms): Amount[] {
 function readAmount(terms: Terms, numberIndex: number): Amount | null {
   const { tags } = terms;
   const previousTag = tags[numberIndex - 1];
-  if (previousTag === 'mask' || previousTag === 'reference' || previousTag === 'numberLabel') {
-    return null;
-  }
+
   const nextTag = tags[numberIndex + 1]!;
   const hasPunctuation =
     previousTag === 'colon' || previousTag === 'stop' || previousTag === 'dash';
@@ -63,7 +62,11 @@ function readAmount(terms: Terms, numberIndex: number): Amount | null {
   const prefix = CURRENCY_TAGS.has(tags[prefixIndex]!)
     ? readCurrencyPrefix(terms, prefixIndex)
     : null;
-  const suffix = CURRENCY_TAGS.has(nextTag) ? readCurrencySuffix(tags, numberIndex + 1) : null;
+  // The "RS" of "$75 RS TRADERS" starts a name.
+  const suffix =
+    CURRENCY_TAGS.has(nextTag) && (prefix !== 'USD' || nextTag !== 'INR')
+      ? readCurrencySuffix(tags, numberIndex + 1)
+      : null;
   if (prefix === null && suffix === null && !isUnmarkedAmount(terms, numberIndex)) {
     return null;
   }
@@ -71,11 +74,12 @@ function readAmount(terms: Terms, numberIndex: number): Amount | null {
   const token = getFirstToken(terms, numberIndex);
   const digits = token.includes(',') ? token.replaceAll(',', '') : token;
   const isFraction = previousTag === 'stop' && prefix !== null && !digits.includes('.');
-  const hasSuffix = suffix !== null || nextTag === 'amountSuffix';
+  const hasSuffix = suffix !== null || nextTag === 'amountSuffix' || nextTag === 'lakh';
+  const value = Number(isFraction ? `.${digits}` : digits) * (nextTag === 'lakh' ? LAKH : 1);
   return {
     startIndex: prefix === null ? numberIndex : prefixIndex,
     endIndex: numberIndex + (hasSuffix ? 2 : 1),
-    amountMinor: Math.round(Number(isFraction ? `.${digits}` : digits) * 100),
+    amountMinor: Math.round(value * 100),
     currency: suffix ?? prefix,
   };
 }

@@ -1,8 +1,8 @@
 import type { TokenizedText } from '../../text/tokenize-text';
 import { countDateTokens, countMonthFirstDateTokens } from './count-date-tokens';
-import { CAVEATS, LEXICON } from './lexicon';
+import { LEXICON } from './lexicon';
 import { createPhraseTrie, findLongestPhrase } from './phrase-trie';
-import { ACCOUNT_TAGS, INTRODUCER_TAGS, VERB_TAGS } from './tag-groups';
+import { ACCOUNT_TAGS, CAVEAT_TAGS, INTRODUCER_TAGS, VERB_TAGS } from './tag-groups';
 import {
   endsInUpperCase,
   getFirstToken,
@@ -39,7 +39,7 @@ function getIndexListName(tag: Tag): Entry['indexListName'] {
   if (VERB_TAGS.has(tag)) {
     return 'verbIndexes';
   }
-  return tag in CAVEATS ? 'caveatIndexes' : null;
+  return CAVEAT_TAGS.has(tag) ? 'caveatIndexes' : null;
 }
 
 /**
@@ -50,15 +50,12 @@ export function scanTerms(
   { text, lowerCaseText, tokens }: TokenizedText,
   endTag?: 'footer',
 ): Terms {
-  const tokenCount = Math.min(tokens.length, MAX_TOKEN_COUNT);
-  const tags: Tag[] = ['stop'];
-  const tokenIndexes = [0];
   const terms: Terms = {
     text,
     lowerCaseText,
     tokens,
-    tags,
-    tokenIndexes,
+    tags: ['stop'],
+    tokenIndexes: [0],
     tokenOffsets: [],
     numberIndexes: [],
     accountIndexes: [],
@@ -66,55 +63,67 @@ export function scanTerms(
     verbIndexes: [],
     caveatIndexes: [],
   };
+  const endTokenIndex = appendTerms(terms, endTag);
+  terms.tokenIndexes[terms.tags.length] = endTokenIndex;
+  terms.tags.push('stop');
+  return terms;
+}
 
-  let index = 1;
+/** Returns the index of the first token that is in no term. */
+function appendTerms(terms: Terms, endTag: Tag | undefined): number {
+  const { tokens, tags, tokenIndexes } = terms;
+  const tokenCount = Math.min(tokens.length, MAX_TOKEN_COUNT);
   let tokenIndex = 0;
-  for (; tokenIndex < tokenCount; index++) {
+  for (let index = 1; tokenIndex < tokenCount; index++) {
     tokenIndexes[index] = tokenIndex;
-    const token = tokens[tokenIndex]!;
-    let node = TRIE.get(token);
+    let node = TRIE.get(tokens[tokenIndex]!);
     if (node === undefined) {
       // The lexicon lists every ASCII symbol, so a token that sorts before ":" is a number.
-      if (token > ':') {
+      if (tokens[tokenIndex]! > ':') {
         tags[index] = 'word';
         tokenIndex++;
-        continue;
-      }
-      const previousTag = tags[index - 1];
-      const canBeDate = previousTag !== 'INR' && previousTag !== 'mask' && previousTag !== 'USD';
-      const dateTokenCount = canBeDate ? countDateTokens(tokens, tokenIndex) : 0;
-      if (dateTokenCount === 0) {
-        tags[index] = 'number';
-        terms.numberIndexes.push(index);
-        tokenIndex++;
       } else {
-        tags[index] = 'date';
-        tokenIndex += dateTokenCount;
+        tokenIndex += appendNumber(terms, index, tokenIndex);
       }
       continue;
     }
-
     if (node.children?.has(tokens[tokenIndex + 1]!)) {
       node = findLongestPhrase(node, tokens, tokenIndex);
     }
-    const { tag, indexListName, isContextual } = node.value ?? WORD_ENTRY;
-    tags[index] = tag;
+    const entry = node.value ?? WORD_ENTRY;
+    tags[index] = entry.tag;
     tokenIndex += node.tokenCount;
-    if (indexListName !== null) {
-      terms[indexListName].push(index);
+    if (entry.indexListName !== null) {
+      terms[entry.indexListName].push(index);
     }
-    if (isContextual) {
-      if (tag === endTag && startsFooter(terms, index)) {
-        tokenIndex -= node.tokenCount;
-        break;
+    if (entry.isContextual) {
+      if (entry.tag === endTag && startsFooter(terms, index)) {
+        tags.pop();
+        return tokenIndexes[index]!;
       }
       tokenIndex = resolveLastTerm(terms, tokenIndex);
       index = tags.length - 1;
     }
   }
-  tags[index] = 'stop';
-  tokenIndexes[index] = tokenIndex;
-  return terms;
+  return tokenIndex;
+}
+
+/** Tags the number or date at `tokenIndex`, and returns its token count. */
+function appendNumber(terms: Terms, index: number, tokenIndex: number): number {
+  const { tags } = terms;
+  const previousTag = tags[index - 1];
+  tags[index] = 'number';
+  if (previousTag === 'mask' || previousTag === 'reference' || previousTag === 'numberLabel') {
+    return 1;
+  }
+  const dateTokenCount =
+    previousTag === 'INR' || previousTag === 'USD' ? 0 : countDateTokens(terms.tokens, tokenIndex);
+  if (dateTokenCount === 0) {
+    terms.numberIndexes.push(index);
+    return 1;
+  }
+  tags[index] = 'date';
+  return dateTokenCount;
 }
 
 /** False for the first word of a name, as in "To Call Taxi". */
@@ -212,6 +221,12 @@ function mergeUpiAddress(terms: Terms, atSignIndex: number): void {
     while ((indexes.at(-1) ?? 0) >= index) {
       indexes.pop();
     }
+  }
+  // The phrase "to pay" has consumed the preposition of "to pay98@paytm".
+  if (getFirstToken(terms, index) === 'to') {
+    terms.tags.splice(index, 0, 'to');
+    terms.tokenIndexes.push(terms.tokenIndexes[index]! + 1);
+    terms.introducerIndexes.push(index);
   }
 }
 

@@ -1,3 +1,4 @@
+import { CAVEATS } from './lexicon';
 import { type Tag } from './terms';
 
 /** Past-tense verbs of movement. */
@@ -45,10 +46,11 @@ export const INTRODUCER_TAGS = new Set<Tag>([
   'with',
   'nameLabel',
   'beneficiary',
-
   'on',
   'for',
   'of',
 ]);
 
 export const AUXILIARY_TAGS = new Set<Tag>(['auxiliary']);
+
+export const CAVEAT_TAGS = new Set(Object.keys(CAVEATS) as Tag[]);

@@ -28,6 +28,10 @@ export function getFirstToken(terms: Terms, index: number): string {
   return terms.tokens[terms.tokenIndexes[index]!] ?? '';
 }
 
+export function getLastToken(terms: Terms, index: number): string {
+  return terms.tokens[terms.tokenIndexes[index + 1]! - 1] ?? '';
+}
+
 function getTokenOffset(terms: Terms, tokenIndex: number): number {
   const { lowerCaseText, tokens, tokenOffsets } = terms;
   const token = tokens[tokenIndex];
@@ -58,7 +62,11 @@ function getEndOffset(terms: Terms, index: number): number {
 
 /** Returns the terms as the message writes them. */
 export function getRangeText(terms: Terms, { startIndex, endIndex }: TermRange): string {
-  return terms.text.slice(getStartOffset(terms, startIndex), getEndOffset(terms, endIndex - 1));
+  const { text, tokenIndexes } = terms;
+  return text.slice(
+    getTokenOffset(terms, tokenIndexes[startIndex]!),
+    getTokenEndOffset(terms, tokenIndexes[endIndex]! - 1),
+  );
 }
 
 /** True when no white space separates the token at `tokenIndex` from the previous token. */
@@ -106,6 +114,16 @@ export function findPreviousIndex(tags: Tag[], index: number, skippedTags: Set<T
     previousIndex--;
   }
   return previousIndex;
+}
+
+/** Returns the first of `tags` that is in `tagSet`. */
+export function findFirstTag(tags: Tag[], tagSet: Set<Tag>): Tag | undefined {
+  // Passing the method, and not a closure, keeps the loop out of the bytecode interpreter.
+  return tags.find(tagSet.has, tagSet);
+}
+
+export function includesAny(tags: Tag[], tagSet: Set<Tag>): boolean {
+  return tags.some(tagSet.has, tagSet);
 }
 
 export function findSentence(tags: Tag[], index: number): TermRange {

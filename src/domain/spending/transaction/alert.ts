@@ -1,7 +1,7 @@
 import { hasSuffix, isCard, type Account } from '../terms/find-accounts';
 import type { Amount } from '../terms/mark-amounts';
 import { NOUN_TAGS } from '../terms/tag-groups';
-import { findNextIndex, type Tag, type TermRange, type Terms } from '../terms/terms';
+import { findNextIndex, includesAny, type Tag, type TermRange, type Terms } from '../terms/terms';
 import type { Name } from './mark-names';
 
 export type Direction = 'debit' | 'credit';
@@ -60,7 +60,7 @@ export function hasName({ introducerTags }: Alert, introducerTag: Tag): boolean 
 }
 
 export function hasCounterparty({ introducerTags }: Alert): boolean {
-  return introducerTags.some((tag) => COUNTERPARTY_INTRODUCER_TAGS.has(tag));
+  return includesAny(introducerTags, COUNTERPARTY_INTRODUCER_TAGS);
 }
 
 /** True when the message quotes an account's digits or a reference, which marketing rarely does. */

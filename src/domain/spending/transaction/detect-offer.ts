@@ -1,4 +1,4 @@
-import { getFirstToken } from '../terms/terms';
+import { getFirstToken, isCapitalized } from '../terms/terms';
 import {
   hasEntryDetails,
   hasFractionalAmount,
@@ -12,28 +12,34 @@ import {
 
 /** True when the call to action at `index` makes the message an advertisement. */
 export function isOffer(alert: Alert, index: number): boolean {
-  if (
-    alert.verbTag === 'credited' &&
-    alert.sentenceTags.includes('reward') &&
-    !hasEntryDetails(alert)
-  ) {
+  const { amount, sentenceTags, verbTag } = alert;
+  if (verbTag === 'credited' && sentenceTags.includes('reward') && !hasEntryDetails(alert)) {
     return true;
   }
-  const followsStatement =
-    index > alert.amount.startIndex &&
-    (alert.verbIndex === null
-      ? (isPurchase(alert) && alert.sentenceTags.includes('completed')) ||
-        (hasFractionalAmount(alert) &&
-          alert.sentenceTags.includes('debit') &&
-          alert.messageTags[index - 1] !== 'auxiliary')
-      : alert.verbIndex < index);
-  if (followsStatement || !isNearAmount(alert, index)) {
+  if (followsStatement(alert, index) || !isNearAmount(alert, index) || isInName(alert, index)) {
     return !hasAlertDetails(alert);
   }
+  // "Get Rs 50" and "$15 store offer".
+  const labelsAmount = index + 1 >= amount.startIndex && index <= amount.endIndex + 1;
+  return labelsAmount || !isAsserted(alert) || !(hasIdentifier(alert) || isPeerPayment(alert));
+}
+
+function followsStatement(alert: Alert, index: number): boolean {
+  const { amount, sentenceTags, verbIndex } = alert;
   return (
-    index + 1 === alert.amount.startIndex ||
-    !isAsserted(alert) ||
-    !(hasIdentifier(alert) || isPeerPayment(alert))
+    index > amount.startIndex &&
+    (verbIndex === null
+      ? isPurchase(alert) && sentenceTags.includes('completed')
+      : verbIndex < index)
+  );
+}
+
+/** True for the "Play" of "Google Play $4.99", a name that no preposition introduces. */
+function isInName(alert: Alert, index: number): boolean {
+  return (
+    index > alert.sentence.startIndex &&
+    hasFractionalAmount(alert) &&
+    isCapitalized(alert.terms, index)
   );
 }
 
@@ -49,7 +55,8 @@ export function isReward(alert: Alert, index: number): boolean {
 /** Tells a real alert that also advertises from an advertisement that imitates an alert. */
 function hasAlertDetails(alert: Alert): boolean {
   const { accounts, sentenceTags, verbTag } = alert;
-  if (hasIdentifier(alert) || isPeerPayment(alert)) {
+  const isExact = hasFractionalAmount(alert) && !sentenceTags.includes('reward');
+  if (isExact || hasIdentifier(alert) || isPeerPayment(alert)) {
     return true;
   }
   if (verbTag === 'credited' || verbTag === 'received' || accounts[0]?.side === 'destination') {

@@ -46,7 +46,8 @@ function isImperative({ terms, sentence }: Alert): boolean {
 
 /** True for "Does this look right? $9 at NIMBUS" and "Payment of $9 tomorrow". */
 function isUnconfirmed({ terms, sentence, sentenceTags }: Alert): boolean {
-  const followsQuestion = getFirstToken(terms, sentence.startIndex - 1) === '?';
+  const followsQuestion =
+    getFirstToken(terms, sentence.startIndex - 1) === '?' && !terms.tags.includes('balance');
   const isTomorrow = sentenceTags.includes('relativeDate') && terms.tokens.includes('tomorrow');
   return (followsQuestion || isTomorrow) && !sentenceTags.includes('completed');
 }

@@ -1,5 +1,5 @@
 import { hasSuffix, type Account } from '../terms/find-accounts';
-import { type Tag } from '../terms/terms';
+import { includesAny, type Tag } from '../terms/terms';
 import { hasIdentifier, hasName, mentionsTag, type Alert } from './alert';
 
 /** Words that a bank uses about the user's account, and a biller or a shop does not. */
@@ -24,7 +24,9 @@ export function isPayeeConfirmation(alert: Alert, merchant: string | null): bool
   if (verbTag === 'debited') {
     // An insurer that "debited the premium for your policy" names no account.
     return (
-      accounts.length === 0 && sentenceTags.includes('instalment') && sentenceTags.includes('order')
+      accounts.length === 0 &&
+      sentenceTags.includes('order') &&
+      (sentenceTags.includes('instalment') || alert.terms.tokens.includes('collected'))
     );
   }
   if (
@@ -41,7 +43,7 @@ export function isPayeeConfirmation(alert: Alert, merchant: string | null): bool
   ) {
     return true;
   }
-  if (merchant !== null || sentenceTags.some((tag) => BANK_DEBIT_TAGS.has(tag))) {
+  if (merchant !== null || includesAny(sentenceTags, BANK_DEBIT_TAGS)) {
     return false;
   }
   return (
@@ -97,9 +99,7 @@ export function isBillerReceipt(alert: Alert): boolean {
   const isAcknowledgement =
     verbTag === 'received' && (sentenceTags.includes('we') || sentenceTags.includes('towards'));
   return (
-    isAcknowledgement ||
-    messageTags.includes('receipt') ||
-    sentenceTags.some((tag) => BILLER_TAGS.has(tag))
+    isAcknowledgement || messageTags.includes('receipt') || includesAny(sentenceTags, BILLER_TAGS)
   );
 }
 

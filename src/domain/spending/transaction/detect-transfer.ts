@@ -1,5 +1,5 @@
 import { isCard, type Account } from '../terms/find-accounts';
-import { type Tag } from '../terms/terms';
+import { includesAny, type Tag } from '../terms/terms';
 import { hasName, mentionsTag, type Alert } from './alert';
 
 /** Payees that only collect card bills. */
@@ -49,7 +49,7 @@ export function isCardBillDebit(alert: Alert, merchant: string | null): boolean 
 
 /** True for the card's side of a card bill payment. */
 export function isCardBillCredit({ accounts, sentenceTags, messageTags, verbTag }: Alert): boolean {
-  if (!accounts.some(canBeCreditCard)) {
+  if (!accounts.some(canBeCreditCard) || sentenceTags.includes('income')) {
     return false;
   }
   return (
@@ -106,6 +106,7 @@ function areOwnAccounts({ accounts, sentenceTags }: Alert): boolean {
 /** True for "from your X to your Y", "you moved $5 to your Y" and "your transfer to savings". */
 function isMovedToOwnAccount(alert: Alert): boolean {
   const { terms, accounts, sentenceTags, verbTag } = alert;
+  const toIndex = sentenceTags.indexOf('to');
   if (!sentenceTags.includes('your') || hasName(alert, 'from') || hasName(alert, 'at')) {
     return false;
   }
@@ -114,12 +115,9 @@ function isMovedToOwnAccount(alert: Alert): boolean {
   // US banks call the user's accounts "Savings", whereas Indian banks call anyone's that.
   const isToOwnAccount =
     destination === undefined
-      ? sentenceTags.some(
-          (tag, index) =>
-            tag === 'to' &&
-            sentenceTags[index + 1] === 'your' &&
-            sentenceTags[index + 2] === 'bank',
-        )
+      ? toIndex !== -1 &&
+        sentenceTags[toIndex + 1] === 'your' &&
+        sentenceTags[toIndex + 2] === 'bank'
       : destination.isOwned ||
         (destination.tag === 'namedAccount' && alert.amount.currency === 'USD');
   return (
@@ -137,6 +135,6 @@ function isFromOwnAccount({ accounts, sentenceTags }: Alert): boolean {
     fromIndex === -1 ? [] : sentenceTags.slice(fromIndex + 1, fromIndex + 4);
   return (
     accounts.some(({ side, isOwned }) => side === 'source' && isOwned) ||
-    (firstTag === 'your' && sourceTags.some((tag) => FUND_SOURCE_TAGS.has(tag)))
+    (firstTag === 'your' && includesAny(sourceTags, FUND_SOURCE_TAGS))
   );
 }

@@ -3,6 +3,7 @@ import {
   findPreviousIndex,
   getFirstToken,
   getRangeText,
+  includesAny,
   type Tag,
   type TermRange,
   type Terms,
@@ -66,7 +67,7 @@ export function findCounterparty(alert: Alert, direction: Direction): string | n
   }
   const range =
     findSubject(terms, SUBJECT_VERBS[direction]) ??
-    findBestName(alert, WEAK_INTRODUCERS[direction], isProperName) ??
+    findBestName(alert, WEAK_INTRODUCERS[direction], isProperOutsideFooter) ??
     findUnlabelledName(alert);
   return range === null ? null : getRangeText(terms, range);
 }
@@ -94,6 +95,10 @@ function isNearOrProper(alert: Alert, name: Name): boolean {
   return isInSentence(alert, name.startIndex) || isProperName(alert, name);
 }
 
+function isProperOutsideFooter(alert: Alert, name: Name): boolean {
+  return name.startIndex < alert.sentence.endIndex && isProperName(alert, name);
+}
+
 function isProperName({ terms }: Alert, name: Name): boolean {
   if (terms.tags[name.endIndex] === 'balance') {
     return false;
@@ -103,19 +108,21 @@ function isProperName({ terms }: Alert, name: Name): boolean {
 }
 
 function findSubject(terms: Terms, verbTags: Tag[]): TermRange | null {
-  for (const verbTag of verbTags) {
-    const verbIndex = terms.tags.indexOf(verbTag);
-    if (verbIndex > 0 && (verbTag !== 'debited' || isActiveCharge(terms, verbIndex))) {
-      return readSubject(terms, verbIndex);
-    }
+  const { tags } = terms;
+  const verbTag = verbTags.find((tag) => tags.includes(tag));
+  if (verbTag === undefined) {
+    return null;
   }
-  return null;
+  const verbIndex = tags.indexOf(verbTag);
+  return verbTag !== 'debited' || isActiveCharge(terms, verbIndex)
+    ? readSubject(terms, verbIndex)
+    : null;
 }
 
 /** The subject of "ALPINE TIRE charged" is the payee, and that of "Card was charged" is not. */
 function isActiveCharge(terms: Terms, verbIndex: number): boolean {
   return (
-    ['charged', 'billed'].includes(getFirstToken(terms, verbIndex)) &&
+    ['charged', 'billed', 'withdrew', 'took'].includes(getFirstToken(terms, verbIndex)) &&
     !['is', 'was', 'were', 'been', 'got'].includes(getFirstToken(terms, verbIndex - 1))
   );
 }
@@ -131,7 +138,7 @@ function readSubject(terms: Terms, verbIndex: number): TermRange | null {
   const isWholeClause =
     clauseIndex < endIndex &&
     getFirstToken(terms, clauseIndex - 1) === ';' &&
-    !tags.slice(clauseIndex, endIndex).some((tag) => NON_NAME_TAGS.has(tag));
+    !includesAny(tags.slice(clauseIndex, endIndex), NON_NAME_TAGS);
   if (isWholeClause) {
     return { startIndex: clauseIndex, endIndex };
   }

@@ -1,7 +1,6 @@
 import { isCard } from '../terms/find-accounts';
-import { type Tag } from '../terms/terms';
-import { CAVEATS } from '../terms/lexicon';
-import { VERB_TAGS } from '../terms/tag-groups';
+import { findFirstTag, getFirstToken, includesAny, isAttached, type Tag } from '../terms/terms';
+import { CAVEAT_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import {
   hasCounterparty,
   hasFractionalAmount,
@@ -13,6 +12,12 @@ import {
   type Direction,
 } from './alert';
 import { resolveTwoVerbs } from './resolve-two-verbs';
+
+const DIRECTIONS_BY_SIGN = new Map<string, Direction>([
+  ['-', 'debit'],
+  ['+', 'credit'],
+]);
+const DIRECTION_TAGS = new Set<Tag>(['debit', 'credit']);
 
 /** Returns the direction for the user's own account, or null when the message states none. */
 export function findDirection(alert: Alert): Direction | null {
@@ -28,6 +33,7 @@ export function findDirection(alert: Alert): Direction | null {
   return (
     getNounDirection(alert, alert.sentenceTags) ??
     getHeadingDirection(alert) ??
+    getSignDirection(alert) ??
     getEntryDirection(alert)
   );
 }
@@ -53,11 +59,22 @@ function isCharge(alert: Alert): boolean {
 /** For an amount in a sentence of its own: "A deposit posted to account 77. Amount: $9." */
 function getHeadingDirection(alert: Alert): Direction | null {
   const tags = alert.messageTags.slice(0, alert.sentence.endIndex);
-  if (tags.some((tag) => tag in CAVEATS) || (tags.includes('limit') && !hasCounterparty(alert))) {
+  if (includesAny(tags, CAVEAT_TAGS) || (tags.includes('limit') && !hasCounterparty(alert))) {
     return null;
   }
-  const verbTag = tags.find((tag) => VERB_TAGS.has(tag));
+  const verbTag = findFirstTag(tags, VERB_TAGS);
   return verbTag === undefined ? getNounDirection(alert, tags) : getVerbDirection(alert, verbTag);
+}
+
+/** Reads "Checking 4410: -$54.10". */
+function getSignDirection(alert: Alert): Direction | null {
+  const { terms, amount } = alert;
+  const direction = DIRECTIONS_BY_SIGN.get(getFirstToken(terms, amount.startIndex - 1));
+  const isSign =
+    direction !== undefined &&
+    isAttached(terms, amount.startIndex) &&
+    !isAttached(terms, amount.startIndex - 1);
+  return isSign && hasIdentifier(alert) ? direction : null;
 }
 
 /** With an unknown verb, "Rs 9 ... from A/c 4410 on 4 March. Bal Rs 50" is still an entry. */
@@ -111,8 +128,8 @@ function getNounDirection(alert: Alert, tags: Tag[]): Direction | null {
       ? 'credit'
       : null;
   }
-  const explicitTag = tags.find((tag) => tag === 'debit' || tag === 'credit');
-  if (explicitTag !== undefined) {
+  const explicitTag = findFirstTag(tags, DIRECTION_TAGS);
+  if (explicitTag === 'debit' || explicitTag === 'credit') {
     return explicitTag;
   }
   if (tags.includes('income') && !tags.includes('loan')) {
@@ -206,7 +223,7 @@ function isUserDestination(alert: Alert): boolean {
     return (
       isInAccount ||
       isUsersRequest ||
-      sentenceTags.includes('refund') ||
+      (sentenceTags.includes('refund') && !hasName(alert, 'to')) ||
       sentenceTags.includes('toYou')
     );
   }

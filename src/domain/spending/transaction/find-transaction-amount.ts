@@ -1,10 +1,18 @@
 import { getAmountRole } from '../terms/get-amount-role';
 import type { Amount } from '../terms/mark-amounts';
 import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
-import { findNextIndex, findSentence, type Tag, type Terms } from '../terms/terms';
+import {
+  findNextIndex,
+  findSentence,
+  getFirstToken,
+  includesAny,
+  type Tag,
+  type Terms,
+} from '../terms/terms';
 
 const MAX_SUM_TOKEN_COUNT = 12;
-const MOVEMENT_TAGS = new Set<Tag>([...VERB_TAGS, ...NOUN_TAGS, 'completed', 'name', 'channel']);
+const ASSERTION_TAGS = new Set<Tag>([...VERB_TAGS, 'completed']);
+const MOVEMENT_TAGS = new Set<Tag>([...ASSERTION_TAGS, ...NOUN_TAGS, 'name', 'channel']);
 
 /** Returns the first amount that has no other role, unless the amount after it supersedes it. */
 export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount | null {
@@ -18,7 +26,7 @@ export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount |
   }
   const nextAmount = amounts[index + 1];
   return nextAmount !== undefined &&
-    isSuperseded(terms.tags, amount, nextAmount) &&
+    (isSuperseded(terms.tags, amount, nextAmount) || isOverdraftFee(terms, nextAmount)) &&
     isCandidate(terms, nextAmount)
     ? nextAmount
     : amount;
@@ -41,7 +49,8 @@ function isAddend({ tokens, tokenIndexes }: Terms, { startIndex }: Amount): bool
 }
 
 function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean {
-  const isSameSentence = tags.indexOf('stop', amount.endIndex) > nextAmount.startIndex;
+  const stopIndex = tags.indexOf('stop', amount.endIndex);
+  const isSameSentence = stopIndex > nextAmount.startIndex;
   if (
     amount.currency === 'foreignCurrency' ||
     (amount.currency === 'USD' && nextAmount.currency === 'INR')
@@ -54,15 +63,16 @@ function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean 
   }
   if (!isSameSentence) {
     // "$487 available. Latest: $12 purchase".
-    return !tags
-      .slice(0, tags.indexOf('stop', amount.endIndex))
-      .some((tag) => MOVEMENT_TAGS.has(tag));
+    return (
+      !includesAny(tags.slice(0, stopIndex), MOVEMENT_TAGS) &&
+      includesAny(tags.slice(stopIndex), MOVEMENT_TAGS)
+    );
   }
   const precedingTags = tags.slice(
     tags.lastIndexOf('stop', amount.startIndex),
     nextAmount.startIndex,
   );
-  if (precedingTags.some((tag) => VERB_TAGS.has(tag) || tag === 'completed')) {
+  if (includesAny(precedingTags, ASSERTION_TAGS)) {
     return false;
   }
   const afterIndex = precedingTags.indexOf('after');
@@ -73,6 +83,11 @@ function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean 
   // "For your order of Rs 900, a refund of Rs 300" and "..., Rs 300 was refunded".
   const verbTag = tags[findNextIndex(tags, nextAmount.endIndex - 1, AUXILIARY_TAGS)];
   return verbTag === 'reversed' || tags.indexOf('refund') === nextAmount.startIndex - 2;
+}
+
+/** An overdraft notice quotes the payment that caused it, which an earlier alert reported. */
+function isOverdraftFee(terms: Terms, { endIndex }: Amount): boolean {
+  return terms.tags[endIndex + 1] === 'fee' && getFirstToken(terms, endIndex) === 'overdraft';
 }
 
 /** True for "Your bill of Rs 1,486 due on 18 June was paid from A/c". */

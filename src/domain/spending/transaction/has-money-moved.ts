@@ -1,85 +1,24 @@
-import { isCard } from '../terms/find-accounts';
-import type { CAVEATS } from '../terms/lexicon';
-import { NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
-import { findNextIndex, findSentence, getFirstToken, getRangeText, type Tag } from '../terms/terms';
-import {
-  hasCounterparty,
-  hasEntryDetails,
-  hasIdentifier,
-  hasName,
-  isAsserted,
-  isFee,
-  isInSentence,
-  isNearAmount,
-  isPurchase,
-  isReversal,
-  type Alert,
-} from './alert';
-import { isOffer, isReward } from './detect-offer';
+import { getFirstToken, getLastToken, type Tag } from '../terms/terms';
+import { hasCounterparty, hasEntryDetails, isInSentence, type Alert } from './alert';
+import { CAVEAT_RULES } from './caveat-rules';
 import { isOtherStatement } from './detect-other-statement';
 
-/** Returns true when the word at `index` shows that no money moved. */
-type CaveatRule = (alert: Alert, index: number) => boolean;
-
-const NEGATION_FILLER_TAGS = new Set<Tag>(['auxiliary', 'word']);
-const LABEL_FILLER_TAGS = new Set<Tag>([
-  'auxiliary',
-  'colon',
-  'dash',
-  'of',
-  'amountLabel',
-  'balance',
-]);
-/** A sentence that starts with one of these is about the payment of the previous sentence. */
-const FOLLOW_UP_TAGS = new Set<Tag>([
-  ...NOUN_TAGS,
-  'failure',
-  'mandate',
-  'amountLabel',
-  'we',
-  'your',
-  'article',
-]);
-const PAYMENT_TAGS = new Set<Tag>([...NOUN_TAGS, 'amount', 'bill', 'mandate']);
-const SETTLEMENT_TAGS = new Set<Tag>(['credited', 'credit', 'reversed', 'refund']);
-const FOLLOW_UP_WORDS = new Set([
-  'it',
-  'this',
-  'status',
-  'reason',
-  'sorry',
-  'however',
-  'but',
-  'unfortunately',
-  'enroll',
-]);
-const RULES_BY_TAG: Partial<Record<Tag, CaveatRule>> = {
-  offer: isOffer,
-  reward: isReward,
-  future: isFuture,
-  negation: isNegation,
-  failure: isFailure,
-  summary: isSummary,
-  question: isQuestion,
-  code: isCode,
-  request: isRequest,
-  instruction: isInstruction,
-  setup: isSetupOrHold,
-  hold: isSetupOrHold,
-  schedule: isSchedule,
-  dispute: isDispute,
-  due: isDue,
-  initiated: isInitiated,
-} satisfies Record<keyof typeof CAVEATS, CaveatRule>;
+const MEMO_INTRODUCER_TAGS = new Set<Tag>(['for', 'dash', 'colon']);
 
 /** False for codes, requests, reminders, future debits, declined payments, summaries and offers. */
 export function hasMoneyMoved(alert: Alert): boolean {
   const { tags, caveatIndexes } = alert.terms;
-  if (isRhetorical(alert) || (alert.verbTag === null && isOtherStatement(alert))) {
+  if (
+    isRhetorical(alert) ||
+    isBillDelivery(alert) ||
+    (alert.verbTag === null && isOtherStatement(alert))
+  ) {
     return false;
   }
   // A word that turned out to be a part of a name has lost its tag, and so its rule.
-  return !caveatIndexes.some((index) => RULES_BY_TAG[tags[index]!]?.(alert, index));
+  return !caveatIndexes.some(
+    (index) => CAVEAT_RULES[tags[index]!]?.(alert, index) && !isInMemo(alert, index),
+  );
 }
 
 /** True for "Spent Rs 500 on your card?". */
@@ -92,194 +31,24 @@ function isRhetorical(alert: Alert): boolean {
   );
 }
 
-function isFuture(alert: Alert, index: number): boolean {
-  const { terms, sentence, sentenceTags, messageTags, verbIndex } = alert;
-  // "Refund processed, and will reach you in 3 days" has not arrived.
-  if (
-    verbIndex === null &&
-    sentenceTags.includes('refund') &&
-    !isPurchase(alert) &&
-    !messageTags.includes('bill')
-  ) {
-    return true;
-  }
-  const isFirstName = getRangeText(terms, { startIndex: index, endIndex: index + 1 }) === 'Will';
-  if (!isInSentence(alert, index) || isFirstName) {
-    return false;
-  }
-  // In "your scheduled payment was sent", the word only describes the payment.
-  if (
-    getFirstToken(terms, index) === 'scheduled' &&
-    PAYMENT_TAGS.has(messageTags[index + 1]!) &&
-    messageTags[index - 1] !== 'completed'
-  ) {
-    return !isAsserted(alert);
-  }
-  const assertionIndex = verbIndex ?? messageTags.indexOf('completed', sentence.startIndex);
-  return assertionIndex === -1 || assertionIndex >= index - 1;
-}
-
-function isNegation(alert: Alert, index: number): boolean {
-  const { messageTags } = alert;
-  const negatedTag = messageTags[findNextIndex(messageTags, index, NEGATION_FILLER_TAGS)]!;
-  // The negation in "a fee was charged as the bill was not paid" gives the fee's reason.
-  if (isFee(alert) && (index > (alert.verbIndex ?? Infinity) || index < alert.amount.startIndex)) {
-    return false;
-  }
-  const negatesMovement = VERB_TAGS.has(negatedTag) || negatedTag === 'completed';
-  return isNearAmount(alert, index)
-    ? negatesMovement || !isAsserted(alert)
-    : negatesMovement && !isAsserted(alert) && isAboutPayment(alert, index);
-}
-
-/** The refund of a failed payment and the fee for one are money that moved. */
-function isFailure(alert: Alert, index: number): boolean {
-  const { terms, sentenceTags, verbTag, verbIndex } = alert;
-  // A cheque that was "deposited" can still bounce.
-  const isCredited = verbIndex !== null && getFirstToken(terms, verbIndex) === 'credited';
-  const isRefund =
-    sentenceTags.includes('refund') && isAsserted(alert) && alert.accounts.length > 0;
+/** In "your bill of Rs 700 was sent", the bill moved and the money did not. */
+function isBillDelivery({ terms, amount, sentenceTags, verbIndex }: Alert): boolean {
+  const { tags } = terms;
   return (
-    isAboutPayment(alert, index) &&
-    !isFee(alert) &&
-    !(verbTag === 'debited' && sentenceTags.includes('fee')) &&
-    !isCredited &&
-    !isRefund &&
-    !isReversal(alert)
-  );
-}
-
-/** False in general advice after the alert, such as "Report suspicious activity". */
-function isAboutPayment({ terms, messageTags, sentence }: Alert, index: number): boolean {
-  const { startIndex } = findSentence(messageTags, index);
-  return (
-    index < sentence.endIndex ||
-    FOLLOW_UP_TAGS.has(messageTags[startIndex]!) ||
-    FOLLOW_UP_WORDS.has(getFirstToken(terms, startIndex))
-  );
-}
-
-/** A total has no counterparty, and a month's interest or fee is a single payment. */
-function isSummary(alert: Alert, index: number): boolean {
-  const { amount, messageTags, sentenceTags, verbTag, verbIndex } = alert;
-  const isPosting =
-    verbTag === 'debited' &&
+    (tags[amount.startIndex - 2] === 'bill' || tags[amount.endIndex] === 'bill') &&
     verbIndex !== null &&
-    verbIndex > amount.startIndex &&
-    verbIndex < index &&
-    getFirstToken(alert.terms, verbIndex) !== 'spent' &&
-    hasIdentifier(alert);
-  const isFeeOrIncome =
-    (sentenceTags.includes('fee') || sentenceTags.includes('income')) &&
-    messageTags[amount.startIndex - 1] !== 'auxiliary';
-  const isSinglePayment =
-    hasCounterparty(alert) || verbTag === 'credited' || isPosting || isFeeOrIncome;
-  const isComparison = messageTags[index - 1] === 'threshold' && index > amount.endIndex + 1;
-  return index < alert.sentence.endIndex && !isSinglePayment && !isComparison;
-}
-
-/** "Was this you?" after "Rs 50 was debited" does not undo the debit. */
-function isQuestion(alert: Alert, index: number): boolean {
-  return index < alert.amount.startIndex
-    ? isInSentence(alert, index) || alert.verbTag === null
-    : !isAsserted(alert);
-}
-
-/** A warning such as "We never ask for your OTP" has no digits. */
-function isCode(alert: Alert, index: number): boolean {
-  const { messageTags } = alert;
-  const { startIndex, endIndex } = findSentence(messageTags, index);
-  const hasDigits = messageTags.slice(Math.max(startIndex, index - 4), endIndex).includes('number');
-  return index < alert.amount.startIndex
-    ? isInSentence(alert, index) || !isAsserted(alert)
-    : hasDigits && (isNearAmount(alert, index) || !isAsserted(alert));
-}
-
-/** In "sent you a request for $25", the request arrived and the money did not. */
-function isRequest(alert: Alert, index: number): boolean {
-  const { messageTags, verbTag } = alert;
-  if (!isInSentence(alert, index)) {
-    return !isAsserted(alert) && isAboutPayment(alert, index);
-  }
-  const isInMemo = verbTag === 'paidYou' && index > alert.amount.endIndex + 1;
-  const isExecutedTransfer =
-    messageTags[index - 1] === 'channel' &&
-    alert.sentenceTags.includes('completed') &&
-    hasName(alert, 'to');
-  if (isInMemo || isExecutedTransfer) {
-    return false;
-  }
-  const isRequestForAmount =
-    messageTags[index + 2] === 'amount' &&
-    index < (alert.verbIndex ?? 0) &&
-    messageTags[index + 1] !== 'separator';
-  return (
-    isRequestForAmount ||
-    verbTag === null ||
-    verbTag === 'received' ||
-    verbTag === 'paidYou' ||
-    messageTags[index - 1] === 'article'
+    ['sent', 'received'].includes(getLastToken(terms, verbIndex)) &&
+    !sentenceTags.includes('payment')
   );
 }
 
-function isInstruction(alert: Alert, index: number): boolean {
-  if (isNearAmount(alert, index)) {
-    return alert.verbTag === null;
-  }
-  const { messageTags } = alert;
+/** True in the payer's own words, as in "Jo sent you $15 for the failed bet". */
+function isInMemo(alert: Alert, index: number): boolean {
+  const { amount, messageTags, verbTag } = alert;
   return (
-    !isAsserted(alert) &&
-    !messageTags.includes('reference') &&
-    !messageTags.includes('balance') &&
-    !hasName(alert, 'at')
-  );
-}
-
-function isSetupOrHold(alert: Alert, index: number): boolean {
-  const { sentenceTags, verbTag } = alert;
-  const isExecution =
-    sentenceTags.includes('completed') &&
-    (alert.terms.tokens.includes('executed') ||
-      (sentenceTags.includes('at') && sentenceTags.includes('towards')));
-  return (
-    isNearAmount(alert, index) &&
-    verbTag === null &&
-    !isExecution &&
-    alert.messageTags[index - 1] !== 'balance'
-  );
-}
-
-/** "Rs 20 is debited every year" describes an arrangement. */
-function isSchedule(alert: Alert, index: number): boolean {
-  return isNearAmount(alert, index) && !alert.sentenceTags.includes('date');
-}
-
-/** A complaint quotes an earlier debit, and only its settlement moves money. */
-function isDispute(alert: Alert, index: number): boolean {
-  const { amount, sentenceTags } = alert;
-  return (
-    isInSentence(alert, index) &&
-    index < amount.startIndex &&
-    !sentenceTags.some((tag) => SETTLEMENT_TAGS.has(tag))
-  );
-}
-
-/** False for the label of another amount, as in "current outstanding is Rs 9,340". */
-function isDue(alert: Alert, index: number): boolean {
-  const { messageTags } = alert;
-  const labelsOtherAmount =
-    messageTags[findNextIndex(messageTags, index, LABEL_FILLER_TAGS)] === 'amount';
-  return isInSentence(alert, index) && !isAsserted(alert) && !labelsOtherAmount;
-}
-
-/** A card's purchase or refund counts while it is pending, because no later alert reports it. */
-function isInitiated(alert: Alert, index: number): boolean {
-  const isOnCard = alert.accounts.some(isCard) && (hasName(alert, 'at') || hasName(alert, 'from'));
-  const isSuccessfullyStarted =
-    alert.messageTags[index - 1] === 'completed' || alert.messageTags[index + 1] === 'completed';
-  return (
-    isInSentence(alert, index) &&
-    (!isAsserted(alert) || isSuccessfullyStarted) &&
-    !(isOnCard && getFirstToken(alert.terms, index) !== 'initiated')
+    verbTag === 'paidYou' &&
+    MEMO_INTRODUCER_TAGS.has(messageTags[amount.endIndex]!) &&
+    index > amount.endIndex &&
+    isInSentence(alert, index)
   );
 }

@@ -164,9 +164,12 @@ function isNamePart(terms: Terms, index: number, startIndex: number): boolean {
     );
   }
   if (TERMINATOR_TAGS.has(tag)) {
-    // "Dr." before a word is a title and not a debit.
+    // The title of "Dr. Rao" and the first word of "at Visa Services".
+    const isShopName = tags[index - 1] === 'at' && (tag === 'channel' || ACCOUNT_TAGS.has(tag));
     return (
-      index === startIndex && tags[index + 1] === 'word' && getFirstToken(terms, index) === 'dr'
+      index === startIndex &&
+      tags[index + 1] === 'word' &&
+      (isShopName || getFirstToken(terms, index) === 'dr')
     );
   }
   if (tag === 'number') {
