@@ -50,7 +50,7 @@ export function parseBill(
   if (state === null || amount === null || amount.amountMinor === 0) {
     return null;
   }
-  const currency = resolveCurrency(amount, amounts, defaultCurrency);
+  const currency = resolveCurrency(terms, amount, amounts, defaultCurrency);
   if (currency === null) {
     return null;
   }

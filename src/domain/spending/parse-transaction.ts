@@ -28,7 +28,7 @@ export function parseTransaction(
   if (alert === null || !hasMoneyMoved(alert)) {
     return null;
   }
-  const currency = resolveCurrency(alert.amount, amounts, defaultCurrency);
+  const currency = resolveCurrency(terms, alert.amount, amounts, defaultCurrency);
   const direction = findDirection(alert);
   if (currency === null || direction === null) {
     return null;

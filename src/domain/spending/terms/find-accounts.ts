@@ -17,6 +17,8 @@ export type Account = {
   isOwned: boolean;
   /** From the preposition before it: "from" a source, and "to" or "in" a destination. */
   side: 'source' | 'destination' | null;
+  /** True after "using", "via" or "with". */
+  isInstrument: boolean;
 };
 
 const MIN_SUFFIX_LENGTH = 2;
@@ -85,8 +87,10 @@ export function findAccounts(terms: Terms, footerIndex: number): Account[] {
 function readAccount({ tags }: Terms, index: number, tag: Tag, suffix: string | null): Account {
   const previousIndex = findPreviousIndex(tags, index, MODIFIER_TAGS);
   const isOwned = tags[previousIndex] === 'your';
-  const side = SIDES_BY_TAG.get(tags[isOwned ? previousIndex - 1 : previousIndex]!) ?? null;
-  return { index, tag, suffix, isOwned, side };
+  const prepositionTag = tags[isOwned ? previousIndex - 1 : previousIndex]!;
+  const side = SIDES_BY_TAG.get(prepositionTag) ?? null;
+  const isInstrument = prepositionTag === 'via' || prepositionTag === 'with';
+  return { index, tag, suffix, isOwned, side, isInstrument };
 }
 
 function readSuffix(terms: Terms, nounIndex: number): string | null {

@@ -1,9 +1,22 @@
 const LETTER_MASKS = Array.from({ length: 20 }, (_, index) => 'x'.repeat(index + 1));
+const RUPEE_MARKS = ['rs', 'rs.', 'inr'];
 
 /** Some core banking systems pad an amount with asterisks, as on a cheque. */
-const PADDED_RUPEE_MARKS = ['rs', 'rs.', 'inr'].flatMap((mark) =>
+const PADDED_RUPEE_MARKS = RUPEE_MARKS.flatMap((mark) =>
   Array.from({ length: 8 }, (_, index) => mark + '*'.repeat(index + 1)),
 );
+
+/** Lists each pair of words without its space, as in the "isdebited forRs.9" of some templates. */
+function joinWords(firstWords: string[], secondWords: string[]): string {
+  return firstWords.flatMap((first) => secondWords.map((second) => first + second)).join(', ');
+}
+
+function listJoinedVerbForms(verb: string): string {
+  const prefixedForms = joinWords(['is', 'been'], [verb]);
+  return `${prefixedForms}, ${joinWords([verb], ['by', 'for', 'with', ...RUPEE_MARKS])}`;
+}
+
+const JOINED_RUPEE_MARKS = joinWords(['by', 'for', 'with', 'of', 'is'], RUPEE_MARKS);
 
 const PUNCTUATION = {
   stop: '., !, ?, ।',
@@ -26,7 +39,7 @@ const GRAMMAR = {
   by: 'by',
   for: 'for, on account of',
   on: 'on, dated, dt, dt., on date, date',
-  with: 'with',
+  with: 'with, w/',
   via: 'via, using, through, thru, thro, mode',
   of: 'of',
   and: 'and',
@@ -41,10 +54,10 @@ const GRAMMAR = {
   conjunction: `as, since, because, which, that, but, so, or, without, due to, incl, you, it, this,
     dear, thanks, thank you, regards, team, please, pls, kindly, time, ist, et, est, edt, pst, pdt,
     cst, cdt, not present, no action, no otp, without otp, without pin, umrn, umn, ifsc, value,
-    value date, linked to, mobile no, mobile number, pan, vide, worth, where, when, while, per,
-    incl., excl., approx., did you know, as scheduled, as requested, aapne, आपने, दिनांक,
-    until cancelled, until canceled, issued, alert from, message from, update from, greetings from,
-    notification from, you set, totaled, totalled, alert you requested`,
+    value date, linked to, mobile no, mobile number, vide, worth, where, when, while, per, incl.,
+    excl., approx., did you know, as scheduled, as requested, aapne, आपने, दिनांक, until cancelled,
+    until canceled, issued, alert from, message from, update from, greetings from,
+    notification from, you set, totaled, totalled, alert you requested, for pan, pan no`,
   after: 'after, following, includes, including',
   deadline: `before, on or before, last date, latest by, no later than, till, until, last day,
     within`,
@@ -59,7 +72,8 @@ const GRAMMAR = {
 const AMOUNTS = {
   INR: `rs, rs., inr, inr., ₹, ₹., re., rupees, rupee, रु, रु., रू, रू., रुपये, रुपए, rs:-, rs.:,
     ரூ, ரூ., રૂ, રૂ., రూ, రూ., ರೂ, ರೂ., രൂപ, টাকা, rupaye, rs:, inr dr., (inr), (rs), (rs.),
-    ${PADDED_RUPEE_MARKS.join(', ')}`,
+    ${PADDED_RUPEE_MARKS.join(', ')},
+    ${JOINED_RUPEE_MARKS}`,
   USD: '$, usd, us$, usd$, dollars, ($usd)',
   foreignCurrency: `€, £, ¥, ฿, ₩, ₦, ₱, ₫, ৳, ca$, au$, nz$, hk$, sg$, mx$, aed, aud, bdt, bhd,
     brl, cad, chf, cny, cop, czk, dkk, egp, etb, eur, euro, euros, gbp, hkd, huf, idr, ils, jpy,
@@ -79,7 +93,7 @@ const AMOUNTS = {
     closing balance, remaining balance, ledger balance, combined balance, avl amt, available funds,
     is at, holds, शेष, बैलेंस, शिल्लक, left in, remaining, acbal, left to spend, is available to,
     overdrawn, is down to, now has, now have, as of, as on, cr as on, cr as of, avail:, avl:,
-    available:`,
+    available:, balrs, balrs., balinr`,
   limit: `limit, lmt, avl lmt, avl limit, avl. limit, avbl limit, avbl lmt, avail limit,
     credit limit, available limit, available credit, avl credit, credit line, cr limit, cr lmt,
     credit available, credit left, limit available, spending power, cash back available,
@@ -99,11 +113,11 @@ const MOVEMENTS = {
     went to, debiting, भुगतान किया, payment kiya, pay kiye, bhugtan kiya, kaate, kat gaya, नावे,
     कटे, பற்று, டெபிட், ઉધાર, ડેબિટ, డెబిట్, ಡೆಬಿಟ್, ডেবিট, ഡെബിറ്റ്, took, कट, nikaale, nikala,
     nikaala, निकाला, निकाली, काटी, काट, आहरित, kharch, katauti, काढले, thanks for availing,
-    thank you for availing, you bought`,
+    thank you for availing, you bought, ${listJoinedVerbForms('debited')}`,
   credited: `credited, deposited, added, loaded, landed, arrived, reached, came into, disbursed,
     cr., crdt, hit your, जमा, क्रेडिट, jama, credit with, came in, creditted, मिले, crediting, aaye,
     aaya, आए, வரவு, જમા, జమ, ಜಮಾ, জমা, ക്രെഡിറ്റ്, క్రెడిట్, ಕ್ರೆಡಿಟ್, ક્રેડિટ, ক্রেডিট,
-    for depositing`,
+    for depositing, ${listJoinedVerbForms('credited')}`,
   received: `received, recd, rcvd, recieved, प्राप्त, prapt, mile, you got, you've got, you’ve got,
     you were paid, you've been paid, you have been paid, got paid`,
   paid: `paid, sent, transferred, transfered, trf, trfd, moved, remitted, swept, भेजे, bheje,
@@ -115,7 +129,7 @@ const MOVEMENTS = {
     you successfully sent, you have successfully sent, you successfully paid,
     you have successfully paid`,
   paidYou: `paid you, sent you, paid your request, completed your request, accepted your request,
-    completed your charge request, issued you, gave you`,
+    completed your charge request, issued you, gave you, ने आपको, ne aapko`,
   reversed: `reversed, refunded, re-credited, recredited, credited back, is back, returned to,
     added back, went back, is now back, put back, वापस, wapas`,
   completed: `successful, successfully, success, done, complete, completed, processed, made, posted,
@@ -123,16 +137,18 @@ const MOVEMENTS = {
     occurred, honoured, confirmed, सफल, went thru, gone through, effected, performed, carried out,
     placed on, recorded, detected, available now, is here, realized, passed, succeeded, renewed,
     auto-renewed, cashed, accepted for, hit, ran, safal, किया गया, किए गए, हुआ, ho gaya, hua, hue,
-    is now available, is available early, incurred, we confirm`,
+    is now available, is available early, incurred, we confirm, kiya gaya, delivered, we issued,
+    we've issued, we have issued`,
   debit: `debit, dr, purchase, charge, spend, withdrawal, wdl, outgoing, charge or hold, toll,
     authorization, wd, withdrawl, pur, outward, deduction, spending, inward clearing, inward clg,
-    inward cheque, inward chq`,
-  credit: 'credit, cr, deposit, incoming, inward, money in, dep',
-  payment: 'payment, pymt, pmt, repayment, भुगतान',
+    inward cheque, inward chq, auth`,
+  credit: 'credit, cr, deposit, incoming, inward, money in, dep, reload, cash load',
+  payment: 'payment, pymt, pmt, repayment, भुगतान, bhugtan, bhugtaan',
   transaction: `transaction, txn, trxn, tran, trx, tx, transfer, tfr, wire, cheque, chq, check,
     remittance, trans, swipe, draft`,
   refund: `refund, reversal, cashback, cash back, return, chargeback, merchant credit,
-    statement credit, provisional credit, adjustment, reimbursement, reverse, rvsl, waiver`,
+    statement credit, provisional credit, adjustment, reimbursement, reverse, rvsl, waiver,
+    temporary credit`,
   income: `salary, payroll, interest, dividend, pension, subsidy, direct deposit, paycheck, payday,
     int, int., int.pd, your pay, wages, dbt, payout, earnings, stipend, scholarship, वेतन, ब्याज,
     पेंशन, settlement, interest paid:, child support, benefit payment`,
@@ -140,7 +156,8 @@ const MOVEMENTS = {
     payment charge, late charge, service charge, return charges, return charge, return fee, rtn chg,
     rtn chgs, bounce charge, shortfall, interest charge, finance charge, penal charge,
     overdraft charge, annual charge, maintenance charge, chg, minimum balance fee,
-    minimum balance charges, min bal charges, min bal chgs, non-maintenance`,
+    minimum balance charges, min bal charges, min bal chgs, non-maintenance, sms charges,
+    sms alert charges, sms chrgs, sms chgs`,
   cash: 'atm, cash withdrawal, cash wdl, cash advance, cwdr, aeps',
   mandate: `mandate, e-mandate, emandate, autopay, auto pay, auto-pay, standing instruction,
     auto debit, auto-debit`,
@@ -168,7 +185,7 @@ const ACCOUNTS = {
   debitCard: 'debit card, debit/atm card, atm card, check card, checkcard, prepaid card, dc',
   creditCard: `credit card, creditcard, credit crd, cr card, cc, क्रेडिट कार्ड, credit-card,
     cash back card, cashback card, cash back credit card, cashback credit card, rewards card,
-    rewards visa, cash rewards`,
+    rewards visa, cash rewards, crd-pmnt, crd pmnt`,
   wallet: `wallet, fastag, tag, upi lite, amazon pay balance, apay balance, venmo balance,
     paypal balance, paytm balance, cash app balance`,
   bank: `bank, credit union, payments bank, sbi, hdfc, icici, axis, kotak, pnb, bob, boi, iob, uco,
@@ -203,7 +220,8 @@ const CONTEXT = {
     report to, report dispute, report fraud, for help, for queries, for any, to modify, to cancel,
     to unsubscribe, not yours, to change, unknown txn, unauthorised txn, msg rates, reply help,
     text help, txt help, beware, we will never, we never, never asks, never ask, contact us,
-    for details, for more, यदि, अगर, agar, yadi, unless`,
+    for details, for more, यदि, अगर, agar, yadi, unless, view at, failed txns, failed transactions,
+    failed payments`,
   link: 'http, https',
 };
 
@@ -225,7 +243,10 @@ export const CAVEATS = {
     prevented, flagged, tried, अस्वीकृत, रद्द, pay or decline, approve or decline,
     accept or decline, pay or reject, to accept the money, to accept the payment,
     to claim the money, to get your money, to receive your money, to receive the money, rtnd,
-    do not honor, do not honour, under investigation`,
+    do not honor, do not honour, under investigation, exceeds your available, exceeds the available,
+    exceeds available, exceeds your daily, exceeds the daily, exceeded your daily,
+    exceeds your credit limit, exceeds the permissible, are reviewing, being reviewed,
+    we're reviewing`,
   future: `will be, ready to be, is set to, we will, we'll, you'll, shall be, would be, should be,
     may be, can be, to be, gets, is being, scheduled, upcoming, renews, in process, under process,
     in progress, is processing, on its way, on the way, reminder, expected, जाएगा, जाएगी, होगा,
@@ -234,7 +255,8 @@ export const CAVEATS = {
     shall, it'll, we’ll, you’ll, your next, next debit, next payment, coming up, expect, is due to,
     due to be, yet to be, जायेगा, होगी, jaega, hogi, renewing, auto-renews, is set for,
     mandate set for, is arriving, arrives, you can, you could, you may, could be, might be, must be,
-    ready for, comes out, to reflect, posts on, lands, get reversed, get refunded, get credited`,
+    ready for, comes out, to reflect, posts on, lands, get reversed, get refunded, get credited,
+    free trial, trial ends`,
   initiated: `initiated, submitted, presented, is pending, under review, pending approval,
     pending confirmation, queued, raised, lodged, received in clearing, received for clearing,
     sent for clearing, sent for collection, received your cheque, received your chq,
@@ -261,8 +283,11 @@ export const CAVEATS = {
     accepted, is now active, enrolled, updated to, changed, increased, enhanced, reduced,
     registration, is on for, turned on, went up, went down, application, positive pay, stop payment,
     convert, converted, conversion, flexipay`,
-  schedule: 'every year, every month, every week, each month, annually, per month',
-  dispute: 'dispute, complaint, grievance, query, for confirming, tax form',
+  schedule: `every year, every month, every week, each month, annually, per month, /mo, /month, /yr,
+    /year`,
+  dispute: 'dispute, complaint, grievance, query, for confirming, tax form, your claim',
+  /** A carrier's airtime, a shop's tab and a shared expense. */
+  nonBankLedger: 'main balance, main bal, udhaar, udhar, उधार, your share, splitwise',
   hold: `on hold, blocked, lien, unblocked, a hold, temporary hold, pre-authorization,
     preauthorization, pre-authorisation, pre-auth, preauth, hold of, held, earmarked, reserved,
     asba`,
@@ -297,5 +322,5 @@ export const LEXICON = {
   ...CAVEATS,
   /** Phrases that would otherwise be read as a keyword or as the end of a sentence. */
   word: `m/s, m/s., mr., mrs., ms., pvt., st., www., .com, .org, .net, .io, .ai, [code, auth code,
-    approval code, branch code, ifsc code, qr code`,
+    approval code, branch code, ifsc code, qr code, a.in`,
 };

@@ -1,4 +1,5 @@
 import type { Currency } from '../parsed-transaction';
+import { createWordTest } from './phrase-trie';
 import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from './tag-groups';
 import {
   findNextIndex,
@@ -34,7 +35,12 @@ const DECIMAL_CUE_TAGS = new Set<Tag>([
   'due',
   'bill',
 ]);
-const CUE_FILLER_TAGS = new Set<Tag>(['by', 'with', 'for', 'of', 'colon', 'dash', 'auxiliary']);
+const PREPOSITION_TAGS = new Set<Tag>(['by', 'with', 'for', 'of']);
+const CUE_FILLER_TAGS = new Set<Tag>([...PREPOSITION_TAGS, 'colon', 'dash', 'auxiliary']);
+const GROUPED_NUMBER_PATTERN = /^\d\d?(?:,\d\d)*,\d{3}\.\d\d$/;
+const isIndianBankingWord = createWordTest(
+  'upi, neft, imps, rtgs, nach, vpa, utr, rrn, cr, dt, avl',
+);
 
 /** Returns every amount of money, and changes the tags of its terms to 'amount'. */
 export function markAmounts(terms: Terms): Amount[] {
@@ -71,17 +77,25 @@ function readAmount(terms: Terms, numberIndex: number): Amount | null {
     return null;
   }
 
-  const token = getFirstToken(terms, numberIndex);
+  const splitNumber = nextTag === 'separator' ? readSplitNumber(terms, numberIndex) : null;
+  const token = splitNumber ?? getFirstToken(terms, numberIndex);
   const digits = token.includes(',') ? token.replaceAll(',', '') : token;
   const isFraction = previousTag === 'stop' && prefix !== null && !digits.includes('.');
   const hasSuffix = suffix !== null || nextTag === 'amountSuffix' || nextTag === 'lakh';
   const value = Number(isFraction ? `.${digits}` : digits) * (nextTag === 'lakh' ? LAKH : 1);
   return {
     startIndex: prefix === null ? numberIndex : prefixIndex,
-    endIndex: numberIndex + (hasSuffix ? 2 : 1),
+    endIndex: numberIndex + (splitNumber === null ? 1 : 3) + (hasSuffix ? 1 : 0),
     amountMinor: Math.round(value * 100),
     currency: suffix ?? prefix,
   };
+}
+
+/** Joins "2, 50,000.00", which has a space after its first digit group. */
+function readSplitNumber({ tokens, tokenIndexes }: Terms, numberIndex: number): string | null {
+  const tokenIndex = tokenIndexes[numberIndex]!;
+  const text = tokens.slice(tokenIndex, tokenIndex + 3).join('');
+  return GROUPED_NUMBER_PATTERN.test(text) ? text : null;
 }
 
 function readCurrencyPrefix(terms: Terms, index: number): CurrencyTag | null {
@@ -119,7 +133,10 @@ function isUnmarkedAmount(terms: Terms, index: number): boolean {
   }
   const cueTag = tags[findPreviousIndex(tags, index, CUE_FILLER_TAGS)]!;
   if (isInteger) {
-    return INTEGER_CUE_TAGS.has(cueTag);
+    // "Dr by 800" is an amount, and "Debit 4410" is a card.
+    const isEntry =
+      (cueTag === 'debit' || cueTag === 'credit') && PREPOSITION_TAGS.has(tags[index - 1]!);
+    return isEntry || INTEGER_CUE_TAGS.has(cueTag);
   }
   const verbTag = tags[findNextIndex(tags, index, AUXILIARY_TAGS)]!;
   return (
@@ -127,8 +144,12 @@ function isUnmarkedAmount(terms: Terms, index: number): boolean {
   );
 }
 
-/** An amount without a currency mark takes that of another amount, or else `defaultCurrency`. */
+/**
+ * An amount without a currency mark takes that of another amount. Otherwise it is in rupees beside
+ * a word that only Indian banks use, and else in `defaultCurrency`.
+ */
 export function resolveCurrency(
+  terms: Terms,
   amount: Amount,
   amounts: Amount[],
   defaultCurrency: Currency,
@@ -136,6 +157,6 @@ export function resolveCurrency(
   const currency =
     amount.currency ??
     amounts.find((other) => other.currency !== null)?.currency ??
-    defaultCurrency;
+    (terms.tokens.some(isIndianBankingWord) ? 'INR' : defaultCurrency);
   return currency === 'foreignCurrency' ? null : currency;
 }

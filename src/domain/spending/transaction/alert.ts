@@ -112,9 +112,10 @@ export function isNearAmount(alert: Alert, index: number): boolean {
 }
 
 export function isPurchase(alert: Alert): boolean {
-  const { sentenceTags } = alert;
+  const { accounts, amount, messageTags, sentenceTags } = alert;
+  const isCardUse = messageTags[amount.endIndex] === 'at' && accounts.some(isCard);
   return (
-    (sentenceTags.includes('debit') || sentenceTags.includes('transaction')) &&
+    (isCardUse || sentenceTags.includes('debit') || sentenceTags.includes('transaction')) &&
     hasCounterparty(alert)
   );
 }

@@ -75,6 +75,7 @@ export const CAVEAT_RULES: Partial<Record<Tag, CaveatRule>> = {
   hold: isSetupOrHold,
   schedule: isSchedule,
   dispute: isDispute,
+  nonBankLedger: (alert) => !hasIdentifier(alert),
   due: isDue,
   initiated: isInitiated,
 } satisfies Record<keyof typeof CAVEATS, CaveatRule>;
@@ -94,6 +95,10 @@ function isFuture(alert: Alert, index: number): boolean {
   const isFirstName = getRangeText(terms, { startIndex: index, endIndex: index + 1 }) === 'Will';
   if (!isInSentence(alert, index) || isFirstName) {
     return false;
+  }
+  const isRefundInTransit = alert.verbTag === 'paid' && sentenceTags.includes('refund');
+  if (isRefundInTransit) {
+    return true;
   }
   // In "your scheduled payment was sent", the word only describes the payment.
   if (
@@ -230,17 +235,21 @@ function isSetupOrHold(alert: Alert, index: number): boolean {
     sentenceTags.includes('completed') &&
     (alert.terms.tokens.includes('executed') ||
       (sentenceTags.includes('at') && sentenceTags.includes('towards')));
+  const isAcceptedDeposit =
+    getFirstToken(alert.terms, index) === 'accepted' && sentenceTags.includes('credit');
   return (
     isNearAmount(alert, index) &&
     verbTag === null &&
     !isExecution &&
+    !isAcceptedDeposit &&
     alert.messageTags[index - 1] !== 'balance'
   );
 }
 
 /** "Rs 20 is debited every year" describes an arrangement. */
 function isSchedule(alert: Alert, index: number): boolean {
-  return isNearAmount(alert, index) && !alert.sentenceTags.includes('date');
+  const isRate = index === alert.amount.endIndex;
+  return isRate || (isNearAmount(alert, index) && !alert.sentenceTags.includes('date'));
 }
 
 /** A complaint quotes an earlier debit, and only its settlement moves money. */

@@ -16,6 +16,10 @@ export function isOffer(alert: Alert, index: number): boolean {
   if (verbTag === 'credited' && sentenceTags.includes('reward') && !hasEntryDetails(alert)) {
     return true;
   }
+  // Money in a bank account does not expire.
+  if (verbTag === 'credited' && getFirstToken(alert.terms, index).startsWith('expir')) {
+    return true;
+  }
   if (followsStatement(alert, index) || !isNearAmount(alert, index) || isInName(alert, index)) {
     return !hasAlertDetails(alert);
   }
@@ -46,6 +50,13 @@ function isInName(alert: Alert, index: number): boolean {
 /** "You earned $14" has accrued and has not been paid, and "points worth Rs 50" are not money. */
 export function isReward(alert: Alert, index: number): boolean {
   const { terms, amount, sentenceTags } = alert;
+  const isCreditedIncome =
+    getFirstToken(terms, index) === 'earned' &&
+    sentenceTags.includes('income') &&
+    alert.verbTag === 'credited';
+  if (isCreditedIncome) {
+    return false;
+  }
   const isAccrued =
     index + 1 === amount.startIndex && !isAsserted(alert) && !sentenceTags.includes('income');
   const isInKind = index + 2 === amount.startIndex && getFirstToken(terms, index + 1) === 'worth';

@@ -53,8 +53,13 @@ export function isPayeeConfirmation(alert: Alert, merchant: string | null): bool
   );
 }
 
-function isPayingAccount({ side, tag }: Account): boolean {
-  return side === 'source' || tag === 'wallet' || tag === 'debitCard';
+function isPayingAccount({ side, tag, suffix, isInstrument }: Account): boolean {
+  return (
+    side === 'source' ||
+    (isInstrument && suffix !== null) ||
+    tag === 'wallet' ||
+    tag === 'debitCard'
+  );
 }
 
 /** "Your NEFT was credited to the beneficiary" confirms a debit that was reported earlier. */

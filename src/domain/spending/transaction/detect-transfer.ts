@@ -7,7 +7,7 @@ const CARD_BILL_PAYEE_PATTERN =
   /^(?:cred(?:$|@|[ .]?(?:club|cc))|sbi ?cards?\b|(?:amex|discover|citi|capital one|chase)(?: \w+)? (?:e-?payment|payment|pmt|autopay|epay))/i;
 
 const OWN_TRANSFER_PATTERN = /to your linked |your (?:\S+ )?transfer | moved /;
-const FUND_SOURCE_TAGS = new Set<Tag>(['bank', 'balance']);
+const FUND_TAGS = new Set<Tag>(['bank', 'balance']);
 
 /** True for the paying account's side of a card bill payment. */
 export function isCardBillDebit(alert: Alert, merchant: string | null): boolean {
@@ -19,7 +19,7 @@ export function isCardBillDebit(alert: Alert, merchant: string | null): boolean 
   if (card === undefined || hasName(alert, 'at') || sentenceTags.includes('fee')) {
     return false;
   }
-  if (card.side !== 'destination' && hasName(alert, 'to')) {
+  if (isPayingCard(alert, card)) {
     return false;
   }
   const isPayment = sentenceTags.includes('payment') || sentenceTags.includes('receipt');
@@ -45,6 +45,12 @@ export function isCardBillDebit(alert: Alert, merchant: string | null): boolean 
     (isPayment || isPaid) &&
     (card.side === 'destination' || merchant === null)
   );
+}
+
+/** True for "using your card", "from card 44 to NIMBUS" and "phone bill paid on card 44". */
+function isPayingCard(alert: Alert, card: Account): boolean {
+  const isPaidOnCard = alert.verbTag === 'paid' && alert.messageTags[card.index - 1] === 'on';
+  return card.isInstrument || isPaidOnCard || (card.side !== 'destination' && hasName(alert, 'to'));
 }
 
 /** True for the card's side of a card bill payment. */
@@ -106,7 +112,6 @@ function areOwnAccounts({ accounts, sentenceTags }: Alert): boolean {
 /** True for "from your X to your Y", "you moved $5 to your Y" and "your transfer to savings". */
 function isMovedToOwnAccount(alert: Alert): boolean {
   const { terms, accounts, sentenceTags, verbTag } = alert;
-  const toIndex = sentenceTags.indexOf('to');
   if (!sentenceTags.includes('your') || hasName(alert, 'from') || hasName(alert, 'at')) {
     return false;
   }
@@ -115,9 +120,7 @@ function isMovedToOwnAccount(alert: Alert): boolean {
   // US banks call the user's accounts "Savings", whereas Indian banks call anyone's that.
   const isToOwnAccount =
     destination === undefined
-      ? toIndex !== -1 &&
-        sentenceTags[toIndex + 1] === 'your' &&
-        sentenceTags[toIndex + 2] === 'bank'
+      ? precedesOwnFunds(sentenceTags, 'to')
       : destination.isOwned ||
         (destination.tag === 'namedAccount' && alert.amount.currency === 'USD');
   return (
@@ -128,13 +131,19 @@ function isMovedToOwnAccount(alert: Alert): boolean {
   );
 }
 
-/** True for "from your checking" and "from your Cash balance", but not "from your employer". */
 function isFromOwnAccount({ accounts, sentenceTags }: Alert): boolean {
-  const fromIndex = sentenceTags.indexOf('from');
-  const [firstTag, ...sourceTags] =
-    fromIndex === -1 ? [] : sentenceTags.slice(fromIndex + 1, fromIndex + 4);
   return (
     accounts.some(({ side, isOwned }) => side === 'source' && isOwned) ||
-    (firstTag === 'your' && includesAny(sourceTags, FUND_SOURCE_TAGS))
+    precedesOwnFunds(sentenceTags, 'from')
+  );
+}
+
+/** True for "to your bank" and "from your Cash balance", but not "from your employer". */
+function precedesOwnFunds(tags: Tag[], prepositionTag: 'to' | 'from'): boolean {
+  const index = tags.indexOf(prepositionTag);
+  return (
+    index !== -1 &&
+    tags[index + 1] === 'your' &&
+    includesAny(tags.slice(index + 2, index + 4), FUND_TAGS)
   );
 }

@@ -1,9 +1,11 @@
-import { ACCOUNT_TAGS } from '../terms/tag-groups';
+import { ACCOUNT_TAGS, NOUN_TAGS } from '../terms/tag-groups';
 import {
+  endsInUpperCase,
   findPreviousIndex,
   getFirstToken,
   getRangeText,
   includesAny,
+  isCapitalized,
   type Tag,
   type TermRange,
   type Terms,
@@ -28,7 +30,7 @@ const WEAK_INTRODUCERS: Record<Direction, Tag[]> = {
 /** The name precedes these verbs, and Hindi's postpositions. */
 const SUBJECT_VERBS: Record<Direction, Tag[]> = {
   debit: ['toPostposition', 'credited', 'received', 'debited'],
-  credit: ['fromPostposition', 'paidYou', 'paid', 'reversed'],
+  credit: ['fromPostposition', 'paidYou', 'paid', 'reversed', 'refund'],
 };
 const VERB_PREFIX_TAGS = new Set<Tag>(['auxiliary', 'future']);
 const NON_NAME_TAGS = new Set<Tag>([...ACCOUNT_TAGS, 'amount', 'date', 'stop', 'amountLabel']);
@@ -52,6 +54,8 @@ const SUBJECT_TAGS = new Set<Tag>([
   'future',
   'mask',
 ]);
+/** Only a name precedes "sent you", so a keyword such as the surname "Tran" is a part of it. */
+const PAYER_TAGS = new Set<Tag>([...SUBJECT_TAGS, ...NOUN_TAGS, 'minimum', 'and']);
 
 /** Returns the payee of a debit or the payer of a credit, as the message writes it. */
 export function findCounterparty(alert: Alert, direction: Direction): string | null {
@@ -114,9 +118,23 @@ function findSubject(terms: Terms, verbTags: Tag[]): TermRange | null {
     return null;
   }
   const verbIndex = tags.indexOf(verbTag);
-  return verbTag !== 'debited' || isActiveCharge(terms, verbIndex)
-    ? readSubject(terms, verbIndex)
-    : null;
+  return canFollowName(terms, verbIndex) ? readSubject(terms, verbIndex) : null;
+}
+
+function canFollowName(terms: Terms, index: number): boolean {
+  switch (terms.tags[index]) {
+    case 'debited':
+      return isActiveCharge(terms, index);
+    case 'refund':
+      // "MYNTRA refund" has a payer, and "Partial refund" does not.
+      return (
+        terms.tags[index - 1] === 'word' &&
+        endsInUpperCase(terms, index - 1) &&
+        !isCapitalized(terms, index)
+      );
+    default:
+      return true;
+  }
 }
 
 /** The subject of "ALPINE TIRE charged" is the payee, and that of "Card was charged" is not. */
@@ -142,7 +160,8 @@ function readSubject(terms: Terms, verbIndex: number): TermRange | null {
   if (isWholeClause) {
     return { startIndex: clauseIndex, endIndex };
   }
-  let startIndex = findPreviousIndex(tags, endIndex, SUBJECT_TAGS) + 1;
+  const subjectTags = tags[verbIndex] === 'paidYou' ? PAYER_TAGS : SUBJECT_TAGS;
+  let startIndex = findPreviousIndex(tags, endIndex, subjectTags) + 1;
   const isAccount =
     tags[startIndex - 1] === 'your' ||
     tags[startIndex - 1] === 'numberLabel' ||

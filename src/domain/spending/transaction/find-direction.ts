@@ -118,7 +118,7 @@ function getNounDirection(alert: Alert, tags: Tag[]): Direction | null {
     !hasCounterparty(alert) &&
     !hasIdentifier(alert) &&
     !hasFractionalAmount(alert) &&
-    !tags.includes('balance')
+    !alert.messageTags.includes('balance')
   ) {
     return null;
   }
@@ -176,7 +176,9 @@ function impliesPayment(alert: Alert, tags: Tag[]): boolean {
     return !tags.includes('bill');
   }
   if (hasCounterparty(alert)) {
-    return isConfirmed && (accounts.length > 0 || messageTags.includes('channel'));
+    const isIncoming =
+      hasName(alert, 'from') && accounts[0]?.side === 'destination' && hasFractionalAmount(alert);
+    return (isConfirmed || isIncoming) && (accounts.length > 0 || messageTags.includes('channel'));
   }
   return (
     isCompleted &&
@@ -220,10 +222,13 @@ function isUserDestination(alert: Alert): boolean {
       accounts.length === 1 && sentenceTags[sentenceTags.indexOf('paid') - 1] === 'in';
     const isUsersRequest =
       messageTags[amount.startIndex - 1] === 'your' && messageTags[amount.endIndex] === 'request';
+    const isProceeds =
+      sentenceTags.includes('refund') ||
+      (sentenceTags.includes('income') && !sentenceTags.includes('loan'));
     return (
       isInAccount ||
       isUsersRequest ||
-      (sentenceTags.includes('refund') && !hasName(alert, 'to')) ||
+      (isProceeds && !hasName(alert, 'to')) ||
       sentenceTags.includes('toYou')
     );
   }

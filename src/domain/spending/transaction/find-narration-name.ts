@@ -14,9 +14,11 @@ const END_TAGS = new Set<Tag>([
   'card',
   'account',
   'date',
+  'amount',
   'conjunction',
   'reference',
 ]);
+const LONG_NUMBER_PATTERN = /^\d{9}/;
 const FIELD_DELIMITER_PATTERN = /[-/*:_]/;
 const NAME_FIELD_PATTERN = /^(?:\d\d? )?\D*[a-z]{2}\D*\d{0,4}\D*$|@/i;
 /** Fields that name a payment rail, a direction or a bank. */
@@ -24,7 +26,7 @@ const CODE_WORDS = new Set(
   splitPhrases(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom, p2a, p2m, p2p, p2v,
     dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs, mb, mob, ib, inb,
     ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, inw, pay, debit, credit, transfer, payment, cash, wdl,
-    atm, txn, ind, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb, indb, ubin,
+    fund, funds, atm, txn, ind, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb, indb, ubin,
     bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm, jaka, karb, kvbl, scbl`),
 );
 
@@ -61,13 +63,20 @@ function findLabelIndex(terms: Terms): number {
   while (index !== -1 && !precedesDelimiter(terms, index)) {
     index = tags.indexOf('channel', index + 1);
   }
-  return index === -1 ? findHolderAccountIndex(tags) : index;
+  return index === -1 ? findNumberFieldIndex(terms) : index;
 }
 
-/** Finds the account number of "XX1234/ASHA RANI". */
-function findHolderAccountIndex(tags: Tag[]): number {
-  const index = tags.indexOf('slash');
-  return index > 1 && tags[index - 2] === 'mask' && tags[index + 1] === 'word' ? index - 1 : -1;
+/** Finds the account number of "XX1234/ASHA RANI" and the reference of "607112345678/ASHA RANI". */
+function findNumberFieldIndex(terms: Terms): number {
+  const { tags } = terms;
+  for (let index = tags.indexOf('slash'); index !== -1; index = tags.indexOf('slash', index + 1)) {
+    const followsIdentifier =
+      tags[index - 2] === 'mask' || LONG_NUMBER_PATTERN.test(getFirstToken(terms, index - 1));
+    if (followsIdentifier && (tags[index + 1] === 'word' || tags[index + 1] === 'bank')) {
+      return index - 1;
+    }
+  }
+  return -1;
 }
 
 /** True for "UPI/" and "NEFT Cr-". */

@@ -90,7 +90,8 @@ export function markNames(terms: Terms): Name[] {
       nextTag === 'amount' ||
       nextTag === 'your' ||
       nextTag === 'account' ||
-      introducerTag === 'name'
+      introducerTag === 'name' ||
+      (tags[index - 1] === 'completed' && isPostingTarget(terms, index))
     ) {
       return;
     }
@@ -105,14 +106,19 @@ export function markNames(terms: Terms): Name[] {
   return names;
 }
 
+/** The words after "posted to" name the user's card or account. */
+function isPostingTarget(terms: Terms, index: number): boolean {
+  return terms.tags[index] === 'to' && getFirstToken(terms, index - 1) === 'posted';
+}
+
 /** True for the "Canara" of "from Canara Bank A/c" and "from Canara Bank XX1234". */
 function namesAccount(tags: Tag[], endIndex: number): boolean {
-  // The user's account comes first, so a name before a later account is its holder's.
+  // When the user's account is mentioned separately, a name before an account is its holder's.
   const isHolder =
     tags[endIndex] === 'account' &&
     tags[endIndex - 1] === 'word' &&
     tags[endIndex - 2] === 'word' &&
-    tags.indexOf('account') < endIndex;
+    (tags.indexOf('account') < endIndex || tags[tags.indexOf('from', endIndex) + 1] === 'account');
   if (isHolder || tags[endIndex - 1] === 'upiAddress') {
     return false;
   }

@@ -1,4 +1,5 @@
 import { findAccounts } from '../terms/find-accounts';
+import { getAmountRole } from '../terms/get-amount-role';
 import type { Amount } from '../terms/mark-amounts';
 import { VERB_TAGS } from '../terms/tag-groups';
 import {
@@ -13,6 +14,7 @@ import type { Alert } from './alert';
 import { findTransactionAmount } from './find-transaction-amount';
 import { markNames, type Name } from './mark-names';
 
+const MIN_LIST_LENGTH = 3;
 const CONTINUATION_TAGS = new Set<Tag>(['conjunction', 'article', 'amountLabel', 'auxiliary']);
 
 /** Returns null when each of `amounts` is a balance, a limit, a threshold or an amount due. */
@@ -20,7 +22,7 @@ export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
   const { tags } = terms;
   const names = markNames(terms);
   const amount = findTransactionAmount(terms, amounts);
-  if (amount === null) {
+  if (amount === null || (amounts.length >= MIN_LIST_LENGTH && isEntryList(terms, amounts))) {
     return null;
   }
   if (amounts.length > 1) {
@@ -44,6 +46,15 @@ export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
     names,
     introducerTags: listIntroducerTags(names, endIndex),
   };
+}
+
+/** True for a mini statement, whose entries were reported by earlier alerts. */
+function isEntryList(terms: Terms, amounts: Amount[]): boolean {
+  return (
+    terms.tags.filter((tag) => tag === 'date').length >= MIN_LIST_LENGTH &&
+    amounts.filter((amount) => getAmountRole(terms, amount) === 'transaction').length >=
+      MIN_LIST_LENGTH
+  );
 }
 
 /** The "Cr" of "Bal Rs 90 Cr" is the sign of the balance, and does not report a credit. */
