@@ -41,6 +41,13 @@ export function getFileExtension(contentType: string): string {
   return EXTENSIONS.get(contentType.toLowerCase()) ?? '';
 }
 
+/** Null unless the extension of `fileName` is that of an image, a video, audio or a contact card. */
+export function findMediaContentType(fileName: string): string | null {
+  const [contentType] =
+    [...EXTENSIONS].find(([, extension]) => fileName.toLowerCase().endsWith(extension)) ?? [];
+  return contentType && getAttachmentKind({ contentType }) !== 'file' ? contentType : null;
+}
+
 export function getDefaultFileName(contentType: string): string {
   return getAttachmentKind({ contentType }) + getFileExtension(contentType);
 }

@@ -40,3 +40,9 @@ test('reads grouped properties with parameters', () => {
 test('reads only the first card', () => {
   expect(parseVcard(createVcard('TEL:1') + createVcard('TEL:2')).phoneNumbers).toEqual(['1']);
 });
+
+test('applies the CHARSET of a quoted-printable value', () => {
+  const text = 'BEGIN:VCARD\r\nFN;CHARSET=windows-1251;ENCODING=QUOTED-PRINTABLE:=DF=ED\r\n';
+
+  expect(parseVcard(text).name).toBe('Ян');
+});

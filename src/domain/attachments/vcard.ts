@@ -1,5 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 
+import { decodeText } from '../mms/charsets';
 import { decodeTransferEncoding } from '../mms/transfer-encoding';
 
 export type ContactCard = { name: string; phoneNumbers: string[]; emailAddresses: string[] };
@@ -9,6 +10,7 @@ export const VCARD_CONTENT_TYPE = 'text/x-vcard';
 /** `[group.]NAME[;parameters]:value` */
 const PROPERTY_PATTERN = /^(?:[\w-]+\.)?(FN|N|TEL|EMAIL)(;[^:]*)?:(.*)$/i;
 const QUOTED_PRINTABLE_PATTERN = /^[^:]*QUOTED-PRINTABLE/i;
+const CHARSET_PATTERN = /;CHARSET=([^;]+)/i;
 
 export function formatVcard(name: string, phoneNumber: string): string {
   const escapedName = name.replace(/[\\,;]/g, '\\$&').replace(/[\r\n]+/g, ' ');
@@ -55,12 +57,16 @@ function listLogicalLines(text: string): string[] {
 }
 
 function parseProperty(line: string): { name: string; value: string } | null {
-  const [, name, , rawValue = ''] = PROPERTY_PATTERN.exec(line) ?? [];
+  const [, name, parameters = '', rawValue = ''] = PROPERTY_PATTERN.exec(line) ?? [];
   if (name === undefined) {
     return null;
   }
-  const value = QUOTED_PRINTABLE_PATTERN.test(line)
-    ? new TextDecoder().decode(decodeTransferEncoding(new TextEncoder().encode(rawValue), 'quoted-printable'))
+  const charset = CHARSET_PATTERN.exec(parameters)?.[1] ?? null;
+  const value = QUOTED_PRINTABLE_PATTERN.test(parameters)
+    ? decodeText(
+        decodeTransferEncoding(new TextEncoder().encode(rawValue), 'quoted-printable'),
+        charset,
+      )
     : rawValue;
   return { name: name.toUpperCase(), value: value.replace(/\\([\\,;])/g, '$1').trim() };
 }

@@ -56,8 +56,27 @@ describe('headers', () => {
     expect(decodePdu(bytes).expiry).toEqual({ isRelative, seconds: 256 });
   });
 
-  test('ignores null padding after the last header', () => {
-    expect(decodePdu(buildBytes(NOTIFICATION, 0x81, 0, 0))).toEqual(decodePdu(NOTIFICATION));
+  test.each([
+    ['null padding', [0x81, 0, 0]],
+    ['a line break', ['\r\n']],
+    ['a Content-Type', [0x84, MULTIPART_MIXED]],
+    ['a size written as text', [0x8e, '1024\0']],
+    ['an expiry without a time', [0x88, buildData(0x81)]],
+    ['an empty From', [0x89, 0]],
+  ])('ignores %s at the end of a notification', (_form, chunks) => {
+    expect(decodePdu(buildBytes(NOTIFICATION, ...chunks))).toEqual(decodePdu(NOTIFICATION));
+  });
+
+  test('reads the headers that follow a Content-Type in a notification', () => {
+    expect(decodePdu(buildBytes(NOTIFICATION, 0x84, TEXT_PLAIN, 0x96, 'Hi\0')).subject).toBe('Hi');
+  });
+
+  test.each([
+    ['with a charset', buildData(0x80, buildData(0xea, '+1555\0'))],
+    ['without its token', buildData('+1555\0')],
+    ['without its length', '+1555\0'],
+  ])('decodes a sender %s', (_form, value) => {
+    expect(decodeHeaders(0x89, value).from).toBe('+1555');
   });
 
   test('decodes the insert-address token as no sender', () => {
@@ -76,6 +95,11 @@ describe('headers', () => {
     ['text', [0xb7, 'com.example\0']],
     ['data with a long length', [0xa0, buildData('x'.repeat(40))]],
     ['a textual name', ['X-Carrier\0', 'value\0']],
+    ['a textual name and an empty value', ['X-Carrier\0', 0]],
+    ['a textual name and an integer', ['X-Carrier\0', buildData(1, 0)]],
+    ['a count and an address', [0xa0, buildData(0x81, '+1555/TYPE=PLMN\0')]],
+    ['a Content-Type as a parameter', [0xb2, buildData('cid:a\0', 0x82, IMAGE_JPEG)]],
+    ['non-ASCII status text that lacks its quote', [0xb6, 'Доставлено\0']],
   ])('skips an unknown header with %s', (_form, header) => {
     expect(decodeHeaders(...header, 0x96, 'Hi\0').subject).toBe('Hi');
   });
@@ -96,6 +120,10 @@ describe('headers', () => {
     ['no text', buildData(0xea, 0), ''],
   ])('decodes a subject in %s', (_form, value, expected) => {
     expect(decodeHeaders(0x96, value).subject).toBe(expected);
+  });
+
+  test('accepts a retrieve error that ends with its Content-Type', () => {
+    expect(decodePdu(buildBytes(0x8c, 0x84, 0x99, 0xe2, 0x84, MULTIPART_MIXED)).parts).toEqual([]);
   });
 
   test('accepts a retrieve error without a body', () => {
@@ -131,10 +159,34 @@ describe('parts', () => {
     expect(decodeParts(part)).toMatchObject([{ fileName: '写真.jpg' }]);
   });
 
-  test('keeps the data of a part with a malformed header', () => {
-    const [part] = decodeParts(buildPart([IMAGE_JPEG, 0x8e, 'unterminated'], 'photo'));
+  test.each([
+    ['Level', [0x82, 0x91]],
+    ['Type as an integer', [0x83, buildData(0x02, 0x01)]],
+    ['Padding', [0x88, 0x80]],
+    ['Secure', [0x90, 0]],
+    ['Creation-date', [0x93, buildData(0x6b, 0x3f, 0, 0)]],
+    ['Size', [0x96, buildData(1, 0)]],
+    ['Start-info', [0x9a, 'info\0']],
+    ['of an unknown name with no value', ['x-flag\0', 0]],
+  ])('skips the parameter %s', (_name, parameter) => {
+    const part = buildPart([buildData(IMAGE_JPEG, ...parameter, 0x85, 'a.jpg\0')], 'x');
 
-    expect(part.bytes).toEqual(buildBytes('photo'));
+    expect(decodeParts(part)).toMatchObject([{ fileName: 'a.jpg' }]);
+  });
+
+  test.each([
+    ['Content-Location', [IMAGE_JPEG, 0x8e, 'unterminated']],
+    ['Content-ID', [IMAGE_JPEG, 0xc0, buildData('unterminated')]],
+    ['Content-Disposition', [IMAGE_JPEG, 0xae, buildData('unterminated')]],
+    ['name parameter', [buildData(IMAGE_JPEG, 0x85, buildData('unterminated'))]],
+  ])('keeps the data of a part with a malformed %s', (_name, headers) => {
+    expect(decodeParts(buildPart(headers, 'photo'))).toMatchObject([
+      { bytes: buildBytes('photo') },
+    ]);
+  });
+
+  test('keeps a part with no data', () => {
+    expect(decodeParts(buildPart([TEXT_PLAIN], ''))).toMatchObject([{ bytes: buildBytes() }]);
   });
 
   test.each([
@@ -149,6 +201,32 @@ describe('parts', () => {
     expect(part.bytes).toEqual(buildBytes('café'));
   });
 
+  test('keeps binary data that is labelled as base64', () => {
+    const jpeg = buildBytes(0xff, 0xd8, 'JFIF');
+    const part = buildPart([IMAGE_JPEG, 'Content-Transfer-Encoding\0base64\0'], jpeg);
+
+    expect(decodeParts(part)).toMatchObject([{ bytes: jpeg }]);
+  });
+
+  test('skips an empty nested multipart', () => {
+    const parts = decodeParts(buildPart([MULTIPART_MIXED], ''), buildPart([TEXT_PLAIN], 'x'));
+
+    expect(parts).toMatchObject([{ contentType: 'text/plain' }]);
+  });
+
+  test('decodes a WSP multipart that kept its boundary parameter', () => {
+    const entries = buildBytes(1, buildPart([IMAGE_JPEG], 'x'));
+    const part = buildPart([buildData('multipart/related\0', 'boundary\0b1\0')], entries);
+
+    expect(decodeParts(part)).toMatchObject([{ contentType: 'image/jpeg' }]);
+  });
+
+  test('ignores bytes after the last entry', () => {
+    const bytes = buildBytes(buildRetrieveConfirmation([], [buildPart([TEXT_PLAIN], 'x')]), '\r\n');
+
+    expect(decodePdu(bytes).parts).toHaveLength(1);
+  });
+
   test('flattens a nested multipart', () => {
     const nestedPart = buildPart([MULTIPART_MIXED], buildBytes(1, buildPart([IMAGE_JPEG], 'x')));
 
@@ -158,8 +236,11 @@ describe('parts', () => {
     ]);
   });
 
-  test('reads to the end when the entry count is zero', () => {
-    const bytes = buildBytes(buildRetrieveConfirmation([]), buildPart([TEXT_PLAIN], 'x'));
+  test.each([
+    ['the end', ''],
+    ['the null padding', '\0\0'],
+  ])('reads up to %s when the entry count is zero', (_end, padding) => {
+    const bytes = buildBytes(buildRetrieveConfirmation([]), buildPart([TEXT_PLAIN], 'x'), padding);
 
     expect(decodePdu(bytes).parts).toHaveLength(1);
   });

@@ -1,5 +1,5 @@
 import { decodeBody } from './decode-body';
-import { MalformedPduError } from './malformed-pdu-error';
+import { MalformedPduError, tryDecode } from './malformed-pdu-error';
 import {
   ADDRESS_PRESENT_TOKEN,
   HEADER_CODES,
@@ -9,7 +9,7 @@ import {
   type Expiry,
   type Pdu,
 } from './pdu';
-import { HIGH_BIT, WspReader, type WspValue } from './wsp-reader';
+import { HIGH_BIT, LENGTH_QUOTE, WspReader, type WspValue } from './wsp-reader';
 import { toInteger, toText, toToken } from './wsp-values';
 
 const MAX_MESSAGE_TYPE = 151;
@@ -17,12 +17,18 @@ const MAX_HEADER_COUNT = 2000;
 const FREE_TEXT_HEADERS: (string | number)[] = [
   HEADER_CODES.to,
   HEADER_CODES.cc,
+  HEADER_CODES.bcc,
   HEADER_CODES.subject,
   HEADER_CODES.responseText,
   HEADER_CODES.retrieveText,
+  HEADER_CODES.storeStatusText,
+  HEADER_CODES.statusText,
 ];
 
-/** The fields without which a PDU cannot be acted on. Carriers omit other mandatory headers. */
+/**
+ * For each PDU type that has no body, the fields without which it cannot be acted on. Carriers omit
+ * other mandatory headers.
+ */
 const REQUIRED_FIELDS: Record<number, (keyof Pdu)[]> = {
   [MESSAGE_TYPES.sendConfirmation]: ['responseStatus'],
   [MESSAGE_TYPES.notification]: ['contentLocation'],
@@ -41,17 +47,18 @@ export function decodePdu(bytes: Uint8Array): Pdu {
     if (headerCount > MAX_HEADER_COUNT) {
       throw reader.createError(`header count exceeds ${MAX_HEADER_COUNT}`);
     }
-    if (reader.peekByte() === 0) {
-      // Some carriers pad a notification with null bytes.
+    if (reader.peekByte() <= LENGTH_QUOTE) {
+      // No header starts with a control character. Carriers append null bytes and line breaks.
       break;
     }
     const header = toToken(reader.readValue());
     const value = FREE_TEXT_HEADERS.includes(header) ? reader.readTextValue() : reader.readValue();
-    if (header === HEADER_CODES.contentType) {
-      // Content-Type is always the last header.
-      return checkRequiredFields({ ...pdu, parts: decodeBody(value, reader) });
+    if (header === HEADER_CODES.contentType && hasBody(pdu, reader)) {
+      // Content-Type is always the last header before a body.
+      return { ...pdu, parts: decodeBody(value, reader) };
     }
-    setHeader(pdu, header, value);
+    // The value's length has located the next header, so a malformed value loses only its field.
+    tryDecode(() => setHeader(pdu, header, value));
   }
   if (isBodyRequired(pdu)) {
     throw reader.createError('data ends before the Content-Type header');
@@ -61,14 +68,7 @@ export function decodePdu(bytes: Uint8Array): Pdu {
 
 /** Like `decodePdu`, but returns null for a malformed PDU. */
 export function tryDecodePdu(bytes: Uint8Array): Pdu | null {
-  try {
-    return decodePdu(bytes);
-  } catch (error) {
-    if (error instanceof MalformedPduError) {
-      return null;
-    }
-    throw error;
-  }
+  return tryDecode(() => decodePdu(bytes));
 }
 
 function readMessageType(reader: WspReader): number {
@@ -148,12 +148,14 @@ function toSender(value: WspValue): string | null {
     return toText(value) || null;
   }
   const { reader } = value;
-  const hasAddress = reader.hasBytes() && reader.readByte() === ADDRESS_PRESENT_TOKEN;
-  return hasAddress && reader.hasBytes() ? toText(reader.readTextValue()) : null;
+  if (reader.peekByte() >= HIGH_BIT && reader.readByte() !== ADDRESS_PRESENT_TOKEN) {
+    return null;
+  }
+  return toText(reader.readTextValue());
 }
 
 function toExpiry(value: WspValue): Expiry | null {
-  if (value.form !== 'data' || !value.reader.hasBytes()) {
+  if (value.form !== 'data') {
     return null;
   }
   const isRelative = value.reader.readByte() === RELATIVE_TIME_TOKEN;
@@ -162,6 +164,11 @@ function toExpiry(value: WspValue): Expiry | null {
 
 function toOctet(value: WspValue): number | null {
   return value.form === 'octet' ? value.octet : null;
+}
+
+function hasBody(pdu: Pdu, reader: WspReader): boolean {
+  const isBodyAllowed = !(pdu.messageType in REQUIRED_FIELDS);
+  return isBodyRequired(pdu) || (isBodyAllowed && reader.hasBytes());
 }
 
 function isBodyRequired({ messageType, retrieveStatus }: Pdu): boolean {

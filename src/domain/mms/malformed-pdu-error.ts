@@ -6,3 +6,15 @@ export class MalformedPduError extends Error {
     super(`Malformed MMS PDU: ${reason}`);
   }
 }
+
+/** Returns the result of `decode`, or null when it throws `MalformedPduError`. */
+export function tryDecode<Result>(decode: () => Result): Result | null {
+  try {
+    return decode();
+  } catch (error) {
+    if (error instanceof MalformedPduError) {
+      return null;
+    }
+    throw error;
+  }
+}

@@ -33,6 +33,29 @@ test('decodes a text part with its charset', () => {
   expect(decodeContent([], [part]).body).toBe('café');
 });
 
+test('adds no line for an empty text part', () => {
+  const parts = [buildPart([TEXT_PLAIN], ''), buildPart([TEXT_PLAIN], 'Hi')];
+
+  expect(decodeContent([], parts).body).toBe('Hi');
+});
+
+test('does not list an application/smil+xml part as an attachment', () => {
+  const part = buildPart(['application/smil+xml\0'], '<smil/>');
+
+  expect(decodeContent([], [part]).attachments).toEqual([]);
+});
+
+test.each([
+  ['application/octet-stream', 'IMG_1.JPG', 'image/jpeg'],
+  ['video/*', 'clip.3gp', 'video/3gpp'],
+  ['application/octet-stream', 'notes.txt', 'application/octet-stream'],
+  ['application/pdf', 'scan.jpg', 'application/pdf'],
+])('treats %s named %s as %s', (declaredType, fileName, expected) => {
+  const part = buildPart([declaredType, 0, 0x8e, fileName, 0], 'x');
+
+  expect(decodeContent([], [part]).attachments).toMatchObject([{ contentType: expected }]);
+});
+
 test('lower-cases the content type of an attachment', () => {
   expect(decodeContent([], [buildPart([0x87], 'BEGIN:VCARD')]).attachments).toMatchObject([
     { contentType: 'text/x-vcard' },

@@ -1,10 +1,13 @@
-import { partition, sortBy } from 'es-toolkit';
+import { compact, partition, sortBy } from 'es-toolkit';
 
+import { findMediaContentType } from '../attachments/file-names';
 import { decodeText } from './charsets';
-import { SMIL_CONTENT_TYPE, TEXT_CONTENT_TYPE } from './content-types';
+import { BINARY_CONTENT_TYPE, SMIL_CONTENT_TYPE, TEXT_CONTENT_TYPE } from './content-types';
 import type { Pdu, PduPart } from './pdu';
 import { decodeEncodedWords } from './transfer-encoding';
 
+/** RFC 4536 renamed the type that MMS specifies. */
+const SMIL_CONTENT_TYPES = [SMIL_CONTENT_TYPE, 'application/smil+xml'];
 const SMIL_SOURCE_PATTERN = /\bsrc\s*=\s*["'](?:cid:)?([^"']*)/gi;
 /** What phones and carriers write when the sender typed no subject. */
 const DEFAULT_SUBJECT_PATTERN = /^[(<[]?no ?subject[)>\]]?$/i;
@@ -16,7 +19,7 @@ export type MmsContent = { subject: string | null; body: string; attachments: Mm
 /** Extracts what the user sees, in the order of the SMIL presentation. */
 export function getMessageContent(pdu: Pdu): MmsContent {
   const [smilParts, contentParts] = partition(pdu.parts, (part) =>
-    hasType(part, SMIL_CONTENT_TYPE),
+    SMIL_CONTENT_TYPES.some((contentType) => hasType(part, contentType)),
   );
   const [textParts, mediaParts] = partition(
     sortByPresentation(contentParts, smilParts[0]),
@@ -25,7 +28,7 @@ export function getMessageContent(pdu: Pdu): MmsContent {
   const subject = decodeEncodedWords(pdu.subject ?? '').trim();
   return {
     subject: subject === '' || DEFAULT_SUBJECT_PATTERN.test(subject) ? null : subject,
-    body: textParts.map((part) => decodeText(part.bytes, part.charset)).join('\n'),
+    body: compact(textParts.map((part) => decodeText(part.bytes, part.charset))).join('\n'),
     attachments: mediaParts.map(toAttachment),
   };
 }
@@ -52,10 +55,13 @@ function sortByPresentation(parts: PduPart[], smilPart: PduPart | undefined): Pd
   return sortBy(parts, [getSourceOffset]);
 }
 
-function toAttachment({ contentType, fileName, contentLocation, bytes }: PduPart): MmsAttachment {
+function toAttachment(part: PduPart): MmsAttachment {
+  const fileName = decodeEncodedWords(part.fileName ?? part.contentLocation ?? '');
+  const declaredType = part.contentType.toLowerCase();
+  const isGenericType = declaredType === BINARY_CONTENT_TYPE || declaredType.endsWith('/*');
   return {
-    contentType: contentType.toLowerCase(),
-    fileName: decodeEncodedWords(fileName ?? contentLocation ?? '') || null,
-    bytes,
+    contentType: isGenericType ? (findMediaContentType(fileName) ?? declaredType) : declaredType,
+    fileName: fileName || null,
+    bytes: part.bytes,
   };
 }

@@ -1,5 +1,5 @@
 import { BINARY_CONTENT_TYPE, WELL_KNOWN_CONTENT_TYPES } from './content-types';
-import { MalformedPduError } from './malformed-pdu-error';
+import { tryDecode } from './malformed-pdu-error';
 import { HIGH_BIT, type WspReader, type WspValue } from './wsp-reader';
 import { toInteger, toText, toToken, toUnquotedText } from './wsp-values';
 
@@ -36,7 +36,7 @@ const PART_HEADER_NAMES: Record<number, string> = {
   [PART_HEADER_CODES.contentId]: 'content-id',
 };
 const FILE_NAME_FIELDS = ['name', 'filename', 'content-location'];
-const TEXT_PARAMETER_PATTERN = /;\s*([\w-]+)=(?:"([^"]*)"|([^;]*))/g;
+const TEXT_PARAMETER_PATTERN = /;\s*([\w-]+) ?= ?(?:"([^"]*)"|([^;]*))/g;
 
 /** A Content-Type or Content-Disposition. Parameter names are lower-case. */
 export type ParameterizedValue = { type: string; parameters: Map<string, string | number> };
@@ -49,19 +49,30 @@ export type PartHeaders = {
   transferEncoding: string | null;
 };
 
-/** Reads the headers that follow a part's Content-Type, up to the end of `reader`. */
-export function readPartHeaders(contentTypeValue: WspValue, reader: WspReader): PartHeaders {
+/** A part or a multipart. `reader` holds its data. */
+export type Entity = { headers: PartHeaders; reader: WspReader };
+
+/** Reads a part's Content-Type and the headers that follow it, up to the end of `reader`. */
+export function readPartHeaders(reader: WspReader): PartHeaders {
+  return toPartHeaders(reader.readValue(), readFields(reader, PART_HEADER_NAMES));
+}
+
+/** The keys of `headers` are lower-case header names. */
+export function toPartHeaders(
+  contentTypeValue: WspValue,
+  headers: Map<string, WspValue>,
+): PartHeaders {
   const contentType = toParameterizedValue(contentTypeValue);
-  const headers = readFields(reader, PART_HEADER_NAMES);
   const disposition = headers.get('content-disposition');
   const fileName =
-    (disposition && toParameterizedValue(disposition).parameters.get('filename')) ||
+    (disposition &&
+      tryDecode(() => toParameterizedValue(disposition))?.parameters.get('filename')) ||
     contentType.parameters.get('filename') ||
     contentType.parameters.get('name');
 
   function getText(name: string): string | null {
     const value = headers.get(name);
-    return value === undefined ? null : toUnquotedText(value);
+    return value === undefined ? null : tryDecode(() => toUnquotedText(value));
   }
 
   return {
@@ -83,7 +94,10 @@ function toParameterizedValue(value: WspValue): ParameterizedValue {
   const { type, parameters } = parseParameterizedText(toContentType(value.reader.readValue()));
   for (const [name, parameter] of readFields(value.reader, PARAMETER_NAMES)) {
     const isMibEnum = name === 'charset' && parameter.form !== 'text';
-    parameters.set(name, isMibEnum ? toInteger(parameter) : toUnquotedText(parameter));
+    const decodedParameter = isMibEnum
+      ? toInteger(parameter)
+      : tryDecode(() => toUnquotedText(parameter));
+    parameters.set(name, decodedParameter ?? '');
   }
   return { type, parameters };
 }
@@ -110,7 +124,7 @@ function parseParameterizedText(text: string): ParameterizedValue {
  */
 function readFields(reader: WspReader, names: Record<number, string>): Map<string, WspValue> {
   const fields = new Map<string, WspValue>();
-  try {
+  tryDecode(() => {
     while (reader.hasBytes()) {
       if (names[reader.peekByte() - HIGH_BIT] === 'q') {
         // A Q-value is a uintvar, the only value whose first byte does not tell its length.
@@ -127,10 +141,6 @@ function readFields(reader: WspReader, names: Record<number, string>): Map<strin
         fields.set(name, value);
       }
     }
-  } catch (error) {
-    if (!(error instanceof MalformedPduError)) {
-      throw error;
-    }
-  }
+  });
   return fields;
 }

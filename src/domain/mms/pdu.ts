@@ -12,6 +12,7 @@ export const MESSAGE_TYPES = {
 } as const;
 
 export const HEADER_CODES = {
+  bcc: 0x01,
   cc: 0x02,
   contentLocation: 0x03,
   contentType: 0x04,
@@ -32,6 +33,8 @@ export const HEADER_CODES = {
   transactionId: 0x18,
   retrieveStatus: 0x19,
   retrieveText: 0x1a,
+  storeStatusText: 0x26,
+  statusText: 0x36,
 } as const;
 
 export const ADDRESS_PRESENT_TOKEN = 128;

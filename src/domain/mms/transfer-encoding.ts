@@ -7,7 +7,8 @@ const ENCODED_WORD_PATTERN = /=\?([\w-]+)\?([bq])\?([^?\s]*)\?=(?:\s+(?==\?))?/g
 export function decodeTransferEncoding(bytes: Uint8Array, encoding: string | null): Uint8Array {
   switch (encoding?.trim().toLowerCase()) {
     case 'base64':
-      return decodeBase64(decodeText(bytes, null));
+      // A gateway can decode the data and keep the header.
+      return bytes.every(isAscii) ? decodeBase64(decodeText(bytes, null)) : bytes;
     case 'quoted-printable':
       return decodeQuotedPrintable(bytes);
     default:
@@ -24,9 +25,13 @@ export function decodeEncodedWords(text: string): string {
         encoding.toLowerCase() === 'b'
           ? decodeBase64(data)
           : decodeQuotedPrintable(new TextEncoder().encode(data.replaceAll('_', ' ')));
-      return decodeText(bytes, charset.toLowerCase());
+      return decodeText(bytes, charset);
     },
   );
+}
+
+function isAscii(byte: number): boolean {
+  return byte < 0x80;
 }
 
 /** RFC 2045 ignores characters outside the alphabet, which `atob` rejects. */

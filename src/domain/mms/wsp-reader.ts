@@ -55,6 +55,10 @@ export class WspReader {
     throw this.createError(`uintvar exceeds ${MAX_UINTVAR_BYTE_COUNT} bytes`);
   }
 
+  peekRemainingBytes(): Uint8Array {
+    return this.bytes.subarray(this.offset);
+  }
+
   readRemainingBytes(): Uint8Array {
     return this.readBytes(this.bytes.length - this.offset);
   }

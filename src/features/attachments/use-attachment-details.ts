@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { parseVcard, type ContactCard } from '../../domain/attachments/vcard';
 import { getAttachmentKind, type Attachment } from '../../domain/messages/attachment';
+import { decodeText } from '../../domain/mms/charsets';
 import { createTemporaryUri } from '../../use-cases/attachments/attachment-files';
 import { DEVICE_QUERY_KEY } from '../data/refetch-on-changes';
 import { useServices } from '../data/services-context';
@@ -56,8 +57,7 @@ export function useContactCard(attachment: Attachment): ContactCard | undefined 
   const { files } = useServices();
   return useQuery({
     queryKey: [DEVICE_QUERY_KEY, 'contactCard', attachment.uri],
-    queryFn: async () =>
-      parseVcard(new TextDecoder().decode(await files.readBytes(attachment.uri))),
+    queryFn: async () => parseVcard(decodeText(await files.readBytes(attachment.uri), null)),
     enabled: getAttachmentKind(attachment) === 'contact',
     staleTime: 'static',
   }).data;
