@@ -27,6 +27,15 @@ test.each([
   ['Reacted 👩🏽‍🚀 to “See you at 7”', '👩🏽‍🚀'],
   ['Reacted 🇮🇳 to “See you at 7”', '🇮🇳'],
   ['\u200a\u200b👍\u200b to “\u200aSee you at 7\u200a”\u200a', '👍'],
+  ['Le encantó “See you at 7”', '❤️'],
+  ['No le gusta “See you at 7”', '👎'],
+  ['Le dio risa “See you…”', '😂'],
+  ['Reaccionó con 🎉 a “See you at 7”', '🎉'],
+  ['A aimé «\u00a0See you at 7\u00a0»', '👍'],
+  ['A ajouté un «\u00a0J’adore\u00a0» à «\u00a0See you at 7\u00a0».', '❤️'],
+  ['Curtiu “See you at 7”', '👍'],
+  ['\u200a\u200b👍\u200b zu „\u200aSee you at 7\u200a“\u200a', '👍'],
+  ['\u200a“\u200aSee you…\u200a” पर \u200b😂\u200b\u200a', '😂'],
   ['Loved “See you…”', '❤️'],
   ['😮 to "See you ..."', '😮'],
 ])('moves %j onto the quoted message', (reactionText, emoji) => {
@@ -43,6 +52,9 @@ test.each([
   'Removed Sam from “See you at 7”',
   'Loved “See you at 7” so much',
   'Loved an image',
+  'Le dije “See you at 7”',
+  '{emoji} to “See you at 7”',
+  '\u200bNo\u200b to “\u200aSee you at 7\u200a”',
 ])('keeps %j as a message', (text) => {
   expect(applyToBodies('See you at 7', text)).toMatchObject([{ reactions: [] }, { body: text }]);
 });
@@ -51,6 +63,7 @@ test.each([
   ['Loved “Hi”', 'Removed a heart from “Hi”'],
   ['Reacted 🎉 to “Hi”', 'Removed 🎉 from “Hi”'],
   ['\u200b👍\u200b to “Hi”', '\u200aRemoved \u200c👍\u200c from “\u200aHi\u200a”\u200a'],
+  ['\u200b👍\u200b a “\u200aHi\u200a”', 'Se quitó \u200c👍\u200c de “\u200aHi\u200a”'],
 ])('removes %j after %j', (reactionText, removalText) => {
   expect(applyToBodies('Hi', reactionText, removalText)).toMatchObject([{ reactions: [] }]);
 });
@@ -85,14 +98,17 @@ test('matches a quote with line breaks and quotation marks', () => {
   expect(applyToBodies('She said\n“yes”', 'Loved “She said\n“yes””')).toHaveLength(1);
 });
 
-test('moves a reaction to an image onto the photo directly before it', () => {
-  const messages = applyReactions([
-    buildMessage('', { attachments: [PHOTO] }),
-    buildMessage('Loved an image'),
-  ]);
+test.each(['Loved an image', 'Le encantó una imagen'])(
+  'moves %j onto the photo directly before it',
+  (text) => {
+    const messages = applyReactions([
+      buildMessage('', { attachments: [PHOTO] }),
+      buildMessage(text),
+    ]);
 
-  expect(messages).toMatchObject([{ reactions: [{ emoji: '❤️' }] }]);
-});
+    expect(messages).toMatchObject([{ reactions: [{ emoji: '❤️' }] }]);
+  },
+);
 
 test('keeps a reaction to an image as a message after two photos', () => {
   const photoMessage = buildMessage('', { attachments: [PHOTO] });
