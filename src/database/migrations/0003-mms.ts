@@ -8,6 +8,12 @@ export const MMS_MIGRATION: string[] = [
     response TEXT,
     isResponseSent INTEGER NOT NULL DEFAULT 0
   ) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE deliveryReports (
+    messageId INTEGER NOT NULL REFERENCES sends (messageId) ON DELETE CASCADE,
+    senderKey TEXT NOT NULL,
+    isDelivered INTEGER NOT NULL,
+    PRIMARY KEY (messageId, senderKey)
+  ) STRICT, WITHOUT ROWID`,
   `CREATE TABLE recipientCounts (
     subId INTEGER NOT NULL,
     senderKey TEXT NOT NULL,

@@ -16,6 +16,8 @@ export type MmsNotification = {
 export type MmsSchema = {
   /** A row outlives its placeholder, so that a repeated notification is still recognized. */
   mmsNotifications: MmsNotification & { isResponseSent: Generated<Flag> };
+  /** Each group member's result for the current attempt to send a message. */
+  deliveryReports: { messageId: number; senderKey: string; isDelivered: Flag };
   /** `subId` is -1 for messages that have none, because a primary key cannot be null. */
   recipientCounts: RecipientCount;
   /** The numbers that the user removed from their own, which are not learned again. */

@@ -1,6 +1,13 @@
 import type { ThreadKind } from '../../domain/threads/thread';
 import type { Database } from '../schema';
 
+export type SentMms = {
+  messageId: number;
+  subId: number | null;
+  threadKind: ThreadKind;
+  participantsKey: string;
+};
+
 export async function saveMmsMessageId(
   database: Database,
   messageId: number,
@@ -16,12 +23,12 @@ export async function saveMmsMessageId(
 export async function findSentMms(
   database: Database,
   mmsMessageId: string,
-): Promise<{ messageId: number; threadKind: ThreadKind } | null> {
+): Promise<SentMms | null> {
   const row = await database
     .selectFrom('sends')
     .innerJoin('messages', 'messages.id', 'sends.messageId')
     .innerJoin('threads', 'threads.id', 'messages.threadId')
-    .select(['messageId', 'kind as threadKind'])
+    .select(['messageId', 'messages.subId', 'kind as threadKind', 'participantsKey'])
     .where('mmsMessageId', '=', mmsMessageId)
     .executeTakeFirst();
   return row ?? null;

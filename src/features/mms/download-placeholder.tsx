@@ -11,6 +11,7 @@ import { IconTile } from '../../ui/icon-tile';
 import { RowText } from '../../ui/row-text';
 import { Text } from '../../ui/text';
 import { useServices } from '../data/services-context';
+import { DeferralReason } from './deferral-reason';
 import { DownloadButton, SaveOriginalButton } from './download-buttons';
 
 type Props = { message: Pick<Message, 'id' | 'download'> };
@@ -44,6 +45,7 @@ export function DownloadPlaceholder({ message: { id, download } }: Props): React
           {t(`groups.download.failures.${failure}`)}
         </Text>
       )}
+      {failure === null && download.state === 'deferred' && <DeferralReason messageId={id} />}
       {!isPastExpiry && <DownloadButton messageId={id} isDownloading={isDownloading} />}
       {download.failure === 'malformed' && <SaveOriginalButton messageId={id} />}
     </View>

@@ -5,7 +5,7 @@ import type { TelephonyEventOf } from '../../services/event-queue';
 import type { Services } from '../../services/services';
 import { receiveMessage } from '../receiving/receive-message';
 import { receiveNotification } from './receive-notification';
-import { recordDeliveryReport } from './record-mms-send-result';
+import { recordDeliveryReport } from './record-delivery-report';
 import { storeIncomingMms } from './store-incoming-mms';
 
 export async function receiveMmsPush(

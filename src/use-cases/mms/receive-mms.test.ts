@@ -28,6 +28,14 @@ async function blockSender(phone, address) {
   await applySenderRule(phone, thread.id, BLOCK, 'allMessages');
 }
 
+/** Puts MAYA's own thread in People, and her group with OMAR in Spam. */
+async function createSpamGroupWithPerson(phone) {
+  const { thread: group } = await receiveMms(phone, { otherRecipients: [OMAR] });
+  await moveThread(phone, group.id, 'spam');
+  const { thread } = await receiveSms(phone, MAYA, 'Hi');
+  await moveThread(phone, thread.id, 'people');
+}
+
 describe('a download that succeeds', () => {
   test('delivers a group photo message', async () => {
     const phone = await createTestPhone();
@@ -159,6 +167,36 @@ describe('a download waits for the user', () => {
     const { message } = await receiveMms(phone, { otherRecipients });
 
     expect(message.download).toMatchObject({ state: 'deferred' });
+  });
+
+  test('when the sender is in People and has a group in Spam', async () => {
+    const phone = await createTestPhone();
+    await createSpamGroupWithPerson(phone);
+    const downloadMms = jest.spyOn(phone.mmsTransport, 'downloadMms');
+
+    const { message } = await receiveMms(phone, { otherRecipients: [OMAR] });
+
+    expect(message.download).toMatchObject({ state: 'deferred' });
+    expect(downloadMms).not.toHaveBeenCalled();
+  });
+
+  test('and notifies when its placeholder is outside Spam', async () => {
+    const phone = await createTestPhone();
+    await createSpamGroupWithPerson(phone);
+
+    await receiveMms(phone);
+
+    expect(phone.notifier.postedNotifications.at(-1).content.messages).toHaveLength(2);
+  });
+
+  test('and does not notify when the sender is blocked', async () => {
+    const phone = await createTestPhone();
+    await blockSender(phone, MAYA);
+    const previousCount = phone.notifier.postedNotifications.length;
+
+    await receiveMms(phone);
+
+    expect(phone.notifier.postedNotifications).toHaveLength(previousCount);
   });
 
   test('and is answered as deferred, then acknowledged', async () => {

@@ -13,12 +13,13 @@ import { DAY_MS } from '../../domain/time/durations';
 import type { TelephonyEventOf } from '../../services/event-queue';
 import type { Services } from '../../services/services';
 import { ingestMessages } from '../ingest/ingest-messages';
+import { announceMessage } from '../receiving/receive-message';
 import { syncContact } from '../sync/sync-contacts';
 import { getDownloadUrl } from './get-download-url';
 import { shouldDownloadAutomatically } from './should-download-automatically';
 import { storeIncomingMms } from './store-incoming-mms';
 
-/** Stores a placeholder and queues its download. The user is notified of the download's result. */
+/** Stores a placeholder. A queued download notifies with its result, and a deferred one at once. */
 export async function receiveNotification(
   services: Services,
   notification: Pdu,
@@ -48,6 +49,8 @@ export async function receiveNotification(
     messageId !== null && (await shouldDownloadAutomatically(services, messageId));
   if (isAutomatic) {
     await updateDownload(database, messageId, { state: 'queued' });
+  } else if (messageId !== null) {
+    await announceMessage(services, messageId);
   }
   const { transactionId, expiresAtMs } = pendingDownload;
   const response = isAutomatic ? null : 'deferred';

@@ -4,7 +4,7 @@ import type { Services } from '../../services/services';
 
 /**
  * A notification names only the sender, so the thread of the content is not known yet: it may be a
- * group, or another thread of a short code. A sender outside People with any thread in Spam
+ * group, or another thread of a short code. A download from a sender with any thread in Spam
  * therefore waits for the user.
  */
 export async function shouldDownloadAutomatically(
@@ -17,8 +17,5 @@ export async function shouldDownloadAutomatically(
   }
   const threadIds = await listSenderThreadIds(database, [placeholder.senderKey ?? '']);
   const threads = await getThreads(database, threadIds);
-  return (
-    threads.get(placeholder.threadId)?.category === 'people' ||
-    [...threads.values()].every(({ category }) => category !== 'spam')
-  );
+  return [...threads.values()].every(({ category }) => category !== 'spam');
 }
