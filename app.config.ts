@@ -43,7 +43,8 @@ const config: ExpoConfig = {
     'expo-local-authentication',
     ['expo-localization', { supportsRTL: true }],
     ['expo-location', { isAndroidBackgroundLocationEnabled: false }],
-    'expo-router',
+    // The sitemap route renders outside the root layout, and so outside App Lock.
+    ['expo-router', { sitemap: false }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     [
       'expo-splash-screen',

@@ -44,6 +44,15 @@ describe.each(listNativeProjects())('modules/$name', (project) => {
     expect(project.moduleClassNames.toSorted()).toEqual(classNames.toSorted());
   });
 
+  // Without `->`, a lambda matches two overloads of Coroutine and does not compile.
+  test('declares the parameter list of each Coroutine lambda', () => {
+    const ambiguousFiles = project.kotlinFiles.filter(({ source }) =>
+      /\bCoroutine \{(?![^{}()]*->)/.test(source),
+    );
+
+    expect(ambiguousFiles.map(({ filePath }) => filePath)).toEqual([]);
+  });
+
   test.each(project.moduleClassNames)('%s matches its TypeScript declaration', (className) => {
     const declaration = readText(project.directory, `${kebabCase(className.split('.').at(-1))}.ts`);
 

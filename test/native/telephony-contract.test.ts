@@ -84,6 +84,16 @@ test('starts the task key that JavaScript registers', () => {
   );
 });
 
+test('escapes the marker that the installed expo-modules-core uses', () => {
+  const [marker] = listMatches(readModuleFile('ExpoMarker.kt'), /EXPO_MARKER = "(.+)"/g);
+  const [converterPath] = findFiles(
+    ROOT_DIRECTORY,
+    'node_modules/expo-modules-core/android/src/**/FollyDynamicExtensionConverter.kt',
+  );
+
+  expect(readText(converterPath)).toContain(`DYNAMIC_EXTENSION_PREFIX = "${marker}"`);
+});
+
 test("opens routes with the app's scheme", () => {
   expect(readModuleFile('PendingIntents.kt')).toContain(`APP_SCHEME = "${appConfig.scheme}"`);
 });
