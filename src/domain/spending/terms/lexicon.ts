@@ -57,7 +57,8 @@ const GRAMMAR = {
     value date, linked to, mobile no, mobile number, vide, worth, where, when, while, per, incl.,
     excl., approx., did you know, as scheduled, as requested, aapne, आपने, दिनांक, until cancelled,
     until canceled, issued, alert from, message from, update from, greetings from,
-    notification from, you set, totaled, totalled, alert you requested, for pan, pan no`,
+    notification from, you set, totaled, totalled, alert you requested, for pan, pan no, for ay,
+    for fy`,
   after: 'after, following, includes, including',
   deadline: `before, on or before, last date, latest by, no later than, till, until, last day,
     within`,
@@ -200,7 +201,7 @@ const ACCOUNTS = {
     internet banking, zelle, clg, by cash, by clearing, linked to mobile, upi txn, cash acceptor,
     cdm, ach c, ach d, inw, neftinward, rtgsinward, achinwdr, achdr, achcr, upiar, upiab, neft trf`,
   nameLabel: `merchant, merchant name, payee, payer, sender, sender name, remitter, vpa, upi id,
-    location, store name, vendor, where:`,
+    location, store name, vendor, where:, merch`,
   narrationLabel: `info, infobil, infoach, infoneft, infoimps, infovin, infovps, infoinf, infommt,
     narration, remarks, remark, desc, description, particulars, det, info.`,
   beneficiary: 'beneficiary, benef, bene, recipient',
@@ -221,7 +222,9 @@ const CONTEXT = {
     to unsubscribe, not yours, to change, unknown txn, unauthorised txn, msg rates, reply help,
     text help, txt help, beware, we will never, we never, never asks, never ask, contact us,
     for details, for more, यदि, अगर, agar, yadi, unless, view at, failed txns, failed transactions,
-    failed payments`,
+    failed payments, not authorised by you, not authorized by you, not made by you,
+    not initiated by you, wasn't you, wasn’t you, didn't make this, did not make this,
+    didn't do this, fraud?, unauthorized?, keep your card, stay safe, dial 1930`,
   link: 'http, https',
 };
 
@@ -322,5 +325,6 @@ export const LEXICON = {
   ...CAVEATS,
   /** Phrases that would otherwise be read as a keyword or as the end of a sentence. */
   word: `m/s, m/s., mr., mrs., ms., pvt., st., www., .com, .org, .net, .io, .ai, [code, auth code,
-    approval code, branch code, ifsc code, qr code, a.in`,
+    approval code, branch code, ifsc code, qr code, a.in, smt., shri., sri., sh., md., mohd.,
+    prof.`,
 };

@@ -67,7 +67,8 @@ export function isReward(alert: Alert, index: number): boolean {
 function hasAlertDetails(alert: Alert): boolean {
   const { accounts, sentenceTags, verbTag } = alert;
   const isExact = hasFractionalAmount(alert) && !sentenceTags.includes('reward');
-  if (isExact || hasIdentifier(alert) || isPeerPayment(alert)) {
+  const isEntry = sentenceTags.includes('date') && alert.messageTags.includes('balance');
+  if (isExact || isEntry || hasIdentifier(alert) || isPeerPayment(alert)) {
     return true;
   }
   if (verbTag === 'credited' || verbTag === 'received' || accounts[0]?.side === 'destination') {

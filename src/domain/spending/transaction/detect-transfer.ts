@@ -55,7 +55,12 @@ function isPayingCard(alert: Alert, card: Account): boolean {
 
 /** True for the card's side of a card bill payment. */
 export function isCardBillCredit({ accounts, sentenceTags, messageTags, verbTag }: Alert): boolean {
-  if (!accounts.some(canBeCreditCard) || sentenceTags.includes('income')) {
+  const card = accounts.find(canBeCreditCard);
+  if (card === undefined || sentenceTags.includes('income')) {
+    return false;
+  }
+  // The "card" is in the payer's name when a numbered bank account received the money.
+  if (card.suffix === null && card.side !== 'destination' && accounts.some(isNumberedBankAccount)) {
     return false;
   }
   return (
@@ -65,6 +70,10 @@ export function isCardBillCredit({ accounts, sentenceTags, messageTags, verbTag 
     messageTags.includes('payment') ||
     messageTags.includes('receipt')
   );
+}
+
+function isNumberedBankAccount({ tag, suffix }: Account): boolean {
+  return tag === 'account' && suffix !== null;
 }
 
 function canBeCreditCard({ tag }: Account): boolean {

@@ -10,7 +10,7 @@ import {
   type TermRange,
   type Terms,
 } from '../terms/terms';
-import { findNarrationName } from './find-narration-name';
+import { findNarrationName, isInRemark } from './find-narration-name';
 import { findUnlabelledName } from './find-unlabelled-name';
 import type { Name } from './mark-names';
 import { isInSentence, type Alert, type Direction } from './alert';
@@ -61,7 +61,7 @@ const PAYER_TAGS = new Set<Tag>([...SUBJECT_TAGS, ...NOUN_TAGS, 'minimum', 'and'
 export function findCounterparty(alert: Alert, direction: Direction): string | null {
   const { terms } = alert;
   const name = findBestName(alert, STRONG_INTRODUCERS[direction], isNearOrProper);
-  if (name !== null) {
+  if (name !== null && !isInRemark(terms, name.startIndex - 1)) {
     const text = getRangeText(terms, name);
     return terms.tags[name.endIndex] === 'request' ? text.replace(POSSESSIVE_PATTERN, '') : text;
   }

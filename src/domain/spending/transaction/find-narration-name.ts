@@ -1,5 +1,12 @@
-import { splitPhrases } from '../terms/phrase-trie';
-import { getFirstToken, getRangeText, isAttached, type Tag, type Terms } from '../terms/terms';
+import { createWordTest } from '../terms/phrase-trie';
+import {
+  getFirstToken,
+  getRangeText,
+  includesAny,
+  isAttached,
+  type Tag,
+  type Terms,
+} from '../terms/terms';
 
 const DELIMITERS = new Set(['/', '-', '*', '_']);
 const END_TAGS = new Set<Tag>([
@@ -20,15 +27,15 @@ const END_TAGS = new Set<Tag>([
 ]);
 const LONG_NUMBER_PATTERN = /^\d{9}/;
 const FIELD_DELIMITER_PATTERN = /[-/*:_]/;
-const NAME_FIELD_PATTERN = /^(?:\d\d? )?\D*[a-z]{2}\D*\d{0,4}\D*$|@/i;
-/** Fields that name a payment rail, a direction or a bank. */
-const CODE_WORDS = new Set(
-  splitPhrases(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom, p2a, p2m, p2p, p2v,
-    dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs, mb, mob, ib, inb,
-    ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, inw, pay, debit, credit, transfer, payment, cash, wdl,
-    fund, funds, atm, txn, ind, ref, no, hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb, indb, ubin,
-    bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm, jaka, karb, kvbl, scbl`),
-);
+const NAME_FIELD_PATTERN = /^(?!xx)(?:\d\d? )?\D*[a-z]{2}\D*\d{0,4}\D*$|@/i;
+/** Words that name a payment rail or a direction. */
+const isCodeWord = createWordTest(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom,
+  p2a, p2m, p2p, p2v, dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs,
+  mb, mob, ib, inb, ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, inw, pay, debit, credit,
+  transfer, payment, cash, wdl, fund, funds, atm, txn, ind, ref, no`);
+const isBankCode = createWordTest(`hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb,
+  indb, ubin, bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm, jaka, karb,
+  kvbl, scbl`);
 
 /** Reads the name from a narration such as "UPI/P2M/6070/NIMBUS" or "Info: ACH D- SURYA-12". */
 export function findNarrationName(terms: Terms): string | null {
@@ -44,9 +51,9 @@ export function findNarrationName(terms: Terms): string | null {
   const narration = getRangeText(terms, { startIndex: labelIndex + 1, endIndex });
   for (const field of narration.split(FIELD_DELIMITER_PATTERN)) {
     const words = field.trim().split(' ');
-    const nameIndex = words.findIndex((word) => !CODE_WORDS.has(word.toLowerCase()));
+    const nameIndex = words.findIndex((word) => !isCodeWord(word.toLowerCase()));
     const name = nameIndex === -1 ? '' : words.slice(nameIndex).join(' ');
-    if (NAME_FIELD_PATTERN.test(name)) {
+    if (NAME_FIELD_PATTERN.test(name) && !isBankCode(name.toLowerCase())) {
       return name;
     }
   }
@@ -96,4 +103,17 @@ function endsNarration(terms: Terms, index: number, labelIndex: number): boolean
     return index > labelIndex + 2 && !isAttached(terms, index);
   }
   return tag === 'on' ? terms.tags[index + 1] !== 'name' : END_TAGS.has(tag);
+}
+
+/** True in the payer's own words, which follow the reference, as in "UPI/607042918835/Pay to me". */
+export function isInRemark(terms: Terms, index: number): boolean {
+  const { tags } = terms;
+  const numberIndex = tags.lastIndexOf('number', index);
+  const delimiterTag = tags[numberIndex + 1];
+  return (
+    (delimiterTag === 'slash' || delimiterTag === 'dash') &&
+    LONG_NUMBER_PATTERN.test(getFirstToken(terms, numberIndex)) &&
+    tags[numberIndex - 1] === delimiterTag &&
+    !includesAny(tags.slice(numberIndex, index), END_TAGS)
+  );
 }

@@ -56,7 +56,8 @@ function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean 
     (amount.currency === 'USD' && nextAmount.currency === 'INR')
   ) {
     // "EUR 42 (billed as INR 3,918)".
-    const tagsBetween = tags.slice(amount.endIndex, nextAmount.endIndex + 1);
+    const startIndex = Math.max(amount.endIndex, tags.lastIndexOf('stop', nextAmount.startIndex));
+    const tagsBetween = tags.slice(startIndex, nextAmount.endIndex + 1);
     const isEquivalent =
       isSameSentence || tagsBetween.includes('amountLabel') || tagsBetween.includes('debited');
     return isEquivalent && !tagsBetween.includes('fee');

@@ -2,7 +2,9 @@ import { getFirstToken, getLastToken, type Tag } from '../terms/terms';
 import { hasCounterparty, hasEntryDetails, isInSentence, type Alert } from './alert';
 import { CAVEAT_RULES } from './caveat-rules';
 import { isOtherStatement } from './detect-other-statement';
+import { isInRemark } from './find-narration-name';
 
+const STATUS_TAGS = new Set<Tag>(['failure', 'future', 'negation', 'initiated']);
 const MEMO_INTRODUCER_TAGS = new Set<Tag>(['for', 'dash', 'colon']);
 
 /** False for codes, requests, reminders, future debits, declined payments, summaries and offers. */
@@ -44,7 +46,11 @@ function isBillDelivery({ terms, amount, sentenceTags, verbIndex }: Alert): bool
 
 /** True in the payer's own words, as in "Jo sent you $15 for the failed bet". */
 function isInMemo(alert: Alert, index: number): boolean {
-  const { amount, messageTags, verbTag } = alert;
+  const { terms, amount, messageTags, verbTag } = alert;
+  if (isInRemark(terms, index)) {
+    // The bank's own "failed" or "will be" can follow a narration without punctuation.
+    return !STATUS_TAGS.has(messageTags[index]!);
+  }
   return (
     verbTag === 'paidYou' &&
     MEMO_INTRODUCER_TAGS.has(messageTags[amount.endIndex]!) &&

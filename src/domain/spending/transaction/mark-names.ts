@@ -16,7 +16,9 @@ export type Name = TermRange & { introducerTag: Tag };
 
 const MAX_NAME_TERM_COUNT = 16;
 const MAX_STORE_NUMBER_LENGTH = 5;
+const MIN_REFERENCE_LENGTH = 9;
 const PREFIX_TAGS = new Set<Tag>(['colon', 'dash', 'nameLabel', 'beneficiary', 'symbol', 'mask']);
+const LABELLED_VALUE_TAGS = new Set<Tag>([...PREFIX_TAGS, 'word', 'number', 'upiAddress']);
 /** Keywords that are a part of a name when capitalized, as in "Credit Corner". */
 const CAPITALIZED_NAME_TAGS = new Set<Tag>([
   'article',
@@ -95,7 +97,7 @@ export function markNames(terms: Terms): Name[] {
     ) {
       return;
     }
-    const startIndex = findNextIndex(tags, index, PREFIX_TAGS);
+    const startIndex = nextTag === 'word' ? index + 1 : findNameStartIndex(tags, index);
     const endIndex = findNameEndIndex(terms, startIndex);
     if (endIndex > startIndex && (introducerTag === 'at' || !namesAccount(tags, endIndex))) {
       const name = { startIndex, endIndex, introducerTag };
@@ -104,6 +106,13 @@ export function markNames(terms: Terms): Name[] {
     }
   });
   return names;
+}
+
+function findNameStartIndex(tags: Tag[], introducerIndex: number): number {
+  const isLabelOnly =
+    tags[introducerIndex + 1] === 'nameLabel' &&
+    (tags[introducerIndex + 2] === 'on' || tags[introducerIndex + 2] === 'stop');
+  return isLabelOnly ? introducerIndex + 1 : findNextIndex(tags, introducerIndex, PREFIX_TAGS);
 }
 
 /** The words after "posted to" name the user's card or account. */
@@ -143,6 +152,9 @@ export function findNameEndIndex(terms: Terms, startIndex: number): number {
   for (let index = startIndex; index < maxIndex; index++) {
     const tag = tags[index]!;
     if (tag === 'word') {
+      if (hasWord && tags[index + 1] === 'number' && startsReference(terms, index)) {
+        break;
+      }
       hasWord = true;
       endIndex = index + 1;
     } else if (CONNECTOR_TAGS.has(tag)) {
@@ -151,13 +163,20 @@ export function findNameEndIndex(terms: Terms, startIndex: number): number {
       }
     } else if (isNamePart(terms, index, startIndex)) {
       // Whatever follows "at" is a name, even when each of its words is a keyword.
-      hasWord ||= tag !== 'number' && tags[startIndex - 1] === 'at';
+      hasWord ||= tag === 'nameLabel' || (tag !== 'number' && tags[startIndex - 1] === 'at');
       endIndex = index + 1;
     } else {
       break;
     }
   }
   return hasWord ? endIndex : startIndex;
+}
+
+/** True for the "N" of "NIMBUS N072261234567". */
+function startsReference(terms: Terms, index: number): boolean {
+  return (
+    getFirstToken(terms, index + 1).length >= MIN_REFERENCE_LENGTH && isAttached(terms, index + 1)
+  );
 }
 
 function isNamePart(terms: Terms, index: number, startIndex: number): boolean {
@@ -184,6 +203,10 @@ function isNamePart(terms: Terms, index: number, startIndex: number): boolean {
       isStoreNumber ||
       (index > startIndex && tags[index - 1] !== 'dash' && isAttached(terms, index))
     );
+  }
+  if (tag === 'nameLabel') {
+    // The "Merchant" of "Verified Merchant" labels nothing.
+    return !LABELLED_VALUE_TAGS.has(tags[index + 1]!);
   }
   if (CAPITALIZED_NAME_TAGS.has(tag)) {
     // The change of letter case in "NIMBUS Payment" ends the name.

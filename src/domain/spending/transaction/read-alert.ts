@@ -6,6 +6,7 @@ import {
   findNextIndex,
   findSentence,
   getFirstToken,
+  isCapitalized,
   type Tag,
   type TermRange,
   type Terms,
@@ -15,6 +16,15 @@ import { findTransactionAmount } from './find-transaction-amount';
 import { markNames, type Name } from './mark-names';
 
 const MIN_LIST_LENGTH = 3;
+const PROSE_START_TAGS = new Set<Tag>([
+  'word',
+  'your',
+  'we',
+  'conjunction',
+  'offer',
+  'instruction',
+  'setup',
+]);
 const CONTINUATION_TAGS = new Set<Tag>(['conjunction', 'article', 'amountLabel', 'auxiliary']);
 
 /** Returns null when each of `amounts` is a balance, a limit, a threshold or an amount due. */
@@ -28,7 +38,7 @@ export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
   if (amounts.length > 1) {
     markBalanceSigns(terms, amounts, amount);
   }
-  const sentence = findSentence(tags, amount.startIndex);
+  const sentence = findAmountSentence(terms, amount);
   const verbIndex = findVerbIndex(terms, sentence) ?? findContinuationVerbIndex(terms, sentence);
   if (verbIndex !== null && verbIndex > sentence.endIndex) {
     sentence.endIndex = tags.indexOf('stop', verbIndex);
@@ -46,6 +56,33 @@ export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
     names,
     introducerTags: listIntroducerTags(names, endIndex),
   };
+}
+
+/** A last line of prose is a sentence of its own, although no full stop precedes it. */
+function findAmountSentence(terms: Terms, amount: Amount): TermRange {
+  const { tags } = terms;
+  const sentence = findSentence(tags, amount.startIndex);
+  const lineBreakIndex = tags.lastIndexOf('lineBreak', sentence.endIndex);
+  if (
+    lineBreakIndex > amount.endIndex &&
+    isProseLine(terms, lineBreakIndex + 1, sentence.endIndex)
+  ) {
+    tags[lineBreakIndex] = 'stop';
+    sentence.endIndex = lineBreakIndex;
+  }
+  return sentence;
+}
+
+function isProseLine(terms: Terms, startIndex: number, stopIndex: number): boolean {
+  const punctuation = getFirstToken(terms, stopIndex);
+  return (
+    punctuation === '?' ||
+    (punctuation === '.' &&
+      PROSE_START_TAGS.has(terms.tags[startIndex]!) &&
+      isCapitalized(terms, startIndex) &&
+      !isCapitalized(terms, startIndex + 1) &&
+      terms.tags[startIndex + 1] !== 'colon')
+  );
 }
 
 /** True for a mini statement, whose entries were reported by earlier alerts. */
