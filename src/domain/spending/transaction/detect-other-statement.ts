@@ -21,6 +21,9 @@ export function isOtherStatement(alert: Alert): boolean {
   if (isImperative(alert) || isUnconfirmed(alert)) {
     return true;
   }
+  if (hasName(alert, 'at')) {
+    return false;
+  }
   const detailCount = countDetails(alert);
   return detailCount < CONCLUSIVE_DETAIL_COUNT && weighUnknownWords(alert) > detailCount;
 }
@@ -30,7 +33,6 @@ function countDetails(alert: Alert): number {
   return (
     Number(hasFractionalAmount(alert)) +
     Number(hasCounterparty(alert)) +
-    2 * Number(hasName(alert, 'at')) +
     Number(tags.includes('date')) +
     Number(tags.includes('reference')) +
     Number(tags.includes('completed')) +

@@ -10,13 +10,13 @@ import {
   type Terms,
 } from '../terms/terms';
 
-const MAX_SUM_TOKEN_COUNT = 12;
+const ADDEND_COUNT = 2;
 const ASSERTION_TAGS = new Set<Tag>([...VERB_TAGS, 'completed']);
 const MOVEMENT_TAGS = new Set<Tag>([...ASSERTION_TAGS, ...NOUN_TAGS, 'name', 'channel']);
 
 /** Returns the first amount that has no other role, unless the amount after it supersedes it. */
 export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount | null {
-  let index = 0;
+  let index = amounts.length > ADDEND_COUNT ? countAddends(terms, amounts) : 0;
   while (index < amounts.length && !isCandidate(terms, amounts[index]!)) {
     index++;
   }
@@ -26,26 +26,24 @@ export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount |
   }
   const nextAmount = amounts[index + 1];
   return nextAmount !== undefined &&
-    (isSuperseded(terms.tags, amount, nextAmount) || isOverdraftFee(terms, nextAmount)) &&
+    (isSuperseded(terms.tags, amount, nextAmount) ||
+      isTotalWithTax(terms, nextAmount) ||
+      isOverdraftFee(terms, nextAmount)) &&
     isCandidate(terms, nextAmount)
     ? nextAmount
     : amount;
 }
 
 function isCandidate(terms: Terms, amount: Amount): boolean {
-  return (
-    amount.amountMinor > 0 &&
-    getAmountRole(terms, amount) === 'transaction' &&
-    !isAddend(terms, amount)
-  );
+  return amount.amountMinor > 0 && getAmountRole(terms, amount) === 'transaction';
 }
 
-/** True for the first two amounts of "Rs 150 + GST Rs 27 = Rs 177". */
-function isAddend({ tokens, tokenIndexes }: Terms, { startIndex }: Amount): boolean {
-  return (
-    tokens.includes('+') &&
-    tokens.slice(tokenIndexes[startIndex]).slice(0, MAX_SUM_TOKEN_COUNT).includes('=')
-  );
+/** Returns 2 for "Rs 150 + GST Rs 27 = Rs 177", and 0 when the message has no sum. */
+function countAddends(terms: Terms, amounts: Amount[]): number {
+  const isSum =
+    terms.tokens.includes('+') &&
+    getFirstToken(terms, amounts[ADDEND_COUNT]!.startIndex - 1) === '=';
+  return isSum ? ADDEND_COUNT : 0;
 }
 
 function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean {
@@ -84,6 +82,15 @@ function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean 
   // "For your order of Rs 900, a refund of Rs 300" and "..., Rs 300 was refunded".
   const verbTag = tags[findNextIndex(tags, nextAmount.endIndex - 1, AUXILIARY_TAGS)];
   return verbTag === 'reversed' || tags.indexOf('refund') === nextAmount.startIndex - 2;
+}
+
+/** True for the second amount of "Rs 499 plus GST, total Rs 588.82". */
+function isTotalWithTax(terms: Terms, { startIndex }: Amount): boolean {
+  return (
+    terms.tags[startIndex - 1] === 'word' &&
+    getFirstToken(terms, startIndex - 1) === 'total' &&
+    terms.tokens.includes('gst')
+  );
 }
 
 /** An overdraft notice quotes the payment that caused it, which an earlier alert reported. */
