@@ -43,7 +43,7 @@ async function restoreThroughScreens(phone, bytes) {
   await pressButton('Done');
 }
 
-test('after a reinstall, restoring twice returns every thread without duplicates', async () => {
+test('check 10: after a reinstall, restoring twice returns every thread without duplicates', async () => {
   const oldPhone = await createTestPhone();
   await receiveSms(oldPhone, BANK_ADDRESS, DEBIT_BODY);
   const { thread } = await receiveSms(oldPhone, PERSON_ADDRESS, 'Dinner at eight?');

@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { updateSettings } from '../../src/database/settings';
-import { createTestPhone } from '../create-test-phone';
+import { DAY_MS } from '../../src/domain/time/durations';
+import { scheduleMessage } from '../../src/use-cases/scheduling/schedule-message';
+import { createTestPhone, TEST_TIME_MS } from '../create-test-phone';
 import { createPhoneWithThread } from '../inbox-steps';
 import { PERSON_ADDRESS, receiveSms } from '../messaging-steps';
 import { renderApp } from '../render-app';
@@ -18,6 +20,21 @@ async function changeAndroidSettings({ appActivity }, applyChange) {
 
 function revokePermission(phone, name) {
   return changeAndroidSettings(phone, () => phone.permissions.setStatus(name, 'denied'));
+}
+
+async function renderScheduledScreen(exactAlarmsStatus) {
+  const { phone, thread } = await createPhoneWithThread();
+  phone.permissions.setStatus('exactAlarms', exactAlarmsStatus);
+  await scheduleMessage(phone, {
+    threadId: thread.id,
+    body: 'Happy birthday',
+    attachments: [],
+    chosenSubId: null,
+    sendAtMs: TEST_TIME_MS + DAY_MS,
+  });
+  await renderApp(phone, '/scheduled');
+  await screen.findByText('Happy birthday');
+  return phone;
 }
 
 test.each(['/', '/settings', '/settings/permissions'])(
@@ -53,6 +70,22 @@ describe('a refused permission', () => {
     await renderApp(phone, '/settings');
 
     expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+
+  test('notifications: a message arrives silently', async () => {
+    const phone = await createTestPhone();
+    phone.permissions.setStatus('notifications', 'denied');
+    await renderApp(phone);
+
+    await act(() => receiveSms(phone, PERSON_ADDRESS, 'Are you there?'));
+
+    expect(phone.notifier.postedNotifications).toEqual([]);
+  });
+
+  test('exactAlarms: Scheduled warns of a delay', async () => {
+    await renderScheduledScreen('denied');
+
+    expect(screen.getByText('Messages may go out late')).toBeOnTheScreen();
   });
 
   test('overlay: the pop-up stays off', async () => {
@@ -107,6 +140,32 @@ describe('a revoked permission', () => {
 
     expect(await screen.findByText('Are you there?')).toBeOnTheScreen();
     expect(phone.notifier.postedNotifications).toHaveLength(notificationCount);
+  });
+
+  test.each([
+    ['camera', 'Camera'],
+    ['microphone', 'Voice'],
+    ['location', 'Location'],
+  ])('%s: the attach sheet asks for it again', async (name, source) => {
+    const { phone } = await renderThread({
+      beforeRender: ({ permissions }) => permissions.setStatus(name, 'granted'),
+    });
+    await pressButton('Attach');
+    await revokePermission(phone, name);
+    phone.permissions.setResponse(name, 'denied');
+
+    await pressButton(source);
+    await screen.findByText(new RegExp(`^Allow ${name} access`));
+
+    expect(phone.permissions.requestedNames).toEqual([name]);
+  });
+
+  test('exactAlarms: Scheduled warns of a delay', async () => {
+    const phone = await renderScheduledScreen('granted');
+
+    await revokePermission(phone, 'exactAlarms');
+
+    expect(screen.getByText('Messages may go out late')).toBeOnTheScreen();
   });
 
   test('overlay: the pop-up shows as off', async () => {

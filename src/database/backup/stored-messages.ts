@@ -79,6 +79,28 @@ export async function clearClaims(database: Database): Promise<void> {
   await database.deleteFrom('claimedMessages').execute();
 }
 
+/** True when an outgoing message later than `afterMs` contains `text`, which is not blank. */
+export async function hasSentText(
+  database: Database,
+  threadId: number,
+  text: string,
+  afterMs: number,
+): Promise<boolean> {
+  if (text.trim() === '') {
+    return false;
+  }
+  const row = await database
+    .selectFrom('messages')
+    .select('id')
+    .where('threadId', '=', threadId)
+    .where('id', '>=', getFirstMessageId(afterMs + 1))
+    .where('senderKey', 'is', null)
+    .where(sql<number>`instr(body, ${text.trim()})`, '>', 0)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export async function getCorrections(
   database: Database,
   messageIds: number[],

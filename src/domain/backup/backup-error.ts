@@ -15,12 +15,19 @@ type FileFailure =
   | 'unsafeEntry'
   | 'tooLarge'
   | 'notBackup'
+  | 'nestedBackups'
   | 'notUtf8'
   | 'callLog'
   | 'smsImportExport';
 
 export type BackupFailure =
-  StoreFailure | FileFailure | 'noSpace' | 'notDefaultApp' | 'cancelled' | 'unexpected';
+  | StoreFailure
+  | FileFailure
+  | 'noSpace'
+  | 'notDefaultApp'
+  | 'noSmsPermission'
+  | 'cancelled'
+  | 'unexpected';
 
 /** The wording of the file system and of SQLite. */
 const DISK_FULL_PATTERN = /ENOSPC|no space left|disk is full/i;

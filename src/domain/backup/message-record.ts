@@ -7,6 +7,7 @@ import {
   type MessageBox,
   type NewSystemMessage,
 } from '../messages/system-message';
+import { withPartContentType } from '../mms/content-types';
 import type { MessageRecord } from './backup-format';
 
 const BOXES_BY_STATUS: Record<MessageRecord['status'], MessageBox> = {
@@ -39,6 +40,6 @@ export function toSystemMessage(
     ]),
     box: BOXES_BY_STATUS[record.status],
     deliveryStatus: record.status === 'delivered' ? 'delivered' : 'none',
-    attachments,
+    attachments: attachments.map(withPartContentType),
   });
 }

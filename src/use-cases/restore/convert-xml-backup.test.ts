@@ -11,6 +11,7 @@ import {
   addSystemMessage,
   BANK_ADDRESS,
   DEBIT_BODY,
+  listAllMessages,
   PERSON_ADDRESS,
 } from '../../../test/messaging-steps';
 
@@ -133,8 +134,54 @@ test('an MMS without msg_box is outgoing when its author is not in address', asy
   ]);
 });
 
-test('imports a zipped XML file', async () => {
-  const bytes = await zipTexts({ 'sms-2027.xml': buildXml(buildSms()) });
+test.each([
+  ['a byte-order mark', (xml) => `\ufeff${xml}`],
+  ['CRLF line endings', (xml) => xml.replaceAll('\n', '\r\n')],
+  ['a zip around it', (xml) => zipTexts({ 'sms-2027.xml': xml })],
+  ['a zipped directory around it', (xml) => zipTexts({ 'SMS Backup/Texts (1).XML': xml })],
+  ['a call log beside it', (xml) => zipTexts({ 'calls-1.xml': '<calls />', 'sms-1.xml': xml })],
+  ['macOS metadata beside it', (xml) => zipTexts({ '__MACOSX/._sms.xml': '', 'sms.xml': xml })],
+])('imports a file with %s', async (_name, saveFile) => {
+  await restoreBytes(phone, await saveFile(buildXml(buildSms({ body: 'One\nTwo' }))));
 
-  expect(await restoreBytes(phone, bytes)).toMatchObject({ addedCount: 1 });
+  expect(await listAllMessages(phone)).toMatchObject([{ body: 'One\nTwo' }]);
+});
+
+test.each([2, 600])('adds a message once when the file has it %i times', async (count) => {
+  expect(await restoreBytes(phone, buildXml(buildSms().repeat(count)))).toMatchObject({
+    addedCount: 1,
+    skippedCount: count - 1,
+  });
+});
+
+test('adds a message once when the file has it under two spellings of its number', async () => {
+  const xml = buildXml(buildSms() + buildSms({ address: '098123 45678' }));
+
+  expect(await restoreBytes(phone, xml)).toMatchObject({ addedCount: 1 });
+});
+
+test('keeps two different captionless photos of one second', async () => {
+  const elements = ['a cat', 'a dog'].map((content) =>
+    buildMms(`<part ct="image/png" data="${btoa(content)}" />`),
+  );
+
+  expect(await restoreBytes(phone, buildXml(elements.join('')))).toMatchObject({ addedCount: 2 });
+});
+
+test('ignores an MMS delivery report', async () => {
+  const report = buildMms('').replace('<mms', '<mms m_type="134"');
+
+  const { summary } = await openBytes(phone, buildXml(report));
+
+  expect(summary).toMatchObject({ messageCount: 0, unusableCount: 0 });
+});
+
+test('imports an MMS notification as a message to download', async () => {
+  const attributes = 'm_type="130" ct_l="http://mms.example/1" exp="1900000000" m_size="2048"';
+
+  await importThreads(buildMms('').replace('<mms', `<mms ${attributes}`));
+
+  expect(await listAllMessages(phone)).toMatchObject([
+    { download: { contentLocation: 'http://mms.example/1', expiresAtMs: 1.9e12, sizeBytes: 2048 } },
+  ]);
 });

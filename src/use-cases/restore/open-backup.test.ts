@@ -1,7 +1,10 @@
+import { mapKeys } from 'es-toolkit';
+
 import {
   createBackupBytes,
   listPrivateFiles,
   openBytes,
+  restoreBytes,
   unzipTexts,
   zipTexts,
 } from '../../../test/backup-steps';
@@ -62,6 +65,9 @@ test.each([
   ['an unrelated zip', 'notBackup', () => zipTexts({ 'notes.txt': 'x' })],
   ["another app's manifest", 'notBackup', () => zipTexts({ 'manifest.json': '{"version":3}' })],
   ['an SMS Import / Export zip', 'smsImportExport', () => zipTexts({ 'messages.ndjson': '{}' })],
+  ['a zip of two XML files', 'nestedBackups', () => zipTexts({ 'a.xml': '', 'b.xml': '' })],
+  ['a zip of a zip', 'nestedBackups', () => zipTexts({ 'Drive/messages.zip': '' })],
+  ['a zipped call log', 'callLog', () => zipTexts({ 'calls-2027.xml': '<calls />' })],
   ['an empty file', 'notBackup', () => ''],
   ['a web page', 'notBackup', () => '<!DOCTYPE html><html></html>'],
   ['a call log', 'callLog', () => '<calls count="0"></calls>'],
@@ -97,6 +103,19 @@ test('refuses a file when free space is low', async () => {
   await expect(openBytes(phone, await createBackup())).rejects.toMatchObject({
     failure: 'noSpace',
   });
+});
+
+test('opens a backup that was zipped again with its directory', async () => {
+  const texts = await unzipTexts(await createBackup());
+  const bytes = await zipTexts(mapKeys(texts, (_text, path) => `My backup #2/${path}`));
+
+  expect(await restoreBytes(phone, bytes)).toMatchObject({ addedCount: 1 });
+});
+
+test('opens a backup with an XML attachment', async () => {
+  const { summary } = await openBytes(phone, await editBackup('media-0/0.xml', () => '<note />'));
+
+  expect(summary).toMatchObject({ messageCount: 1 });
 });
 
 test('asks again after a wrong password', async () => {

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { BackupError, rethrowAs } from '../../domain/backup/backup-error';
-import { checkBackupSize, checkEntries } from '../../domain/backup/check-entries';
+import { checkBackupSize, checkEntries, toUriPath } from '../../domain/backup/check-entries';
 import type { Services } from '../../services/services';
 import { openBackupStore } from '../backup/backup-location';
 import {
@@ -26,12 +26,10 @@ export type OpenTask = BackupTask & {
   requestPassword(reason: PasswordReason): Promise<string | null>;
 };
 
+type UnpackedContent = { contentUri: string; summary: BackupSummary };
+
 /** Extracted and validated. Its files are unencrypted, so it must be passed to `closeBackup`. */
-export type OpenedBackup = {
-  workingDirectoryUri: string;
-  contentUri: string;
-  summary: BackupSummary;
-};
+export type OpenedBackup = UnpackedContent & { workingDirectoryUri: string };
 
 /** "SMS Import / Export" writes these when it encrypts, and in its first format, a JSON array. */
 const SMS_IMPORT_EXPORT_PATTERN = /^(?:SSEF|\[\s*\{\s*"_id")/;
@@ -48,13 +46,12 @@ export async function openBackup(
   await requireFreeSpace(services.files, 2 * source.sizeBytes);
   const workingDirectoryUri = openWorkingDirectory(services);
   const copyUri = `${workingDirectoryUri}source`;
-  const contentUri = `${workingDirectoryUri}content/`;
   try {
     await copySource(services, source, copyUri, task);
-    const summary = await unpackFile(services, copyUri, contentUri, task);
+    const content = await unpackFile(services, copyUri, `${workingDirectoryUri}content/`, task);
     await services.files.deleteEntry(copyUri);
     reportProgress(task, 'checking', 1);
-    return { workingDirectoryUri, contentUri, summary };
+    return { ...content, workingDirectoryUri };
   } catch (error) {
     await deleteWorkingDirectory(services, workingDirectoryUri);
     throw error;
@@ -86,20 +83,20 @@ async function copySource(
 async function unpackFile(
   services: Services,
   fileUri: string,
-  contentUri: string,
+  outputUri: string,
   task: OpenTask,
-): Promise<BackupSummary> {
+): Promise<UnpackedContent> {
   const { archives, files } = services;
   const signature = String.fromCharCode(...(await files.readChunk(fileUri, 0, SIGNATURE_BYTES)));
   if (SMS_IMPORT_EXPORT_PATTERN.test(signature)) {
     throw new BackupError('smsImportExport');
   }
   if (!signature.startsWith('PK')) {
-    return unpackXml(services, fileUri, contentUri, task);
+    return unpackXml(services, fileUri, outputUri, task);
   }
 
   const entries = await archives.listEntries(fileUri).catch(rethrowAs('damaged'));
-  const archiveKind = checkEntries(entries);
+  const content = checkEntries(entries);
   await requireFreeSpace(
     files,
     sumBy(entries, ({ sizeBytes }) => sizeBytes),
@@ -107,15 +104,12 @@ async function unpackFile(
   const password = entries.some(({ isEncrypted }) => isEncrypted)
     ? await requirePassword(task, 'encrypted')
     : null;
-  await extractArchive(services, fileUri, contentUri, password, task);
-  if (archiveKind === 'backup') {
-    return validateBackup(files, contentUri, task);
+  await extractArchive(services, fileUri, outputUri, password, task);
+  if (content.type === 'xml') {
+    return unpackXml(services, outputUri + toUriPath(content.path), outputUri, task);
   }
-  const xmlUri = (await files.listFiles(contentUri)).find((uri) => /\.xml$/i.test(uri));
-  if (xmlUri === undefined) {
-    throw new BackupError('damaged');
-  }
-  return unpackXml(services, xmlUri, contentUri, task);
+  const contentUri = outputUri + toUriPath(content.directoryPath);
+  return { contentUri, summary: await validateBackup(files, contentUri, task) };
 }
 
 async function unpackXml(
@@ -123,28 +117,29 @@ async function unpackXml(
   xmlUri: string,
   contentUri: string,
   task: BackupTask,
-): Promise<BackupSummary> {
+): Promise<UnpackedContent> {
   const unusableCount = await convertXmlBackup(files, xmlUri, contentUri, task);
   await files.deleteEntry(xmlUri);
-  return { ...(await validateRecords(files, contentUri, task)), createdAtMs: null, unusableCount };
+  const totals = await validateRecords(files, contentUri, task);
+  return { contentUri, summary: { ...totals, createdAtMs: null, unusableCount } };
 }
 
 /** Asks for another password until one is correct. */
 async function extractArchive(
   services: Services,
   archiveUri: string,
-  contentUri: string,
+  outputUri: string,
   password: string | null,
   task: OpenTask,
 ): Promise<void> {
   const result = await services.archives
-    .extractArchive(archiveUri, contentUri, password, startTransfer(task, 'opening'))
+    .extractArchive(archiveUri, outputUri, password, startTransfer(task, 'opening'))
     .catch(rethrowAs('damaged'));
   if (result === 'wrongPassword') {
     await extractArchive(
       services,
       archiveUri,
-      contentUri,
+      outputUri,
       await requirePassword(task, result),
       task,
     );

@@ -20,7 +20,7 @@ import type { RestoreContext } from './restore-context';
 
 type AnnotatedMessage = StoredMessage & { annotations: Annotations };
 
-/** Gives each message the star, correction, block and tab of its record. */
+/** Gives each message the star, unread mark, correction, block and tab of its record. */
 export async function restoreAnnotations(
   services: Services,
   pairs: [MessageRecord, StoredMessage][],
@@ -35,6 +35,7 @@ export async function restoreAnnotations(
   }
   const starredMessages = messages.filter(({ annotations }) => annotations.isStarred);
   await updateMessages(database, listIds(starredMessages), { isStarred: 1 });
+  await restoreUnreadMarks(database, pairs);
   await restoreCorrections(database, messages);
 
   const sortedMessages = messages.filter(
@@ -50,6 +51,17 @@ export async function restoreAnnotations(
 
 function listIds(messages: StoredMessage[]): number[] {
   return messages.map(({ id }) => id);
+}
+
+/** An outgoing message is imported as read, and is unread only when the user marked its thread. */
+function restoreUnreadMarks(
+  database: Database,
+  pairs: [MessageRecord, StoredMessage][],
+): Promise<void> {
+  const messageIds = pairs.flatMap(([{ status, isRead }, { id }]) =>
+    status !== 'received' && !isRead ? id : [],
+  );
+  return updateMessages(database, messageIds, { isRead: 0 });
 }
 
 async function restoreCorrections(database: Database, messages: AnnotatedMessage[]): Promise<void> {

@@ -15,12 +15,14 @@ import {
   listAllThreads,
   PERSON_ADDRESS,
   receiveSms,
+  sendSms,
 } from '../../../test/messaging-steps';
 import { listSchedules } from '../../database/schedules';
 import { getSettings } from '../../database/settings';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import { createUnattendedTask } from '../backup/backup-task';
 import { blockThread } from '../blocking/block-thread';
+import { storeDraft } from '../drafts/store-draft';
 import { runBackgroundTask } from '../events/run-background-task';
 import { addOwnNumbers } from '../groups/add-own-numbers';
 import { removeOwnNumber } from '../groups/remove-own-number';
@@ -36,6 +38,13 @@ import { restoreBackup } from './restore-backup';
 /** More than one batch. */
 const LARGE_MESSAGE_COUNT = 600;
 
+const PENDING_DOWNLOAD = {
+  contentLocation: 'http://mms.example/1',
+  transactionId: '1',
+  expiresAtMs: TEST_TIME_MS + DAY_MS,
+  sizeBytes: 2048,
+};
+
 let oldPhone;
 let newPhone;
 
@@ -46,6 +55,10 @@ beforeEach(async () => {
 
 async function transferBackup() {
   return restoreBytes(newPhone, await createBackupBytes(oldPhone));
+}
+
+async function typeDraft(phone, content) {
+  await storeDraft(phone, await openThread(phone, [PERSON_ADDRESS]), content);
 }
 
 function createLargeBackup() {
@@ -170,6 +183,61 @@ test('changes nothing without the SMS role', async () => {
   newPhone.smsRole.setHeld(false);
 
   expect(await transferBackup()).toMatchObject({ addedCount: 0, failure: 'notDefaultApp' });
+});
+
+test('changes nothing without the SMS permission', async () => {
+  addSystemMessage(oldPhone);
+  newPhone.permissions.setStatus('sms', 'denied');
+
+  expect(await transferBackup()).toMatchObject({ addedCount: 0, failure: 'noSmsPermission' });
+});
+
+test('skips the placeholder of an MMS that the phone has since downloaded', async () => {
+  addSystemMessage(oldPhone, { isMms: true, body: '', pendingDownload: PENDING_DOWNLOAD });
+  addSystemMessage(newPhone, { isMms: true, body: 'Look' });
+
+  expect(await transferBackup()).toMatchObject({ addedCount: 0, skippedCount: 1 });
+});
+
+test('keeps a placeholder beside another MMS of the same second', async () => {
+  addSystemMessage(oldPhone, { isMms: true, body: '', pendingDownload: PENDING_DOWNLOAD });
+  addSystemMessage(oldPhone, { isMms: true, body: 'Look' });
+  addSystemMessage(newPhone, { isMms: true, body: 'Look' });
+
+  expect(await transferBackup()).toMatchObject({ addedCount: 1, skippedCount: 1 });
+});
+
+test('stores a text file under a type that the system store keeps apart from the body', async () => {
+  const file = { ...(await createPhoto(oldPhone, 'notes')), contentType: 'text/plain' };
+  const threadId = await openThread(oldPhone, [PERSON_ADDRESS]);
+  await queueMessage(oldPhone, { threadId, body: '', attachments: [file], chosenSubId: null });
+
+  await transferBackup();
+
+  expect(newPhone.messageStore.listAllMessages()).toMatchObject([
+    { attachments: [{ contentType: 'application/octet-stream' }] },
+  ]);
+});
+
+test('skips a draft that has been sent since the backup', async () => {
+  await typeDraft(oldPhone, { body: 'See you ', attachments: [] });
+  newPhone.clock.advanceTime(MINUTE_MS);
+  await sendSms(newPhone, PERSON_ADDRESS, 'See you at eight');
+
+  await transferBackup();
+
+  expect((await readUserData(newPhone)).threads).toMatchObject([{ draft: { body: '' } }]);
+});
+
+test('keeps the attachments of both drafts', async () => {
+  await typeDraft(oldPhone, { body: '', attachments: [await createPhoto(oldPhone, 'cat')] });
+  await typeDraft(newPhone, { body: '', attachments: [await createPhoto(newPhone, 'horse')] });
+
+  await transferBackup();
+
+  expect((await readUserData(newPhone)).threads).toMatchObject([
+    { draft: { attachments: [{ content: 'horse' }, { content: 'cat' }] } },
+  ]);
 });
 
 test('keeps the completed batches when the disk fills', async () => {

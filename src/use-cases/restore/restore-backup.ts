@@ -58,11 +58,15 @@ export async function restoreBackup(
 }
 
 async function checkPreconditions(
-  { files, smsRole }: Services,
+  { files, permissions, smsRole }: Services,
   { summary }: OpenedBackup,
 ): Promise<void> {
   if (!(await smsRole.isHeld())) {
     throw new BackupError('notDefaultApp');
+  }
+  // Without it, the messages in the system store are unknown and would be added again.
+  if ((await permissions.getStatus('sms')) !== 'granted') {
+    throw new BackupError('noSmsPermission');
   }
   await requireFreeSpace(
     files,

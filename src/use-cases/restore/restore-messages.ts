@@ -6,16 +6,20 @@ import {
   type StoredMessage,
 } from '../../database/backup/stored-messages';
 import { updateMessages } from '../../database/messages/update-messages';
+import type { Database } from '../../database/schema';
 import type { MessageRecord } from '../../domain/backup/backup-format';
-import { parseSender } from '../../domain/backup/message-identity';
 import { toSystemMessage } from '../../domain/backup/message-record';
-import { isGroupEcho } from '../../domain/threads/resolve-participants';
 import type { Services } from '../../services/services';
 import { locateAttachments } from '../backup/media-files';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { ingestMessages } from '../ingest/ingest-messages';
 import { learnOwnSenderKeys } from '../ingest/learn-own-sender-keys';
 import { matchMessages } from './match-messages';
+import {
+  isFromOtherApp,
+  removeRepeatedRecords,
+  removeSupersededRecords,
+} from './redundant-records';
 import { restoreAnnotations } from './restore-annotations';
 import type { RestoreContext } from './restore-context';
 
@@ -24,44 +28,46 @@ type RestoredPair = [MessageRecord, StoredMessage];
 /** Restores one batch in one transaction, and resolves to the number of messages that were new. */
 export function restoreMessages(
   services: Services,
-  records: MessageRecord[],
+  batch: MessageRecord[],
   context: RestoreContext,
 ): Promise<number> {
   return runInTransaction(services, async (transactionServices) => {
-    const { database, telephony } = transactionServices;
-    const countryCode = telephony.getCountryCode(null);
+    const { database } = transactionServices;
+    const { contentUri } = context;
     const ownSenderKeys = await learnOwnSenderKeys(
       transactionServices,
-      records.map(({ recipients }) => ({ box: 'inbox', recipients, subId: null })),
+      batch.map(({ recipients }) => ({ box: 'inbox', recipients, subId: null })),
     );
-    const matches = await matchMessages(
+    const records = await removeRepeatedRecords(
       transactionServices,
-      records,
-      context.contentUri,
+      batch,
+      contentUri,
       ownSenderKeys,
     );
-    const newRecords = records.filter(
-      (record) =>
-        !matches.has(record) &&
-        !isGroupEcho(
-          parseSender(record, countryCode),
-          record.recipients,
-          countryCode,
-          ownSenderKeys,
-        ),
+    const matches = await matchMessages(transactionServices, records, contentUri, ownSenderKeys);
+    await claimPairs(database, [...matches]);
+    const newRecords = await removeSupersededRecords(
+      transactionServices,
+      records.filter((record) => !matches.has(record)),
+      ownSenderKeys,
     );
 
     await restoreReadState(transactionServices, [...matches]);
     await restoreAnnotations(transactionServices, [...matches], context);
-    const addedPairs = await addMessages(transactionServices, newRecords, context.contentUri);
+    const addedPairs = await addMessages(transactionServices, newRecords, contentUri);
     await restoreAnnotations(transactionServices, addedPairs, context);
     await restoreUnreadState(transactionServices, addedPairs, context);
-    await claimMessages(
-      database,
-      [...matches, ...addedPairs].map(([, message]) => message.id),
-    );
+    await claimPairs(database, addedPairs);
     return newRecords.length;
   });
+}
+
+/** Another app's record claims nothing, so its repetition in a later batch matches the same message. */
+function claimPairs(database: Database, pairs: RestoredPair[]): Promise<void> {
+  return claimMessages(
+    database,
+    pairs.flatMap(([record, { id }]) => (isFromOtherApp(record) ? [] : id)),
+  );
 }
 
 async function addMessages(

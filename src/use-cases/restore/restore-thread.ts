@@ -1,3 +1,6 @@
+import { differenceBy } from 'es-toolkit';
+
+import { hasSentText } from '../../database/backup/stored-messages';
 import {
   listParticipantThreads,
   listScheduleCreationTimes,
@@ -6,7 +9,7 @@ import {
 import { appendToDraft, getDraft } from '../../database/drafts';
 import { insertSchedule } from '../../database/schedules';
 import { getOrCreateThreadId } from '../../database/threads/route-messages';
-import type { AttachmentRecord, ThreadRecord } from '../../domain/backup/backup-format';
+import type { ThreadRecord } from '../../domain/backup/backup-format';
 import type { Attachment } from '../../domain/messages/attachment';
 import { hasThreadPerCategory, toParticipantsKey } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
@@ -60,23 +63,26 @@ async function resolveThreadId(
   return getOrCreateThreadId(services.database, { participantsKey, kind, sorting });
 }
 
+/** Adds what the phone's draft lacks, unless the user has sent the draft since the backup. */
 async function restoreDraft(
   services: Services,
   threadId: number,
-  { draft }: ThreadRecord,
+  { draft, lastActivityAtMs }: ThreadRecord,
   contentUri: string,
 ): Promise<void> {
-  if (draft === null) {
+  const { database, files } = services;
+  if (draft === null || (await hasSentText(database, threadId, draft.body, lastActivityAtMs))) {
     return;
   }
-  const { database } = services;
   const phoneDraft = await getDraft(database, threadId);
   const body = phoneDraft.body.includes(draft.body) ? '' : draft.body;
-  const attachments =
-    phoneDraft.attachments.length > 0
-      ? []
-      : await keepAttachments(services, draft.attachments, contentUri);
-  if (body !== '' || attachments.length > 0) {
+  const newAttachments = differenceBy(
+    await locateAttachments(files, contentUri, draft.attachments),
+    phoneDraft.attachments,
+    ({ fileName, sizeBytes }) => `${fileName}:${sizeBytes}`,
+  );
+  if (body !== '' || newAttachments.length > 0) {
+    const attachments = await keepAttachments(services, newAttachments);
     await appendToDraft(database, threadId, { body, attachments }, draft.updatedAtMs);
   }
 }
@@ -91,7 +97,10 @@ async function restoreSchedules(
   const knownTimesMs = await listScheduleCreationTimes(services.database, threadId);
   const newSchedules = schedules.filter(({ createdAtMs }) => !knownTimesMs.includes(createdAtMs));
   for (const { body, sendAtMs, createdAtMs, attachments: records } of newSchedules) {
-    const attachments = await keepAttachments(services, records, contentUri);
+    const attachments = await keepAttachments(
+      services,
+      await locateAttachments(services.files, contentUri, records),
+    );
     const schedule = { threadId, body, attachments, sendAtMs, subId: null, isPaused: true };
     await insertSchedule(services.database, schedule, createdAtMs);
   }
@@ -99,12 +108,10 @@ async function restoreSchedules(
 }
 
 /** Copies attachments out of the extracted backup, which is deleted after the restore. */
-async function keepAttachments(
+function keepAttachments(
   { clock, files }: Services,
-  records: AttachmentRecord[],
-  contentUri: string,
+  attachments: Attachment[],
 ): Promise<Attachment[]> {
-  const attachments = await locateAttachments(files, contentUri, records);
   return Promise.all(
     attachments.map(async (attachment) => {
       const uri = createAttachmentUri({ clock, files }, attachment.contentType);

@@ -18,17 +18,22 @@ import {
   PERSON_ADDRESS,
   SCAM_BODY,
 } from '../../../test/messaging-steps';
+import { processAllEvents } from '../../../test/mms-steps';
 import { insertBlockedPhrase } from '../../database/blocked-phrases';
 import { updateMessages } from '../../database/messages/update-messages';
 import { updateSettings } from '../../database/settings';
 import { saveCorrection, saveMerchantRule } from '../../database/spending/ledger';
 import { insertTrackerMark } from '../../database/spending/trackers';
-import { DAY_MS } from '../../domain/time/durations';
+import { findThread } from '../../database/threads/get-threads';
+import { DAY_MS, SECOND_MS } from '../../domain/time/durations';
 import { blockThread } from '../blocking/block-thread';
+import { unblockThread } from '../blocking/unblock-sender';
 import { storeDraft } from '../drafts/store-draft';
 import { scheduleMessage } from '../scheduling/schedule-message';
+import { sendMessage } from '../sending/send-message';
 import { syncMessages } from '../sync/sync-messages';
 import { moveThread } from '../threads/apply-sender-rule';
+import { markThreadsRead, markThreadsUnread } from '../threads/set-read-state';
 import { updateThreads } from '../threads/update-threads';
 
 const CORRECTION = {
@@ -55,6 +60,18 @@ const USER_ACTIONS = {
     moveThread(phone, threadId, 'transactions', 'similarMessages'),
   block: (phone, { threadId }) =>
     blockThread(phone, threadId, { extent: 'allMessages', report: null }),
+  blockSimilar: (phone, { threadId }) =>
+    blockThread(phone, threadId, { extent: 'similarMessages', report: null }),
+  unblock: async (phone, { threadId }) =>
+    unblockThread(phone, await findThread(phone.database, threadId)),
+  moveToSpam: (phone, { threadId }) => moveThread(phone, threadId, 'spam', 'similarMessages'),
+  markRead: (phone, { threadId }) => markThreadsRead(phone, [threadId]),
+  markUnread: (phone, { threadId }) => markThreadsUnread(phone, [threadId]),
+  reply: async (phone, { threadId }) => {
+    phone.clock.advanceTime(SECOND_MS);
+    await sendMessage(phone, { threadId, body: 'STOP', attachments: [], chosenSubId: null });
+    await processAllEvents(phone);
+  },
   blockPhrase: ({ database }) => insertBlockedPhrase(database, 'sale'),
   renameMerchant: ({ database }) =>
     saveMerchantRule(database, { merchantKey: 'freshmart', name: 'Shop', category: 'other' }),
@@ -169,4 +186,14 @@ test('a second restore changes nothing', () =>
 
     expect(result).toMatchObject({ addedCount: 0, pausedScheduleCount: 0, failure: null });
     expect(await readUserData(newPhone)).toEqual(expectedData);
+  }));
+
+test('a restore on the phone that made the backup changes nothing', () =>
+  assertForAllHistories(async (phone) => {
+    const bytes = await createBackupBytes(phone);
+    const expectedData = await readUserData(phone);
+
+    await restoreBytes(phone, bytes);
+
+    expect(await readUserData(phone)).toEqual(expectedData);
   }));

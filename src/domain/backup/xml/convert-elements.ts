@@ -4,6 +4,7 @@ import {
   type DeliveryStatus,
   type MessageBox,
 } from '../../messages/system-message';
+import { MESSAGE_TYPES } from '../../mms/pdu';
 import { OWN_ADDRESS_TOKEN } from '../../threads/resolve-participants';
 import { SECOND_MS } from '../../time/durations';
 import {
@@ -29,6 +30,8 @@ export type XmlMessage = {
 type ConvertedElement =
   | { type: 'message'; record: MessageRecord }
   | { type: 'draft'; record: ThreadRecord }
+  /** A row of the MMS protocol, which no app shows as a message. */
+  | { type: 'report' }
   /** It has no date, or is a draft without a recipient. */
   | { type: 'unusable' };
 
@@ -42,13 +45,24 @@ const BOXES: Record<string, MessageBox> = {
 };
 const DELIVERY_STATUSES: Record<string, DeliveryStatus> = { 0: 'delivered', 64: 'failed' };
 const FROM_ADDRESS_TYPE = '137';
+const REPORT_MESSAGE_TYPES: number[] = [
+  MESSAGE_TYPES.sendConfirmation,
+  MESSAGE_TYPES.notificationResponse,
+  MESSAGE_TYPES.acknowledgement,
+  MESSAGE_TYPES.deliveryReport,
+  MESSAGE_TYPES.outgoingReadReport,
+  MESSAGE_TYPES.incomingReadReport,
+];
 
 /** In 1973. A smaller date is in seconds. */
 const MIN_DATE_MS = 1e11;
 
 export function convertElement(element: XmlMessage): ConvertedElement {
   const { isMms, attributes } = element;
-  const dateMs = parseDate(attributes);
+  if (REPORT_MESSAGE_TYPES.includes(getMessageType(attributes))) {
+    return { type: 'report' };
+  }
+  const dateMs = parseDate(attributes, 'date');
   if (dateMs === null) {
     return { type: 'unusable' };
   }
@@ -70,7 +84,7 @@ export function convertElement(element: XmlMessage): ConvertedElement {
       status: toRecordStatus(status),
       isMms,
       isRead: getValue(attributes, 'read') !== '0',
-      pendingDownload: null,
+      pendingDownload: getPendingDownload(attributes),
       annotations: null,
     },
   };
@@ -105,12 +119,33 @@ function getValue(attributes: XmlAttributes, name: string): string | null {
   return value === '' || value === 'null' ? null : value;
 }
 
-function parseDate(attributes: XmlAttributes): number | null {
-  const date = Number(getValue(attributes, 'date') ?? NaN);
-  if (!Number.isInteger(date) || date < 0 || date > MAX_TIME_MS) {
+function parseInteger(attributes: XmlAttributes, name: string): number | null {
+  const value = Number(getValue(attributes, name) ?? NaN);
+  return Number.isSafeInteger(value) ? value : null;
+}
+
+function parseDate(attributes: XmlAttributes, name: string): number | null {
+  const date = parseInteger(attributes, name);
+  if (date === null || date < 0 || date > MAX_TIME_MS) {
     return null;
   }
   return date < MIN_DATE_MS ? date * SECOND_MS : date;
+}
+
+function getMessageType(attributes: XmlAttributes): number {
+  return parseInteger(attributes, 'm_type') ?? 0;
+}
+
+function getPendingDownload(attributes: XmlAttributes): MessageRecord['pendingDownload'] {
+  if (getMessageType(attributes) !== MESSAGE_TYPES.notification) {
+    return null;
+  }
+  return {
+    contentLocation: getValue(attributes, 'ct_l') ?? '',
+    transactionId: getValue(attributes, 'tr_id') ?? '',
+    expiresAtMs: parseDate(attributes, 'exp') ?? 0,
+    sizeBytes: parseInteger(attributes, 'm_size') ?? 0,
+  };
 }
 
 function getBox({ isMms, attributes, addrs }: XmlMessage): MessageBox {
