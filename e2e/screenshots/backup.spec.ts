@@ -38,6 +38,8 @@ test('backing up to a server, and restoring from it', async ({ app, page }) => {
   await clickButton(page, 'Connect');
 
   await page.getByRole('switch', { name: /Daily backup/ }).click();
+  await waitForHeading(page, 'Daily backup');
+  await app.captureScreenshots('backup-daily');
   await page.getByRole('checkbox').click();
   await app.captureScreenshots('backup-daily-unprotected');
   await clickButton(page, 'Turn on');
@@ -119,10 +121,10 @@ test('importing XML', async ({ app, page }) => {
           );
   });
   await clickButton(page, 'Import');
-  await waitForHeading(page, 'Restoring your messages');
+  await waitForHeading(page, 'Adding your messages');
   await app.captureScreenshots('import-progress');
   await page.evaluate(() => window.dispatchEvent(new Event('diskfull')));
-  await waitForHeading(page, 'Restore stopped');
+  await waitForHeading(page, 'Import stopped');
   await app.captureScreenshots('import-disk-full');
 });
 

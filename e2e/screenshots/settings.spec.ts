@@ -20,6 +20,7 @@ test('settings', async ({ app, page }) => {
 
   for (const name of ['language', 'notifications', 'permissions', 'about']) {
     await app.openRoute(`/settings/${name}`);
+    await page.getByRole('heading', { name }).waitFor();
     await app.captureScreenshots(`settings-${name}`);
   }
   await page.getByRole('button', { name: /Material Symbols/ }).scrollIntoViewIfNeeded();

@@ -76,7 +76,7 @@ function RowContent({
 }: ContentProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.content, isDisabled && styles.disabled]}>
+    <View style={styles.content}>
       {icon && <Icon source={icon} color={isDanger ? 'error' : 'onSurfaceVariant'} />}
       <View style={styles.body}>
         <View style={styles.text}>
@@ -87,7 +87,8 @@ function RowContent({
             color={isDanger ? 'error' : 'onSurface'}
           />
         </View>
-        {trailing}
+        {/* The text of a disabled row stays legible, because it says how to enable it. */}
+        {isDisabled ? <View style={styles.disabled}>{trailing}</View> : trailing}
       </View>
     </View>
   );
@@ -107,6 +108,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: {
     alignItems: 'center',
     columnGap: 16,
+    rowGap: 8,
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -88,3 +88,11 @@ test('refused credentials show "Backup not uploaded" with the cause', async () =
   expect(await waitForText('Backup not uploaded')).toBeOnTheScreen();
   expect(screen.getByText('The server refused the username or password.')).toBeOnTheScreen();
 });
+
+test('switching the daily backup on without a location asks for one', async () => {
+  await renderApp(await createTestPhone(), '/backup');
+
+  await pressRole('switch', /Daily backup/);
+
+  expect(await screen.findByRole('button', { name: /WebDAV server/ })).toBeOnTheScreen();
+});

@@ -10,6 +10,7 @@ export type StoreFailure =
 
 /** Why a file cannot be restored. */
 type FileFailure =
+  | 'emptyFile'
   | 'damaged'
   | 'newerVersion'
   | 'unsafeEntry'

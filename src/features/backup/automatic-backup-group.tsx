@@ -29,7 +29,9 @@ export function AutomaticBackupGroup({ state }: { state: BackupState }): ReactNo
   const { location, nextDailyAtMs } = state;
 
   function setDailyBackup(isOn: boolean): void {
-    if (isOn) {
+    if (location === null) {
+      setIsSheetOpen(true);
+    } else if (isOn) {
       router.push('/backup/daily');
     } else {
       runAction(() => disableDailyBackup(services));
@@ -63,7 +65,6 @@ export function AutomaticBackupGroup({ state }: { state: BackupState }): ReactNo
             : t('backup.daily.next', { time: formatDateTime(nextDailyAtMs) })
         }
         isOn={nextDailyAtMs !== null}
-        isDisabled={location === null}
         onChange={setDailyBackup}
       />
       {isSheetOpen && (

@@ -35,6 +35,7 @@ export function BackupPreview({ kind, summary, onConfirm, onChooseAnother }: Pro
       <StatusView
         icon={RESTORE_ICONS[kind]}
         title={t('backup.import.empty')}
+        message={t('backup.import.emptyHint')}
         action={chooseAnotherAction}
       />
     );

@@ -1,3 +1,4 @@
+import nightIcon from '@iconify-icons/material-symbols/bedtime-rounded';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { getLocationName } from '../../domain/backup/backup-state';
 import { navigateBack } from '../../ui/app-bar';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { enableDailyBackup } from '../../use-cases/backup/configure-daily-backup';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
 import { PasswordForm } from './password-form';
+import { FormIntro } from './status-view';
 import { useBackupState } from './use-backup-state';
 
 export function DailyBackupScreen(): ReactNode {
@@ -32,9 +33,10 @@ export function DailyBackupScreen(): ReactNode {
         onSubmit={enableAction.mutate}
       >
         {location && (
-          <Text color="onSurfaceVariant">
-            {t('backup.daily.intro', { name: getLocationName(location) })}
-          </Text>
+          <FormIntro
+            icon={nightIcon}
+            message={t('backup.daily.intro', { name: getLocationName(location) })}
+          />
         )}
       </PasswordForm>
     </Screen>

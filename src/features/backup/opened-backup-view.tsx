@@ -72,7 +72,7 @@ export function OpenedBackupView({ backup, onChooseAnother }: Props): ReactNode 
       <StatusView
         icon={errorIcon}
         tone="warning"
-        title={t('backup.restore.stopped')}
+        title={t(`backup.${kind}.stopped`)}
         message={getFailureMessage(failure)}
         action={{
           label: t('common.retry'),

@@ -1,9 +1,11 @@
 import unlockedIcon from '@iconify-icons/material-symbols/lock-open-outline-rounded';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { findPasswordProblem, MIN_PASSWORD_LENGTH } from '../../domain/backup/validate-inputs';
 import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
 import { CheckboxRow } from '../../ui/choice-rows';
 import { PasswordField } from './password-field';
 import { ActionPage } from './status-view';
@@ -36,12 +38,14 @@ export function PasswordForm({ children, submitLabel, isBusy, onSubmit }: Props)
   return (
     <ActionPage action={{ label: submitLabel, isBusy, onPress: submitForm }}>
       {children}
-      <CheckboxRow
-        label={t('backup.password.protect')}
-        description={t('backup.password.protectHint')}
-        isChecked={isProtected}
-        onPress={() => setIsProtected(!isProtected)}
-      />
+      <Card style={styles.choice}>
+        <CheckboxRow
+          label={t('backup.password.protect')}
+          description={t('backup.password.protectHint')}
+          isChecked={isProtected}
+          onPress={() => setIsProtected(!isProtected)}
+        />
+      </Card>
       {isProtected ? (
         <>
           <PasswordField
@@ -75,3 +79,5 @@ export function PasswordForm({ children, submitLabel, isBusy, onSubmit }: Props)
     </ActionPage>
   );
 }
+
+const styles = StyleSheet.create({ choice: { paddingVertical: 6 } });

@@ -29,6 +29,18 @@ export function ActionPage({ children, action, secondaryAction }: PageProps): Re
   );
 }
 
+/** The header of a form. Its height leaves the first field above the keyboard. */
+export function FormIntro({ icon, message }: { icon: IconSource; message: string }): ReactNode {
+  return (
+    <View style={styles.intro}>
+      <Illustration icon={icon} size={72} />
+      <Text color="onSurfaceVariant" isCentered>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
 /** One step of a backup or a restore. */
 export function StatusView({ icon, tone, title, message, children, ...actions }: Props): ReactNode {
   return (
@@ -56,6 +68,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 16 },
   centered: { justifyContent: 'center' },
   heading: { alignItems: 'center', gap: 8, marginBottom: 8, paddingHorizontal: 12 },
+  intro: { alignItems: 'center', gap: 12 },
   title: { marginTop: 12 },
   actions: { gap: 4 },
 });

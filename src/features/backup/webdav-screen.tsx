@@ -1,4 +1,5 @@
 import offlineIcon from '@iconify-icons/material-symbols/cloud-off-outline-rounded';
+import serverIcon from '@iconify-icons/material-symbols/dns';
 import { useMutation } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
@@ -10,13 +11,12 @@ import { getFailureMessage } from '../../i18n/backup-labels';
 import type { WebDavAccount } from '../../services/backup-services';
 import { Banner } from '../../ui/banner';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { connectWebDavLocation } from '../../use-cases/backup/backup-location';
 import { useServices } from '../data/services-context';
 import { useDiscardGuard } from '../spending/use-discard-guard';
 import { PasswordField } from './password-field';
-import { ActionPage } from './status-view';
+import { ActionPage, FormIntro } from './status-view';
 import { useBackupState } from './use-backup-state';
 
 export function WebDavScreen(): ReactNode {
@@ -57,7 +57,7 @@ export function WebDavScreen(): ReactNode {
           onPress: submitForm,
         }}
       >
-        <Text color="onSurfaceVariant">{t('backup.webDav.intro')}</Text>
+        <FormIntro icon={serverIcon} message={t('backup.webDav.intro')} />
         <TextField
           label={t('backup.webDav.url')}
           autoCapitalize="none"

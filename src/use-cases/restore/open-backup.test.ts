@@ -68,7 +68,7 @@ test.each([
   ['a zip of two XML files', 'nestedBackups', () => zipTexts({ 'a.xml': '', 'b.xml': '' })],
   ['a zip of a zip', 'nestedBackups', () => zipTexts({ 'Drive/messages.zip': '' })],
   ['a zipped call log', 'callLog', () => zipTexts({ 'calls-2027.xml': '<calls />' })],
-  ['an empty file', 'notBackup', () => ''],
+  ['an empty file', 'emptyFile', () => ''],
   ['a web page', 'notBackup', () => '<!DOCTYPE html><html></html>'],
   ['a call log', 'callLog', () => '<calls count="0"></calls>'],
   ['truncated XML', 'damaged', () => '<smses><sms address="1" date="1" body="Hel'],

@@ -88,6 +88,9 @@ async function unpackFile(
 ): Promise<UnpackedContent> {
   const { archives, files } = services;
   const signature = String.fromCharCode(...(await files.readChunk(fileUri, 0, SIGNATURE_BYTES)));
+  if (signature === '') {
+    throw new BackupError('emptyFile');
+  }
   if (SMS_IMPORT_EXPORT_PATTERN.test(signature)) {
     throw new BackupError('smsImportExport');
   }
