@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,8 @@ export function ProgressView({ icon, progress, onCancel }: Props): ReactNode {
   const { t } = useTranslation();
   const [state, setState] = useState<'running' | 'asking' | 'cancelling'>('running');
   usePreventRemove(state !== 'cancelling', () => setState('asking'));
+  // Android suspends the CPU after the screen timeout, which would stall the operation.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const title = t(`backup.steps.${progress.step}`);
 
   function cancelOperation(): void {

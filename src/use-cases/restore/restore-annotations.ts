@@ -18,7 +18,8 @@ import { BLOCKED_PHRASE_ANALYSIS } from '../ingest/classify-message';
 import { analyzeStoredMessage, replaceAnalyses } from '../sync/reanalyze-messages';
 import type { RestoreContext } from './restore-context';
 
-type AnnotatedMessage = StoredMessage & { annotations: Annotations };
+/** `wasRead` is the `isRead` of the record. */
+type AnnotatedMessage = StoredMessage & { annotations: Annotations; wasRead: boolean };
 
 /** Gives each message the star, unread mark, correction, block and tab of its record. */
 export async function restoreAnnotations(
@@ -27,20 +28,20 @@ export async function restoreAnnotations(
   { overriddenSenderKeys }: RestoreContext,
 ): Promise<void> {
   const { database } = services;
-  const messages = pairs.flatMap(([{ annotations }, message]) =>
-    annotations === null ? [] : { ...message, annotations },
+  const messages = pairs.flatMap(([{ annotations, isRead }, message]) =>
+    annotations === null ? [] : { ...message, annotations, wasRead: isRead },
   );
   if (messages.length === 0) {
     return;
   }
   const starredMessages = messages.filter(({ annotations }) => annotations.isStarred);
   await updateMessages(database, listIds(starredMessages), { isStarred: 1 });
-  await restoreUnreadMarks(database, pairs);
   await restoreCorrections(database, messages);
 
   const sortedMessages = messages.filter(
     ({ participantsKey }) => !overriddenSenderKeys.has(participantsKey),
   );
+  await restoreUnreadMarks(database, sortedMessages);
   await restoreBlocks(database, sortedMessages);
   const reanalyzedMessages = await restoreAnalyses(services, sortedMessages);
   await restoreTabs(
@@ -53,15 +54,12 @@ function listIds(messages: StoredMessage[]): number[] {
   return messages.map(({ id }) => id);
 }
 
-/** An outgoing message is imported as read, and is unread only when the user marked its thread. */
-function restoreUnreadMarks(
-  database: Database,
-  pairs: [MessageRecord, StoredMessage][],
-): Promise<void> {
-  const messageIds = pairs.flatMap(([{ status, isRead }, { id }]) =>
-    status !== 'received' && !isRead ? id : [],
+/** `ingestMessages` marks every outgoing or blocked message read, whatever its record says. */
+function restoreUnreadMarks(database: Database, messages: AnnotatedMessage[]): Promise<void> {
+  const unreadMessages = messages.filter(
+    ({ wasRead, senderKey, isBlocked }) => !wasRead && (senderKey === null || isBlocked),
   );
-  return updateMessages(database, messageIds, { isRead: 0 });
+  return updateMessages(database, listIds(unreadMessages), { isRead: 0 });
 }
 
 async function restoreCorrections(database: Database, messages: AnnotatedMessage[]): Promise<void> {

@@ -56,7 +56,6 @@ export function restoreMessages(
     await restoreAnnotations(transactionServices, [...matches], context);
     const addedPairs = await addMessages(transactionServices, newRecords, contentUri);
     await restoreAnnotations(transactionServices, addedPairs, context);
-    await restoreUnreadState(transactionServices, addedPairs, context);
     await claimPairs(database, addedPairs);
     return newRecords.length;
   });
@@ -121,21 +120,4 @@ async function restoreReadState(
       { isRead: 1 },
     );
   }
-}
-
-/** Adding marks a blocked sender's messages read, including those from before the block. */
-async function restoreUnreadState(
-  { database }: Services,
-  addedPairs: RestoredPair[],
-  { overriddenSenderKeys }: RestoreContext,
-): Promise<void> {
-  const messageIds = addedPairs
-    .filter(
-      ([record, message]) =>
-        !record.isRead && record.annotations?.isBlocked === false && message.isBlocked,
-    )
-    .flatMap(([, { id, participantsKey }]) =>
-      overriddenSenderKeys.has(participantsKey) ? [] : id,
-    );
-  await updateMessages(database, messageIds, { isRead: 0 });
 }
