@@ -14,6 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { DURATION_MS, RADIUS } from './theme';
+import { useToastAnchor } from './toast';
 import { createThemedStyles } from './use-theme';
 
 type Props = {
@@ -39,6 +40,7 @@ export function BottomSheet({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const anchorToast = useToastAnchor();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
@@ -54,6 +56,7 @@ export function BottomSheet({
       <Animated.View
         role="dialog"
         aria-label={accessibilityLabel}
+        onLayout={anchorToast}
         style={[styles.sheet, slideStyle]}
       >
         <GestureDetector gesture={headerGesture}>

@@ -1,6 +1,6 @@
-import { atom, useAtom, useSetAtom } from 'jotai';
+import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,7 @@ type Toast = { message: string; action?: Action };
 const TIMEOUT_MS = 4 * SECOND_MS;
 const TIMEOUT_WITH_ACTION_MS = 8 * SECOND_MS;
 
+const anchorHeightAtom = atom(0);
 const toastAtom = atom<Toast | null>(null);
 const showToastAtom = atom(null, (_get, set, message: string, action?: Action) =>
   set(toastAtom, { message, action }),
@@ -27,11 +28,19 @@ export function useToast(): (message: string, action?: Action) => void {
   return useSetAtom(showToastAtom);
 }
 
-/** Shows the toast above the tab bar or the composer, and above the keyboard. */
+/** Returns the `onLayout` handler of a view at the bottom of the window that toasts stay above. */
+export function useToastAnchor(): (event: LayoutChangeEvent) => void {
+  const setAnchorHeight = useSetAtom(anchorHeightAtom);
+  useEffect(() => () => setAnchorHeight(0), [setAnchorHeight]);
+  return ({ nativeEvent }) => setAnchorHeight(nativeEvent.layout.height);
+}
+
+/** Shows the toast above the tab bar, the composer or a sheet, and above the keyboard. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useAtom(toastAtom);
+  const anchorHeight = Math.max(useAtomValue(anchorHeightAtom), SIZE.navigationBar + insets.bottom);
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const keyboardStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: keyboardOffset.value }],
@@ -54,7 +63,7 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.host, { marginBottom: insets.bottom }]}>
+    <View style={[StyleSheet.absoluteFill, styles.host]}>
       <Animated.View aria-live="polite" style={keyboardStyle}>
         {toast && (
           <Animated.View
@@ -75,6 +84,7 @@ export function ToastHost(): ReactNode {
           </Animated.View>
         )}
       </Animated.View>
+      <View style={[styles.spacer, { height: anchorHeight }]} />
     </View>
   );
 }
@@ -82,10 +92,11 @@ export function ToastHost(): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   host: {
     justifyContent: 'flex-end',
-    paddingBottom: SIZE.navigationBar + 12,
-    paddingHorizontal: 12,
+    padding: 12,
     pointerEvents: 'box-none',
   },
+  // maxHeight keeps the toast in the window when a tall sheet and the keyboard are both open.
+  spacer: { maxHeight: '45%', pointerEvents: 'none' },
   toast: {
     alignItems: 'center',
     backgroundColor: colors.inverseSurface,
