@@ -6,9 +6,9 @@ import contactIcon from '@iconify-icons/material-symbols/person-rounded';
 import cameraIcon from '@iconify-icons/material-symbols/photo-camera-rounded';
 import galleryIcon from '@iconify-icons/material-symbols/photo-library-rounded';
 import checkInIcon from '@iconify-icons/material-symbols/verified-user-rounded';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { BottomSheet } from '../../ui/bottom-sheet';
 import { Icon } from '../../ui/icon';
@@ -37,12 +37,20 @@ type Props = {
   onDismiss: () => void;
 };
 
-const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
+/** Two lines at the default font size. Large text or a long translation exceeds it. */
+const MAX_FOUR_COLUMN_LABEL_HEIGHT = 44;
 
 export function AttachSheet({ pendingSource, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const width = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
+  const [tileWidth, setTileWidth] = useState<'25%' | '50%'>('25%');
+
+  function fitTilesToLabel({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.height > MAX_FOUR_COLUMN_LABEL_HEIGHT) {
+      setTileWidth('50%');
+    }
+  }
+
   return (
     <BottomSheet accessibilityLabel={t('attachments.attach')} onDismiss={onDismiss}>
       <View style={styles.grid}>
@@ -52,7 +60,7 @@ export function AttachSheet({ pendingSource, onSelect, onDismiss }: Props): Reac
             aria-busy={source === pendingSource}
             disabled={pendingSource !== null}
             onPress={() => onSelect(source)}
-            style={[styles.tile, { width }]}
+            style={[styles.tile, { width: tileWidth }]}
           >
             <View aria-hidden style={[styles.shape, { backgroundColor: tones[tone].container }]}>
               {source === pendingSource ? (
@@ -61,7 +69,13 @@ export function AttachSheet({ pendingSource, onSelect, onDismiss }: Props): Reac
                 <Icon source={icon} size={26} tint={tones[tone].content} />
               )}
             </View>
-            <Text variant="bodySmall" weight="medium" isCentered style={styles.label}>
+            <Text
+              variant="bodySmall"
+              weight="medium"
+              isCentered
+              onLayout={fitTilesToLabel}
+              style={styles.label}
+            >
               {t(`attachments.sources.${source}`)}
             </Text>
           </Touchable>

@@ -1,7 +1,7 @@
 import phoneIcon from '@iconify-icons/material-symbols/call-outline-rounded';
 import emailIcon from '@iconify-icons/material-symbols/mail-outline-rounded';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getDisplayName } from '../../domain/attachments/file-names';
 import type { Attachment } from '../../domain/messages/attachment';
@@ -12,6 +12,7 @@ import { Icon, type IconSource } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { createThemedStyles } from '../../ui/use-theme';
 import type { AttachmentBubbleProps } from './attachment-bubble-props';
 import { AttachmentSummary, MissingSummary } from './attachment-summary';
 import { useContactCard, useIsFileMissing } from './use-attachment-details';
@@ -44,19 +45,20 @@ export function FileCard({ attachment, style, onLongPress }: AttachmentBubblePro
 type SheetProps = { attachment: Attachment; onDismiss: () => void };
 
 function FileSheet({ attachment, onDismiss }: SheetProps): ReactNode {
+  const styles = useStyles();
   const contactCard = useContactCard(attachment);
   const actions = useExportActions(attachment, onDismiss);
   return (
     <BottomSheet accessibilityLabel={getDisplayName(attachment)} onDismiss={onDismiss}>
       <View style={styles.summary}>
         <AttachmentSummary attachment={attachment} />
+        {contactCard?.phoneNumbers.slice(1, MAX_DETAIL_COUNT).map((phoneNumber) => (
+          <ContactDetail key={phoneNumber} icon={phoneIcon} text={formatPhoneNumber(phoneNumber)} />
+        ))}
+        {contactCard?.emailAddresses.slice(0, MAX_DETAIL_COUNT).map((emailAddress) => (
+          <ContactDetail key={emailAddress} icon={emailIcon} text={emailAddress} />
+        ))}
       </View>
-      {contactCard?.phoneNumbers.slice(1, MAX_DETAIL_COUNT).map((phoneNumber) => (
-        <ContactDetail key={phoneNumber} icon={phoneIcon} text={formatPhoneNumber(phoneNumber)} />
-      ))}
-      {contactCard?.emailAddresses.slice(0, MAX_DETAIL_COUNT).map((emailAddress) => (
-        <ContactDetail key={emailAddress} icon={emailIcon} text={emailAddress} />
-      ))}
       <ActionRow {...actions.open} />
       <ActionRow {...actions.save} />
       <ActionRow {...actions.share} />
@@ -65,6 +67,7 @@ function FileSheet({ attachment, onDismiss }: SheetProps): ReactNode {
 }
 
 function ContactDetail({ icon, text }: { icon: IconSource; text: string }): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.detail}>
       <Icon source={icon} size={20} color="onSurfaceVariant" />
@@ -75,14 +78,20 @@ function ContactDetail({ icon, text }: { icon: IconSource; text: string }): Reac
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { borderRadius: RADIUS.card, marginBottom: 8, marginHorizontal: 16, overflow: 'hidden' },
+const useStyles = createThemedStyles(({ colors }) => ({
+  summary: {
+    backgroundColor: colors.surfaceContainer,
+    borderRadius: RADIUS.card,
+    marginBottom: 8,
+    marginHorizontal: 16,
+    overflow: 'hidden',
+  },
   detail: {
     flexDirection: 'row',
     gap: 24,
     paddingBottom: 12,
-    paddingHorizontal: 40,
+    paddingHorizontal: 24,
     paddingTop: 4,
   },
   detailText: { flex: 1 },
-});
+}));
