@@ -1,4 +1,3 @@
-import type { AppDriver } from '../support/app-driver';
 import {
   attachFromGallery,
   chooseFile,
@@ -8,21 +7,17 @@ import {
   setMmsLimit,
   startVideoRecording,
   TEXT_IMAGE_PATH,
+  waitForSentPdu,
   waitForTwoRecordedSeconds,
 } from '../support/attachment-steps';
 import { expect, test } from '../support/fixtures';
 import { listAccessibilityViolations } from '../support/list-accessibility-violations';
-import { clickButton, getBubble, getComposer } from '../support/thread-steps';
-
-/** Resolves to the PDU as Latin-1 text. The fake carrier accepts only a PDU within its limit. */
-async function waitForSentPdu(app: AppDriver) {
-  const readPdu = () =>
-    app.runOnPhone(({ mmsTransport }) =>
-      new TextDecoder('latin1').decode(mmsTransport.sentMessages[0]?.pdu),
-    );
-  await expect.poll(async () => (await readPdu()).length, { timeout: 60_000 }).toBeGreaterThan(0);
-  return readPdu();
-}
+import {
+  clickButton,
+  getBubble,
+  getComposer,
+  LONG_PRESS_DURATION_MS,
+} from '../support/thread-steps';
 
 function insertExifSegment(jpeg: Buffer, text: string) {
   const payload = Buffer.from(`Exif\0\0${text}`);
@@ -109,6 +104,19 @@ test('a double tap zooms the viewer', async ({ page }) => {
   await page.getByRole('dialog').dblclick();
 
   await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(2 * width);
+});
+
+test('forwards a received photo', async ({ app, page }) => {
+  await page
+    .getByRole('button', { name: 'Photo', exact: true })
+    .click({ delay: LONG_PRESS_DURATION_MS });
+  await clickButton(page, 'Forward');
+  await clickButton(page, /Dad/);
+  await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
+
+  await clickButton(page, 'Send');
+
+  expect(await waitForSentPdu(app)).toContain('<img src=');
 });
 
 test('checks in with another contact and a location', async ({ page }) => {

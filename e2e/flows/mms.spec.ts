@@ -1,4 +1,6 @@
+import { attachFromGallery, TEXT_IMAGE_PATH, waitForSentPdu } from '../support/attachment-steps';
 import { expect, test } from '../support/fixtures';
+import { clickButton, getComposer } from '../support/thread-steps';
 
 const PHOTO_CAPTION = 'The view from the top';
 
@@ -37,4 +39,20 @@ test('a reaction appears on the group photo that it quotes', async ({ app, page 
 
   await expect(phone.getByText('😍').last()).toBeVisible();
   await expect(phone.getByText('Reacted').filter({ visible: true })).toHaveCount(0);
+});
+
+test('a photo goes to a group as one PDU, and is delivered', async ({ app, page }) => {
+  await app.open();
+  await page
+    .getByRole('button', { name: /Weekend trek/ })
+    .first()
+    .click();
+  await attachFromGallery(page, TEXT_IMAGE_PATH);
+  await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
+  await getComposer(page).fill('Our train');
+
+  await clickButton(page, 'Send');
+
+  expect(await waitForSentPdu(app)).toMatch(/(\/TYPE=PLMN.*){3}JFIF.*Our train$/s);
+  await expect(page.getByText(/· Delivered/)).toBeVisible();
 });

@@ -108,7 +108,7 @@ test('attaching and sending', async ({ app, page }) => {
   await app.captureScreenshots('attach-camera-recording');
   await clickButton(page, 'Stop recording');
 
-  await setMmsLimit(app, 8 * 1024);
+  await setMmsLimit(app, 2 * 1024);
   await clickButton(page, 'Send');
   await expect(page.getByText('Too large to send')).toBeVisible();
   await app.captureScreenshots('attach-too-large');

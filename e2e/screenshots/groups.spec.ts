@@ -1,15 +1,22 @@
 import type { AppDriver } from '../support/app-driver';
+import { selectSource } from '../support/attachment-steps';
 import { expect, test } from '../support/fixtures';
+import { clickButton, getComposer } from '../support/thread-steps';
+
+const MEMBERS = ['+919000010003', '+919000010005', '+919000010008', '+919000020001'];
+
+function receiveFromMember(app: AppDriver, from: string, body: string) {
+  const otherRecipients = MEMBERS.filter((member) => member !== from);
+  return app.runOnPhone(({ mmsTransport }, mms) => mmsTransport.receiveMms(mms), {
+    from,
+    otherRecipients,
+    body,
+  });
+}
 
 /** Receives a message in a new group of contacts and a stranger, and resolves to its thread id. */
 async function receiveGroupMessage(app: AppDriver) {
-  await app.runOnPhone(({ mmsTransport }) =>
-    mmsTransport.receiveMms({
-      from: '+919000010003',
-      otherRecipients: ['+919000010005', '+919000010008', '+919000020001'],
-      body: 'Book club is at mine this month',
-    }),
-  );
+  await receiveFromMember(app, MEMBERS[0], 'Book club is at mine this month');
   const findThreadId = () =>
     app.runOnPhone(async ({ database }) => {
       const query = database.selectFrom('messages').select('threadId');
@@ -18,6 +25,24 @@ async function receiveGroupMessage(app: AppDriver) {
   await expect.poll(findThreadId).toBeGreaterThan(0);
   return findThreadId();
 }
+
+test('group thread with authors, a photo and reactions', async ({ app, page }) => {
+  await app.open();
+  await app.openRoute(`/thread/${await receiveGroupMessage(app)}`);
+  await receiveFromMember(app, MEMBERS[3], 'Can we meet outdoors?');
+  await selectSource(page, 'Camera');
+  await clickButton(page, 'Take photo');
+  await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
+  await getComposer(page).fill('How about here?');
+  await clickButton(page, 'Send');
+  await expect(page.getByText(/· Delivered/)).toBeVisible();
+
+  await receiveFromMember(app, MEMBERS[1], 'Loved “How about here?”');
+  await receiveFromMember(app, MEMBERS[2], 'Le gustó “How about…”');
+
+  await expect(page.getByText('❤️ 👍')).toBeVisible();
+  await app.captureScreenshots('group-thread');
+});
 
 test('group info', async ({ app, page }) => {
   await app.open({ path: '/settings/groups' });

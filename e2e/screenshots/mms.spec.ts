@@ -1,3 +1,4 @@
+import { SAMPLE_CONTACTS } from '../../dev/sample-inbox/sample-contacts';
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 
@@ -49,6 +50,24 @@ test('placeholders that can be downloaded', async ({ app, page }) => {
 
   await expect(page.getByText('Turn on mobile data to download it.')).toBeVisible();
   await app.captureScreenshots('mms-download');
+});
+
+test('placeholder from a contact whose group is in Spam', async ({ app, page }) => {
+  await app.open();
+  await app.runOnPhone(async ({ database, mmsTransport }, from) => {
+    await database
+      .updateTable('threads')
+      .set({ category: 'spam' })
+      .where('kind', '=', 'group')
+      .execute();
+    const photo = { contentType: 'image/jpeg', fileName: null, bytes: new Uint8Array(240_000) };
+    await mmsTransport.receiveMms({ from, attachments: [photo] });
+  }, SAMPLE_CONTACTS.kabir.address);
+
+  await page.getByRole('button', { name: /Kabir.*Multimedia message/ }).click();
+
+  await expect(page.getByText(/^Not downloaded, because/)).toBeVisible();
+  await app.captureScreenshots('mms-download-deferred');
 });
 
 test('placeholders that are expired or undecodable', async ({ app, page }) => {

@@ -56,3 +56,13 @@ export function setMmsLimit(app: AppDriver, limitBytes: number) {
     mmsTransport.carrier.maxMessageSizeBytes = sizeBytes;
   }, limitBytes);
 }
+
+/** Resolves to the PDU as Latin-1 text. The fake carrier accepts only a PDU within its limit. */
+export async function waitForSentPdu(app: AppDriver) {
+  const readPdu = () =>
+    app.runOnPhone(({ mmsTransport }) =>
+      new TextDecoder('latin1').decode(mmsTransport.sentMessages[0]?.pdu),
+    );
+  await expect.poll(async () => (await readPdu()).length, { timeout: 60_000 }).toBeGreaterThan(0);
+  return readPdu();
+}

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './app-driver';
 
-const LONG_PRESS_DURATION_MS = 700;
+export const LONG_PRESS_DURATION_MS = 700;
 
 export function findMessageIds(app: AppDriver, bodyPart: string) {
   return app.runOnPhone(

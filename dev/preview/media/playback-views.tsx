@@ -16,9 +16,9 @@ export const FILL_STYLE: CSSProperties = {
 
 const objectUrlsByBytes = new WeakMap<Uint8Array, string>();
 
-/** A missing file gets an empty URL, which fails to load. URLs last as long as the page. */
+/** A missing file becomes one byte, which fails to decode. URLs last as long as the page. */
 function getObjectUrl(uri: string): string {
-  const bytes = window.preview.phone.files.bytesByUri.get(uri) ?? new Uint8Array();
+  const bytes = window.preview.phone.files.bytesByUri.get(uri) ?? new Uint8Array(1);
   const objectUrl = objectUrlsByBytes.get(bytes) ?? URL.createObjectURL(new Blob([bytes.slice()]));
   objectUrlsByBytes.set(bytes, objectUrl);
   return objectUrl;
