@@ -1,7 +1,7 @@
 import { capitalize } from 'es-toolkit';
 
 const PROCESSOR_PREFIX_PATTERN =
-  /^(?:(?:sq|tst|sp|dd|ic|py|pp|paypal|pyu|payu|raz|rzp|razorpay|cas|cca|ptm|paytm|ind|wl|fs|clv|toast|vin|vps|ecom|pos) ?\*|(?:upi|pos|ecom|vpa)[-_/ ](?:\d+[-_/ ])?|m\/s\.? |www[. ])\s*/i;
+  /^(?:(?:sq|tst|tm|sp|dd|ic|py|pp|paypal|pyu|payu|raz|rzp|razorpay|cas|cca|ptm|paytm|ind|wl|fs|clv|toast|vin|vps|ecom|pos) ?\*|(?:upi|pos|ecom|vpa)[-_/ ](?:\d+[-_/ ])?|m\/s\.? |www[. ])\s*/i;
 const UPI_PROVIDER_PATTERN =
   /^pay(?=[b-df-hj-np-z][a-z]{4})|[.-](?:rzp|razorpay|payu|cf|cashfree|paytm|ebz|bd|billdesk)\b.*/i;
 /** A QR code's or a phone number's address, which does not contain its owner's name. */

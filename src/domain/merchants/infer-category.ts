@@ -19,6 +19,7 @@ const SHORT_EMBEDDED_KEYWORDS = new Set([
   'dairy',
   'books',
   'cabs',
+  'rides',
   'chai',
   'dhaba',
 ]);

@@ -23,6 +23,7 @@ test('reads a card statement', () => {
 test.each([
   ['the minimum payment', 'Min due Rs.25 and total due Rs.500 on Card 9914. Due date: 20-Mar-26.'],
   ['a late fee', 'Avoid a late fee of Rs 100: your bill of Rs 500 is due on 20-Mar-26.'],
+  ["an insurer's share", 'After insurance paid $90, you owe $500. Payment is due by March 31.'],
   ['arrears', 'Bill: charges Rs 400, arrears Rs 100, net payable Rs 500 by 25-03-2026.'],
 ])('prefers the total to %s', (_otherAmount, body) => {
   expect(parseBody(body).amountMinor).toBe(50_000);

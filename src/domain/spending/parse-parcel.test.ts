@@ -47,6 +47,7 @@ test.each([
 test.each([
   ['an order that has not shipped', 'Order placed: Steel Bottle. Arriving Tuesday.'],
   ['a meal', 'Your Swiggy order has been delivered.'],
+  ['a stock order', 'Your order to buy 10 INFY has been cancelled.'],
   ['a flight', 'Your flight is delayed and arrives at 9 PM.'],
   ['an offer', 'Free delivery on every order! Shipped in 2 days.'],
   ['a refund', 'Refund of Rs.649 for your cancelled order has been processed.'],

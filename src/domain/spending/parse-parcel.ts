@@ -8,7 +8,7 @@ import { createPhraseTrie, createWordTest, matchPhrases } from './terms/phrase-t
 const isParcelWord = createWordTest(`order, package, packages, pkg, parcel, shipment, consignment,
   item, items, article, box, courier, awb, track, tracking, usps, ups, fedex, dhl, delivery, deliver,
   delivered, undelivered, shipped, dispatched, despatched, transit, arrived, arrives, arriving,
-  post, ऑर्डर, पार्सल, डिलीवरी, डिलीवर`);
+  arrival, warehouse, post, ऑर्डर, पार्सल, डिलीवरी, डिलीवर`);
 const TRIE = createPhraseTrie(PARCEL_LEXICON, (tag) => tag);
 const ID_SUFFIX = String.raw`(?: ?(?:id|no|number|is)\b|[ .:#(-]){0,6}([a-z]{0,8}-?\d[a-z\d-]{2,32}[a-z\d])`;
 const ID_PATTERNS = [

@@ -37,6 +37,12 @@ test.each([
   ['an unknown verb in an entry', 'Rs.250 appropriated from A/c XX44 on 12-03-26. Bal Rs.5,584'],
   ['a minus sign', 'Checking 4410: -$250.00 KROGER 03/12'],
   ['the fee in an overdraft notice', 'We paid a $84 item on acct 33 and charged a $250 overdraft fee.'],
+  ['words without spaces', 'Your a/c XX6310 isdebited forRs.250.00on12-03-26'],
+  ['a payment made with a card', 'We processed your payment of $250 using your Visa ending in 7712.'],
+  ['a bill paid on a card', 'Phone bill of Rs.250 paid on Credit Card 9031.'],
+  ['the total of a fee and its tax', 'Fee of Rs 212 plus GST, total Rs 250, debited from A/c XX715.'],
+  ['a keyword in a remark', 'Dr INR 250 A/c X7013 UPI/DR/607012345678/ASHA/Collect request Bal INR 9'],
+  ['an advertisement on the last line', 'Rs.250 debited from A/c XX4410\nBook an FD today.'],
 ])('reads a debit from %s', (_kind, body) => {
   expect(parseBody(body)).toMatchObject({ type: 'debit', amountMinor: 25_000 });
 });
@@ -52,6 +58,10 @@ test.each([
   ['a refund', 'For your purchase of Rs 900 at SWIGGY, Rs 250 has been refunded to Card XX7004.'],
   ['the reversal of a failed debit', 'Rs.250 debited for a failed txn is reversed to A/C X8340.'],
   ['a memo that contains a keyword', 'Jo sent you $250 for the failed bet'],
+  ['interest that was earned and added', 'You earned $250 in interest, and it was added to your Savings.'],
+  ['an accepted deposit', 'Your mobile deposit of $250.00 was accepted. Account 6620.'],
+  ['a terse Cr entry without decimals', 'A/c XX4412 Cr with 250 on 12/03/26. Bal 7500'],
+  ['a payer whose name contains "Card"', 'Card Factory has sent Rs.250 to your a/c 4158 by UPI.'],
 ])('reads a credit from %s', (_kind, body) => {
   expect(parseBody(body)).toMatchObject({ type: 'credit', amountMinor: 25_000 });
 });
@@ -92,6 +102,11 @@ test.each([
   ['a recurring arrangement', 'Rs.250 is debited every year from A/c XX4417.'],
   ['the delivery of a bill', 'Your bill of Rs.250 for account 4412 has been sent to your email.'],
   ['reward points', '1,000 points worth Rs.250 have been credited to your Card ending 5667.'],
+  ['a mini statement', 'A/c XX63: 12/03 Dr 150.00, 11/03 Cr 750.00, 10/03 Dr 2000.00'],
+  ['airtime', 'Rs 10 deducted from your main balance. Bal Rs 12.40'],
+  ['credit that expires', '$3.00 added to your card ending 4410! Expires 3/28.'],
+  ['a payment above the limit', 'Txn of Rs.250 at CROMA on Card 5520 exceeds your available limit.'],
+  ['a refund in transit', 'Refund of Rs.250 is transferred and will be credited to your account.'],
   ['an empty message', ''],
 ])('returns null for %s', (_kind, body) => {
   expect(parseBody(body)).toBeNull();
@@ -99,6 +114,7 @@ test.each([
 
 test.each([
   ['Rs 1,02,00,000.50', 1_020_000_050, 'INR'],
+  ['INR 2, 50,000.00', 25_000_000, 'INR'],
   ['Rs:615.5', 61_550, 'INR'],
   ['Rs.****2500.00', 250_000, 'INR'],
   ['Rs 1.5 lakh', 15_000_000, 'INR'],
@@ -115,8 +131,17 @@ test('uses defaultCurrency for an amount without a currency mark', () => {
   expect(parseBody('Debit of 23.90 at BAGELS on card 2954', 'USD').currency).toBe('USD');
 });
 
+test('prefers rupees to defaultCurrency when the message names an Indian payment rail', () => {
+  expect(parseBody('Dear UPI user A/C X6310 debited by 150.0', 'USD').currency).toBe('INR');
+});
+
 // prettier-ignore
 test.each([
+  ['ASHA', 'INR 60 debited from A/c XX81 UPI/P2M/605312345678/ASHA/Pay to BharatPe Merchant'],
+  ['HDFC LIFE', 'A/c X6632 debited INR 1433.00 on 15/12/26 ACH-DR/HDFC LIFE/22910473.'],
+  ['Verified Merchant', 'Rs.99 paid from A/c X5521 to Verified Merchant on 12-03-26.'],
+  ['MYNTRA', 'MYNTRA refund of Rs 99 credited to Card XX3006.'],
+  ['Kim Tran', 'Kim Tran sent you $40.00 with Zelle.'],
   ['FreshMart', 'Your A/c debited INR 1,250.00 at FreshMart'],
   ['asha.k-1@okaxis', 'Rs 72 debited from a/c **4410 to VPA asha.k-1@okaxis.Ref 309312345678'],
   ['pay98765@paytm', 'Sent Rs.99 from AC X5521 to pay98765@paytm on 12-03-26.'],

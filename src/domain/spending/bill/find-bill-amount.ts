@@ -53,6 +53,7 @@ function getAmountKind(terms: Terms, amount: Amount): (typeof AMOUNT_KINDS)[numb
     role === 'limit' ||
     role === 'threshold' ||
     role === 'price' ||
+    labelTag === 'paid' ||
     UNRELATED_TAGS.has(labelTag) ||
     UNRELATED_TAGS.has(tags[amount.endIndex]!) ||
     labelWords.some((word) => OTHER_SUM_WORDS.has(word))

@@ -5,6 +5,8 @@ import { VERB_TAGS } from '../terms/tag-groups';
 import { findSentence, getFirstToken, includesAny, type Tag, type Terms } from '../terms/terms';
 
 const BILL_TAGS = new Set<Tag>(['bill', 'instalment']);
+/** A verb after one of these does not report this bill's payment: "after insurance paid $90". */
+const NON_ASSERTION_TAGS = new Set<Tag>(['future', 'negation', 'footer', 'after']);
 const isPaymentWord = createWordTest(`pay, paying, payby, payable, payment, autopay, repay, remit,
   remitted, settle, unpaid, owe, owes, dues, overdue, भुगतान`);
 /** Without the word "due", these mark an advertisement or money that the user will receive. */
@@ -69,9 +71,7 @@ function reportsPayment(terms: Terms, sentenceTags: Tag[], startIndex: number): 
   const precedingTags = sentenceTags.slice(0, verbOffset);
   return (
     verbOffset !== -1 &&
-    !precedingTags.includes('future') &&
-    !precedingTags.includes('negation') &&
-    !precedingTags.includes('footer') &&
+    !includesAny(precedingTags, NON_ASSERTION_TAGS) &&
     precedingTags.at(-1) !== 'on' &&
     !sentenceTags.includes('failure')
   );

@@ -82,14 +82,14 @@ export const PARCEL_LEXICON = {
     pickup of your return, will pick up, your transaction, your txn, txn of, transaction of,
     your payment of, shipped free, get it delivered, prescription, your meal, your food,
     hot and fresh, eatsure, eatclub, your driver has arrived, technician, cylinder, order now,
-    data package, uber, wishlist, service order, broadband`,
+    data package, uber, wishlist, service order, broadband, order to buy, order to sell`,
   /** A message is about something else when one of these precedes every state. */
   otherTopic: `refund, % off, free delivery, free shipping, new arrivals, sale, your bag, your cart,
     order today for, today only, ship free`,
   /** These start a clause that does not report what happened: a condition or advice. */
   condition: `if, when, once, unless, to avoid, as soon as, will be cancelled, will be canceled,
     otherwise, or it will, in case, for cancellation, to cancel, to reschedule, payment failed,
-    do not, don't, don’t, can't wait, can’t wait, never, after yesterday`,
+    do not, don't, don’t, can't wait, can’t wait, never, after yesterday, rate your, rate our`,
   questionMark: '?',
   clauseEnd: ',, ., !, ;, \n',
 };

@@ -327,6 +327,6 @@ export const LEXICON = {
   ...CAVEATS,
   /** Phrases that would otherwise be read as a keyword or as the end of a sentence. */
   word: `m/s, m/s., mr., mrs., ms., pvt., st., www., .com, .org, .net, .io, .ai, [code, auth code,
-    approval code, branch code, ifsc code, qr code, a.in, smt., shri., sri., sh., md., mohd.,
-    prof.`,
+    approval code, branch code, ifsc code, qr code, a.in, smt., shri., sri., sh., md., mohd., prof.,
+    for flat, flat no, your flat`,
 };

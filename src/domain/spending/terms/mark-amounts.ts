@@ -39,7 +39,7 @@ const PREPOSITION_TAGS = new Set<Tag>(['by', 'with', 'for', 'of']);
 const CUE_FILLER_TAGS = new Set<Tag>([...PREPOSITION_TAGS, 'colon', 'dash', 'auxiliary']);
 const GROUPED_NUMBER_PATTERN = /^\d\d?(?:,\d\d)*,\d{3}\.\d\d$/;
 const isIndianBankingWord = createWordTest(
-  'upi, neft, imps, rtgs, nach, vpa, utr, rrn, cr, dt, avl',
+  'upi, neft, imps, rtgs, nach, vpa, utr, rrn, cr, dt, avl, wdl, tfr, sb',
 );
 
 /** Returns every amount of money, and changes the tags of its terms to 'amount'. */
