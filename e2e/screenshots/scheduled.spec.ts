@@ -21,6 +21,9 @@ test('scheduling a message', async ({ app, page }) => {
   await app.captureScreenshots('scheduled-sheet');
   await clickButton(page, 'Edit');
   await app.captureScreenshots('scheduled-edit');
+  await app.runOnPhone(({ clock }) => clock.advanceTime(3_600_000));
+  await page.getByText('This time has passed').waitFor();
+  await app.captureScreenshots('scheduled-edit-overdue');
 });
 
 test('the list', async ({ app, page }) => {

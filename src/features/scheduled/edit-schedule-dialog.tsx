@@ -1,6 +1,7 @@
 import clockIcon from '@iconify-icons/material-symbols/schedule-outline-rounded';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useSetAtom } from 'jotai';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isSendable } from '../../domain/messages/message-content';
@@ -12,9 +13,12 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useToast } from '../../ui/toast';
 import { editSchedule } from '../../use-cases/scheduling/change-schedule';
+import { editedScheduleAtom } from '../../use-cases/scheduling/edited-schedule';
 import { LengthNote } from '../composer/length-note';
 import { useServices } from '../data/services-context';
+import { useCurrentMinuteMs } from '../data/use-current-minute';
 import { SchedulePicker } from './schedule-picker';
+import { useSendNow } from './use-send-now';
 
 type Props = { schedule: Schedule; onDismiss: () => void };
 
@@ -25,7 +29,10 @@ export function EditScheduleDialog({ schedule, onDismiss }: Props): ReactNode {
   const [step, setStep] = useState<'form' | 'time' | 'discard'>('form');
   const [body, setBody] = useState(schedule.body);
   const [sendAtMs, setSendAtMs] = useState(schedule.sendAtMs);
-  const isInFuture = sendAtMs > services.clock.getTimeMs();
+  const isInFuture = sendAtMs > useCurrentMinuteMs();
+  const hasChanges = body !== schedule.body || sendAtMs !== schedule.sendAtMs;
+  const setEditedSchedule = useSetAtom(editedScheduleAtom);
+  const { sendNow, simDialog } = useSendNow({ ...schedule, body: body.trim() });
   const { mutate: saveSchedule, isPending } = useMutation({
     mutationFn: () => editSchedule(services, { id: schedule.id, body: body.trim(), sendAtMs }),
     onSuccess: (result) =>
@@ -33,6 +40,14 @@ export function EditScheduleDialog({ schedule, onDismiss }: Props): ReactNode {
     onError: () => showToast(t('common.actionFailed')),
   });
 
+  useEffect(() => {
+    setEditedSchedule({ scheduleId: schedule.id, hasChanges });
+    return () => setEditedSchedule(null);
+  }, [hasChanges, schedule.id, setEditedSchedule]);
+
+  if (simDialog) {
+    return simDialog;
+  }
   if (step === 'time') {
     return (
       <SchedulePicker
@@ -54,14 +69,15 @@ export function EditScheduleDialog({ schedule, onDismiss }: Props): ReactNode {
       />
     );
   }
+  const saveLabel = schedule.isPaused ? t('scheduled.resume') : t('common.save');
   return (
     <ConfirmDialog
       title={t('scheduled.edit.title')}
-      confirmLabel={schedule.isPaused ? t('scheduled.resume') : t('common.save')}
+      confirmLabel={isInFuture ? saveLabel : t('scheduled.sendNow')}
       isBusy={isPending}
-      isConfirmDisabled={!isInFuture || !isSendable({ ...schedule, body })}
-      onConfirm={saveSchedule}
-      onDismiss={body === schedule.body ? onDismiss : () => setStep('discard')}
+      isConfirmDisabled={!isSendable({ ...schedule, body })}
+      onConfirm={isInFuture ? saveSchedule : sendNow}
+      onDismiss={hasChanges ? () => setStep('discard') : onDismiss}
     >
       <TextField
         multiline
@@ -78,8 +94,8 @@ export function EditScheduleDialog({ schedule, onDismiss }: Props): ReactNode {
         onPress={() => setStep('time')}
       />
       {!isInFuture && (
-        <Text variant="bodySmall" color="error" isCentered>
-          {t('scheduled.errors.sendTimeNotInFuture')}
+        <Text role="alert" variant="bodySmall" color="warning" isCentered>
+          {t('scheduled.edit.overdue')}
         </Text>
       )}
     </ConfirmDialog>

@@ -9,10 +9,10 @@ import { ConfirmDialog } from '../../ui/confirm-dialog';
 import type { MenuItem } from '../../ui/overflow-menu';
 import { useToast } from '../../ui/toast';
 import { cancelSchedule } from '../../use-cases/scheduling/change-schedule';
-import { sendScheduleNow } from '../../use-cases/scheduling/send-schedule-now';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
 import { EditScheduleDialog } from './edit-schedule-dialog';
+import { useSendNow } from './use-send-now';
 
 /** The caller renders `dialog`. */
 export function useScheduleActions(schedule: Schedule): { actions: MenuItem[]; dialog: ReactNode } {
@@ -22,7 +22,7 @@ export function useScheduleActions(schedule: Schedule): { actions: MenuItem[]; d
   const [openDialog, setOpenDialog] = useState<'edit' | 'cancel' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 
-  const { mutate: sendNow } = useAction(() => sendScheduleNow(services, schedule.id));
+  const { sendNow, simDialog } = useSendNow(schedule);
   const { mutate: confirmCancellation } = useAction(async () => {
     closeDialog();
     const result = await cancelSchedule(services, schedule.id);
@@ -48,6 +48,7 @@ export function useScheduleActions(schedule: Schedule): { actions: MenuItem[]; d
     ],
     dialog: (
       <>
+        {simDialog}
         {openDialog === 'edit' && (
           <EditScheduleDialog schedule={schedule} onDismiss={closeDialog} />
         )}

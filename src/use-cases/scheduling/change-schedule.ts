@@ -3,6 +3,7 @@ import type { Schedule } from '../../domain/scheduling/schedule';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { registerNextAlarm } from '../timed-jobs/register-next-alarm';
+import { getPauseAlertKey } from './edited-schedule';
 
 /** Saves the body and the send time. It also confirms a paused schedule. */
 export async function editSchedule(
@@ -16,6 +17,7 @@ export async function editSchedule(
     const changes = { body, sendAtMs, state: 'pending' } as const;
     const isUpdated = await updateSchedule(transactionServices.database, id, changes);
     await registerNextAlarm(transactionServices);
+    await services.notifier.cancelAlert(getPauseAlertKey(id));
     return isUpdated ? 'scheduled' : 'alreadySent';
   });
 }
@@ -28,6 +30,7 @@ export function cancelSchedule(
     const { database } = transactionServices;
     const isUpdated = await updateSchedule(database, scheduleId, { state: 'cancelled' });
     await registerNextAlarm(transactionServices);
+    await services.notifier.cancelAlert(getPauseAlertKey(scheduleId));
     return isUpdated ? 'cancelled' : 'alreadySent';
   });
 }

@@ -5,6 +5,7 @@ import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { resolveSim } from '../sending/resolve-sim';
 import type { TimedJob } from '../timed-jobs/timed-job';
+import { isBeingEdited, pauseEditedSchedule } from './edited-schedule';
 import { queueSchedule } from './queue-schedule';
 
 const SERVICE_TIMEOUT_MS = 15 * MINUTE_MS;
@@ -23,11 +24,17 @@ export const scheduledSendJob: TimedJob = {
     runInTransaction(services, async (transactionServices) => {
       for (const schedule of await listPendingSchedules(transactionServices)) {
         if ((await getQueueTimeMs(transactionServices, schedule)) <= services.clock.getTimeMs()) {
-          await queueSchedule(transactionServices, schedule.id);
+          await processDueSchedule(transactionServices, schedule.id);
         }
       }
     }),
 };
+
+function processDueSchedule(services: Services, scheduleId: number): Promise<void> {
+  return isBeingEdited(services, scheduleId)
+    ? pauseEditedSchedule(services, scheduleId)
+    : queueSchedule(services, scheduleId);
+}
 
 async function listPendingSchedules({ database }: Services): Promise<Schedule[]> {
   const schedules = await listSchedules(database);

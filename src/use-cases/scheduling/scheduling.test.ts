@@ -13,6 +13,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
 import { runBackgroundTask } from '../events/run-background-task';
 import { openThread } from '../threads/open-thread';
 import { cancelSchedule, editSchedule } from './change-schedule';
+import { editedScheduleAtom } from './edited-schedule';
 import { scheduleMessage } from './schedule-message';
 import { sendScheduleNow } from './send-schedule-now';
 
@@ -148,6 +149,41 @@ describe('an overdue message after a boot without service', () => {
     expect(phone.notifier.getState().alerts).toMatchObject([
       { text: 'There was no mobile service.', retryMessageId: expect.any(Number) },
     ]);
+  });
+});
+
+describe('a schedule that comes due while its edit dialog is open', () => {
+  async function advanceDuringEdit({ hasChanges, isActive }) {
+    const { id: scheduleId } = await scheduleSms(phone);
+    phone.store.set(editedScheduleAtom, { scheduleId, hasChanges });
+    phone.appActivity.setActive(isActive);
+    await advanceTime(SCHEDULE_DELAY_MS);
+    return scheduleId;
+  }
+
+  test.each([
+    { hasChanges: true, isActive: true, expectedState: 'paused' },
+    { hasChanges: false, isActive: true, expectedState: 'paused' },
+    { hasChanges: true, isActive: false, expectedState: 'paused' },
+    { hasChanges: false, isActive: false, expectedState: 'sent' },
+  ])('is $expectedState with hasChanges=$hasChanges, isActive=$isActive', async (testCase) => {
+    await advanceDuringEdit(testCase);
+
+    expect(await listScheduleStates(phone)).toEqual([testCase.expectedState]);
+  });
+
+  test('posts an alert while the app is in the background', async () => {
+    await advanceDuringEdit({ hasChanges: true, isActive: false });
+
+    expect(phone.notifier.getState().alerts).toMatchObject([{ path: '/scheduled' }]);
+  });
+
+  test('loses its alert when it is sent', async () => {
+    const scheduleId = await advanceDuringEdit({ hasChanges: true, isActive: false });
+
+    await sendScheduleNow(phone, scheduleId);
+
+    expect(phone.notifier.getState().alerts).toEqual([]);
   });
 });
 

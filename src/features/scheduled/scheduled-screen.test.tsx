@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { US_SIM } from '../../../dev/fakes/fake-telephony';
+import { createTestPhone } from '../../../test/create-test-phone';
+import { processAllEvents } from '../../../test/mms-steps';
+import { renderApp } from '../../../test/render-app';
+import { SCHEDULE_DELAY_MS, scheduleSms } from '../../../test/scheduling-steps';
+import { pressButton, pressRole } from '../../../test/screen-steps';
+import { flushTimers } from '../../../test/thread-steps';
+
+let phone;
+beforeEach(async () => {
+  phone = await createTestPhone();
+  await scheduleSms(phone);
+});
+
+async function advanceToSendTime() {
+  await act(() => {
+    phone.clock.advanceTime(SCHEDULE_DELAY_MS);
+    return processAllEvents(phone);
+  });
+  await flushTimers();
+}
+
+test('a schedule that comes due during an edit goes out only with the edited body', async () => {
+  await renderApp(phone, '/scheduled');
+  await pressButton('Edit');
+  await fireEvent.changeText(await screen.findByLabelText('Message'), 'Leaving in ten');
+
+  await advanceToSendTime();
+  await pressButton('Send now');
+  await flushTimers();
+
+  expect(phone.telephony.sentMessages).toMatchObject([{ body: 'Leaving in ten' }]);
+});
+
+test('a schedule goes out at its time after the edit dialog has closed', async () => {
+  await renderApp(phone, '/scheduled');
+  await pressButton('Edit');
+  await pressButton('Cancel');
+
+  await advanceToSendTime();
+
+  expect(phone.telephony.sentMessages).toHaveLength(1);
+});
+
+test('"Send now" asks for another SIM when the schedule’s SIM was removed', async () => {
+  phone.telephony.network.sims = [US_SIM];
+  await renderApp(phone, '/scheduled');
+  await screen.findByText('Send now');
+  await flushTimers();
+
+  await pressButton('Send now');
+  await pressRole('radio', /SIM 2/);
+  await flushTimers();
+
+  expect(phone.telephony.sentMessages).toMatchObject([{ subId: US_SIM.subId }]);
+});
