@@ -44,7 +44,9 @@ export function useFlagActions(): FlagActions {
 
     function setArchived(threads: Thread[], isArchived: boolean): void {
       const messageKey = isArchived ? 'inbox.toasts.archived' : 'inbox.toasts.unarchived';
-      setFlagsWithUndo(threads, { isArchived }, t(messageKey, { count: threads.length }));
+      const changedThreads = threads.filter((thread) => thread.isArchived !== isArchived);
+      const message = t(messageKey, { count: changedThreads.length });
+      setFlagsWithUndo(changedThreads, { isArchived }, message);
     }
 
     function setStarred(threads: Thread[], isStarred: boolean): void {

@@ -7,6 +7,7 @@ import type { Thread } from '../../domain/threads/thread';
 import { useToast } from '../../ui/toast';
 import { moveThread, type RuleExtent } from '../../use-cases/threads/apply-sender-rule';
 import { shouldOfferRuleExtent } from '../../use-cases/threads/should-offer-rule-extent';
+import { createMoveSnapshot, undoMove } from '../../use-cases/threads/undo-move';
 import { useServices } from '../data/services-context';
 import { useActionRunner } from '../data/use-action-runner';
 import { CategorySheet } from './category-sheet';
@@ -34,11 +35,19 @@ export function useMoveFlow(onMoved?: (threadId: number) => void): MoveFlow {
   const completeMove = useCallback(
     async (thread: Thread, category: Category, extent: RuleExtent) => {
       setPendingMove(null);
+      const snapshot = await createMoveSnapshot(services, thread);
       const threadId = await moveThread(services, thread.id, category, extent);
-      showToast(t('inbox.toasts.moved', { category: t(`common.categories.${category}`) }));
+      showToast(t('inbox.toasts.moved', { category: t(`common.categories.${category}`) }), {
+        label: t('common.undo'),
+        onPress: () =>
+          runAction(async () => {
+            await undoMove(services, snapshot);
+            onMoved?.(thread.id);
+          }),
+      });
       onMoved?.(threadId);
     },
-    [onMoved, services, showToast, t],
+    [onMoved, runAction, services, showToast, t],
   );
 
   const actions = useMemo<MoveActions>(

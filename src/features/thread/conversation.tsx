@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 
 import type { Thread } from '../../domain/threads/thread';
@@ -15,6 +15,7 @@ import { useMarkRead } from './use-mark-read';
 type Props = { thread: Thread; messageId: number | null };
 
 export function Conversation({ thread, messageId }: Props): ReactNode {
+  const navigation = useNavigation();
   const historyRef = useRef<MessageHistoryHandle>(null);
   const { actions, dialog } = useThreadActions({
     onMoved: showThread,
@@ -22,6 +23,13 @@ export function Conversation({ thread, messageId }: Props): ReactNode {
     onDeleted: navigateBack,
   });
   useMarkRead(thread);
+
+  /** A move or a block can merge the thread into another. Its Undo outlives this screen. */
+  function showThread(threadId: number): void {
+    if (navigation.isFocused()) {
+      router.setParams({ threadId: String(threadId) });
+    }
+  }
 
   return (
     <Screen hasBottomInset={false} header={<ThreadHeader thread={thread} actions={actions} />}>
@@ -32,9 +40,4 @@ export function Conversation({ thread, messageId }: Props): ReactNode {
       {dialog}
     </Screen>
   );
-}
-
-/** A move or a block can merge the thread into another of the same sender. */
-function showThread(threadId: number): void {
-  router.setParams({ threadId: String(threadId) });
 }

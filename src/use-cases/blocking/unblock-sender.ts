@@ -1,15 +1,13 @@
-import { partition } from 'es-toolkit';
-
 import { listLastReferences, listReferences } from '../../database/messages/message-references';
-import { listSenderRules, saveSenderRule } from '../../database/sender-rules';
+import { listSenderRules } from '../../database/sender-rules';
 import { listRuleThreadIds } from '../../database/threads/get-threads';
 import { rerouteThread } from '../../database/threads/reroute-thread';
 import type { SenderRule } from '../../domain/threads/sender-rule';
 import type { Thread } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
-import { configureNotifier } from '../notifications/configure-notifier';
 import { removeSenderRule } from '../threads/apply-sender-rule';
+import { restoreSenderRules } from '../threads/undo-move';
 
 /** A sender's rules, and the threads that they had filed under Spam, before an unblock. */
 export type BlockSnapshot = { rules: SenderRule[]; threadIds: number[] };
@@ -43,13 +41,9 @@ export function restoreBlock(
   { rules, threadIds }: BlockSnapshot,
 ): Promise<void> {
   return runInTransaction(services, async (transactionServices) => {
-    // Saving a rule with the scope 'all' deletes the sender's other rules, so it goes first.
-    for (const rule of partition(rules, ({ scope }) => scope === 'all').flat()) {
-      await saveSenderRule(transactionServices.database, rule);
-    }
+    await restoreSenderRules(transactionServices, rules);
     for (const threadId of threadIds) {
       await rerouteThread(transactionServices.database, threadId);
     }
-    await configureNotifier(transactionServices);
   });
 }

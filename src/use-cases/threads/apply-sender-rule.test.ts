@@ -79,3 +79,12 @@ test('sorts blocked messages by their content after unblocking', async () => {
   const categories = (await listAllThreads(phone)).map(({ category }) => category);
   expect(categories).toEqual(['transactions', 'promotions']);
 });
+
+test("clears a moved thread's notification", async () => {
+  const phone = await createTestPhone();
+  const { thread } = await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+
+  await moveThread(phone, thread.id, 'spam');
+
+  expect(phone.notifier.getState().threadNotifications).toEqual([]);
+});

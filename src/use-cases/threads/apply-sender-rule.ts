@@ -52,6 +52,8 @@ export function applySenderRule(
       await markThreadOutdated(database, threadId);
     }
     await configureNotifier(transactionServices);
+    // Its channel is now wrong, and after a merge its Reply would have no thread.
+    await services.notifier.cancelThreadNotification(threadId);
     return rerouteThread(database, threadId);
   });
 }
