@@ -4,9 +4,11 @@ import { registerApp } from '../src/register-app';
 import { createPreview } from './preview/create-preview';
 import { emulateBackButton } from './preview/emulate-back-button';
 import { emulateTouchSlop } from './preview/emulate-touch-slop';
+import { ignoreKeyboardPropWarnings } from './preview/ignore-keyboard-prop-warnings';
 import { PreviewFrame } from './preview/preview-frame';
 
 emulateBackButton();
 emulateTouchSlop();
+ignoreKeyboardPropWarnings();
 window.preview = createPreview(window.previewOptions);
 registerApp(window.preview.loadServices, window.preview.phone, PreviewFrame);

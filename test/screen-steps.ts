@@ -7,3 +7,8 @@ export async function pressRole(role: string, name: string | RegExp) {
 export function pressButton(name: string | RegExp) {
   return pressRole('button', name);
 }
+
+/** Finds the scroll view that contains `element`. */
+export function findScrollView(element) {
+  return element.type === 'RCTScrollView' ? element : findScrollView(element.parent);
+}

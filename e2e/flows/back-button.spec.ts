@@ -18,3 +18,13 @@ test('Back returns from a deep link to the inbox', async ({ app, page }) => {
 
   await expect(page).toHaveURL('/');
 });
+
+test('Back returns from another tab to People', async ({ app, page }) => {
+  await app.open({ hasSampleInbox: false });
+  await page.getByRole('tab', { name: 'Spam' }).click();
+  await page.getByRole('heading', { name: 'Spam' }).waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('tab', { name: 'People', selected: true })).toBeVisible();
+});

@@ -13,13 +13,13 @@ import {
 } from '../support/inbox-steps';
 import { listAccessibilityViolations } from '../support/list-accessibility-violations';
 
-/** Opens Unknown with 100 threads, from "Hello 99" at the top to "Hello 0". */
+/** Opens Unknown with 300 threads, from "Hello 299" at the top to "Hello 0". */
 async function openLongList(app: AppDriver, page: Page) {
   await app.open({
     hasSampleInbox: false,
     preparePhone: async (phone) => {
       phone.smsRole.setHeld(false);
-      for (let index = 0; index < 100; index++) {
+      for (let index = 0; index < 300; index++) {
         phone.clock.advanceTime(1000);
         await phone.receiveSms({ address: `+91${9800000000 + index}`, body: `Hello ${index}` });
       }
@@ -27,13 +27,13 @@ async function openLongList(app: AppDriver, page: Page) {
     },
   });
   await selectTab(page, 'Unknown');
-  await getRow(page, 'Hello 99').hover();
+  await getRow(page, 'Hello 299').hover();
 }
 
-async function scrollToRow(page: Page, text: string) {
+async function scrollToRow(page: Page, text: string, stepPixels = 400) {
   await expect(async () => {
-    await page.mouse.wheel(0, 400);
-    await expect(getRow(page, text)).toBeInViewport({ timeout: 500 });
+    await page.mouse.wheel(0, stepPixels);
+    await expect(page.getByText(text, { exact: true })).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
 }
 
@@ -79,13 +79,23 @@ test('a sender who is blocked and reported is listed under Blocked', async ({ ap
 
 test('a tab keeps its scroll position on a later page', async ({ app, page }) => {
   await openLongList(app, page);
-  await scrollToRow(page, 'Hello 30');
-  const expectedBox = await getRow(page, 'Hello 30').boundingBox();
+  await scrollToRow(page, 'Hello 100');
+  const expectedBox = await getRow(page, 'Hello 100').boundingBox();
 
   await selectTab(page, 'People');
   await selectTab(page, 'Unknown');
 
-  await expect.poll(() => getRow(page, 'Hello 30').boundingBox()).toEqual(expectedBox);
+  await expect.poll(() => getRow(page, 'Hello 100').boundingBox()).toEqual(expectedBox);
+});
+
+test('a selection survives scrolling past the page limit and back', async ({ app, page }) => {
+  await openLongList(app, page);
+  await runSheetCommand(page, 'Hello 299', 'Select');
+
+  await scrollToRow(page, 'Hello 80');
+  await scrollToRow(page, 'Hello 299', -400);
+
+  await expect(page.getByRole('checkbox', { name: 'Hello 299' })).toBeChecked();
 });
 
 test('Transactions keeps its scroll position below its header', async ({ app, page }) => {

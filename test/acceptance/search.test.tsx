@@ -6,7 +6,7 @@ import { createTestPhone, TEST_TIME_MS } from '../create-test-phone';
 import { addSystemMessage } from '../messaging-steps';
 import { renderApp } from '../render-app';
 
-test('a search hit opens an old message in its thread', async () => {
+test('check 12: a search hit opens an old message in its thread', async () => {
   const phone = await createTestPhone();
   addSystemMessage(phone, {
     body: 'The locker code is heron',

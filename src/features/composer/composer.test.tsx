@@ -22,6 +22,11 @@ async function getDraftBody({ phone, thread }) {
   return (await getDraft(phone.database, thread.id)).body;
 }
 
+function rejectMessageInserts({ database }) {
+  return sql`CREATE TRIGGER rejectMessages BEFORE INSERT ON messages
+    BEGIN SELECT RAISE(ABORT, 'disk full'); END`.execute(database);
+}
+
 function removeSecondSim({ telephony }) {
   telephony.network.sims = [INDIAN_SIM];
 }
@@ -68,8 +73,7 @@ describe('sending', () => {
 
   test('the body returns to the composer when it cannot be queued', async () => {
     const { phone } = await renderThread();
-    await sql`CREATE TRIGGER rejectMessages BEFORE INSERT ON messages
-      BEGIN SELECT RAISE(ABORT, 'disk full'); END`.execute(phone.database);
+    await rejectMessageInserts(phone);
 
     await sendText('On my way');
 
@@ -154,6 +158,20 @@ describe('drafts', () => {
     await sendText('On my way');
 
     expect(await getDraftBody(context)).toBe('');
+  });
+
+  test('a message that cannot be queued after its thread has closed becomes the draft', async () => {
+    const context = await renderThread();
+    await rejectMessageInserts(context.phone);
+    await typeMessage('On my way');
+    const blockingTransaction = await context.phone.database.startTransaction().execute();
+    await pressButton('Send');
+    await act(() => router.replace('/scheduled'));
+
+    await act(() => blockingTransaction.commit().execute());
+    await flushTimers();
+
+    expect(await getDraftBody(context)).toBe('On my way');
   });
 
   test('a draft sent from a second screen of the thread leaves the first', async () => {

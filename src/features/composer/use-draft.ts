@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { debounce } from 'es-toolkit';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDraft } from '../../database/drafts';
@@ -23,6 +23,7 @@ export function useDraft(threadId: number): Draft {
   const services = useServices();
   const showToast = useToast();
   const [editedContent, setEditedContent] = useState<MessageContent | null>(null);
+  const editedContentRef = useRef(editedContent);
   const { data: storedContent = EMPTY_CONTENT, isFetchedAfterMount } = useQuery({
     queryKey: ['draft', threadId],
     queryFn: () => getDraft(services.database, threadId),
@@ -33,23 +34,27 @@ export function useDraft(threadId: number): Draft {
   });
   const saveDebounced = useMemo(() => debounce(saveContent, SAVE_DELAY_MS), [saveContent]);
 
-  useEffect(() => {
-    if (editedContent !== null) {
-      saveDebounced(editedContent);
-    }
-  }, [editedContent, saveDebounced]);
   useEffect(() => services.appActivity.subscribe(saveDebounced.flush), [services, saveDebounced]);
   useFocusEffect(
     useCallback(() => {
       // Another screen may have changed or sent the draft while this one was covered.
+      editedContentRef.current = null;
       setEditedContent(null);
       return saveDebounced.flush;
     }, [saveDebounced]),
   );
 
+  // A send can finish or fail after the screen has closed, so saving does not depend on a render.
+  const updateContent: UpdateContent = (update) => {
+    const content = update(editedContentRef.current ?? storedContent);
+    editedContentRef.current = content;
+    setEditedContent(content);
+    saveDebounced(content);
+  };
+
   return {
     isLoading: !isFetchedAfterMount, // A cached draft may have been sent since.
     content: editedContent ?? storedContent,
-    updateContent: (update) => setEditedContent((content) => update(content ?? storedContent)),
+    updateContent,
   };
 }

@@ -31,12 +31,12 @@ export function refetchOnChanges(
     }
     isRefetching = true;
     while (fetchedRevision !== store.get(databaseRevisionAtom)) {
-      // Invalidation joins a query's first fetch instead of restarting it, so that fetch may
-      // predate the write and needs another round.
+      // Invalidation joins a running fetch, because cancelling it would discard a page that a list
+      // is waiting for. That fetch may predate the write, and needs another round.
       if (queryClient.isFetching(DATABASE_QUERIES) === 0) {
         fetchedRevision = store.get(databaseRevisionAtom);
       }
-      await queryClient.invalidateQueries(DATABASE_QUERIES);
+      await queryClient.invalidateQueries(DATABASE_QUERIES, { cancelRefetch: false });
       await delay(REFETCH_INTERVAL_MS);
     }
     isRefetching = false;

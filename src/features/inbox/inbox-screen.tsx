@@ -1,6 +1,6 @@
 import searchIcon from '@iconify-icons/material-symbols/search-rounded';
 import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { AdSlot } from '../ads/ad-slot';
 import { useDeviceAccess } from '../data/use-device-access';
 import { ThreadList } from '../thread-list/thread-list';
+import { useScreenBackPress } from '../thread-list/use-screen-back-press';
 import { useThreadList } from '../thread-list/use-thread-list';
 import { TransactionsHeader } from '../transactions/transactions-header';
 import { ContactsBanner, SmsAccessBanner } from './access-banners';
@@ -33,11 +34,22 @@ export function InboxScreen(): ReactNode {
   const listState = useThreadList({ categories: tab.categories, location: 'inbox', subset });
   const listKey = `${tab.name}:${subset}`;
   const scrollProps = useSavedScrollPosition(listKey);
-  const isTabEmpty = subset === 'all' && listState.query.data?.length === 0;
+  const isTabEmpty = subset === 'all' && listState.query.isSuccess && listState.rows.length === 0;
+
+  const showFirstTab = useCallback(() => {
+    setTabName('people');
+    setSubset('all');
+  }, []);
+  useScreenBackPress(tab.name === 'people' ? null : showFirstTab);
+
+  function selectSubset(selectedSubset: ThreadSubset): void {
+    listState.clearSelection();
+    setSubset(selectedSubset);
+  }
 
   function selectTab(name: Category): void {
     setTabName(name);
-    setSubset('all');
+    selectSubset('all');
   }
 
   return (
@@ -60,7 +72,7 @@ export function InboxScreen(): ReactNode {
       <SmsAccessBanner style={styles.banner} />
       <ImportStatus style={styles.banner} />
       {tab.name !== 'transactions' && (
-        <FilterChips subset={subset} isTabEmpty={isTabEmpty} onChange={setSubset} />
+        <FilterChips subset={subset} isTabEmpty={isTabEmpty} onChange={selectSubset} />
       )}
       <View style={styles.listArea}>
         <ThreadList
@@ -71,7 +83,7 @@ export function InboxScreen(): ReactNode {
             <InboxEmptyState
               category={tab.name}
               subset={subset}
-              onShowAll={() => setSubset('all')}
+              onShowAll={() => selectSubset('all')}
             />
           }
           paddingBottom={NEW_MESSAGE_BUTTON_INSET}

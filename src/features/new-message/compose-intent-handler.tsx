@@ -36,7 +36,7 @@ export function ComposeIntentHandler(): ReactNode {
       return router.push(`/thread/${await startDraft(services, recipients, content)}`);
     }
     const hasContent = content.body !== '' || content.attachments.length > 0;
-    services.store.set(pendingComposeAtom, hasContent ? { recipients, content } : null);
+    services.store.set(pendingComposeAtom, hasContent ? content : null);
     router.push('/new');
   });
 

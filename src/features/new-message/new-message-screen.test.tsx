@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestPhone } from '../../../test/create-test-phone';
 import { PERSON_ADDRESS } from '../../../test/messaging-steps';
 import { renderApp } from '../../../test/render-app';
+import { findScrollView, pressButton, pressRole } from '../../../test/screen-steps';
 
 async function renderWithContacts(path) {
   const phone = await createTestPhone();
@@ -33,6 +34,25 @@ test('opens a group for several recipients', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Next' }));
 
   expect(await screen.findByRole('heading', { name: 'Kabir, Zoë Rao' })).toBeOnTheScreen();
+});
+
+test('typing the number of a group member keeps that member', async () => {
+  await renderWithContacts('/new');
+  await pressButton('Start a group');
+  await pressRole('checkbox', /Zoë Rao/);
+
+  await fireEvent.changeText(screen.getByPlaceholderText('Name or number'), PERSON_ADDRESS);
+  await pressButton(/^Add/);
+
+  expect(await screen.findByRole('checkbox', { name: /Zoë Rao/ })).toBeChecked();
+});
+
+test('the list passes a tap to a contact while the keyboard is open', async () => {
+  await renderWithContacts('/new');
+
+  const list = findScrollView(await screen.findByText('Kabir'));
+
+  expect(list).toHaveProp('keyboardShouldPersistTaps', 'handled');
 });
 
 test('fills the composer from an sms: link without sending', async () => {

@@ -32,16 +32,23 @@ export function NewMessageScreen(): ReactNode {
   const services = useServices();
   const showToast = useToast();
   const [pendingCompose, setPendingCompose] = useAtom(pendingComposeAtom);
-  const [content] = useState(pendingCompose?.content);
+  const [content] = useState(pendingCompose ?? undefined);
   // Null until the user starts a group.
   const [members, setMembers] = useState<Participant[] | null>(null);
   useEffect(() => setPendingCompose(null), [setPendingCompose]);
 
-  const { mutate: openConversation } = useAction(async (recipients: Participant[]) => {
+  const openMutation = useAction(async (recipients: Participant[]) => {
     const senderKeys = recipients.map(({ senderKey }) => senderKey);
     const threadId = await startDraft(services, senderKeys, content ?? EMPTY_CONTENT);
     router.replace(`/thread/${threadId}`);
   });
+
+  function openConversation(recipients: Participant[]): void {
+    // Copying an attachment is slow, and a second tap would attach it twice.
+    if (!openMutation.isPending) {
+      openMutation.mutate(recipients);
+    }
+  }
 
   function toggleMember(member: Participant): void {
     const nextMembers = xorBy([member], members ?? [], ({ senderKey }) => senderKey);

@@ -1,8 +1,9 @@
 import numberIcon from '@iconify-icons/material-symbols/dialpad';
 import contactsIcon from '@iconify-icons/material-symbols/person-search-rounded';
+import { LegendList } from '@legendapp/list/react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { parseRecipient } from '../../domain/addresses/parse-recipient';
 import type { Participant } from '../../domain/threads/thread';
@@ -30,6 +31,8 @@ type Props = {
   children?: ReactNode;
 };
 
+const ESTIMATED_ROW_HEIGHT = 64;
+
 /** A field that searches the contacts and accepts a typed number. */
 export function RecipientPicker({ onSelect, label, selectedKeys, children }: Props): ReactNode {
   const { t } = useTranslation();
@@ -42,6 +45,18 @@ export function RecipientPicker({ onSelect, label, selectedKeys, children }: Pro
     onSelect(recipient);
   }
 
+  function submitTypedRecipient(): void {
+    if (typedRecipient === null) {
+      return;
+    }
+    // Selecting a recipient again would remove it.
+    if (selectedKeys?.includes(typedRecipient.senderKey)) {
+      setQuery('');
+    } else {
+      selectRecipient(typedRecipient);
+    }
+  }
+
   return (
     <>
       <View style={styles.field}>
@@ -50,7 +65,7 @@ export function RecipientPicker({ onSelect, label, selectedKeys, children }: Pro
           placeholder={t('newMessage.placeholder')}
           value={query}
           onChangeText={setQuery}
-          onSubmitEditing={() => typedRecipient && selectRecipient(typedRecipient)}
+          onSubmitEditing={submitTypedRecipient}
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus
@@ -63,7 +78,7 @@ export function RecipientPicker({ onSelect, label, selectedKeys, children }: Pro
           label={t(selectedKeys || label ? 'newMessage.add' : 'newMessage.sendTo', {
             address: formatPhoneNumber(typedRecipient.senderKey),
           })}
-          onPress={() => selectRecipient(typedRecipient)}
+          onPress={submitTypedRecipient}
         />
       )}
       <View style={styles.list}>
@@ -110,10 +125,14 @@ function ContactList({
   }
 
   return (
-    <FlatList
+    <LegendList
+      key={query}
       data={optionsQuery.data}
       keyExtractor={({ senderKey }) => senderKey}
       renderItem={({ item }) => renderOption(item)}
+      extraData={renderOption}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      recycleItems
       ListHeaderComponent={<ListCaption title={t('newMessage.contacts')} />}
       keyboardShouldPersistTaps="handled"
       style={styles.list}

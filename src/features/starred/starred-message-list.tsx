@@ -1,27 +1,32 @@
 import starIcon from '@iconify-icons/material-symbols/star-rounded';
 import { LegendList } from '@legendapp/list/react-native';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { listStarredMessages, STARRED_PAGE_SIZE } from '../../database/messages/starred-messages';
+import {
+  listStarredMessages,
+  STARRED_PAGE_SIZE,
+  type StarredMessage,
+} from '../../database/messages/starred-messages';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
 import { LoadingState } from '../../ui/loading-state';
-import { fetchNextPage } from '../data/fetch-next-page';
 import { useServices } from '../data/services-context';
+import { usePagedList } from '../data/use-paged-list';
 import { StarredMessageRow } from './starred-message-row';
 
 export function StarredMessageList(): ReactNode {
   const { t } = useTranslation();
   const { database } = useServices();
-  const query = useInfiniteQuery({
+  const { query, rows, listProps } = usePagedList({
     queryKey: ['starredMessages'],
-    queryFn: ({ pageParam }) => listStarredMessages(database, pageParam),
-    initialPageParam: Number.MAX_SAFE_INTEGER,
-    getNextPageParam: (page) => page[STARRED_PAGE_SIZE - 1]?.message.id,
-    select: ({ pages }) => pages.flat(),
+    loadPage: async (beforeId: number | null) => {
+      const messages = await listStarredMessages(database, beforeId ?? Number.MAX_SAFE_INTEGER);
+      return { rows: messages, nextCursor: messages[STARRED_PAGE_SIZE - 1]?.message.id ?? null };
+    },
+    getRowKey,
+    gcTime: 0,
   });
 
   if (query.isPending) {
@@ -30,7 +35,7 @@ export function StarredMessageList(): ReactNode {
   if (query.isError) {
     return <ErrorState message={t('inbox.starred.loadFailed')} onRetry={query.refetch} />;
   }
-  if (query.data.length === 0) {
+  if (rows.length === 0) {
     return (
       <EmptyState
         icon={starIcon}
@@ -42,14 +47,17 @@ export function StarredMessageList(): ReactNode {
   }
   return (
     <LegendList
-      data={query.data}
-      keyExtractor={({ message }) => String(message.id)}
+      {...listProps}
+      data={rows}
       renderItem={({ item }) => <StarredMessageRow {...item} />}
       recycleItems
-      onEndReached={() => fetchNextPage(query)}
       style={styles.list}
     />
   );
+}
+
+function getRowKey({ message }: StarredMessage): string {
+  return String(message.id);
 }
 
 const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -38,6 +38,17 @@ describe('organizing', () => {
     expect(await screen.findByText('Hello')).toBeOnTheScreen();
   });
 
+  test('Undo returns a moved thread', async () => {
+    const { phone } = await createPhoneWithThread();
+    await renderApp(phone);
+    await runSheetCommand('Hello', 'Move to Spam');
+    await screen.findByText('No messages yet');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('Hello')).toBeOnTheScreen();
+  });
+
   test('deleting a bank’s thread warns that its transactions leave Spending', async () => {
     const phone = await createTestPhone();
     await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
@@ -72,6 +83,29 @@ describe('organizing', () => {
     await pressButton('Archive');
 
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  test('deleting the selected threads clears the selection', async () => {
+    const { phone } = await createPhoneWithThread();
+    await renderApp(phone);
+    await runSheetCommand('Hello', 'Select');
+
+    await pressButton('Delete');
+    await screen.findByText('Delete conversation?');
+    await pressButton('Delete');
+    await screen.findByText('No messages yet');
+
+    expect(screen.queryByText('1 selected')).toBeNull();
+  });
+
+  test('changing the tab clears the selection', async () => {
+    const { phone } = await createPhoneWithThread();
+    await renderApp(phone);
+    await runSheetCommand('Hello', 'Select');
+
+    await selectTab('Spam');
+
+    expect(screen.queryByText('1 selected')).toBeNull();
   });
 
   test('Back clears the selection', async () => {

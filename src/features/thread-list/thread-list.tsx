@@ -8,7 +8,6 @@ import type { Subscription } from '../../domain/sims/subscription';
 import { ErrorState } from '../../ui/error-state';
 import { LoadingState } from '../../ui/loading-state';
 import { SIZE } from '../../ui/theme';
-import { fetchNextPage } from '../data/fetch-next-page';
 import { useCurrentMinuteMs } from '../data/use-current-minute';
 import { useDeviceAccess } from '../data/use-device-access';
 import type { ThreadCommandName } from './thread-commands';
@@ -42,7 +41,7 @@ export function ThreadList({
   paddingBottom,
   ...scrollProps
 }: Props): ReactNode {
-  const { query, selectedThreads, rowActions } = state;
+  const { query, rows, listProps, selectedThreads, rowActions } = state;
   const { t } = useTranslation();
   const { subscriptions } = useDeviceAccess();
   const nowMs = useCurrentMinuteMs();
@@ -53,7 +52,7 @@ export function ThreadList({
   if (query.isError) {
     return <ErrorState message={t('inbox.loadFailed')} onRetry={query.refetch} />;
   }
-  if (query.data.length === 0) {
+  if (rows.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.emptyContent}>
         {header}
@@ -78,25 +77,19 @@ export function ThreadList({
 
   return (
     <LegendList
-      data={query.data}
-      keyExtractor={getRowKey}
+      {...listProps}
+      data={rows}
       renderItem={renderRow}
       extraData={renderRow}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       // A recycled row would inherit the offset of a row that was swiped away.
       recycleItems={false}
       ListHeaderComponent={header}
-      onEndReached={() => fetchNextPage(query)}
-      onEndReachedThreshold={1}
       style={styles.list}
       contentContainerStyle={{ paddingBottom, paddingTop }}
       {...scrollProps}
     />
   );
-}
-
-function getRowKey({ thread }: ThreadSummary): string {
-  return String(thread.id);
 }
 
 /** Null on a phone with one SIM, without the phone permission, and for a removed SIM. */

@@ -1,44 +1,28 @@
-import { xor } from 'es-toolkit';
-import { useFocusEffect } from 'expo-router';
+import { xorBy } from 'es-toolkit';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 
 import type { Thread } from '../../domain/threads/thread';
+import { useScreenBackPress } from './use-screen-back-press';
 
 type Selection = {
-  /** Excludes the selected threads that have left the list. */
+  /** Includes the selected threads whose page has been dropped by scrolling. */
   selectedThreads: Thread[];
   toggleSelection(thread: Thread): void;
   clearSelection(): void;
 };
 
 /** Back clears a selection instead of leaving the screen. */
-export function useSelection(listedThreads: Thread[]): Selection {
-  const [selectedIds, setSelectedIds] = useState<number[]>([]);
-  const selectedThreads = listedThreads.filter(({ id }) => selectedIds.includes(id));
-  const isSelecting = selectedThreads.length > 0;
+export function useSelection(loadedThreads: Thread[]): Selection {
+  const [threads, setThreads] = useState<Thread[]>([]);
+  const selectedThreads = threads.map(
+    (thread) => loadedThreads.find(({ id }) => id === thread.id) ?? thread,
+  );
   const toggleSelection = useCallback(
-    ({ id }: Thread) => setSelectedIds((ids) => xor(ids, [id])),
+    (thread: Thread) => setThreads((current) => xorBy(current, [thread], ({ id }) => id)),
     [],
   );
-  const clearSelection = useCallback(() => setSelectedIds([]), []);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        clearSelection();
-        return true;
-      });
-      // Also runs when the last selected thread leaves the list, so that Undo does not reselect it.
-      return () => {
-        subscription.remove();
-        clearSelection();
-      };
-    }, [clearSelection, isSelecting]),
-  );
+  const clearSelection = useCallback(() => setThreads([]), []);
+  useScreenBackPress(threads.length > 0 ? clearSelection : null);
 
   return { selectedThreads, toggleSelection, clearSelection };
 }

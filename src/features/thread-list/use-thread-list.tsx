@@ -1,8 +1,8 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import type { ThreadFilter, ThreadSummary } from '../../database/threads/list-threads';
 import type { Thread } from '../../domain/threads/thread';
+import type { PagedList } from '../data/use-paged-list';
 import { useThreadActions } from '../thread-actions/use-thread-actions';
 import { SelectionBar } from './selection-bar';
 import type { RowActions } from './thread-row';
@@ -10,8 +10,7 @@ import { ThreadSheet } from './thread-sheet';
 import { useSelection } from './use-selection';
 import { useThreadPages } from './use-thread-pages';
 
-export type ThreadListState = {
-  query: UseInfiniteQueryResult<ThreadSummary[]>;
+export type ThreadListState = PagedList<ThreadSummary> & {
   selectedThreads: Thread[];
   clearSelection(): void;
   rowActions: RowActions;
@@ -23,10 +22,10 @@ export type ThreadListState = {
 
 /** Holds what a screen shares with its `ThreadList`. */
 export function useThreadList(filter: ThreadFilter): ThreadListState {
-  const query = useThreadPages(filter);
-  const threads = query.data?.map(({ thread }) => thread) ?? [];
+  const pagedList = useThreadPages(filter);
+  const threads = pagedList.rows.map(({ thread }) => thread);
   const { selectedThreads, toggleSelection, clearSelection } = useSelection(threads);
-  const { actions, dialog } = useThreadActions();
+  const { actions, dialog } = useThreadActions({ onDeleted: clearSelection });
   const [sheetThread, setSheetThread] = useState<Thread | null>(null);
   const rowActions = useMemo(
     () => ({ ...actions, toggleSelection, openSheet: setSheetThread }),
@@ -46,7 +45,7 @@ export function useThreadList(filter: ThreadFilter): ThreadListState {
     />
   );
   return {
-    query,
+    ...pagedList,
     selectedThreads,
     clearSelection,
     rowActions,

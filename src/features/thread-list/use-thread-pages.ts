@@ -1,36 +1,26 @@
 import {
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit';
-
-import {
   listThreadPage,
   type ThreadCursor,
   type ThreadFilter,
-  type ThreadPage,
   type ThreadSummary,
 } from '../../database/threads/list-threads';
 import { useServices } from '../data/services-context';
+import { usePagedList, type PagedList } from '../data/use-paged-list';
 
-export function useThreadPages(filter: ThreadFilter): UseInfiniteQueryResult<ThreadSummary[]> {
+export function useThreadPages(filter: ThreadFilter): PagedList<ThreadSummary> {
   const { database } = useServices();
-  return useInfiniteQuery({
+  return usePagedList({
     queryKey: ['threadPages', filter],
-    queryFn: ({ pageParam }) => listThreadPage(database, filter, pageParam),
-    initialPageParam: null as ThreadCursor | null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: flattenPages,
-    // A tab can restore its scroll position only while its pages are cached.
-    gcTime: Infinity,
+    loadPage: async (cursor: ThreadCursor | null) => {
+      const { summaries, nextCursor } = await listThreadPage(database, filter, cursor);
+      return { rows: summaries, nextCursor };
+    },
+    getRowKey,
+    // A tab restores its scroll position from its cached pages. Other lists open at the top.
+    gcTime: filter.location === 'inbox' ? Infinity : 0,
   });
 }
 
-/** A write between two page reads can put one thread in both pages. */
-function flattenPages({ pages }: InfiniteData<ThreadPage>): ThreadSummary[] {
-  return uniqBy(
-    pages.flatMap(({ summaries }) => summaries),
-    ({ thread }) => thread.id,
-  );
+function getRowKey({ thread }: ThreadSummary): string {
+  return String(thread.id);
 }

@@ -9,6 +9,7 @@ import type { Thread } from '../../domain/threads/thread';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
 import { useServices } from '../data/services-context';
+import { usePageLoaders } from '../data/use-page-loaders';
 import { MessageList } from './message-list';
 import { MessagesSkeleton } from './messages-skeleton';
 import { getMessagesQueryKey, useThreadMessages } from './use-thread-messages';
@@ -24,6 +25,7 @@ export function MessageHistory({ ref, thread, initialAnchorId }: Props): ReactNo
   const listRef = useRef<LegendListRef>(null);
   const [anchorId, setAnchorId] = useState(initialAnchorId);
   const query = useThreadMessages(thread.id, anchorId);
+  const pageLoaders = usePageLoaders(getMessagesQueryKey(thread.id, anchorId), query);
   const { data: schedules = [] } = useQuery({
     queryKey: ['schedules', thread.id],
     queryFn: () => listThreadSchedules(database, thread.id),
@@ -63,8 +65,8 @@ export function MessageHistory({ ref, thread, initialAnchorId }: Props): ReactNo
       schedules={schedules}
       anchorId={anchorId}
       hasNewerMessages={query.hasPreviousPage}
-      onOldestReached={() => query.hasNextPage && query.fetchNextPage()}
-      onNewestReached={() => query.hasPreviousPage && query.fetchPreviousPage()}
+      onOldestReached={pageLoaders.loadNextPage}
+      onNewestReached={pageLoaders.loadPreviousPage}
       onShowLatest={showLatest}
     />
   );

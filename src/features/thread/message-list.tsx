@@ -94,6 +94,7 @@ export function MessageList({
         onStartReached={onOldestReached}
         onEndReached={onNewestReached}
         onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
+        keyboardShouldPersistTaps="handled"
         style={styles.container}
       />
       {(isFarFromEnd || hasNewerMessages) && (

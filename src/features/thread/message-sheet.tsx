@@ -100,7 +100,7 @@ function ActionsSheet({
 
   function forwardMessage(): void {
     onDismiss();
-    setPendingCompose({ recipients: [], content: { body, attachments } });
+    setPendingCompose({ body, attachments });
     router.push('/new');
   }
 

@@ -1,4 +1,5 @@
 import callIcon from '@iconify-icons/material-symbols/call-outline-rounded';
+import addContactIcon from '@iconify-icons/material-symbols/person-add-outline-rounded';
 import searchIcon from '@iconify-icons/material-symbols/search-rounded';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
@@ -13,6 +14,8 @@ import { IconButton } from '../../ui/icon-button';
 import { OverflowMenu } from '../../ui/overflow-menu';
 import { ThreadAvatar } from '../../ui/thread-avatar';
 import { useSimSlotIndex } from '../composer/use-sim-slot-index';
+import { useServices } from '../data/services-context';
+import { useAction } from '../data/use-action';
 import { useDeviceAccess } from '../data/use-device-access';
 import type { ThreadActions } from '../thread-actions/use-thread-actions';
 import { listMenuItems } from './list-menu-items';
@@ -24,6 +27,8 @@ export function ThreadHeader({ thread, actions }: Props): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const subtitle = useSubtitle(thread);
+  const { contacts } = useServices();
+  const addContactMutation = useAction(() => contacts.openContactEditor(thread.participantsKey));
 
   const searchItem = {
     icon: searchIcon,
@@ -35,8 +40,17 @@ export function ThreadHeader({ thread, actions }: Props): ReactNode {
     label: t('thread.menu.call'),
     onPress: () => openUrl(`tel:${thread.participantsKey}`),
   };
+  const addContactItem = {
+    icon: addContactIcon,
+    label: t('thread.unknown.addContact'),
+    onPress: addContactMutation.mutate,
+  };
   const canCall = thread.kind === 'phoneNumber' && thread.category !== 'spam';
-  const menuItems = listMenuItems(thread, actions, t);
+  const menuItems = compact([
+    canCall && searchItem,
+    canCall && !thread.participants[0]?.contact && addContactItem,
+    ...listMenuItems(thread, actions, t),
+  ]);
 
   return (
     <AppBar
@@ -46,7 +60,7 @@ export function ThreadHeader({ thread, actions }: Props): ReactNode {
       actions={
         <>
           <IconButton {...(canCall ? callItem : searchItem)} />
-          <OverflowMenu items={canCall ? [searchItem, ...menuItems] : menuItems} />
+          <OverflowMenu items={menuItems} />
         </>
       }
     />

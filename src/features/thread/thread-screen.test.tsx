@@ -1,23 +1,27 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createRenderCounter } from '../../../test/create-render-counter';
 import { createTestPhone } from '../../../test/create-test-phone';
+import { pressMenuItem } from '../../../test/inbox-steps';
 import {
   BANK_ADDRESS,
   DEBIT_BODY,
   getNewestMessage,
   listAllMessages,
+  OFFER_BODY,
   PERSON_ADDRESS,
   receiveSms,
   SCAM_BODY,
   sendSms,
 } from '../../../test/messaging-steps';
 import { renderApp } from '../../../test/render-app';
-import { pressButton } from '../../../test/screen-steps';
-import { flushTimers, renderThread, typeMessage } from '../../../test/thread-steps';
-import { pendingComposeAtom } from '../composer/pending-compose';
+import { findScrollView, pressButton } from '../../../test/screen-steps';
+import { findComposer, flushTimers, renderThread, typeMessage } from '../../../test/thread-steps';
 
 const LINK_URL = 'https://example.com/photos';
 const LINK_BODY = `Hi, it was nice to meet you yesterday. Here are the photos ${LINK_URL}`;
+
+afterEach(() => jest.restoreAllMocks());
 
 async function chooseMessageAction(body, actionName) {
   await fireEvent(screen.getByText(body), 'longPress');
@@ -44,16 +48,73 @@ test('Call opens the dialer', async () => {
   expect(phone.intents.openedUrls).toEqual([`tel:${PERSON_ADDRESS}`]);
 });
 
-test('typing, and the draft save that follows, re-render no bubble', async () => {
+test('the menu of a People thread adds an unsaved number to the contacts', async () => {
+  const phone = await createTestPhone();
+  const openEditorSpy = jest.spyOn(phone.contacts, 'openContactEditor');
+  const { thread } = await sendSms(phone, PERSON_ADDRESS, 'Hello');
+  await renderApp(phone, `/thread/${thread.id}`);
+  await findComposer();
+
+  await pressMenuItem('Add to contacts');
+
+  await waitFor(() => expect(openEditorSpy).toHaveBeenCalledWith(PERSON_ADDRESS));
+});
+
+test('Undo of a move that merged the thread shows the thread as it was', async () => {
+  await renderThread({
+    address: BANK_ADDRESS,
+    body: OFFER_BODY,
+    beforeRender: (phone) => receiveSms(phone, BANK_ADDRESS, DEBIT_BODY),
+  });
+  await pressMenuItem('Move to…');
+  await pressButton('Transactions');
+  await screen.findByText(DEBIT_BODY);
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('HDFCBK · Promotions')).toBeOnTheScreen();
+});
+
+test('the list passes a tap to a message while the keyboard is open', async () => {
   await renderThread();
-  await flushTimers();
-  // Text creates a new style array on every render.
-  const { style } = screen.getByText('Hello').props;
 
-  await typeMessage('On my way');
-  await flushTimers();
+  expect(findScrollView(screen.getByText('Hello'))).toHaveProp(
+    'keyboardShouldPersistTaps',
+    'handled',
+  );
+});
 
-  expect(screen.getByText('Hello').props.style).toBe(style);
+describe('render counts', () => {
+  /** "Hello" is not the last message, whose layout a new message changes. */
+  async function renderCountedThread() {
+    const countRenders = createRenderCounter('Hello');
+    const { phone } = await renderThread({
+      beforeRender: (testPhone) => sendSms(testPhone, PERSON_ADDRESS, 'Hi'),
+    });
+    await flushTimers();
+    expect(countRenders()).toBeGreaterThan(0);
+    return { phone, countRenders };
+  }
+
+  test('typing, and the draft save that follows, re-render no bubble', async () => {
+    const { countRenders } = await renderCountedThread();
+    const expectedCount = countRenders();
+
+    await typeMessage('On my way');
+    await flushTimers();
+
+    expect(countRenders()).toBe(expectedCount);
+  });
+
+  test('a new message re-renders no unrelated bubble', async () => {
+    const { phone, countRenders } = await renderCountedThread();
+    const expectedCount = countRenders();
+
+    await act(() => receiveSms(phone, PERSON_ADDRESS, 'Lunch?'));
+    await screen.findByText('Lunch?');
+
+    expect(countRenders()).toBe(expectedCount);
+  });
 });
 
 describe('links', () => {
@@ -153,14 +214,16 @@ describe('message sheet', () => {
     expect(await screen.findByLabelText('Starred')).toBeOnTheScreen();
   });
 
-  test('Forward passes the content to the New message screen', async () => {
-    const { phone } = await renderThread();
-    const values = [];
-    phone.store.sub(pendingComposeAtom, () => values.push(phone.store.get(pendingComposeAtom)));
+  test('Forward fills the composer of the chosen recipient', async () => {
+    await renderThread({
+      beforeRender: ({ contacts }) =>
+        contacts.addContact({ name: 'Kabir', address: '+919800000002' }),
+    });
 
     await chooseMessageAction('Hello', 'Forward');
+    await pressButton(/Kabir/);
 
-    expect(values[0]).toEqual({ recipients: [], content: { body: 'Hello', attachments: [] } });
+    expect(await findComposer()).toHaveDisplayValue('Hello');
   });
 
   test('Delete removes the message after confirmation', async () => {

@@ -17,6 +17,7 @@ import type { Message } from '../../domain/messages/message';
 import { applyReactions, type WithReactions } from '../../domain/reactions/apply-reactions';
 import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
 import { useServices } from '../data/services-context';
+import { MAX_PAGE_COUNT } from '../data/use-page-loaders';
 
 type MessageWithEntry = Message & { entry: LedgerEntry | null };
 
@@ -25,9 +26,6 @@ type Page = Omit<MessagePage, 'messages'> & { messages: MessageWithEntry[] };
 export type ThreadMessage = WithReactions<MessageWithEntry> & { layout: MessageLayout };
 
 const PAGE_SIZE = 50;
-
-/** Every database write refetches the loaded pages, so the farthest are dropped. */
-const MAX_PAGE_COUNT = 6;
 
 /**
  * Loads the messages around `anchorId`, or the newest when it is null. `data` is oldest first. The

@@ -1,4 +1,4 @@
-import { appendToDraft } from '../../database/drafts';
+import { appendToDraft, getDraft } from '../../database/drafts';
 import type { MessageContent } from '../../domain/messages/message';
 import type { Services } from '../../services/services';
 import { importAttachment } from '../attachments/import-attachment';
@@ -14,7 +14,9 @@ export async function startDraft(
   const attachments = await Promise.all(
     content.attachments.map((attachment) => importAttachment(services, attachment)),
   );
-  const draft = { body: content.body, attachments };
+  // The same link can be opened twice.
+  const isRepeated = (await getDraft(services.database, threadId)).body === content.body;
+  const draft = { body: isRepeated ? '' : content.body, attachments };
   await appendToDraft(services.database, threadId, draft, services.clock.getTimeMs());
   return threadId;
 }
