@@ -108,5 +108,5 @@ test('sends an MMS once, or reports an unknown result, after a kill at any call'
     outcomes.add(`${results.join()}, sentCount=${phone.mmsTransport.sentMessages.length}`);
   }
 
-  expect([...outcomes]).toEqual(['sent, sentCount=1', 'unknownResult, sentCount=0']);
+  expect([...outcomes]).toEqual(['delivered, sentCount=1', 'unknownResult, sentCount=0']);
 });

@@ -19,6 +19,7 @@ import { toParticipantsKey } from '../../domain/threads/thread';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { syncMessages } from '../sync/sync-messages';
 import { applySenderRule, moveThread } from '../threads/apply-sender-rule';
+import { deleteThreads } from '../threads/delete-messages';
 import { downloadMessage } from './download-message';
 
 const BLOCK = { category: 'spam', isBlocked: true, reportedAtMs: null };
@@ -165,6 +166,17 @@ describe('a download waits for the user', () => {
     await moveThread(phone, thread.id, 'spam');
 
     const { message } = await receiveMms(phone, { otherRecipients });
+
+    expect(message.download).toMatchObject({ state: 'deferred' });
+  });
+
+  test('when the group was deleted from Spam', async () => {
+    const phone = await createTestPhone();
+    const { thread } = await receiveMms(phone, { otherRecipients: [OMAR] });
+    await moveThread(phone, thread.id, 'spam');
+    await deleteThreads(phone, [thread.id]);
+
+    const { message } = await receiveMms(phone, { otherRecipients: [OMAR] });
 
     expect(message.download).toMatchObject({ state: 'deferred' });
   });

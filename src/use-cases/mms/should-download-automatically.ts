@@ -1,5 +1,7 @@
 import { findMessage } from '../../database/messages/get-messages';
+import { listSenderRules } from '../../database/sender-rules';
 import { getThreads, listSenderThreadIds } from '../../database/threads/get-threads';
+import { toSenderKeys } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 
 /**
@@ -15,7 +17,11 @@ export async function shouldDownloadAutomatically(
   if (placeholder === null || placeholder.isBlocked) {
     return false;
   }
-  const threadIds = await listSenderThreadIds(database, [placeholder.senderKey ?? '']);
-  const threads = await getThreads(database, threadIds);
-  return [...threads.values()].every(({ category }) => category !== 'spam');
+  const senderKey = placeholder.senderKey ?? '';
+  const threads = await getThreads(database, await listSenderThreadIds(database, [senderKey]));
+  // A group's rule outlives its thread, and files the next message in Spam again.
+  const rules = (await listSenderRules(database)).filter((rule) =>
+    toSenderKeys(rule.senderKey).includes(senderKey),
+  );
+  return [...threads.values(), ...rules].every(({ category }) => category !== 'spam');
 }
