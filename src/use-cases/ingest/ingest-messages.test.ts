@@ -4,6 +4,7 @@ import {
   addSystemMessage,
   BANK_ADDRESS,
   DEBIT_BODY,
+  getNewestMessage,
   listAllThreads,
   OFFER_BODY,
   PERSON_ADDRESS,
@@ -109,4 +110,12 @@ test('does not apply a blocked phrase to a contact', async () => {
   const { message } = await receiveSms(phone, PERSON_ADDRESS, 'Coming to rummy night?');
 
   expect(message.isBlocked).toBe(false);
+});
+
+test('keeps the text after a null character', async () => {
+  const phone = await createTestPhone();
+
+  await receiveSms(phone, PERSON_ADDRESS, '\0H\0i');
+
+  expect(await getNewestMessage(phone)).toMatchObject({ message: { body: 'Hi' } });
 });

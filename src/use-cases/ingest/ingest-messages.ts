@@ -30,13 +30,25 @@ export function ingestMessages(services: Services, sources: MessageSource[]): Pr
     if (newSources.length === 0) {
       return [];
     }
-    const messages = await resolveAddresses(transactionServices, newSources);
+    const messages = await resolveAddresses(
+      transactionServices,
+      newSources.map(removeNullCharacters),
+    );
     const newMessages = await linkKnownMessages(database, messages);
     await deleteReplacedPlaceholders(transactionServices, newMessages);
     const messageIds = await insertNewMessages(transactionServices, newMessages);
     await inferOwnNumbers(transactionServices, newMessages);
     return messageIds;
   });
+}
+
+/** On Android, expo-sqlite reads text only up to its first U+0000. */
+function removeNullCharacters(source: MessageSource): MessageSource {
+  return {
+    ...source,
+    body: source.body.replaceAll('\0', ''),
+    subject: source.subject?.replaceAll('\0', '') ?? null,
+  };
 }
 
 async function resolveAddresses(
