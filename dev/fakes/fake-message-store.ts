@@ -86,11 +86,11 @@ export function createFakeMessageStore(
     changeMessage,
     removeMessage,
     listAllMessages,
-    listRanges: async (rangeSize) => {
+    listRanges: async (smsRangeSize, mmsRangeSize) => {
       permissions.requirePermission('sms');
       return [
-        ...listRanges('sms', tables.sms, rangeSize),
-        ...listRanges('mms', tables.mms, rangeSize),
+        ...listRanges('sms', tables.sms, smsRangeSize),
+        ...listRanges('mms', tables.mms, mmsRangeSize),
       ];
     },
     listMessages: async (rangeKey) => {

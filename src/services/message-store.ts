@@ -18,7 +18,7 @@ export type SendState = Pick<SystemMessage, 'box' | 'deliveryStatus' | 'mmsMessa
  */
 export type MessageStore = {
   /** Lists the non-empty ranges, in no particular order, without reading any body. */
-  listRanges(rangeSize: number): Promise<MessageRange[]>;
+  listRanges(smsRangeSize: number, mmsRangeSize: number): Promise<MessageRange[]>;
   listMessages(rangeKey: string): Promise<SystemMessage[]>;
   /** Lists the SMS with exactly `dateMs` and the MMS of the same second. */
   listMessagesAt(dateMs: number): Promise<SystemMessage[]>;

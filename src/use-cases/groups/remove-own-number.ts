@@ -13,8 +13,7 @@ import { toSenderKeys } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { ingestMessages } from '../ingest/ingest-messages';
-
-const RANGE_SIZE = 200;
+import { MMS_RANGE_SIZE, SMS_RANGE_SIZE } from '../sync/sync-messages';
 
 /** Undoes `addOwnNumbers`. The system store still has the full recipients of each group message. */
 export function removeOwnNumber(services: Services, senderKey: string): Promise<void> {
@@ -24,7 +23,7 @@ export function removeOwnNumber(services: Services, senderKey: string): Promise<
     await updateSettings(database, { ownSenderKeys });
     await insertRejectedOwnNumber(database, senderKey);
 
-    const ranges = await messageStore.listRanges(RANGE_SIZE);
+    const ranges = await messageStore.listRanges(SMS_RANGE_SIZE, MMS_RANGE_SIZE);
     for (const { rangeKey } of ranges.filter((range) => range.rangeKey.startsWith('mms:'))) {
       for (const source of await messageStore.listMessages(rangeKey)) {
         await restoreMember(transactionServices, source, senderKey, ownSenderKeys);

@@ -44,11 +44,9 @@ export function ingestMessages(services: Services, sources: MessageSource[]): Pr
 
 /** On Android, expo-sqlite reads text only up to its first U+0000. */
 function removeNullCharacters(source: MessageSource): MessageSource {
-  return {
-    ...source,
-    body: source.body.replaceAll('\0', ''),
-    subject: source.subject?.replaceAll('\0', '') ?? null,
-  };
+  const body = source.body.replaceAll('\0', '');
+  const subject = source.subject?.replaceAll('\0', '') ?? null;
+  return body === source.body && subject === source.subject ? source : { ...source, body, subject };
 }
 
 async function resolveAddresses(

@@ -10,7 +10,7 @@ import {
 import { runBackgroundTask } from '../events/run-background-task';
 import { sendMessage } from '../sending/send-message';
 import { openThread } from '../threads/open-thread';
-import { RANGE_SIZE, syncMessages } from './sync-messages';
+import { SMS_RANGE_SIZE, syncMessages } from './sync-messages';
 import { syncStatusAtom } from './sync-status';
 
 async function createPhoneWithHistory(messageCount) {
@@ -170,6 +170,6 @@ test("pauses between ranges for a screen's consecutive queries", async () => {
     await listAllThreads(phone);
   }
 
-  expect(await listAllMessages(phone)).toHaveLength(RANGE_SIZE);
+  expect(await listAllMessages(phone)).toHaveLength(SMS_RANGE_SIZE);
   await importPromise;
 });

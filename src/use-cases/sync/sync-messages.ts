@@ -10,7 +10,9 @@ import { ingestMessages } from '../ingest/ingest-messages';
 import { syncStatusAtom } from './sync-status';
 
 /** A range is one transaction, so this bounds how long a send or a screen waits for an import. */
-export const RANGE_SIZE = 500;
+export const SMS_RANGE_SIZE = 500;
+/** Smaller, because Android needs one more query for the addresses of each MMS. */
+export const MMS_RANGE_SIZE = 50;
 
 const runExclusively = createProcessLock();
 
@@ -39,7 +41,7 @@ async function listChangedRanges({
   if ((await permissions.getStatus('sms')) !== 'granted') {
     return [];
   }
-  const ranges = await messageStore.listRanges(RANGE_SIZE);
+  const ranges = await messageStore.listRanges(SMS_RANGE_SIZE, MMS_RANGE_SIZE);
   const importedChecksums = await getImportedChecksums(database);
   return ranges
     .filter(({ rangeKey, checksum }) => importedChecksums.get(rangeKey) !== checksum)
