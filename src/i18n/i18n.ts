@@ -35,8 +35,8 @@ void i18n.init({
  * number conventions, so `i18n.language` is a locale such as `en-IN`.
  */
 export function setLanguage(language: Language, phoneLanguageTags: string[] = []): void {
-  const loader = LANGUAGE_LOADERS[language];
-  if (loader !== undefined && !i18n.hasResourceBundle(language, 'translation')) {
+  if (language !== 'en' && !i18n.hasResourceBundle(language, 'translation')) {
+    const loader = LANGUAGE_LOADERS[language];
     loader.loadPluralRules();
     i18n.addResourceBundle(language, 'translation', loader.loadStrings());
   }

@@ -33,7 +33,9 @@ export function UnknownSenderBanner({ thread, actions }: Props): ReactNode {
     <ThreadBanner
       tone="primary"
       icon={CATEGORY_ICONS.unknown.filled}
-      title={t('thread.unknown.title', { count: thread.participants.length })}
+      title={t(
+        thread.participants.length > 1 ? 'thread.unknown.groupTitle' : 'thread.unknown.title',
+      )}
       action={canAddContact ? addAction : moveAction}
       secondaryAction={canAddContact ? moveAction : undefined}
     />
