@@ -58,9 +58,10 @@ const SIDES_BY_TAG = new Map<Tag, Account['side']>([
  * account without digits is skipped, because it is advice such as "Keep your card safe".
  */
 export function findAccounts(terms: Terms, footerIndex: number): Account[] {
-  const { tags } = terms;
+  const { tags, accountIndexes } = terms;
   const accounts: Account[] = [];
-  terms.accountIndexes.forEach((index) => {
+  for (let position = 0; position < accountIndexes.length; position++) {
+    const index = accountIndexes[position]!;
     // "Visa Debit Card" is one mention, and "Savings Bank" is none.
     if (!ACCOUNT_TAGS.has(tags[index - 1]!) && tags[index + 1] !== 'bank') {
       const nextTag = tags[index + 1]!;
@@ -70,7 +71,7 @@ export function findAccounts(terms: Terms, footerIndex: number): Account[] {
         accounts.push(readAccount(terms, index, tags[nounIndex]!, suffix));
       }
     }
-  });
+  }
 
   // "From x4288" mentions an account without an account noun.
   const maskIndex = tags.indexOf('mask');

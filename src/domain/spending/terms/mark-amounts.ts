@@ -44,30 +44,27 @@ const isIndianBankingWord = createWordTest(
 
 /** Returns every amount of money, and changes the tags of its terms to 'amount'. */
 export function markAmounts(terms: Terms): Amount[] {
-  const { tags } = terms;
+  const { tags, numberIndexes } = terms;
   const amounts: Amount[] = [];
-  terms.numberIndexes.forEach((index) => {
-    const amount = readAmount(terms, index);
+  for (let position = 0; position < numberIndexes.length; position++) {
+    const amount = readAmount(terms, numberIndexes[position]!);
     // The comparison also rejects NaN, which a version or an IP address gives.
     if (amount !== null && amount.amountMinor < MAX_AMOUNT_MINOR) {
       amounts.push(amount);
       setTags(tags, amount, 'amount');
     }
-  });
+  }
   return amounts;
 }
 
 function readAmount(terms: Terms, numberIndex: number): Amount | null {
   const { tags } = terms;
-  const previousTag = tags[numberIndex - 1];
-
+  const previousTag = tags[numberIndex - 1]!;
   const nextTag = tags[numberIndex + 1]!;
   const hasPunctuation =
     previousTag === 'colon' || previousTag === 'stop' || previousTag === 'dash';
   const prefixIndex = numberIndex - (hasPunctuation ? 2 : 1);
-  const prefix = CURRENCY_TAGS.has(tags[prefixIndex]!)
-    ? readCurrencyPrefix(terms, prefixIndex)
-    : null;
+  const prefix = readCurrencyPrefix(terms, prefixIndex);
   // The "RS" of "$75 RS TRADERS" starts a name.
   const suffix =
     CURRENCY_TAGS.has(nextTag) && (prefix !== 'USD' || nextTag !== 'INR')
@@ -100,14 +97,15 @@ function readSplitNumber({ tokens, tokenIndexes }: Terms, numberIndex: number): 
 
 function readCurrencyPrefix(terms: Terms, index: number): CurrencyTag | null {
   const tag = terms.tags[index];
-  if (
-    tag === 'USD' &&
-    FOREIGN_DOLLAR_PREFIXES.has(getFirstToken(terms, index - 1)) &&
-    isAttached(terms, index)
-  ) {
-    return 'foreignCurrency';
+  if (tag === 'INR' || tag === 'foreignCurrency') {
+    return tag;
   }
-  return tag as CurrencyTag;
+  if (tag !== 'USD') {
+    return null;
+  }
+  const isForeign =
+    FOREIGN_DOLLAR_PREFIXES.has(getFirstToken(terms, index - 1)) && isAttached(terms, index);
+  return isForeign ? 'foreignCurrency' : tag;
 }
 
 /** Returns null when the mark at `index` is the prefix of the next amount. */

@@ -76,10 +76,11 @@ function appendTerms(terms: Terms, endTag: Tag | undefined): number {
   let tokenIndex = 0;
   for (let index = 1; tokenIndex < tokenCount; index++) {
     tokenIndexes[index] = tokenIndex;
-    let node = TRIE.get(tokens[tokenIndex]!);
+    const token = tokens[tokenIndex]!;
+    let node = TRIE.get(token);
     if (node === undefined) {
       // The lexicon lists every ASCII symbol, so a token that sorts before ":" is a number.
-      if (tokens[tokenIndex]! > ':') {
+      if (token > ':') {
         tags[index] = 'word';
         tokenIndex++;
       } else {

@@ -92,8 +92,7 @@ function isFuture(alert: Alert, index: number): boolean {
   ) {
     return true;
   }
-  const isFirstName = getRangeText(terms, { startIndex: index, endIndex: index + 1 }) === 'Will';
-  if (!isInSentence(alert, index) || isFirstName) {
+  if (!isInSentence(alert, index) || isFirstName(alert, index)) {
     return false;
   }
   const isRefundInTransit = alert.verbTag === 'paid' && sentenceTags.includes('refund');
@@ -110,6 +109,10 @@ function isFuture(alert: Alert, index: number): boolean {
   }
   const assertionIndex = verbIndex ?? messageTags.indexOf('completed', sentence.startIndex);
   return assertionIndex === -1 || assertionIndex >= index - 1;
+}
+
+function isFirstName({ terms }: Alert, index: number): boolean {
+  return getRangeText(terms, { startIndex: index, endIndex: index + 1 }) === 'Will';
 }
 
 function isNegation(alert: Alert, index: number): boolean {

@@ -10,16 +10,17 @@ export function findBalance(
   amounts: Amount[],
   currency: Currency,
 ): number | null {
-  const balance = amounts.find(
-    (other) =>
+  for (let index = 0; index < amounts.length; index++) {
+    const other = amounts[index]!;
+    if (
       other !== amount &&
       (other.currency ?? currency) === currency &&
-      getAmountRole(terms, other) === 'balance',
-  );
-  if (balance === undefined) {
-    return null;
+      getAmountRole(terms, other) === 'balance'
+    ) {
+      return isNegative(terms, other) ? -other.amountMinor : other.amountMinor;
+    }
   }
-  return isNegative(terms, balance) ? -balance.amountMinor : balance.amountMinor;
+  return null;
 }
 
 /** Reads "-$52.17", "Rs -52.17" and "Rs 52.17 Dr". The dash in "Bal-Rs 52.17" is not a sign. */

@@ -112,13 +112,13 @@ function isProperName({ terms }: Alert, name: Name): boolean {
 }
 
 function findSubject(terms: Terms, verbTags: Tag[]): TermRange | null {
-  const { tags } = terms;
-  const verbTag = verbTags.find((tag) => tags.includes(tag));
-  if (verbTag === undefined) {
-    return null;
+  for (let rank = 0; rank < verbTags.length; rank++) {
+    const verbIndex = terms.tags.indexOf(verbTags[rank]!);
+    if (verbIndex !== -1) {
+      return canFollowName(terms, verbIndex) ? readSubject(terms, verbIndex) : null;
+    }
   }
-  const verbIndex = tags.indexOf(verbTag);
-  return canFollowName(terms, verbIndex) ? readSubject(terms, verbIndex) : null;
+  return null;
 }
 
 function canFollowName(terms: Terms, index: number): boolean {

@@ -27,7 +27,7 @@ const END_TAGS = new Set<Tag>([
 ]);
 const LONG_NUMBER_PATTERN = /^\d{9}/;
 const FIELD_DELIMITER_PATTERN = /[-/*:_]/;
-const NAME_FIELD_PATTERN = /^(?!xx)(?:\d\d? )?\D*[a-z]{2}\D*\d{0,4}\D*$|@/i;
+const NAME_FIELD_PATTERN = /^(?!xx)(?:\d\d? )?\D*[a-z]{2}\D*\d{0,4}\D*$/i;
 /** Words that name a payment rail or a direction. */
 const isCodeWord = createWordTest(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom,
   p2a, p2m, p2p, p2v, dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs,
@@ -53,7 +53,7 @@ export function findNarrationName(terms: Terms): string | null {
     const words = field.trim().split(' ');
     const nameIndex = words.findIndex((word) => !isCodeWord(word.toLowerCase()));
     const name = nameIndex === -1 ? '' : words.slice(nameIndex).join(' ');
-    if (NAME_FIELD_PATTERN.test(name) && !isBankCode(name.toLowerCase())) {
+    if (name.includes('@') || (NAME_FIELD_PATTERN.test(name) && !isBankCode(name.toLowerCase()))) {
       return name;
     }
   }

@@ -26,10 +26,10 @@ export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount |
   }
   const nextAmount = amounts[index + 1];
   return nextAmount !== undefined &&
+    isCandidate(terms, nextAmount) &&
     (isSuperseded(terms.tags, amount, nextAmount) ||
       isTotalWithTax(terms, nextAmount) ||
-      isOverdraftFee(terms, nextAmount)) &&
-    isCandidate(terms, nextAmount)
+      isOverdraftFee(terms, nextAmount))
     ? nextAmount
     : amount;
 }

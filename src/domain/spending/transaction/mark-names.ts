@@ -82,9 +82,10 @@ const VALUE_TAGS = new Set<Tag>([
  * 'name' so that a keyword inside a name is not read as a statement about the payment.
  */
 export function markNames(terms: Terms): Name[] {
-  const { tags } = terms;
+  const { tags, introducerIndexes } = terms;
   const names: Name[] = [];
-  terms.introducerIndexes.forEach((index) => {
+  for (let position = 0; position < introducerIndexes.length; position++) {
+    const index = introducerIndexes[position]!;
     const introducerTag = tags[index]!;
     const nextTag = tags[index + 1];
     if (
@@ -95,7 +96,7 @@ export function markNames(terms: Terms): Name[] {
       introducerTag === 'name' ||
       (tags[index - 1] === 'completed' && isPostingTarget(terms, index))
     ) {
-      return;
+      continue;
     }
     const startIndex = nextTag === 'word' ? index + 1 : findNameStartIndex(tags, index);
     const endIndex = findNameEndIndex(terms, startIndex);
@@ -104,7 +105,7 @@ export function markNames(terms: Terms): Name[] {
       names.push(name);
       setTags(tags, name, 'name');
     }
-  });
+  }
   return names;
 }
 

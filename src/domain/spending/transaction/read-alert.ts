@@ -96,11 +96,12 @@ function isEntryList(terms: Terms, amounts: Amount[]): boolean {
 
 /** The "Cr" of "Bal Rs 90 Cr" is the sign of the balance, and does not report a credit. */
 function markBalanceSigns(terms: Terms, amounts: Amount[], transactionAmount: Amount): void {
-  amounts.forEach((amount) => {
+  for (let index = 0; index < amounts.length; index++) {
+    const amount = amounts[index]!;
     if (amount !== transactionAmount && getFirstToken(terms, amount.endIndex) === 'cr') {
       terms.tags[amount.endIndex] = 'separator';
     }
-  });
+  }
 }
 
 function findVerbIndex(
@@ -120,9 +121,11 @@ function findVerbIndex(
 function findContinuationVerbIndex(terms: Terms, { endIndex }: TermRange): number | null {
   const { tags } = terms;
   const index = findNextIndex(tags, endIndex, CONTINUATION_TAGS);
-  const isMovement = tags[index] === 'credited' || tags[index] === 'debited';
+  if (tags[index] !== 'credited' && tags[index] !== 'debited') {
+    return null;
+  }
   const isPast = getFirstToken(terms, index - 1) !== 'is' && !tags.includes('future', index);
-  return isMovement && isPast ? index : null;
+  return isPast ? index : null;
 }
 
 function listIntroducerTags(names: Name[], footerIndex: number): Tag[] {
