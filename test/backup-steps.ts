@@ -54,6 +54,10 @@ export async function restoreBytes(
   return result;
 }
 
+export async function transferBackup(oldPhone: TestPhone, newPhone: TestPhone) {
+  return restoreBytes(newPhone, await createBackupBytes(oldPhone));
+}
+
 /** The app's data is lost, and Android's message store stays. */
 export async function reinstallApp(phone: TestPhone) {
   await phone.databaseFile.archiveFile();

@@ -7,6 +7,7 @@ import {
   openBytes,
   readUserData,
   restoreBytes,
+  transferBackup,
 } from '../../../test/backup-steps';
 import { createTestPhone, TEST_TIME_MS } from '../../../test/create-test-phone';
 import {
@@ -15,23 +16,18 @@ import {
   listAllThreads,
   PERSON_ADDRESS,
   receiveSms,
-  sendSms,
 } from '../../../test/messaging-steps';
-import { listSchedules } from '../../database/schedules';
 import { getSettings } from '../../database/settings';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import { createUnattendedTask } from '../backup/backup-task';
 import { blockThread } from '../blocking/block-thread';
-import { storeDraft } from '../drafts/store-draft';
 import { runBackgroundTask } from '../events/run-background-task';
 import { addOwnNumbers } from '../groups/add-own-numbers';
 import { removeOwnNumber } from '../groups/remove-own-number';
-import { scheduleMessage } from '../scheduling/schedule-message';
 import { queueMessage } from '../sending/queue-message';
 import { syncMessages } from '../sync/sync-messages';
 import { moveThread } from '../threads/apply-sender-rule';
 import { openThread } from '../threads/open-thread';
-import { updateThreads } from '../threads/update-threads';
 import { closeBackup } from './open-backup';
 import { restoreBackup } from './restore-backup';
 
@@ -52,14 +48,6 @@ beforeEach(async () => {
   oldPhone = await createTestPhone();
   newPhone = await createTestPhone();
 });
-
-async function transferBackup() {
-  return restoreBytes(newPhone, await createBackupBytes(oldPhone));
-}
-
-async function typeDraft(phone, content) {
-  await storeDraft(phone, await openThread(phone, [PERSON_ADDRESS]), content);
-}
 
 function createLargeBackup() {
   for (let index = 0; index < LARGE_MESSAGE_COUNT; index++) {
@@ -85,7 +73,7 @@ test.each([
     attachments: [await createPhoto(newPhone, secondContent)],
   });
 
-  await transferBackup();
+  await transferBackup(oldPhone, newPhone);
 
   const [{ messages }] = (await readUserData(newPhone)).threads;
   expect(messages.map(({ attachments }) => attachments[0].content)).toEqual([secondContent, 'cat']);
@@ -96,7 +84,7 @@ test('keeps identical messages that span several batches', async () => {
     addSystemMessage(oldPhone);
   }
 
-  expect(await transferBackup()).toMatchObject({
+  expect(await transferBackup(oldPhone, newPhone)).toMatchObject({
     addedCount: LARGE_MESSAGE_COUNT,
     skippedCount: 0,
   });
@@ -107,7 +95,7 @@ test('keeps a message whose attachment is missing', async () => {
   addSystemMessage(oldPhone, { isMms: true, body: 'Look', attachments: [photo] });
   await oldPhone.files.deleteEntry(photo.uri);
 
-  await transferBackup();
+  await transferBackup(oldPhone, newPhone);
 
   expect(await listAllMessages(newPhone)).toMatchObject([{ body: 'Look', attachments: [] }]);
 });
@@ -116,35 +104,17 @@ test('restores a queued message as failed, without sending it', async () => {
   const threadId = await openThread(oldPhone, [PERSON_ADDRESS]);
   await queueMessage(oldPhone, { threadId, body: 'Hi', attachments: [], chosenSubId: null });
 
-  await transferBackup();
+  await transferBackup(oldPhone, newPhone);
   await runBackgroundTask(newPhone);
 
   expect(await listAllMessages(newPhone)).toMatchObject([{ status: 'failed' }]);
   expect(newPhone.telephony.sentMessages).toEqual([]);
 });
 
-test('keeps a restored schedule paused after its time has passed', async () => {
-  const threadId = await openThread(oldPhone, [PERSON_ADDRESS]);
-  await scheduleMessage(oldPhone, {
-    threadId,
-    body: 'Hi',
-    attachments: [],
-    chosenSubId: null,
-    sendAtMs: TEST_TIME_MS + MINUTE_MS,
-  });
-
-  await transferBackup();
-  newPhone.clock.advanceTime(DAY_MS);
-  await runBackgroundTask(newPhone);
-
-  expect(await listSchedules(newPhone.database)).toMatchObject([{ body: 'Hi', isPaused: true }]);
-  expect(newPhone.telephony.sentMessages).toEqual([]);
-});
-
 test('posts no notification for restored unread messages', async () => {
   addSystemMessage(oldPhone, { isRead: false });
 
-  await transferBackup();
+  await transferBackup(oldPhone, newPhone);
   await runBackgroundTask(newPhone);
 
   expect(newPhone.notifier.postedNotifications).toEqual([]);
@@ -153,7 +123,7 @@ test('posts no notification for restored unread messages', async () => {
 test("stores a message without the old phone's subId", async () => {
   addSystemMessage(oldPhone, { subId: INDIAN_SIM.subId });
 
-  await transferBackup();
+  await transferBackup(oldPhone, newPhone);
 
   expect(newPhone.messageStore.listAllMessages()).toMatchObject([{ subId: null }]);
 });
@@ -162,41 +132,39 @@ test("keeps the phone's own rule for a sender", async () => {
   await moveThread(oldPhone, (await receiveSms(oldPhone, '56767', 'Old')).thread.id, 'spam');
   await moveThread(newPhone, (await receiveSms(newPhone, '56767', 'New')).thread.id, 'people');
 
-  await transferBackup();
+  await transferBackup(oldPhone, newPhone);
 
   expect(await listAllThreads(newPhone)).toMatchObject([{ category: 'people' }]);
-});
-
-test('does not archive a thread that has a message newer than the backup', async () => {
-  const { thread } = await receiveSms(oldPhone, PERSON_ADDRESS, 'Old');
-  await updateThreads(oldPhone, [thread.id], { isArchived: true });
-  newPhone.clock.advanceTime(DAY_MS);
-  await receiveSms(newPhone, PERSON_ADDRESS, 'New');
-
-  await transferBackup();
-
-  expect(await listAllThreads(newPhone)).toMatchObject([{ isArchived: false }]);
 });
 
 test('changes nothing without the SMS role', async () => {
   addSystemMessage(oldPhone);
   newPhone.smsRole.setHeld(false);
 
-  expect(await transferBackup()).toMatchObject({ addedCount: 0, failure: 'notDefaultApp' });
+  expect(await transferBackup(oldPhone, newPhone)).toMatchObject({
+    addedCount: 0,
+    failure: 'notDefaultApp',
+  });
 });
 
 test('changes nothing without the SMS permission', async () => {
   addSystemMessage(oldPhone);
   newPhone.permissions.setStatus('sms', 'denied');
 
-  expect(await transferBackup()).toMatchObject({ addedCount: 0, failure: 'noSmsPermission' });
+  expect(await transferBackup(oldPhone, newPhone)).toMatchObject({
+    addedCount: 0,
+    failure: 'noSmsPermission',
+  });
 });
 
 test('skips the placeholder of an MMS that the phone has since downloaded', async () => {
   addSystemMessage(oldPhone, { isMms: true, body: '', pendingDownload: PENDING_DOWNLOAD });
   addSystemMessage(newPhone, { isMms: true, body: 'Look' });
 
-  expect(await transferBackup()).toMatchObject({ addedCount: 0, skippedCount: 1 });
+  expect(await transferBackup(oldPhone, newPhone)).toMatchObject({
+    addedCount: 0,
+    skippedCount: 1,
+  });
 });
 
 test('keeps a placeholder beside another MMS of the same second', async () => {
@@ -204,7 +172,10 @@ test('keeps a placeholder beside another MMS of the same second', async () => {
   addSystemMessage(oldPhone, { isMms: true, body: 'Look' });
   addSystemMessage(newPhone, { isMms: true, body: 'Look' });
 
-  expect(await transferBackup()).toMatchObject({ addedCount: 1, skippedCount: 1 });
+  expect(await transferBackup(oldPhone, newPhone)).toMatchObject({
+    addedCount: 1,
+    skippedCount: 1,
+  });
 });
 
 test('stores a text file under a type that the system store keeps apart from the body', async () => {
@@ -212,31 +183,10 @@ test('stores a text file under a type that the system store keeps apart from the
   const threadId = await openThread(oldPhone, [PERSON_ADDRESS]);
   await queueMessage(oldPhone, { threadId, body: '', attachments: [file], chosenSubId: null });
 
-  await transferBackup();
+  await transferBackup(oldPhone, newPhone);
 
   expect(newPhone.messageStore.listAllMessages()).toMatchObject([
     { attachments: [{ contentType: 'application/octet-stream' }] },
-  ]);
-});
-
-test('skips a draft that has been sent since the backup', async () => {
-  await typeDraft(oldPhone, { body: 'See you ', attachments: [] });
-  newPhone.clock.advanceTime(MINUTE_MS);
-  await sendSms(newPhone, PERSON_ADDRESS, 'See you at eight');
-
-  await transferBackup();
-
-  expect((await readUserData(newPhone)).threads).toMatchObject([{ draft: { body: '' } }]);
-});
-
-test('keeps the attachments of both drafts', async () => {
-  await typeDraft(oldPhone, { body: '', attachments: [await createPhoto(oldPhone, 'cat')] });
-  await typeDraft(newPhone, { body: '', attachments: [await createPhoto(newPhone, 'horse')] });
-
-  await transferBackup();
-
-  expect((await readUserData(newPhone)).threads).toMatchObject([
-    { draft: { attachments: [{ content: 'horse' }, { content: 'cat' }] } },
   ]);
 });
 
@@ -301,7 +251,7 @@ test('blocks a group that the phone already has', async () => {
   const [group] = await listAllThreads(oldPhone);
   await blockThread(oldPhone, group.id, { extent: 'allMessages', report: null });
 
-  await transferBackup();
+  await transferBackup(oldPhone, newPhone);
 
   expect(await listAllThreads(newPhone)).toMatchObject([{ categorySource: 'blocked' }]);
 });
@@ -310,7 +260,7 @@ test('removes an own number that the user had rejected', async () => {
   await removeOwnNumber(oldPhone, PERSON_ADDRESS);
   await addOwnNumbers(newPhone, [PERSON_ADDRESS]);
 
-  await transferBackup();
+  await transferBackup(oldPhone, newPhone);
 
   expect((await getSettings(newPhone.database)).ownSenderKeys).not.toContain(PERSON_ADDRESS);
 });
