@@ -15,42 +15,61 @@ import {
 import { isTrainingSource, trainWordingModel } from '../training/train-wording-model';
 import { classifyByLiteralRules } from './classify-by-literal-rules';
 import {
+  getTarget,
+  isTargetMet,
   measureRate,
   METRICS,
   type Metric,
   type Outcome,
   type Prediction,
+  type Target,
 } from './sorting-metrics';
 
 type Predict = (input: AnalysisInput) => Prediction;
 
-type SourceResult = { source: Source; unseen: Outcome[]; shipped: Outcome[]; literal: Outcome[] };
+type SourceResult = {
+  source: Source;
+  unseen: Outcome[];
+  /** Null when the shipped weights were not trained on `source`. */
+  trainedOn: Outcome[] | null;
+  literal: Outcome[];
+};
 
-const NAME_WIDTH = 28;
+const NAME_WIDTH = 30;
 const COLUMN_WIDTH = 15;
+const LEGEND = `Sorting
+  Unseen:        weights trained without any message of the source. The targets apply to this column.
+  Trained on:    the shipped weights on their own training messages, which overstates accuracy.
+                 "never" marks a source that is not used for training; Unseen is then the shipped weights.
+  Literal rules: the keyword rules of the specification.
+  A message without a sender is analyzed as if from an ordinary phone number.`;
 
 export async function printSortingAccuracy(dataDirectory: string): Promise<void> {
   const publicSources = await readSources(path.join(dataDirectory, 'sorting'));
   const trainingSources = [...publicSources, ...(await readSources(TRAINING_DIRECTORY))];
   const holdoutSources = await readSources(HOLDOUT_DIRECTORY);
-  console.log(
-    'Sorting. "Unseen" uses a model trained without that source; the targets apply to it.',
-  );
-  console.log('"Shipped" uses the weights in the app, which were trained on most sources.');
+  const validationSources = [
+    ...publicSources.filter((source) => !isTrainingSource(source)),
+    ...holdoutSources.map((source) => ({ ...source, name: `holdout/${source.name}` })),
+  ];
+  console.log(LEGEND);
 
   const trainWithoutCorpus = memoize((corpusName: string) =>
     trainPredictor(trainingSources.filter((source) => getCorpusName(source) !== corpusName)),
   );
   const results = [
-    ...publicSources.map((source) =>
-      evaluateSource(
-        source,
-        isTrainingSource(source) ? trainWithoutCorpus(getCorpusName(source)) : analyzeMessage,
-      ),
-    ),
-    ...holdoutSources.map((source) =>
-      evaluateSource({ ...source, name: `holdout/${source.name}` }, analyzeMessage),
-    ),
+    ...publicSources.filter(isTrainingSource).map((source) => ({
+      source,
+      unseen: listOutcomes(source, trainWithoutCorpus(getCorpusName(source))),
+      trainedOn: listOutcomes(source, analyzeMessage),
+      literal: listOutcomes(source, predictByLiteralRules),
+    })),
+    ...[...validationSources, ...validationSources.map(removeSenders)].map((source) => ({
+      source,
+      unseen: listOutcomes(source, analyzeMessage),
+      trainedOn: null,
+      literal: listOutcomes(source, predictByLiteralRules),
+    })),
   ];
   for (const metric of Object.values(METRICS)) {
     printMetric(metric, results);
@@ -62,42 +81,58 @@ function getCorpusName(source: Source): string {
   return source.name === 'mishra_soni' ? 'uci' : source.name;
 }
 
+/** Returns the messages that have a sender, without it. */
+function removeSenders(source: Source): Source {
+  const messages = source.messages
+    .filter((message) => message.sender !== null)
+    .map((message) => ({ ...message, sender: null }));
+  return { ...source, name: `${source.name}, no sender`, messages };
+}
+
 function trainPredictor(sources: Source[]): Predict {
   const model = parseWordingModel(trainWordingModel(sources));
   return (input) => analyzeWithModel(model, input);
 }
 
-function evaluateSource(source: Source, predictUnseen: Predict): SourceResult {
-  const cases = source.messages.map((message) => ({
+function predictByLiteralRules(input: AnalysisInput): Prediction {
+  return { category: classifyByLiteralRules(input), oneTimeCode: null };
+}
+
+function listOutcomes(source: Source, predict: Predict): Outcome[] {
+  return source.messages.map((message) => ({
     message,
-    input: createAnalysisInput(message),
+    prediction: predict(createAnalysisInput(message)),
   }));
-  const listOutcomes = (predict: Predict): Outcome[] =>
-    cases.map(({ message, input }) => ({ message, prediction: predict(input) }));
-  return {
-    source,
-    unseen: listOutcomes(predictUnseen),
-    shipped: listOutcomes(analyzeMessage),
-    literal: listOutcomes((input) => ({
-      category: classifyByLiteralRules(input),
-      oneTimeCode: null,
-    })),
-  };
 }
 
 function printMetric(metric: Metric, results: SourceResult[]): void {
   console.log(`\n${metric.title}`);
-  printRow('Source', ['Messages', 'Unseen', 'Shipped', 'Literal rules']);
-  for (const { source, unseen, shipped, literal } of results) {
+  printRow('Source', ['Messages', 'Unseen', 'Trained on', 'Literal rules', 'Target']);
+  for (const { source, unseen, trainedOn, literal } of results) {
     const messageCount = source.messages.filter(metric.appliesTo).length;
     if (messageCount > 0) {
-      const rates = [unseen, shipped, literal].map((outcomes) => measureRate(metric, outcomes));
+      const unseenRate = measureRate(metric, unseen);
+      const target = getTarget(metric, source.name);
       printRow(source.name, [
         String(messageCount),
-        ...rates.map((rate) => `${(100 * rate).toFixed(2)}%`),
+        formatRate(unseenRate),
+        trainedOn === null ? 'never' : formatRate(measureRate(metric, trainedOn)),
+        formatRate(measureRate(metric, literal)),
+        ...(target === null ? [] : formatVerdict(target, unseenRate)),
       ]);
     }
   }
+}
+
+function formatVerdict(target: Target, rate: number): string[] {
+  return [
+    `${target.comparison} ${formatRate(target.rate)}`,
+    isTargetMet(target, rate) ? 'met' : 'MISSED',
+  ];
+}
+
+function formatRate(rate: number): string {
+  return `${(100 * rate).toFixed(2)}%`;
 }
 
 function printRow(name: string, cells: string[]): void {

@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit';
 
 import { getFeatureValue } from '../../src/domain/classification/linear-model';
-import { createRandom } from './create-random';
+import { createRandom, type GetRandomInteger } from './create-random';
 
 export type Example = {
   featureIndexes: number[];
@@ -10,14 +10,16 @@ export type Example = {
   importance: number;
 };
 
-export type ClassParameters = { bias: number; weights: Float64Array };
+export type ClassParameters = { bias: number; weights: Float32Array };
 
 /** Hiding random features spreads the weight over many words, which carries over to new sources. */
-const DROPOUT_PERCENT = 35;
+const DROPOUT_RATE = 0.45;
 const EPOCH_COUNT = 12;
-const INITIAL_LEARNING_RATE = 4;
+const INITIAL_LEARNING_RATE = 8;
+/** Most examples are soon fitted, and skipping their updates halves the training time. */
+const MIN_STEP = 0.001;
 const BIAS_LEARNING_RATE_RATIO = 0.002;
-const WEIGHT_DECAY_PER_EPOCH = 0.015;
+const WEIGHT_DECAY_PER_EPOCH = 0.004;
 
 /** Fits a multinomial logistic regression by stochastic gradient descent. */
 export function fitLogisticRegression(
@@ -27,8 +29,13 @@ export function fitLogisticRegression(
   const getRandomInteger = createRandom();
   const classes = Array.from({ length: classCount }, () => ({
     bias: 0,
-    weights: new Float64Array(featureCount),
+    weights: new Float32Array(featureCount),
   }));
+  const shuffledExamples = examples
+    .flatMap(splitImportance)
+    .map((example) => ({ example, order: getRandomInteger(2 ** 30) }))
+    .sort((first, second) => first.order - second.order)
+    .map(({ example }) => example);
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
     const learningRate = INITIAL_LEARNING_RATE * (1 - epoch / EPOCH_COUNT) ** 2;
     for (const parameters of classes) {
@@ -36,33 +43,37 @@ export function fitLogisticRegression(
         (weight) => weight * (1 - learningRate * WEIGHT_DECAY_PER_EPOCH),
       );
     }
-    const shuffled = examples
-      .map((example) => ({ example, order: getRandomInteger(2 ** 30) }))
-      .sort((first, second) => first.order - second.order);
-    for (const { example } of shuffled) {
-      const featureIndexes = example.featureIndexes.filter(
-        () => getRandomInteger(100) >= DROPOUT_PERCENT,
-      );
-      const featureValue =
-        getFeatureValue(example.featureIndexes.length) / (1 - DROPOUT_PERCENT / 100);
-      applyGradient(classes, { ...example, featureIndexes }, { learningRate, featureValue });
+    for (const example of shuffledExamples) {
+      const keptIndexes = applyDropout(example.featureIndexes, getRandomInteger);
+      applyGradient(classes, example, { keptIndexes, learningRate });
     }
   }
   return classes;
 }
 
+/** Several small steps add less noise than one large step. */
+function splitImportance(example: Example): Example[] {
+  const copyCount = Math.ceil(example.importance);
+  return Array(copyCount).fill({ ...example, importance: example.importance / copyCount });
+}
+
+/** A multiplicative hash needs one random number per example instead of one per feature. */
+function applyDropout(featureIndexes: number[], getRandomInteger: GetRandomInteger): number[] {
+  const multiplier = 2 * getRandomInteger(2 ** 31) + 1;
+  return featureIndexes.filter(
+    (index) => Math.imul(index, multiplier) >>> 0 >= DROPOUT_RATE * 2 ** 32,
+  );
+}
+
 function applyGradient(
   classes: ClassParameters[],
-  example: Example,
-  { learningRate, featureValue }: { learningRate: number; featureValue: number },
+  { featureIndexes, labelLikelihoods, importance }: Example,
+  { keptIndexes, learningRate }: { keptIndexes: number[]; learningRate: number },
 ): void {
-  const { featureIndexes, labelLikelihoods, importance } = example;
+  const featureValue = getFeatureValue(featureIndexes.length) / (1 - DROPOUT_RATE);
   const predicted = normalizeSum(
     classes.map(({ bias, weights }) =>
-      Math.exp(
-        bias +
-          featureValue * featureIndexes.reduce((total, index) => total + (weights[index] ?? 0), 0),
-      ),
+      Math.exp(bias + featureValue * sumWeights(weights, keptIndexes)),
     ),
   );
   // A label can allow several classes, so the target is the prediction conditioned on the label.
@@ -73,10 +84,24 @@ function applyGradient(
     const step =
       learningRate * importance * ((target[classIndex] ?? 0) - (predicted[classIndex] ?? 0));
     parameters.bias += step * BIAS_LEARNING_RATE_RATIO;
-    for (const index of featureIndexes) {
-      parameters.weights[index] = (parameters.weights[index] ?? 0) + step * featureValue;
+    if (Math.abs(step) > MIN_STEP) {
+      addToWeights(parameters.weights, keptIndexes, step * featureValue);
     }
   });
+}
+
+function sumWeights(weights: Float32Array, indexes: number[]): number {
+  let total = 0;
+  for (const index of indexes) {
+    total += weights[index] ?? 0;
+  }
+  return total;
+}
+
+function addToWeights(weights: Float32Array, indexes: number[], increment: number): void {
+  for (const index of indexes) {
+    weights[index] = (weights[index] ?? 0) + increment;
+  }
 }
 
 function normalizeSum(values: number[]): number[] {

@@ -12,9 +12,12 @@ test('gives the same model for the same sources', () => {
 });
 
 test.each(['indonesian', 'synthetic_inbox'])('learns no word from %s', (name) => {
-  const model = trainWordingModel([buildSource('first', ['claim']), buildSource(name, ['hadiah'])]);
+  const model = trainWordingModel([
+    buildSource('first', ['claim']),
+    buildSource(name, ['selamat']),
+  ]);
 
-  expect(model.words.split(' ')).not.toContain('hadiah');
+  expect(model.words.split(' ')).not.toContain('selamat');
 });
 
 test('learns no word from the link placeholder of a corpus', () => {

@@ -1,5 +1,8 @@
 import { mapValues, partition } from 'es-toolkit';
 
+import { getContactPointEvidence } from '../../src/domain/classification/contact-point-evidence';
+import { addScores } from '../../src/domain/classification/evidence';
+import { NUMBER_SHAPES } from '../../src/domain/classification/get-number-shape';
 import {
   parseWordingModel,
   scoreWording,
@@ -11,10 +14,9 @@ import {
   countFeatures,
   createVocabulary,
   extractWordingFeatures,
-  getTokenShape,
 } from '../../src/domain/classification/wording-features';
 import { findAssessedLinks } from '../../src/domain/links/find-assessed-links';
-import { tokenizeText } from '../../src/domain/text/tokenize-text';
+import { isNumberToken, tokenizeText } from '../../src/domain/text/tokenize-text';
 import { TRAINING_DIRECTORY, type Label, type Source } from '../labelled-messages';
 import { createRandom } from './create-random';
 import { fitLogisticRegression, type ClassParameters } from './fit-logistic-regression';
@@ -25,11 +27,13 @@ type TrainingMessage = { source: Source; label: Label; words: string[] };
 /** `indonesian` is share-alike, and `synthetic_inbox` is the validation set for sender evidence. */
 const VALIDATION_SOURCE_NAMES = ['indonesian', 'synthetic_inbox'];
 const USER_REPORTED_SOURCE_NAME = 'imc25';
-const MAX_REPORTED_TRANSACTIONS_MARGIN = 1;
+const MIN_REPORTED_SPAM_LEAD = 0;
 /** The project's messages are few, and the only examples of most real alerts and offers. */
 const PROJECT_MESSAGE_IMPORTANCE = 3;
 /** One campaign is reported many times, with small edits. */
 const USER_REPORTED_MESSAGE_IMPORTANCE = 0.5;
+/** Chat keeps this share of the training set, whichever corpora are included. */
+const CHAT_TO_OTHER_RATIO = 2.5;
 /** The chat corpora predate link sharing, so any link would otherwise look like a scam. */
 const ADDED_CHAT_LINK_PERCENT = 1;
 const MIN_MESSAGES_PER_WORD = 3;
@@ -42,7 +46,7 @@ const LABEL_LIKELIHOODS: Record<Label, number[]> = {
   transactions: [0, 1, 0, 0],
   promotions: [0, 0, 1, 0],
   spam: [0, 0.05, 0.02, 1],
-  promotions_or_spam: [0, 0, 1, 0.5],
+  promotions_or_spam: [0, 0, 1, 0.3],
   not_spam: [1, 1, 0.1, 0],
 };
 
@@ -62,7 +66,7 @@ export function trainWordingModel(sources: Source[]): SerializedWordingModel {
   return fitWordingModel(removeMisreportedMessages(messages));
 }
 
-/** Removes the user-reported scams that a model of all other sources reads as real alerts. */
+/** Removes the user-reported scams that a model of all other sources reads as alerts or offers. */
 function removeMisreportedMessages(messages: TrainingMessage[]): TrainingMessage[] {
   const [reported, others] = partition(
     messages,
@@ -73,8 +77,9 @@ function removeMisreportedMessages(messages: TrainingMessage[]): TrainingMessage
   }
   const model = parseWordingModel(fitWordingModel(others));
   const plausible = reported.filter(({ words }) => {
-    const scores = scoreWording(model, extractWordingFeatures(words, model.vocabulary).indexes);
-    return scores.transactions - scores.spam < MAX_REPORTED_TRANSACTIONS_MARGIN;
+    const { indexes, topics } = extractWordingFeatures(words, model.vocabulary);
+    const scores = addScores(scoreWording(model, indexes), getContactPointEvidence(topics).scores);
+    return scores.spam - Math.max(scores.transactions, scores.promotions) > MIN_REPORTED_SPAM_LEAD;
   });
   return [...others, ...plausible];
 }
@@ -82,10 +87,12 @@ function removeMisreportedMessages(messages: TrainingMessage[]): TrainingMessage
 function fitWordingModel(messages: TrainingMessage[]): SerializedWordingModel {
   const words = selectVocabularyWords(messages.map((message) => message.words));
   const vocabulary = createVocabulary(words);
+  const chatCount = messages.filter(({ label }) => label === 'personal').length;
+  const chatImportance = (CHAT_TO_OTHER_RATIO * (messages.length - chatCount)) / chatCount;
   const examples = messages.map((message) => ({
-    featureIndexes: [...extractWordingFeatures(message.words, vocabulary).indexes],
+    featureIndexes: extractWordingFeatures(message.words, vocabulary).indexes,
     labelLikelihoods: LABEL_LIKELIHOODS[message.label],
-    importance: getImportance(message.source),
+    importance: getImportance(message, chatImportance),
   }));
   const classes = fitLogisticRegression(examples, {
     classCount: Object.keys(CLASS_INDEXES).length,
@@ -94,9 +101,12 @@ function fitWordingModel(messages: TrainingMessage[]): SerializedWordingModel {
   return { words: words.join(' '), ...quantizeParameters(classes) };
 }
 
-function getImportance(source: Source): number {
+function getImportance({ source, label }: TrainingMessage, chatImportance: number): number {
   if (source.directory === TRAINING_DIRECTORY) {
     return PROJECT_MESSAGE_IMPORTANCE;
+  }
+  if (label === 'personal') {
+    return chatImportance;
   }
   return source.name === USER_REPORTED_SOURCE_NAME ? USER_REPORTED_MESSAGE_IMPORTANCE : 1;
 }
@@ -111,10 +121,10 @@ function selectVocabularyWords(messages: string[][]): string[] {
   for (const word of messages.flatMap((words) => [...new Set(words)])) {
     messageCounts.set(word, (messageCounts.get(word) ?? 0) + 1);
   }
-  const words = [...messageCounts].map(([word, messageCount]) =>
-    messageCount < MIN_MESSAGES_PER_WORD || /^\d/.test(word) ? getTokenShape(word) : word,
-  );
-  return [...new Set([...words, ...TOPICS.flatMap(listTopicWords)])].sort();
+  const words = [...messageCounts]
+    .filter(([word, messageCount]) => messageCount >= MIN_MESSAGES_PER_WORD && !isNumberToken(word))
+    .map(([word]) => word);
+  return [...new Set([...words, ...NUMBER_SHAPES, ...TOPICS.flatMap(listTopicWords)])].sort();
 }
 
 /** Expresses each class relative to 'personal', with one signed byte per weight. */

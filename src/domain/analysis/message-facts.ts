@@ -1,4 +1,5 @@
-import { NO_EVIDENCE, type Scores } from '../classification/evidence';
+import { addScores, NO_EVIDENCE, type Scores } from '../classification/evidence';
+import type { Topic } from '../classification/topics';
 import { parseBill } from '../spending/parse-bill';
 import { parseParcel } from '../spending/parse-parcel';
 import { parseTransaction } from '../spending/parse-transaction';
@@ -10,10 +11,14 @@ type MessageFacts = Pick<MessageAnalysis, 'transaction' | 'bill' | 'parcel'>;
 
 export const NO_FACTS: MessageFacts = { transaction: null, bill: null, parcel: null };
 
-/** The most that facts can add: a mass mailing does not know the user's account digits. */
-export const IDENTIFIED_PAYMENT_SCORES: Scores = { transactions: 0, promotions: -6, spam: -3 };
+/** A mass mailing does not know the user's account digits. */
+const IDENTIFIED_PAYMENT_SCORES: Scores = { transactions: 0, promotions: -6, spam: -3 };
 /** Scams invent debits, bills and parcels; advertisements do not. */
 const OTHER_FACT_SCORES: Scores = { transactions: 0, promotions: -4, spam: 0 };
+/** An invented fact is of no use to a scammer without a link or a number to respond to. */
+const NO_CONTACT_POINT_SCORES: Scores = { transactions: 0, promotions: 0, spam: -2.5 };
+
+export const MAX_FACT_SCORES = addScores(IDENTIFIED_PAYMENT_SCORES, NO_CONTACT_POINT_SCORES);
 
 export function readFacts(text: TokenizedText, input: AnalysisInput): MessageFacts {
   const defaultCurrency = getDefaultCurrency(input);
@@ -25,7 +30,14 @@ export function readFacts(text: TokenizedText, input: AnalysisInput): MessageFac
 }
 
 /** Keeps an alert in Transactions when it carries an advertisement or an unfamiliar link. */
-export function getFactScores({ transaction, bill, parcel }: MessageFacts): Scores {
+export function getFactScores(facts: MessageFacts, topics: Set<Topic>): Scores {
+  const hasFact = facts.transaction !== null || facts.bill !== null || facts.parcel !== null;
+  const scores = getPersonalDetailScores(facts);
+  const hasContactPoint = topics.has('link') || topics.has('phoneNumber');
+  return hasFact && !hasContactPoint ? addScores(scores, NO_CONTACT_POINT_SCORES) : scores;
+}
+
+function getPersonalDetailScores({ transaction, bill, parcel }: MessageFacts): Scores {
   if (transaction?.accountSuffix || transaction?.referenceNumber) {
     return IDENTIFIED_PAYMENT_SCORES;
   }

@@ -3,6 +3,7 @@ import { extractOneTimeCode } from '../codes/extract-one-time-code';
 import { findAssessedLinks } from '../links/find-assessed-links';
 import { hasDisguisedWord } from '../text/normalize-text';
 import type { TokenizedText } from '../text/tokenize-text';
+import { getContactPointEvidence } from './contact-point-evidence';
 import { addScores, NO_EVIDENCE, type Evidence, type Scores } from './evidence';
 import { scoreWording, type WordingModel } from './linear-model';
 import { getLinkEvidence } from './link-evidence';
@@ -16,20 +17,14 @@ export type Assessment = {
   /** The wording model's scores plus those of `evidence`. */
   scores: Scores;
   evidence: Evidence[];
-  topics: Topic[];
+  topics: Set<Topic>;
   oneTimeCode: string | null;
 };
 
 const CODE_TOPICS: Topic[] = ['code', 'entry', 'verification', 'navigation'];
-const CONTACT_POINT_TOPICS: Topic[] = ['link', 'phoneNumber', 'navigation'];
 
 const ONE_TIME_CODE_EVIDENCE: Evidence = {
   scores: { transactions: 3.5, promotions: 0, spam: 0 },
-  reasons: {},
-};
-/** A scam needs a link or a number for its victim to use, and few personal messages have one. */
-const CONTACT_POINT_EVIDENCE: Evidence = {
-  scores: { transactions: 0.5, promotions: 1, spam: 1.5 },
   reasons: {},
 };
 const DISGUISED_TEXT_EVIDENCE: Evidence = {
@@ -43,15 +38,16 @@ export function assessMessage(
   { sender, body, countryCode }: AnalysisInput,
 ): Assessment {
   const links = findAssessedLinks(text);
-  const { indexes, topics } = extractWordingFeatures(maskLinks(text, links), model.vocabulary);
-  const isPresent = (topic: Topic): boolean => topics.includes(topic);
-  const oneTimeCode = CODE_TOPICS.some(isPresent) ? extractOneTimeCode(text) : null;
+  const words = maskLinks(text, links);
+  const { indexes, topics } = extractWordingFeatures(words, model.vocabulary);
+  const canHaveCode = CODE_TOPICS.some((topic) => topics.has(topic));
+  const oneTimeCode = canHaveCode ? extractOneTimeCode(text) : null;
   const evidence = [
     getScamPatternEvidence(topics),
-    getLinkEvidence(text.tokens, links),
-    getSenderEvidence(sender, countryCode),
+    getLinkEvidence(words, links),
+    getSenderEvidence(sender, countryCode, topics),
     text.text !== body && hasDisguisedWord(body) ? DISGUISED_TEXT_EVIDENCE : NO_EVIDENCE,
-    CONTACT_POINT_TOPICS.some(isPresent) ? CONTACT_POINT_EVIDENCE : NO_EVIDENCE,
+    getContactPointEvidence(topics),
     oneTimeCode === null ? NO_EVIDENCE : ONE_TIME_CODE_EVIDENCE,
   ].filter((item) => item !== NO_EVIDENCE);
   const scores = evidence.reduce(

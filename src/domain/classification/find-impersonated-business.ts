@@ -2,6 +2,7 @@ import { findAssessedLinks, type AssessedLink } from '../links/find-assessed-lin
 import type { Business } from '../senders/business';
 import { BUSINESSES } from '../senders/directory';
 import { tokenizeText } from '../text/tokenize-text';
+import { maskLinks } from './mask-links';
 
 type Brand = { tokens: string[]; business: Business };
 
@@ -10,7 +11,8 @@ const BRANDS_BY_FIRST_TOKEN = indexBrands();
 /** Returns the business that `body` names while it links to a domain of someone else. */
 export function findImpersonatedBusiness(body: string): Business | null {
   const text = tokenizeText(body);
-  return findMismatchedBusiness(text.tokens, findAssessedLinks(text));
+  const links = findAssessedLinks(text);
+  return findMismatchedBusiness(maskLinks(text, links), links);
 }
 
 export function findMismatchedBusiness(tokens: string[], links: AssessedLink[]): Business | null {

@@ -36,17 +36,18 @@ export function parseWordingModel(model: SerializedWordingModel): WordingModel {
   };
 }
 
-export function scoreWording(model: WordingModel, featureIndexes: Set<number>): Scores {
+export function scoreWording(model: WordingModel, featureIndexes: number[]): Scores {
   const { transactions, promotions, spam } = model.weights;
   let transactionsSum = 0;
   let promotionsSum = 0;
   let spamSum = 0;
-  for (const index of featureIndexes) {
+  for (let position = 0; position < featureIndexes.length; position += 1) {
+    const index = featureIndexes[position] ?? 0;
     transactionsSum += transactions[index] ?? 0;
     promotionsSum += promotions[index] ?? 0;
     spamSum += spam[index] ?? 0;
   }
-  const scale = model.weightScale * getFeatureValue(featureIndexes.size);
+  const scale = model.weightScale * getFeatureValue(featureIndexes.length);
   return {
     transactions: model.biases.transactions + transactionsSum * scale,
     promotions: model.biases.promotions + promotionsSum * scale,

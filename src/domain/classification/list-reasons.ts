@@ -25,18 +25,18 @@ function getTransactionReason({ topics, oneTimeCode }: Assessment): Reason {
   if (oneTimeCode !== null) {
     return 'oneTimeCode';
   }
-  const mentionsMoney = topics.includes('currency') || topics.includes('ledger');
-  if (mentionsMoney && topics.includes('movement')) {
+  const mentionsMoney = topics.has('currency') || topics.has('ledger');
+  if (mentionsMoney && topics.has('movement')) {
     return 'paymentWording';
   }
-  if (mentionsMoney && topics.includes('bill')) {
+  if (mentionsMoney && topics.has('bill')) {
     return 'billWording';
   }
-  if (topics.includes('delivery')) {
+  if (topics.has('delivery')) {
     return 'deliveryWording';
   }
-  if (topics.includes('booking')) {
+  if (topics.has('booking')) {
     return 'bookingWording';
   }
-  return topics.includes('currency') ? 'paymentWording' : 'noticeWording';
+  return topics.has('currency') ? 'paymentWording' : 'noticeWording';
 }

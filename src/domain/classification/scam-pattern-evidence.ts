@@ -30,14 +30,16 @@ const SCAM_PATTERNS: ScamPattern[] = [
   { reason: 'loanLure', allOf: ['loan', 'payment'], anyOf: ['callback'] },
   { reason: 'prizeLure', allOf: ['prize', 'payment'], anyOf: ['currency'] },
   { reason: 'refundLure', allOf: ['refund'], anyOf: ['link', 'verification'] },
-  { reason: 'prizeLure', allOf: ['prize'], anyOf: ['link', 'phoneNumber'] },
+  { reason: 'prizeLure', allOf: ['prize'], anyOf: ['link', 'phoneNumber', 'webmail'] },
+  { reason: 'refundLure', allOf: ['fortune'], anyOf: ['webmail'] },
+  { reason: 'scamWording', allOf: ['premiumRate'], anyOf: ['phoneNumber'] },
   { reason: 'scamWording', allOf: ['secrecy'], anyOf: ['loyalty', 'investment', 'penalty'] },
   { reason: 'scamWording', allOf: ['adult'], anyOf: ['link', 'phoneNumber'] },
 ];
-const SCAM_PATTERN_SCORES: Scores = { transactions: 0, promotions: -0.5, spam: 2.5 };
+const SCAM_PATTERN_SCORES: Scores = { transactions: 1, promotions: 0, spam: 3.5 };
 
-export function getScamPatternEvidence(topics: Topic[]): Evidence {
-  const isPresent = (topic: Topic): boolean => topics.includes(topic);
+export function getScamPatternEvidence(topics: Set<Topic>): Evidence {
+  const isPresent = (topic: Topic): boolean => topics.has(topic);
   const pattern = SCAM_PATTERNS.find(
     ({ allOf, anyOf }) => allOf.every(isPresent) && anyOf.some(isPresent),
   );

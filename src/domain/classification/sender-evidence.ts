@@ -4,9 +4,23 @@ import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
 import type { Address } from '../addresses/parse-address';
 import { findBusiness } from '../senders/directory';
 import { NO_EVIDENCE, type Evidence } from './evidence';
+import type { Topic } from './topics';
 
 const TOLL_FREE_PATTERN = /^\+18(?:00|33|44|55|66|77|88)/;
 const NUMERIC_HEADER_PATTERN = /^\d+$/;
+/** What networks and other SMS apps store in place of a withheld number. */
+const WITHHELD_SENDER_KEYS = new Set([
+  '',
+  'ANONYMOUS',
+  'NO CALLER ID',
+  'PRIVATE',
+  'PRIVATE NUMBER',
+  'RESTRICTED',
+  'UNAVAILABLE',
+  'UNKNOWN',
+  'UNKNOWN SENDER',
+  'WITHHELD',
+]);
 
 /**
  * The wording model is calibrated for an ordinary phone number. Public corpora have no senders, so
@@ -46,17 +60,25 @@ const SENDER_EVIDENCE = {
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   localNumber: NO_EVIDENCE,
+  // A business always identifies itself.
+  withheld: { scores: { transactions: -2, promotions: -2, spam: 0 }, reasons: {} },
   // Indian businesses must send from a registered header; US businesses also use ordinary numbers.
-  indianMobileNumber: { scores: { transactions: -8, promotions: -1, spam: 0 }, reasons: {} },
+  indianMobileNumber: { scores: { transactions: -1.5, promotions: 0, spam: 0 }, reasons: {} },
   foreignNumber: {
     scores: { transactions: -1, promotions: -1, spam: 3 },
     reasons: { spam: ['foreignSender'] },
   },
   email: {
-    scores: { transactions: -1, promotions: -1, spam: 4.5 },
+    scores: { transactions: 1, promotions: -1, spam: 4.5 },
     reasons: { spam: ['emailSender'] },
   },
 } satisfies Record<string, Evidence>;
+
+/** No Indian bank reports a payment from a mobile number, however exact the wording is. */
+const FORGED_ALERT_EVIDENCE: Evidence = {
+  scores: { transactions: -20, promotions: -3, spam: 1 },
+  reasons: {},
+};
 
 type SenderKind = keyof typeof SENDER_EVIDENCE;
 
@@ -64,16 +86,25 @@ const getCallingPrefix = memoize(
   (countryCode: CountryCode) => `+${getCountryCallingCode(countryCode)}`,
 );
 
-export function getSenderEvidence(sender: Address, countryCode: CountryCode): Evidence {
-  return SENDER_EVIDENCE[getSenderKind(sender, countryCode)];
+export function getSenderEvidence(
+  sender: Address,
+  countryCode: CountryCode,
+  topics: Set<Topic>,
+): Evidence {
+  const kind = getSenderKind(sender, countryCode);
+  const isForgedAlert =
+    kind === 'indianMobileNumber' && topics.has('movement') && topics.has('currency');
+  return isForgedAlert ? FORGED_ALERT_EVIDENCE : SENDER_EVIDENCE[kind];
 }
 
 function getSenderKind(sender: Address, countryCode: CountryCode): SenderKind {
   if (sender.kind === 'email') {
     return 'email';
   }
-  const isWithheld = sender.senderKey === '';
-  if (sender.kind === 'phoneNumber' || isWithheld) {
+  if (WITHHELD_SENDER_KEYS.has(sender.senderKey)) {
+    return 'withheld';
+  }
+  if (sender.kind === 'phoneNumber') {
     return getPhoneNumberKind(sender.senderKey, countryCode);
   }
   if (isPromotionalHeader(sender)) {

@@ -17,3 +17,7 @@ test('the shipped model was trained with every topic word', () => {
 test('the shipped model has one weight per feature', () => {
   expect(model.weights.spam).toHaveLength(countFeatures(model.vocabulary));
 });
+
+test('the shipped model is under 1 MB', () => {
+  expect(Buffer.byteLength(JSON.stringify(serializedModel))).toBeLessThan(1_000_000);
+});

@@ -1,4 +1,7 @@
+import { uniq } from 'es-toolkit';
+
 import { isNumberToken } from '../text/tokenize-text';
+import { getNumberShape } from './get-number-shape';
 import { listTopicWords, TOPICS, type Topic } from './topics';
 
 export type Vocabulary = Map<string, Term>;
@@ -7,21 +10,21 @@ type Term = { index: number; prefixHash: number | null; topicIndex: number | nul
 
 export type WordingFeatures = {
   /** Indexes into the model's weights: hashed features, then topic pairs, then words. */
-  indexes: Set<number>;
-  topics: Topic[];
+  indexes: number[];
+  topics: Set<Topic>;
 };
 
 /** Word pairs and word prefixes share these buckets. */
-const HASH_BUCKET_COUNT = 131_071;
-const HASH_MULTIPLIER = 7919;
+const HASH_BUCKET_COUNT = 180_001;
+const HASH_MULTIPLIER = 5923;
 const TOPIC_PAIR_OFFSET = HASH_BUCKET_COUNT;
 const WORD_OFFSET = TOPIC_PAIR_OFFSET + TOPICS.length ** 2;
 /** A shared prefix relates inflected and misspelled words to known ones. */
 const PREFIX_LENGTH = 4;
 
-/** Indexed by digit count. The value of a number says nothing about the next message. */
-const INTEGER_SHAPES = ' <1> <2> <3> <4> <5> <6> <7-9> <7-9> <7-9> <phone> <phone>'.split(' ');
-const START_TERM: Term = { index: 0, prefixHash: null, topicIndex: null };
+const MESSAGE_START_INDEX = 0;
+const UNKNOWN_WORD_INDEX = 1;
+const FIRST_WORD_INDEX = 2;
 
 export function createVocabulary(words: string[]): Vocabulary {
   const topicIndexes = new Map(
@@ -30,7 +33,7 @@ export function createVocabulary(words: string[]): Vocabulary {
   const vocabulary: Vocabulary = new Map();
   for (const word of words) {
     vocabulary.set(word, {
-      index: vocabulary.size + 1,
+      index: FIRST_WORD_INDEX + vocabulary.size,
       prefixHash: hashPrefix(word),
       topicIndex: topicIndexes.get(word) ?? null,
     });
@@ -39,60 +42,69 @@ export function createVocabulary(words: string[]): Vocabulary {
 }
 
 export function countFeatures(vocabulary: Vocabulary): number {
-  return WORD_OFFSET + vocabulary.size + 1;
-}
-
-/** Returns the placeholder for a token that is not in the vocabulary. */
-export function getTokenShape(token: string): string {
-  if (!isNumberToken(token)) {
-    return '<word>';
-  }
-  if (token.includes('.') || token.includes(',')) {
-    return '<decimal>';
-  }
-  if (token.startsWith('1800') || token.startsWith('1860')) {
-    return '<toll-free>';
-  }
-  return INTEGER_SHAPES[token.length] ?? '<12+>';
+  return WORD_OFFSET + FIRST_WORD_INDEX + vocabulary.size;
 }
 
 export function extractWordingFeatures(words: string[], vocabulary: Vocabulary): WordingFeatures {
-  const indexes = new Set<number>();
+  const indexes: number[] = [];
   const topicIndexes: number[] = [];
-  let previousTerm = START_TERM;
-  for (const word of words) {
+  let previousIndex = MESSAGE_START_INDEX;
+  for (let wordIndex = 0; wordIndex < words.length; wordIndex += 1) {
+    const word = words[wordIndex] ?? '';
+    const { index, prefixHash, topicIndex } =
+      vocabulary.get(word) ?? getSubstituteTerm(words, wordIndex, vocabulary);
     // Some corpora lost their line breaks, so a line break would identify the corpus.
     if (word === '\n') {
       continue;
     }
-    const knownTerm = vocabulary.get(word);
-    const term = knownTerm ?? vocabulary.get(getTokenShape(word)) ?? START_TERM;
-    const prefixHash = knownTerm === undefined ? hashPrefix(word) : knownTerm.prefixHash;
-    indexes.add(WORD_OFFSET + term.index);
-    indexes.add((previousTerm.index * HASH_MULTIPLIER + term.index) % HASH_BUCKET_COUNT);
     if (prefixHash !== null) {
-      indexes.add(prefixHash);
+      indexes.push(prefixHash);
     }
-    if (term.topicIndex !== null && !topicIndexes.includes(term.topicIndex)) {
-      topicIndexes.push(term.topicIndex);
-      addTopicPairs(indexes, term.topicIndex, topicIndexes);
+    const pairHash = (previousIndex * HASH_MULTIPLIER + index) % HASH_BUCKET_COUNT;
+    indexes.push(WORD_OFFSET + index, pairHash);
+    if (
+      topicIndex !== null &&
+      !topicIndexes.includes(topicIndex) &&
+      !isNegativeContraction(words, wordIndex)
+    ) {
+      topicIndexes.push(topicIndex);
+      addTopicPairs(indexes, topicIndex, topicIndexes);
     }
-    previousTerm = term;
+    previousIndex = index;
   }
-  return { indexes, topics: topicIndexes.map((index) => TOPICS[index] as Topic) };
+  // A feature counts once, so that repeating a word or an emoticon changes nothing.
+  return {
+    indexes: uniq(indexes),
+    topics: new Set(topicIndexes.map((index) => TOPICS[index] as Topic)),
+  };
+}
+
+/** Returns the term for a word that is not in `vocabulary`. */
+function getSubstituteTerm(words: string[], wordIndex: number, vocabulary: Vocabulary): Term {
+  const word = words[wordIndex] ?? '';
+  return isNumberToken(word)
+    ? (vocabulary.get(getNumberShape(words, wordIndex)) as Term)
+    : { index: UNKNOWN_WORD_INDEX, prefixHash: hashPrefix(word), topicIndex: null };
+}
+
+/** "won't" is tokenized as `won ' t`, and is not about a prize. */
+function isNegativeContraction(words: string[], wordIndex: number): boolean {
+  return words[wordIndex] === 'won' && words[wordIndex + 2] === 't';
 }
 
 /** `topicIndexes` includes `newIndex`: the pair of a topic with itself is its own feature. */
-function addTopicPairs(indexes: Set<number>, newIndex: number, topicIndexes: number[]): void {
-  for (const otherIndex of topicIndexes) {
+function addTopicPairs(indexes: number[], newIndex: number, topicIndexes: number[]): void {
+  topicIndexes.forEach((otherIndex) => {
     const pairIndex =
-      Math.min(newIndex, otherIndex) * TOPICS.length + Math.max(newIndex, otherIndex);
-    indexes.add(TOPIC_PAIR_OFFSET + pairIndex);
-  }
+      newIndex < otherIndex
+        ? newIndex * TOPICS.length + otherIndex
+        : otherIndex * TOPICS.length + newIndex;
+    indexes.push(TOPIC_PAIR_OFFSET + pairIndex);
+  });
 }
 
 function hashPrefix(word: string): number | null {
-  if (word.length < PREFIX_LENGTH || isNumberToken(word)) {
+  if (word.length < PREFIX_LENGTH) {
     return null;
   }
   let hash = 0;

@@ -45,14 +45,17 @@ export const POPULAR_DOMAINS = new Set(
     espncricinfo.com allrecipes.com alltrails.com strava.com splitwise.com signupgenius.com
     gofundme.com clover.com rentcafe.com appfolio.com getjobber.com housecallpro.com vagaro.com
     mindbodyonline.com zocdoc.com healow.com doxy.me nixle.us remind.com parentsquare.com
-    squareup.com toasttab.com stripe.com docusign.net imgur.com twitch.tv vimeo.com`),
+    squareup.com toasttab.com stripe.com docusign.net imgur.com twitch.tv vimeo.com actblue.com
+    winred.com doodle.com dailymotion.com nextdoor.com wetransfer.com craigslist.org meetup.com
+    tripadvisor.com goodreads.com soundcloud.com medium.com substack.com theknot.com zola.com
+    steampowered.com sihub.in`),
 );
 
 export const POPULAR_HOSTNAMES = new Set(splitWords('maps.app.goo.gl photos.app.goo.gl'));
 
 /** Suffixes whose registry verifies that the owner is a government, a bank or a school. */
-export const RESTRICTED_SUFFIXES = splitWords(
-  '.gov .mil .edu .bank .sbi .gov.in .nic.in .bank.in .ac.in .edu.in .gov.uk .nhs.uk .gov.au .gov.sg',
+export const RESTRICTED_SUFFIXES = new Set(
+  splitWords('gov mil edu bank sbi gov.in nic.in bank.in ac.in edu.in gov.uk nhs.uk gov.au gov.sg'),
 );
 
 /** Cheap top-level domains that abuse reports list most often. */

@@ -28,8 +28,10 @@ export type LinkKind =
 export type AssessedLink = Link & { kind: LinkKind };
 
 const BUSINESS_DOMAINS = new Set(BUSINESSES.flatMap((business) => business.domains));
-/** A digit between letters, as in "k2xvq.com", or two hyphens. */
-const GENERATED_DOMAIN_PATTERN = /^[a-z]{1,2}\d+[a-z]|-.+-/;
+/** Digits after a few letters, as in "k2xvq.com" and "abc15.com", or two hyphens. */
+const GENERATED_DOMAIN_PATTERN = /^[a-z]{1,2}\d+[a-z]|^[a-z]{0,4}\d{2,}\.|-.+-/;
+/** The form of a shortener that is in no list, as in "ab.cd". */
+const SHORT_DOMAIN_PATTERN = /^\w{1,3}\.\w\w$/;
 const APK_PATH_PATTERN = /\.apk\b/;
 
 export function findAssessedLinks({ text, lowerCaseText }: TokenizedText): AssessedLink[] {
@@ -71,14 +73,19 @@ function getLinkKind(link: Link): LinkKind {
   if (isLookalikeHostname(link)) {
     return 'lookalike';
   }
-  return isUnusual(link) ? 'unusual' : 'ordinary';
+  if (isUnusual(link)) {
+    return 'unusual';
+  }
+  return link.path !== '' && SHORT_DOMAIN_PATTERN.test(link.domain) ? 'shortened' : 'ordinary';
 }
 
 function isTrusted({ hostname, domain }: Link): boolean {
+  const labels = hostname.split('.');
   return (
     BUSINESS_DOMAINS.has(domain) ||
     POPULAR_DOMAINS.has(domain) ||
-    RESTRICTED_SUFFIXES.some((suffix) => hostname.endsWith(suffix))
+    RESTRICTED_SUFFIXES.has(labels.at(-1) ?? '') ||
+    RESTRICTED_SUFFIXES.has(labels.slice(-2).join('.'))
   );
 }
 

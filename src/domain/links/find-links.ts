@@ -117,12 +117,12 @@ function parseLink(match: RegExpExecArray): Link | null {
 
 /** "hdfcbank.com.thanks" is a hostname followed by a sentence with no space between them. */
 function removeNextSentence(hostname: string): string {
-  const { isIcann, isIp } = parse(hostname, { extractHostname: false });
   const shorterHostname = hostname.slice(0, hostname.lastIndexOf('.'));
+  if (!shorterHostname.includes('.')) {
+    return hostname;
+  }
+  const { isIcann, isIp } = parse(hostname, { extractHostname: false });
   const hasExtraLabel =
-    !isIcann &&
-    !isIp &&
-    shorterHostname.includes('.') &&
-    parse(shorterHostname, { extractHostname: false }).isIcann;
+    !isIcann && !isIp && parse(shorterHostname, { extractHostname: false }).isIcann;
   return hasExtraLabel ? shorterHostname : hostname;
 }

@@ -1,3 +1,5 @@
+/** NFKC sorts a run of combining marks in quadratic time. No language needs more than 30. */
+const LONG_MARK_RUN_PATTERN = /[\p{M}\p{Grapheme_Extend}]{31,}/gu;
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 const INDIC_DIGIT_PATTERN = /[\u0966-\u0d6f](?<=\p{Nd})/gu;
 const GREEK_OR_CYRILLIC_PATTERN = /[\u0391-\u04ff]/;
@@ -17,6 +19,7 @@ const DISGUISE_PATTERN = new RegExp(
 export function normalizeText(body: string): string {
   // U+0130 is the only character whose lower case is longer, which would shift offsets.
   const text = body
+    .replace(LONG_MARK_RUN_PATTERN, '')
     .normalize('NFKC')
     .replace(INVISIBLE_PATTERN, '')
     .replaceAll('\u0130', 'I')

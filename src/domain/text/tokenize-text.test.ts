@@ -14,6 +14,10 @@ test('keeps combining marks inside a word', () => {
   expect(tokenizeText('आपका खाता').tokens).toEqual(['आपका', 'खाता']);
 });
 
+test('splits Chinese into characters', () => {
+  expect(tokenizeText('账户').tokens).toEqual(['账', '户']);
+});
+
 test.each([
   ['styled letters', '𝐏𝐚𝐲𝐏𝐚𝐥'],
   ['full-width letters', 'ＰａｙＰａｌ'],

@@ -16,7 +16,8 @@ const ZERO_CODE = '0'.charCodeAt(0);
 const NINE_CODE = '9'.charCodeAt(0);
 const NON_ASCII_PATTERN = /[\x80-\uffff]/;
 const ASCII_TOKEN_PATTERN = /[a-z]+|\d+(?:[,.]\d+)*|[\n!-~]/g;
-const UNICODE_TOKEN_PATTERN = /[\p{L}\p{M}]+|\d+(?:[,.]\d+)*|\n|\S/gu;
+/** Chinese and Japanese have no spaces, so each of their characters is a token. */
+const UNICODE_TOKEN_PATTERN = /[\u3040-\u9fff]|[\p{L}\p{M}]+|\d+(?:[,.]\d+)*|\n|\S/gu;
 
 export function tokenizeText(body: string): TokenizedText {
   const isAscii = !NON_ASCII_PATTERN.test(body);

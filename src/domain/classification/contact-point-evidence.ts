@@ -1,0 +1,26 @@
+import { NO_EVIDENCE, type Evidence } from './evidence';
+import type { Topic } from './topics';
+
+const UNTRUSTED_LINK_EVIDENCE: Evidence = {
+  scores: { transactions: -0.5, promotions: 0.5, spam: 3 },
+  reasons: {},
+};
+const PHONE_NUMBER_EVIDENCE: Evidence = {
+  scores: { transactions: 0.5, promotions: -2, spam: 2.5 },
+  reasons: {},
+};
+const INSTRUCTION_EVIDENCE: Evidence = {
+  scores: { transactions: -1, promotions: 0.5, spam: 1.5 },
+  reasons: {},
+};
+
+/** A scam needs a link or a number for its victim to use, and few personal messages have one. */
+export function getContactPointEvidence(topics: Set<Topic>): Evidence {
+  if (topics.has('link')) {
+    return UNTRUSTED_LINK_EVIDENCE;
+  }
+  if (topics.has('phoneNumber')) {
+    return PHONE_NUMBER_EVIDENCE;
+  }
+  return topics.has('navigation') ? INSTRUCTION_EVIDENCE : NO_EVIDENCE;
+}

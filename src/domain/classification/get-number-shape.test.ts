@@ -1,0 +1,18 @@
+import { tokenizeText } from '../text/tokenize-text';
+import { getNumberShape } from './get-number-shape';
+
+test.each([
+  ['9812345670', '<phone>'],
+  ['+919812345670', '<phone>'],
+  ['+1 (202) 555-0147', '<phone>'],
+  ['020 7946 0147', '<phone>'],
+  ['1-800-555-0147', '<toll-free>'],
+  ['482913', '<6>'],
+  ['12-03-2026', '<4>'],
+  ['1,250.00', '<decimal>'],
+  ['606318274450', '<12+>'],
+])('the last number of %s has the shape %s', (text, expectedShape) => {
+  const { tokens } = tokenizeText(text);
+
+  expect(getNumberShape(tokens, tokens.length - 1)).toBe(expectedShape);
+});

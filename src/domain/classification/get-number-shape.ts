@@ -1,0 +1,48 @@
+import { isNumberToken } from '../text/tokenize-text';
+
+/** Indexed by digit count. */
+const INTEGER_SHAPES = ' <1> <2> <3> <4> <5> <6> <7-9> <7-9> <7-9>'.split(' ');
+const PHONE_NUMBER_SEPARATORS = new Set(['-', '(', ')']);
+const PHONE_NUMBER_PATTERN = /^(?:\d{10,11}|0\d{11,12}|\+\d{10,14})$/;
+const MIN_PHONE_NUMBER_LENGTH = 10;
+/** Dates and times end in a shorter group. */
+const MIN_LAST_GROUP_LENGTH = 3;
+/** "+1 (202) 555-0147" */
+const MAX_PHONE_NUMBER_TOKEN_COUNT = 8;
+
+export const NUMBER_SHAPES = [
+  ...INTEGER_SHAPES.slice(1),
+  '<12+>',
+  '<decimal>',
+  '<phone>',
+  '<toll-free>',
+];
+
+/** Returns the placeholder for the number at `index`, whose value says nothing about other messages. */
+export function getNumberShape(tokens: string[], index: number): string {
+  const token = tokens[index] ?? '';
+  if (token.length >= MIN_LAST_GROUP_LENGTH) {
+    if (token.includes('.') || token.includes(',')) {
+      return '<decimal>';
+    }
+    const number = joinDigitGroups(tokens, index);
+    if (number.length >= MIN_PHONE_NUMBER_LENGTH && PHONE_NUMBER_PATTERN.test(number)) {
+      return number.startsWith('1800') || number.startsWith('1860') ? '<toll-free>' : '<phone>';
+    }
+  }
+  return INTEGER_SHAPES[token.length] ?? '<12+>';
+}
+
+/** Returns the digit groups that end at `lastIndex`, with a leading plus sign if there is one. */
+function joinDigitGroups(tokens: string[], lastIndex: number): string {
+  let number = '';
+  for (let index = lastIndex; index > lastIndex - MAX_PHONE_NUMBER_TOKEN_COUNT; index -= 1) {
+    const token = tokens[index] ?? '';
+    if (isNumberToken(token)) {
+      number = token + number;
+    } else if (!PHONE_NUMBER_SEPARATORS.has(token)) {
+      return token === '+' ? token + number : number;
+    }
+  }
+  return number;
+}
