@@ -40,9 +40,23 @@ test('check 11: scans a real image into the composer while offline', async ({ co
 
   await clickButton(page, 'Scan again');
   await chooseFile(page, 'Choose an image', TEXT_IMAGE_PATH);
-  await clickButton(page, 'Insert');
+  await page.getByRole('button', { name: 'Insert' }).click({ timeout: 60_000 });
 
   await expect(getComposer(page)).toHaveValue(/^Meet at Platform 4\s+Train leaves at 18:45$/);
+});
+
+test('scans light text on a dark background', async ({ context, page }) => {
+  const signPage = await context.newPage();
+  await signPage.setContent(
+    '<p style="background: navy; color: white; font: 40px sans-serif; padding: 40px">Open today</p>',
+  );
+  const buffer = await signPage.getByText('Open').screenshot();
+  await signPage.close();
+
+  await clickButton(page, 'Scan text');
+  await chooseFile(page, 'Choose an image', { name: 'sign.png', mimeType: 'image/png', buffer });
+
+  await expect(page.getByLabel('Scanned text')).toHaveValue('Open today', { timeout: 60_000 });
 });
 
 test('compresses a large photo to the limit', async ({ app, page }) => {

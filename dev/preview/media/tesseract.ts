@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import { createWorker, OEM, PSM } from 'tesseract.js';
 
-import { createCanvas, fillCanvas } from './browser-media';
+import { createCanvas } from './browser-media';
 
 /** dev/copy-vendor-files.ts provides these paths, so nothing comes from a CDN. */
 const WORKER_OPTIONS = {
@@ -14,8 +14,8 @@ const WORKER_OPTIONS = {
 const QUIET_CONFIG = 'debug_file /dev/null';
 /** A local threshold, which suits unevenly lit photos. */
 const SAUVOLA_THRESHOLDING = '2';
-/** Tesseract finds a few characters in any texture. */
-const MIN_LINE_CONFIDENCE = 70;
+/** Tesseract finds a few characters in any texture. A misread line is kept for editing. */
+const MIN_LINE_CONFIDENCE = 40;
 
 export const loadTesseract = once(async () => {
   const worker = await createWorker(['eng', 'hin'], OEM.LSTM_ONLY, WORKER_OPTIONS, QUIET_CONFIG);
@@ -29,8 +29,19 @@ export const loadTesseract = once(async () => {
 export async function recognizeWithTesseract(image: Blob): Promise<string> {
   // The browser decodes more formats than Tesseract, and applies the Exif orientation.
   const bitmap = await createImageBitmap(image);
+  // The threshold expects dark text, so light text is read from the inverted image.
+  const darkText = await recognizeFilteredImage(bitmap, 'none');
+  const lightText = await recognizeFilteredImage(bitmap, 'invert(1)');
+  return lightText.length > darkText.length ? lightText : darkText;
+}
+
+async function recognizeFilteredImage(bitmap: ImageBitmap, cssFilter: string): Promise<string> {
   const canvas = createCanvas(bitmap.width, bitmap.height);
-  fillCanvas(canvas, bitmap);
+  const context = canvas.getContext('2d');
+  if (context !== null) {
+    context.filter = cssFilter;
+    context.drawImage(bitmap, 0, 0);
+  }
   const worker = await loadTesseract();
   const { data } = await worker.recognize(canvas, {}, { blocks: true });
   return (data.blocks ?? [])
