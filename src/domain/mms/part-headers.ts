@@ -39,7 +39,7 @@ const FILE_NAME_FIELDS = ['name', 'filename', 'content-location'];
 const TEXT_PARAMETER_PATTERN = /;\s*([\w-]+) ?= ?(?:"([^"]*)"|([^;]*))/g;
 
 /** A Content-Type or Content-Disposition. Parameter names are lower-case. */
-export type ParameterizedValue = { type: string; parameters: Map<string, string | number> };
+type ParameterizedValue = { type: string; parameters: Map<string, string | number> };
 
 export type PartHeaders = {
   contentType: ParameterizedValue;
