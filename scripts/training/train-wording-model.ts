@@ -8,7 +8,7 @@ import {
   scoreWording,
   type SerializedWordingModel,
 } from '../../src/domain/classification/linear-model';
-import { maskLinks } from '../../src/domain/classification/mask-links';
+import { listWords } from '../../src/domain/classification/list-words';
 import { listTopicWords, TOPICS } from '../../src/domain/classification/topics';
 import {
   countFeatures,
@@ -58,7 +58,7 @@ export function trainWordingModel(sources: Source[]): SerializedWordingModel {
   const getRandomInteger = createRandom();
   const messages = sources.filter(isTrainingSource).flatMap((source) =>
     source.messages.map(({ body, label }) => {
-      const words = listWords(replacePlaceholders(body, getRandomInteger));
+      const words = listBodyWords(replacePlaceholders(body, getRandomInteger));
       const addsLink = label === 'personal' && getRandomInteger(100) < ADDED_CHAT_LINK_PERCENT;
       return { source, label, words: addsLink ? [...words, '<link>'] : words };
     }),
@@ -111,9 +111,9 @@ function getImportance({ source, label }: TrainingMessage, chatImportance: numbe
   return source.name === USER_REPORTED_SOURCE_NAME ? USER_REPORTED_MESSAGE_IMPORTANCE : 1;
 }
 
-function listWords(body: string): string[] {
+function listBodyWords(body: string): string[] {
   const text = tokenizeText(body);
-  return maskLinks(text, findAssessedLinks(text));
+  return listWords(text, findAssessedLinks(text));
 }
 
 function selectVocabularyWords(messages: string[][]): string[] {

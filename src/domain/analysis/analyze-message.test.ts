@@ -60,6 +60,11 @@ describe('category', () => {
       'Hi Sam, the team loved meeting you and we would like to make you an offer. Free at 3?',
     ],
     ['unknown', US_NUMBER, 'this is the place I meant, looks good? https://trattorialuna.com/menu'],
+    [
+      'unknown',
+      INDIAN_NUMBER,
+      'Dear customer, we received your payment of Rs 500. Sharma Medicals',
+    ],
     ['unknown', US_NUMBER, 'Urgent!!'],
     ['unknown', US_NUMBER, ''],
   ])('is %s from %s for %j', (expected, sender, body) => {

@@ -8,7 +8,7 @@ import { selectCategory } from '../classification/select-category';
 import serializedModel from '../classification/wording-model.json';
 import { tokenizeText } from '../text/tokenize-text';
 import type { AnalysisInput, MessageAnalysis } from './message-analysis';
-import { getFactScores, MAX_FACT_SCORES, NO_FACTS, readFacts } from './message-facts';
+import { getFactScores, getMaxFactScores, NO_FACTS, readFacts } from './message-facts';
 
 // Decoded on first use, because most launches analyze no message.
 const getShippedModel = once(() => parseWordingModel(serializedModel));
@@ -24,7 +24,8 @@ export function analyzeWithModel(model: WordingModel, input: AnalysisInput): Mes
     selectCategory(addScores(assessment.scores, factScores)) === 'transactions';
 
   // The parsers are slow, so they run only where their result can be used.
-  const needsFacts = input.isMovedToTransactions || isTransactionsWith(MAX_FACT_SCORES);
+  const needsFacts =
+    input.isMovedToTransactions || isTransactionsWith(getMaxFactScores(assessment.topics));
   const facts = needsFacts ? readFacts(text, input) : NO_FACTS;
   const category = isTransactionsWith(getFactScores(facts, assessment.topics))
     ? 'transactions'

@@ -12,13 +12,17 @@ type MessageFacts = Pick<MessageAnalysis, 'transaction' | 'bill' | 'parcel'>;
 export const NO_FACTS: MessageFacts = { transaction: null, bill: null, parcel: null };
 
 /** A mass mailing does not know the user's account digits. */
-const IDENTIFIED_PAYMENT_SCORES: Scores = { transactions: 0, promotions: -6, spam: -3 };
+const IDENTIFIED_PAYMENT_SCORES: Scores = { transactions: 0, promotions: -12, spam: -3 };
 /** Scams invent debits, bills and parcels; advertisements do not. */
 const OTHER_FACT_SCORES: Scores = { transactions: 0, promotions: -4, spam: 0 };
 /** An invented fact is of no use to a scammer without a link or a number to respond to. */
 const NO_CONTACT_POINT_SCORES: Scores = { transactions: 0, promotions: 0, spam: -2.5 };
 
-export const MAX_FACT_SCORES = addScores(IDENTIFIED_PAYMENT_SCORES, NO_CONTACT_POINT_SCORES);
+/** Returns the most that `getFactScores` can add to a message with these `topics`. */
+export function getMaxFactScores(topics: Set<Topic>): Scores {
+  const scores = mentionsAccount(topics) ? IDENTIFIED_PAYMENT_SCORES : OTHER_FACT_SCORES;
+  return hasContactPoint(topics) ? scores : addScores(scores, NO_CONTACT_POINT_SCORES);
+}
 
 export function readFacts(text: TokenizedText, input: AnalysisInput): MessageFacts {
   const defaultCurrency = getDefaultCurrency(input);
@@ -32,13 +36,23 @@ export function readFacts(text: TokenizedText, input: AnalysisInput): MessageFac
 /** Keeps an alert in Transactions when it carries an advertisement or an unfamiliar link. */
 export function getFactScores(facts: MessageFacts, topics: Set<Topic>): Scores {
   const hasFact = facts.transaction !== null || facts.bill !== null || facts.parcel !== null;
-  const scores = getPersonalDetailScores(facts);
-  const hasContactPoint = topics.has('link') || topics.has('phoneNumber');
-  return hasFact && !hasContactPoint ? addScores(scores, NO_CONTACT_POINT_SCORES) : scores;
+  const scores = getPersonalDetailScores(facts, topics);
+  return hasFact && !hasContactPoint(topics) ? addScores(scores, NO_CONTACT_POINT_SCORES) : scores;
 }
 
-function getPersonalDetailScores({ transaction, bill, parcel }: MessageFacts): Scores {
-  if (transaction?.accountSuffix || transaction?.referenceNumber) {
+function hasContactPoint(topics: Set<Topic>): boolean {
+  return topics.has('link') || topics.has('phoneNumber');
+}
+
+function mentionsAccount(topics: Set<Topic>): boolean {
+  return topics.has('account') || topics.has('ledger') || topics.has('movement');
+}
+
+function getPersonalDetailScores(
+  { transaction, bill, parcel }: MessageFacts,
+  topics: Set<Topic>,
+): Scores {
+  if (mentionsAccount(topics) && (transaction?.accountSuffix || transaction?.referenceNumber)) {
     return IDENTIFIED_PAYMENT_SCORES;
   }
   const isAboutUser = transaction?.type === 'debit' || bill?.dueDate || parcel?.trackingId;

@@ -7,7 +7,7 @@ import { getContactPointEvidence } from './contact-point-evidence';
 import { addScores, NO_EVIDENCE, type Evidence, type Scores } from './evidence';
 import { scoreWording, type WordingModel } from './linear-model';
 import { getLinkEvidence } from './link-evidence';
-import { maskLinks } from './mask-links';
+import { listWords } from './list-words';
 import { getScamPatternEvidence } from './scam-pattern-evidence';
 import { getSenderEvidence } from './sender-evidence';
 import type { Topic } from './topics';
@@ -38,7 +38,7 @@ export function assessMessage(
   { sender, body, countryCode }: AnalysisInput,
 ): Assessment {
   const links = findAssessedLinks(text);
-  const words = maskLinks(text, links);
+  const words = listWords(text, links);
   const { indexes, topics } = extractWordingFeatures(words, model.vocabulary);
   const canHaveCode = CODE_TOPICS.some((topic) => topics.has(topic));
   const oneTimeCode = canHaveCode ? extractOneTimeCode(text) : null;

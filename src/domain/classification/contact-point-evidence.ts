@@ -2,7 +2,7 @@ import { NO_EVIDENCE, type Evidence } from './evidence';
 import type { Topic } from './topics';
 
 const UNTRUSTED_LINK_EVIDENCE: Evidence = {
-  scores: { transactions: -0.5, promotions: 0.5, spam: 3 },
+  scores: { transactions: -0.5, promotions: 0.5, spam: 3.5 },
   reasons: {},
 };
 const PHONE_NUMBER_EVIDENCE: Evidence = {

@@ -20,14 +20,19 @@ export function findMismatchedBusiness(tokens: string[], links: AssessedLink[]):
     return null;
   }
   for (let index = 0; index < tokens.length; index += 1) {
-    const brand = BRANDS_BY_FIRST_TOKEN.get(tokens[index])?.find((candidate) =>
-      candidate.tokens.every((token, offset) => token === tokens[index + offset]),
-    );
+    const candidates = BRANDS_BY_FIRST_TOKEN.get(tokens[index]);
+    const brand = candidates && findBrandAt(tokens, index, candidates);
     if (brand !== undefined) {
       return links.every((link) => canBelongTo(brand.business, link)) ? null : brand.business;
     }
   }
   return null;
+}
+
+function findBrandAt(tokens: string[], index: number, candidates: Brand[]): Brand | undefined {
+  return candidates.find((candidate) =>
+    candidate.tokens.every((token, offset) => token === tokens[index + offset]),
+  );
 }
 
 /** A business owns its name in more countries than the directory lists. */

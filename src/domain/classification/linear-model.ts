@@ -17,7 +17,8 @@ export type WordingModel = {
   vocabulary: Vocabulary;
   biases: Scores;
   weightScale: number;
-  weights: Record<keyof Scores, Int8Array>;
+  /** One integer per feature, with the signed bytes of transactions, promotions and spam from the top. */
+  packedWeights: Int32Array;
 };
 
 /** Keeps one word from deciding a very short message. */
@@ -28,24 +29,20 @@ export function parseWordingModel(model: SerializedWordingModel): WordingModel {
     vocabulary: createVocabulary(model.words.split(' ')),
     biases: model.biases,
     weightScale: model.weightScale,
-    weights: {
-      transactions: decodeWeights(model.weights.transactions),
-      promotions: decodeWeights(model.weights.promotions),
-      spam: decodeWeights(model.weights.spam),
-    },
+    packedWeights: packWeights(model.weights),
   };
 }
 
 export function scoreWording(model: WordingModel, featureIndexes: number[]): Scores {
-  const { transactions, promotions, spam } = model.weights;
+  const { packedWeights } = model;
   let transactionsSum = 0;
   let promotionsSum = 0;
   let spamSum = 0;
   for (let position = 0; position < featureIndexes.length; position += 1) {
-    const index = featureIndexes[position] ?? 0;
-    transactionsSum += transactions[index] ?? 0;
-    promotionsSum += promotions[index] ?? 0;
-    spamSum += spam[index] ?? 0;
+    const weights = packedWeights[featureIndexes[position] ?? 0] ?? 0;
+    transactionsSum += weights >> 24;
+    promotionsSum += (weights << 8) >> 24;
+    spamSum += (weights << 16) >> 24;
   }
   const scale = model.weightScale * getFeatureValue(featureIndexes.length);
   return {
@@ -60,11 +57,17 @@ export function getFeatureValue(featureCount: number): number {
   return 1 / Math.sqrt(featureCount + LENGTH_SMOOTHING);
 }
 
-function decodeWeights(base64: string): Int8Array {
-  const bytes = atob(base64);
-  const weights = new Int8Array(bytes.length);
-  for (let index = 0; index < bytes.length; index += 1) {
-    weights[index] = bytes.charCodeAt(index);
+/** Scoring then reads memory once per feature instead of three times. */
+function packWeights(weights: SerializedWordingModel['weights']): Int32Array {
+  const transactions = atob(weights.transactions);
+  const promotions = atob(weights.promotions);
+  const spam = atob(weights.spam);
+  const packedWeights = new Int32Array(spam.length);
+  for (let index = 0; index < packedWeights.length; index += 1) {
+    packedWeights[index] =
+      (transactions.charCodeAt(index) << 24) |
+      (promotions.charCodeAt(index) << 16) |
+      (spam.charCodeAt(index) << 8);
   }
-  return weights;
+  return packedWeights;
 }

@@ -10,10 +10,10 @@ const LINK_RISKS: LinkRisk[] = [
   { kind: 'appDownload', spamScore: 8, reasons: ['appDownloadLink'] },
   { kind: 'ipAddress', spamScore: 5, reasons: ['ipAddressLink'] },
   { kind: 'lookalike', spamScore: 5, reasons: ['lookalikeLink'] },
-  { kind: 'unusual', spamScore: 2.5, reasons: ['unusualLink'] },
-  { kind: 'chat', spamScore: 2, reasons: ['chatLink'] },
-  { kind: 'shortened', spamScore: 2, reasons: ['shortenedLink'] },
-  { kind: 'ordinary', spamScore: 0.5, reasons: [] },
+  { kind: 'unusual', spamScore: 2, reasons: ['unusualLink'] },
+  { kind: 'chat', spamScore: 1.5, reasons: ['chatLink'] },
+  { kind: 'shortened', spamScore: 1.5, reasons: ['shortenedLink'] },
+  { kind: 'ordinary', spamScore: 0, reasons: [] },
 ];
 /** A mismatch is evidence against the named business, not against a person who mentions it. */
 const BRAND_MISMATCH_SCORES: Scores = { transactions: -1.5, promotions: -1, spam: 0 };
@@ -21,12 +21,6 @@ const TRUSTED_LINK_EVIDENCE: Evidence = {
   scores: { transactions: 0, promotions: 0, spam: -4 },
   reasons: {},
 };
-/** A business in no directory links to its own name: "Corner Cycle: ... cornercycle.com". */
-const OWN_DOMAIN_EVIDENCE: Evidence = {
-  scores: { transactions: 0, promotions: 0, spam: -7 },
-  reasons: {},
-};
-const MAX_NAME_WORD_COUNT = 3;
 
 /** `words` are the message's tokens with its links masked. */
 export function getLinkEvidence(words: string[], links: AssessedLink[]): Evidence {
@@ -38,9 +32,6 @@ export function getLinkEvidence(words: string[], links: AssessedLink[]): Evidenc
     return TRUSTED_LINK_EVIDENCE;
   }
   const hasMismatch = findMismatchedBusiness(words, links) !== null;
-  if (!hasMismatch && links.length === 1 && links.every((link) => isOwnDomain(link, words))) {
-    return OWN_DOMAIN_EVIDENCE;
-  }
   const { transactions, promotions, spam } = hasMismatch
     ? BRAND_MISMATCH_SCORES
     : NO_EVIDENCE.scores;
@@ -48,19 +39,4 @@ export function getLinkEvidence(words: string[], links: AssessedLink[]): Evidenc
     scores: { transactions, promotions, spam: spam + risk.spamScore },
     reasons: { spam: hasMismatch ? ['brandLinkMismatch', ...risk.reasons] : risk.reasons },
   };
-}
-
-function isOwnDomain({ kind, domain }: AssessedLink, words: string[]): boolean {
-  const label = domain.slice(0, domain.indexOf('.'));
-  return (
-    kind === 'ordinary' &&
-    words.some(
-      (word, index) =>
-        label.startsWith(word) &&
-        words
-          .slice(index, index + MAX_NAME_WORD_COUNT)
-          .join('')
-          .startsWith(label),
-    )
-  );
 }

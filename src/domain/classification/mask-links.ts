@@ -1,6 +1,9 @@
 import type { AssessedLink } from '../links/find-assessed-links';
 import type { TokenizedText } from '../text/tokenize-text';
 
+export const TRUSTED_LINK_WORD = '<trusted-link>';
+export const UNTRUSTED_LINK_WORD = '<link>';
+
 /** Replaces the tokens of each link with one placeholder, since a URL's spelling is not wording. */
 export function maskLinks(
   { tokens, lowerCaseText }: TokenizedText,
@@ -12,13 +15,14 @@ export function maskLinks(
   const words: string[] = [];
   let linkIndex = 0;
   let endOffset = 0;
-  for (const token of tokens) {
+  for (let index = 0; index < tokens.length; index += 1) {
+    const token = tokens[index] ?? '';
     endOffset = lowerCaseText.indexOf(token, endOffset) + token.length;
     const link = links[linkIndex];
     if (link === undefined || endOffset <= link.startOffset) {
       words.push(token);
     } else if (endOffset >= link.endOffset) {
-      words.push(link.kind === 'trusted' ? '<trusted-link>' : '<link>');
+      words.push(link.kind === 'trusted' ? TRUSTED_LINK_WORD : UNTRUSTED_LINK_WORD);
       linkIndex += 1;
     }
   }

@@ -79,6 +79,11 @@ const FORGED_ALERT_EVIDENCE: Evidence = {
   scores: { transactions: -20, promotions: -3, spam: 1 },
   reasons: {},
 };
+/** A small shop can send a receipt from its mobile. It is not a scam, and must not count as spending. */
+const UNVERIFIED_RECEIPT_EVIDENCE: Evidence = {
+  scores: { transactions: -20, promotions: -3, spam: -2 },
+  reasons: {},
+};
 
 type SenderKind = keyof typeof SENDER_EVIDENCE;
 
@@ -92,9 +97,12 @@ export function getSenderEvidence(
   topics: Set<Topic>,
 ): Evidence {
   const kind = getSenderKind(sender, countryCode);
-  const isForgedAlert =
-    kind === 'indianMobileNumber' && topics.has('movement') && topics.has('currency');
-  return isForgedAlert ? FORGED_ALERT_EVIDENCE : SENDER_EVIDENCE[kind];
+  if (kind === 'indianMobileNumber' && topics.has('movement') && topics.has('currency')) {
+    return topics.has('account') || topics.has('ledger')
+      ? FORGED_ALERT_EVIDENCE
+      : UNVERIFIED_RECEIPT_EVIDENCE;
+  }
+  return SENDER_EVIDENCE[kind];
 }
 
 function getSenderKind(sender: Address, countryCode: CountryCode): SenderKind {

@@ -15,7 +15,7 @@ test('the shipped model was trained with every topic word', () => {
 });
 
 test('the shipped model has one weight per feature', () => {
-  expect(model.weights.spam).toHaveLength(countFeatures(model.vocabulary));
+  expect(model.packedWeights).toHaveLength(countFeatures(model.vocabulary));
 });
 
 test('the shipped model is under 1 MB', () => {

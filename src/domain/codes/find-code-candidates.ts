@@ -58,7 +58,7 @@ export function findCodeCandidates({
 
 /** Spares most tokens the regular expression. */
 function canStartCandidate(tokens: string[], index: number): boolean {
-  const previousToken = tokens[index - 1];
+  const previousToken = index === 0 ? '' : tokens[index - 1];
   const nextToken = tokens[index + 1] ?? '';
   return (
     isNumberToken(tokens[index] ?? '') ||

@@ -80,10 +80,14 @@ function getLinkKind(link: Link): LinkKind {
 }
 
 function isTrusted({ hostname, domain }: Link): boolean {
+  return (
+    BUSINESS_DOMAINS.has(domain) || POPULAR_DOMAINS.has(domain) || hasRestrictedSuffix(hostname)
+  );
+}
+
+function hasRestrictedSuffix(hostname: string): boolean {
   const labels = hostname.split('.');
   return (
-    BUSINESS_DOMAINS.has(domain) ||
-    POPULAR_DOMAINS.has(domain) ||
     RESTRICTED_SUFFIXES.has(labels.at(-1) ?? '') ||
     RESTRICTED_SUFFIXES.has(labels.slice(-2).join('.'))
   );

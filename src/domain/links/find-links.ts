@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { parse } from 'tldts';
 
 import { splitWords } from '../text/split-words';
@@ -13,6 +14,8 @@ export type Link = {
   endOffset: number;
 };
 
+type ParsedHostname = ReturnType<typeof parse>;
+
 // Chat omits the space after a full stop ("home.call me"), and many words are top-level domains.
 const UNAMBIGUOUS_SUFFIXES = new Set(
   splitWords(`com net org gov edu info biz xyz top vip icu cfd sbs cyou io ly cc tk ml ga cf gq pw
@@ -26,6 +29,9 @@ const LINK_PATTERN = new RegExp(
   'y',
 );
 const SCHEME_PATTERN = /https?:\/{1,2}$/;
+
+// An inbox repeats a few hundred hostnames, and the public suffix lookup is slow.
+const parseHostname = memoize((hostname: string) => parse(hostname, { extractHostname: false }));
 
 /** Finds web addresses, with or without a scheme, in time linear in the text's length. */
 export function findLinks(lowerCaseText: string): Link[] {
@@ -49,7 +55,7 @@ export function findLinks(lowerCaseText: string): Link[] {
 
 /** Rejects full stops and decimal points without running a regular expression. */
 function canBeInsideHostname(text: string, dotOffset: number): boolean {
-  if (!isHostnameCharacter(text.charAt(dotOffset - 1))) {
+  if (text[dotOffset + 1] === ' ' || !isHostnameCharacter(text.charAt(dotOffset - 1))) {
     return false;
   }
   let offset = dotOffset + 1;
@@ -94,8 +100,9 @@ function parseLink(match: RegExpExecArray): Link | null {
   if (isEmailOrUpiAddress) {
     return null;
   }
-  const hostname = path === '' ? removeNextSentence(candidate) : candidate;
-  const { domain, publicSuffix, isIcann, isIp } = parse(hostname, { extractHostname: false });
+  const parsed = path === '' ? parseHostnameBeforeSentence(candidate) : parseHostname(candidate);
+  const { domain, publicSuffix, isIcann, isIp } = parsed;
+  const hostname = parsed.hostname ?? candidate;
   const isExplicit = scheme !== undefined || hostname.startsWith('www.');
   const hasLinkSyntax = path !== '' || hostname.includes('-') || publicSuffix?.includes('.');
   const isLink =
@@ -116,13 +123,12 @@ function parseLink(match: RegExpExecArray): Link | null {
 }
 
 /** "hdfcbank.com.thanks" is a hostname followed by a sentence with no space between them. */
-function removeNextSentence(hostname: string): string {
-  const shorterHostname = hostname.slice(0, hostname.lastIndexOf('.'));
-  if (!shorterHostname.includes('.')) {
-    return hostname;
+function parseHostnameBeforeSentence(text: string): ParsedHostname {
+  const parsedText = parseHostname(text);
+  const shorterText = text.slice(0, text.lastIndexOf('.'));
+  if (parsedText.isIcann || parsedText.isIp || !shorterText.includes('.')) {
+    return parsedText;
   }
-  const { isIcann, isIp } = parse(hostname, { extractHostname: false });
-  const hasExtraLabel =
-    !isIcann && !isIp && parse(shorterHostname, { extractHostname: false }).isIcann;
-  return hasExtraLabel ? shorterHostname : hostname;
+  const parsedShorterText = parseHostname(shorterText);
+  return parsedShorterText.isIcann ? parsedShorterText : parsedText;
 }
