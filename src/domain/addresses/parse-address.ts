@@ -1,4 +1,7 @@
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
+import type { CountryCode } from 'libphonenumber-js/min';
+
+import { findBusiness } from '../senders/directory';
+import { toE164 } from './to-e164';
 
 export type AddressKind = 'phoneNumber' | 'shortCode' | 'header' | 'email';
 
@@ -14,13 +17,20 @@ export type Address = {
   headerSuffix: HeaderSuffix | null;
 };
 
+/**
+ * SQLite does not return U+0000 or a lone surrogate as it was stored, and a line break separates the
+ * members of a `participantsKey`.
+ */
+const UNSUPPORTED_CHARACTER_PATTERN = /[\p{Cc}\ud800-\udfff]+/gu;
 const PREFIXED_HEADER_PATTERN = /^[A-Z]{2}-([A-Z0-9]{3,11})(?:-([PSTG]))?$/;
+/** Some phones drop the hyphens, or show spaces in their place. */
+const UNHYPHENATED_HEADER_PATTERN = /^[A-Z]{2} ?([A-Z0-9]{6})(?:[- ]?([PSTG]))?$/;
 const SUFFIXED_HEADER_PATTERN = /^([A-Z0-9]{6})-([PSTG])$/;
 const NUMBER_FORMATTING_PATTERN = /[\s()./\-\u2010-\u2015\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const NUMBER_PATTERN = /^\+?\d+$/;
 const SHORT_CODE_PATTERN = /^\+?(\d{3,6})$/;
 /** India extends its five-digit short codes with up to four more digits. */
-const INDIAN_SHORT_CODE_PATTERN = /^\+?(\d{3,6}|5\d{6,8})$/;
+const INDIAN_SHORT_CODE_PATTERN = /^(?:\+91|\+)?(\d{3,6}|5\d{6,8})$/;
 const MAX_CACHE_SIZE = 5000;
 
 // An import meets the same few thousand senders repeatedly, and parsing a number is slow.
@@ -34,7 +44,8 @@ export function parseAddress(rawAddress: string, countryCode: CountryCode): Addr
     if (addressCache.size === MAX_CACHE_SIZE) {
       addressCache.clear();
     }
-    address = parseTrimmedAddress(rawAddress.trim(), countryCode);
+    const trimmedAddress = rawAddress.replace(UNSUPPORTED_CHARACTER_PATTERN, ' ').trim();
+    address = parseTrimmedAddress(trimmedAddress, countryCode);
     addressCache.set(cacheKey, address);
   }
   return address;
@@ -56,12 +67,11 @@ function parseNumber(number: string, countryCode: CountryCode): Address {
   if (shortCode !== undefined) {
     return createAddress(shortCode, 'shortCode');
   }
-  const phoneNumber = parsePhoneNumberFromString(number, countryCode);
-  return createAddress(phoneNumber?.isPossible() ? phoneNumber.number : number, 'phoneNumber');
+  return createAddress(toE164(number, countryCode) ?? number, 'phoneNumber');
 }
 
 function parseHeader(header: string): Address {
-  const prefixedMatch = PREFIXED_HEADER_PATTERN.exec(header);
+  const prefixedMatch = PREFIXED_HEADER_PATTERN.exec(header) ?? matchUnhyphenatedHeader(header);
   const match = prefixedMatch ?? SUFFIXED_HEADER_PATTERN.exec(header);
   return {
     senderKey: match?.[1] ?? header,
@@ -69,6 +79,18 @@ function parseHeader(header: string): Address {
     hasOperatorPrefix: prefixedMatch !== null,
     headerSuffix: (match?.[2] as HeaderSuffix | undefined) ?? null,
   };
+}
+
+/** Names such as AXISBANK have the same shape, so the rest must be recognizable as a header. */
+function matchUnhyphenatedHeader(header: string): RegExpExecArray | null {
+  const match = UNHYPHENATED_HEADER_PATTERN.exec(header);
+  const bareHeader = match?.[1];
+  if (bareHeader === undefined || findBusiness(header) !== null) {
+    return null;
+  }
+  const isRecognized =
+    findBusiness(bareHeader) !== null || NUMBER_PATTERN.test(bareHeader) || header.includes('-');
+  return isRecognized ? match : null;
 }
 
 function createAddress(senderKey: string, kind: AddressKind): Address {
