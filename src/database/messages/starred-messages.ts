@@ -1,12 +1,9 @@
 import { sql } from 'kysely';
 
-import type { Message } from '../../domain/messages/message';
-import type { Thread } from '../../domain/threads/thread';
 import type { Database } from '../schema';
-import { getThreads } from '../threads/get-threads';
-import { listMessages } from './get-messages';
+import { listMessagesInThreads, type MessageInThread } from './messages-in-threads';
 
-export type StarredMessage = { message: Message; thread: Thread };
+export type StarredMessage = MessageInThread;
 
 export const STARRED_PAGE_SIZE = 30;
 
@@ -17,18 +14,12 @@ export async function listStarredMessages(
 ): Promise<StarredMessage[]> {
   const rows = await database
     .selectFrom('messages')
-    .select(['id', 'threadId'])
+    .select('id')
     .where('isStarred', '=', sql.lit(1))
     .where('id', '<', beforeId)
     .orderBy('id', 'desc')
     .limit(STARRED_PAGE_SIZE)
     .execute();
   const messageIds = rows.map(({ id }) => id);
-  const threadIds = rows.map(({ threadId }) => threadId);
-  const messages = await listMessages(database, messageIds);
-  const threads = await getThreads(database, threadIds);
-  return messages.reverse().flatMap((message) => {
-    const thread = threads.get(message.threadId);
-    return thread === undefined ? [] : [{ message, thread }];
-  });
+  return listMessagesInThreads(database, messageIds);
 }

@@ -1,11 +1,8 @@
-import type { Message } from '../../domain/messages/message';
-import type { Thread } from '../../domain/threads/thread';
-import { listMessages } from '../messages/get-messages';
+import { listMessagesInThreads, type MessageInThread } from '../messages/messages-in-threads';
 import type { Database } from '../schema';
-import { getThreads } from '../threads/get-threads';
 import { searchMessageIds, type SearchFilter } from './search-messages';
 
-export type SearchHit = { message: Message; thread: Thread };
+export type SearchHit = MessageInThread;
 
 export const SEARCH_PAGE_SIZE = 50;
 
@@ -15,16 +12,6 @@ export async function listSearchHits(
   filter: SearchFilter,
   beforeId: number = Number.MAX_SAFE_INTEGER,
 ): Promise<SearchHit[]> {
-  const messages = await listMessages(
-    database,
-    await searchMessageIds(database, filter, beforeId, SEARCH_PAGE_SIZE),
-  );
-  const threads = await getThreads(
-    database,
-    messages.map(({ threadId }) => threadId),
-  );
-  return messages.toReversed().flatMap((message) => {
-    const thread = threads.get(message.threadId);
-    return thread === undefined ? [] : [{ message, thread }];
-  });
+  const messageIds = await searchMessageIds(database, filter, beforeId, SEARCH_PAGE_SIZE);
+  return listMessagesInThreads(database, messageIds);
 }

@@ -85,6 +85,22 @@ test.each(['text', 't'])('pages through the hits for %s, newest first', async (q
   expect(message.body).toBe('Text 1049');
 });
 
+test('finds a common character in old messages without reading every newer one', async () => {
+  const oldBody = '₹'.repeat(2500);
+  const phone = await createPhoneWithBodies([oldBody, ...Array(3000).fill('Hello')]);
+  let rowCount = 0;
+  const database = phone.database.withPlugin({
+    transformQuery: ({ node }) => node,
+    transformResult: async ({ result }) => {
+      rowCount += result.rows.length;
+      return result;
+    },
+  });
+
+  expect(await searchBodies({ database }, '₹')).toEqual([oldBody]);
+  expect(rowCount).toBeLessThan(1500);
+});
+
 test.each(['categories', 'isStarred', 'threadId'])('filters by %s', async (filterName) => {
   const phone = await createPhoneWithBodies(['Meet at FreshMart']);
   const { message } = await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
