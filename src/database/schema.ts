@@ -57,6 +57,7 @@ export type MessagesTable = {
   /** Comma-separated `Reason` values. */
   reasons: Generated<string>;
   oneTimeCode: string | null;
+  /** Null when outgoing, and 0 while the message is marked for re-analysis. */
   analyzerVersion: number | null;
 };
 

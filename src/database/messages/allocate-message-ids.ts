@@ -1,13 +1,11 @@
 import { clamp } from 'es-toolkit';
 import { sql } from 'kysely';
 
+import { MAX_DATE_MS } from '../../domain/messages/correct-date-unit';
 import { selectValues } from '../json-parameters';
 import type { Database } from '../schema';
 
 const IDS_PER_MILLISECOND = 1000;
-
-/** The year 2223, which keeps every id below `Number.MAX_SAFE_INTEGER`. */
-const MAX_DATE_MS = 8e12;
 
 /** The lowest id that a message of `dateMs` can have. A time range is therefore an id range. */
 export function getFirstMessageId(dateMs: number): number {

@@ -1,8 +1,13 @@
-import type { Participants } from '../../domain/threads/resolve-participants';
-import type { ContentCategory } from '../../domain/classification/category';
+import { sql } from 'kysely';
+
 import { ANALYZER_VERSION } from '../../domain/analysis/message-analysis';
+import type { ContentCategory } from '../../domain/classification/category';
+import type { Participants } from '../../domain/threads/resolve-participants';
 import type { Database } from '../schema';
-import { updateSettings } from '../settings';
+import type { AnalyzedMessage } from '../spending/message-facts';
+
+/** The messages that `markThreadOutdated` has marked, or also those that an older analyzer read. */
+export type OutdatedScope = 'marked' | 'all';
 
 export type OutdatedMessage = Participants & {
   id: number;
@@ -14,9 +19,13 @@ export type OutdatedMessage = Participants & {
   category: ContentCategory | null;
 };
 
-/** Lists, newest first, messages that an older analyzer read. A blocked phrase stays in force. */
+/** The index `markedMessages` holds the messages with this `analyzerVersion`. */
+const MARKED_VERSION = 0;
+
+/** Newest first. A blocked phrase stays in force. */
 export function listOutdatedMessages(
   database: Database,
+  scope: OutdatedScope,
   beforeId: number,
   limit: number,
 ): Promise<OutdatedMessage[]> {
@@ -27,6 +36,9 @@ export function listOutdatedMessages(
     .select(['body', 'dateMs', 'participantsKey', 'kind'])
     .where('messages.id', '<', beforeId)
     .where('analyzerVersion', '<', ANALYZER_VERSION)
+    .$if(scope === 'marked', (query) =>
+      query.where('analyzerVersion', '=', sql.lit(MARKED_VERSION)),
+    )
     .where('reasons', '!=', 'blockedPhrase')
     .orderBy('messages.id', 'desc')
     .limit(limit)
@@ -37,9 +49,29 @@ export function listOutdatedMessages(
 export async function markThreadOutdated(database: Database, threadId: number): Promise<void> {
   await database
     .updateTable('messages')
-    .set({ analyzerVersion: 0 })
+    .set({ analyzerVersion: MARKED_VERSION })
     .where('threadId', '=', threadId)
     .where('category', '!=', 'transactions')
     .execute();
-  await updateSettings(database, { completedAnalyzerVersion: 0 });
+}
+
+export async function updateAnalyses(
+  database: Database,
+  messages: AnalyzedMessage[],
+): Promise<void> {
+  const rows = messages.map(({ messageId, analysis: { category, reasons, oneTimeCode } }) => ({
+    messageId,
+    category,
+    reasons: reasons.join(),
+    oneTimeCode,
+  }));
+  await sql`
+    UPDATE messages SET
+      category = value ->> 'category',
+      reasons = value ->> 'reasons',
+      oneTimeCode = value ->> 'oneTimeCode',
+      analyzerVersion = ${ANALYZER_VERSION}
+    FROM jsonb_each(${JSON.stringify(rows)})
+    WHERE messages.id = value ->> 'messageId'
+  `.execute(database);
 }

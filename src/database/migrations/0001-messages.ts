@@ -16,7 +16,7 @@ export const MESSAGES_MIGRATION: string[] = [
     isMuted INTEGER NOT NULL DEFAULT 0,
     isArchived INTEGER NOT NULL DEFAULT 0
   ) STRICT`,
-  `CREATE UNIQUE INDEX threadsByParticipants ON threads (participantsKey, category)`,
+  `CREATE UNIQUE INDEX threadsByParticipants ON threads (participantsKey, category, kind)`,
   `CREATE INDEX threadsByActivity ON threads (isArchived, category, isPinned, lastActivityAtMs)`,
   `CREATE INDEX unreadThreads ON threads (isArchived, category, isPinned, lastActivityAtMs)
     WHERE unreadCount > 0`,
@@ -24,6 +24,7 @@ export const MESSAGES_MIGRATION: string[] = [
     WHERE isStarred = 1`,
   `CREATE INDEX mutedThreads ON threads (participantsKey) WHERE isMuted = 1`,
   `CREATE INDEX groupThreads ON threads (kind) WHERE kind = 'group'`,
+  `CREATE INDEX shortCodeThreads ON threads (kind) WHERE kind = 'shortCode'`,
 
   `CREATE TABLE messages (
     id INTEGER PRIMARY KEY,
@@ -49,6 +50,7 @@ export const MESSAGES_MIGRATION: string[] = [
   `CREATE INDEX messagesByThreadCategory ON messages (threadId, category)`,
   `CREATE INDEX unreadMessages ON messages (threadId) WHERE isRead = 0`,
   `CREATE INDEX starredMessages ON messages (isStarred) WHERE isStarred = 1`,
+  `CREATE INDEX markedMessages ON messages (analyzerVersion) WHERE analyzerVersion = 0`,
   `CREATE INDEX unsentMessages ON messages (status) WHERE status = 'queued' OR status = 'sending'`,
   `CREATE VIRTUAL TABLE messageSearch USING fts5 (
     text, content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1'
@@ -102,6 +104,7 @@ export const MESSAGES_MIGRATION: string[] = [
     messageId INTEGER PRIMARY KEY REFERENCES messages (id) ON DELETE CASCADE,
     isPosted INTEGER NOT NULL DEFAULT 0
   ) STRICT`,
+  `CREATE INDEX pendingNotifications ON notifications (isPosted) WHERE isPosted = 0`,
   `CREATE TRIGGER deleteReadNotification AFTER UPDATE OF isRead ON messages
     WHEN new.isRead = 1 BEGIN
     DELETE FROM notifications WHERE messageId = new.id;

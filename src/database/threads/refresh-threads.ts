@@ -9,6 +9,9 @@ import { selectValues } from '../json-parameters';
 import type { Database } from '../schema';
 import { loadSenderContext } from '../sender-context';
 
+/** Many apps store no SIM with a sent message. The limit bounds the work in a restored thread. */
+const SIM_SEARCH_MESSAGE_COUNT = 20;
+
 /**
  * Recomputes the columns that follow from a thread's messages, draft, schedules, rule and contacts.
  * Call it after changing any of those. Each value is an index lookup, whatever the thread's size.
@@ -17,8 +20,12 @@ export async function refreshThreads(database: Database, threadIds: number[]): P
   await sql`
     UPDATE threads SET
       lastMessageId = (SELECT max(id) FROM messages WHERE threadId = threads.id),
-      subId = coalesce(
-        (SELECT subId FROM messages WHERE threadId = threads.id ORDER BY id DESC LIMIT 1), subId),
+      subId = coalesce((
+        SELECT subId FROM (
+          SELECT subId FROM messages WHERE threadId = threads.id
+          ORDER BY id DESC LIMIT ${SIM_SEARCH_MESSAGE_COUNT}
+        ) WHERE subId IS NOT NULL LIMIT 1
+      ), subId),
       lastActivityAtMs = (SELECT max(timeMs) FROM (
         SELECT (SELECT dateMs FROM messages WHERE threadId = threads.id ORDER BY id DESC LIMIT 1)
           AS timeMs

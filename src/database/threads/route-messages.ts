@@ -1,10 +1,10 @@
 import { maxBy, uniqBy } from 'es-toolkit';
 
-import type { Category, ContentCategory } from '../../domain/classification/category';
+import type { ContentCategory } from '../../domain/classification/category';
 import type { MessageSorting } from '../../domain/messages/message-sorting';
 import type { Participants } from '../../domain/threads/resolve-participants';
 import { resolveThreadCategory } from '../../domain/threads/resolve-thread-category';
-import { hasThreadPerCategory } from '../../domain/threads/thread';
+import { hasThreadPerCategory, type Thread } from '../../domain/threads/thread';
 import { insertRows, selectValues } from '../json-parameters';
 import type { Database } from '../schema';
 import type { SenderContext } from '../sender-context';
@@ -12,7 +12,7 @@ import type { SenderContext } from '../sender-context';
 /** Identifies a thread. A null `sorting` accepts the participants' most recent thread. */
 export type ThreadRoute = Participants & { sorting: MessageSorting | null };
 
-type ThreadCandidate = { id: number; category: Category; lastMessageId: number | null };
+type ThreadCandidate = Pick<Thread, 'id' | 'kind' | 'category'> & { lastMessageId: number | null };
 
 /** `contentCategory` is null for an outgoing message. */
 export function resolveRoute(
@@ -39,8 +39,16 @@ export async function createMissingThreads(
   routes: ThreadRoute[],
 ): Promise<(route: ThreadRoute) => number> {
   const candidatesByKey = await listCandidates(database, routes);
-  const findThread = ({ participantsKey, sorting }: ThreadRoute): ThreadCandidate | undefined => {
+  const findThread = ({
+    participantsKey,
+    kind,
+    sorting,
+  }: ThreadRoute): ThreadCandidate | undefined => {
     const candidates = candidatesByKey.get(participantsKey) ?? [];
+    // The same digits can be a short code in one SIM's country and a phone number in another's.
+    if (kind === 'phoneNumber') {
+      return candidates.find((candidate) => candidate.kind === kind);
+    }
     return sorting === null
       ? maxBy(candidates, ({ lastMessageId }) => lastMessageId ?? 0)
       : candidates.find(({ category }) => category === sorting.category);
@@ -75,7 +83,7 @@ async function listCandidates(
   const participantsKeys = new Set(routes.map((route) => route.participantsKey));
   const rows = await database
     .selectFrom('threads')
-    .select(['id', 'participantsKey', 'category', 'lastMessageId'])
+    .select(['id', 'participantsKey', 'kind', 'category', 'lastMessageId'])
     .where('participantsKey', 'in', selectValues([...participantsKeys]))
     .execute();
   return Map.groupBy(rows, (row) => row.participantsKey);
@@ -87,13 +95,18 @@ async function insertThreads(database: Database, routes: ThreadRoute[]): Promise
     routes.filter((route) => route.sorting !== null).map((route) => route.participantsKey),
   );
   const rows = routes
-    .filter((route) => route.sorting !== null || !sortedKeys.has(route.participantsKey))
+    .filter(
+      ({ participantsKey, kind, sorting }) =>
+        sorting !== null || !hasThreadPerCategory(kind) || !sortedKeys.has(participantsKey),
+    )
     .map(({ participantsKey, kind, sorting }) => ({
       participantsKey,
       kind,
       category: sorting?.category ?? 'unknown',
       categorySource: sorting?.source ?? 'content',
     }));
-  const uniqueRows = uniqBy(rows, (row) => `${row.category}:${row.participantsKey}`);
+  const uniqueRows = uniqBy(rows, (row) =>
+    [hasThreadPerCategory(row.kind), row.category, row.participantsKey].join(),
+  );
   await insertRows(database, 'threads', uniqueRows);
 }

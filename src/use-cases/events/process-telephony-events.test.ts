@@ -1,6 +1,8 @@
 import { US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone, TEST_TIME_MS } from '../../../test/create-test-phone';
 import {
+  BANK_ADDRESS,
+  DEBIT_BODY,
   listAllMessages,
   listAllThreads,
   PERSON_ADDRESS,
@@ -70,4 +72,31 @@ test('leaves an event in the queue until its notification is posted', async () =
   await runBackgroundTask(phone).catch(() => {});
 
   expect(await phone.eventQueue.listEvents()).toMatchObject([{ type: 'smsReceived' }]);
+});
+
+test("notifies other threads while one thread's notification keeps failing", async () => {
+  const phone = await createTestPhone();
+  const { postThreadNotification } = phone.notifier;
+  jest
+    .spyOn(phone.notifier, 'postThreadNotification')
+    .mockImplementation((notification) =>
+      notification.channel === 'unknown'
+        ? Promise.reject(new Error('Parcel too large'))
+        : postThreadNotification(notification),
+    );
+  await phone.receiveSms({ address: PERSON_ADDRESS, body: 'Hello' });
+  await phone.receiveSms({ address: BANK_ADDRESS, body: DEBIT_BODY });
+
+  await runBackgroundTask(phone).catch(() => {});
+
+  expect(phone.notifier.postedNotifications).toMatchObject([{ channel: 'transactions' }]);
+});
+
+test('reports a reply whose thread no longer exists as not sent', async () => {
+  const phone = await createTestPhone();
+
+  phone.eventQueue.queueEvent({ type: 'replyRequested', threadId: 1, body: 'Yes' });
+  await runBackgroundTask(phone);
+
+  expect(phone.notifier.getState().alerts).toMatchObject([{ channel: 'failures' }]);
 });

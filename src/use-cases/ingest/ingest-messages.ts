@@ -6,6 +6,7 @@ import { reconcileMessages } from '../../database/messages/reconcile-messages';
 import { loadSenderContext } from '../../database/sender-context';
 import { createMissingThreads, resolveRoute } from '../../database/threads/route-messages';
 import { parseAddress } from '../../domain/addresses/parse-address';
+import { correctDateUnit } from '../../domain/messages/correct-date-unit';
 import { getImportedStatus } from '../../domain/messages/message-status';
 import { isGroupEcho, resolveParticipants } from '../../domain/threads/resolve-participants';
 import type { Services } from '../../services/services';
@@ -30,10 +31,7 @@ export function ingestMessages(services: Services, sources: MessageSource[]): Pr
     if (newSources.length === 0) {
       return [];
     }
-    const messages = await resolveAddresses(
-      transactionServices,
-      newSources.map(removeNullCharacters),
-    );
+    const messages = await resolveAddresses(transactionServices, newSources.map(sanitizeSource));
     const newMessages = await linkKnownMessages(database, messages);
     await deleteReplacedPlaceholders(transactionServices, newMessages);
     const messageIds = await insertNewMessages(transactionServices, newMessages);
@@ -42,11 +40,14 @@ export function ingestMessages(services: Services, sources: MessageSource[]): Pr
   });
 }
 
-/** On Android, expo-sqlite reads text only up to its first U+0000. */
-function removeNullCharacters(source: MessageSource): MessageSource {
+function sanitizeSource(source: MessageSource): MessageSource {
+  // On Android, expo-sqlite reads text only up to its first U+0000.
   const body = source.body.replaceAll('\0', '');
   const subject = source.subject?.replaceAll('\0', '') ?? null;
-  return body === source.body && subject === source.subject ? source : { ...source, body, subject };
+  const dateMs = correctDateUnit(source.dateMs);
+  const isUnchanged =
+    body === source.body && subject === source.subject && dateMs === source.dateMs;
+  return isUnchanged ? source : { ...source, body, subject, dateMs };
 }
 
 async function resolveAddresses(

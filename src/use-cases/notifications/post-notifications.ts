@@ -1,27 +1,32 @@
-import { listNotifications, markNotificationsPosted } from '../../database/notifications';
+import {
+  listNotifications,
+  listUnpostedThreadIds,
+  markNotificationsPosted,
+} from '../../database/notifications';
 import type { Services } from '../../services/services';
+import { runAllSteps } from '../concurrency/run-all-steps';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { markThreadsRead } from '../threads/set-read-state';
 import { isThreadVisible } from '../threads/visible-thread';
 import { showThreadNotification } from './show-thread-notification';
 
-/** Notifies each thread that has a message not yet posted. A visible thread is marked read instead. */
-export function postPendingNotifications(services: Services): Promise<void> {
+/** Notifies each thread that has a message not yet posted, even when another thread's post fails. */
+export async function postPendingNotifications(services: Services): Promise<void> {
+  const threadIds = await listUnpostedThreadIds(services.database);
+  await runAllSteps(threadIds.map((threadId) => () => notifyThread(services, threadId)));
+}
+
+/** A visible thread is marked read instead. */
+function notifyThread(services: Services, threadId: number): Promise<void> {
   return runInTransaction(services, async (transactionServices) => {
     const { database } = transactionServices;
-    const rowsByThreadId = Map.groupBy(await listNotifications(database), (row) => row.threadId);
-    for (const [threadId, rows] of rowsByThreadId) {
-      if (rows.every(({ isPosted }) => isPosted === 1)) {
-        continue;
-      }
-      if (isThreadVisible(services, threadId)) {
-        await markThreadsRead(transactionServices, [threadId]);
-        continue;
-      }
-      const messageIds = rows.map(({ messageId }) => messageId);
-      await showThreadNotification(transactionServices, { threadId, messageIds, isSilent: false });
-      await markNotificationsPosted(database, messageIds);
+    if (isThreadVisible(services, threadId)) {
+      return markThreadsRead(transactionServices, [threadId]);
     }
+    const rows = await listNotifications(database, threadId);
+    const messageIds = rows.map(({ messageId }) => messageId);
+    await showThreadNotification(transactionServices, { threadId, messageIds, isSilent: false });
+    await markNotificationsPosted(database, messageIds);
   });
 }
 

@@ -15,3 +15,12 @@ test.each([
 
   expect(thread.isArchived).toBe(isArchivedExpected);
 });
+
+test('notifies when the contact lookup fails', async () => {
+  const phone = await createTestPhone();
+  jest.spyOn(phone.contacts, 'findContactNumber').mockRejectedValue(new Error('Provider died'));
+
+  await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+
+  expect(phone.notifier.postedNotifications).toHaveLength(1);
+});

@@ -1,14 +1,14 @@
-import { findMessage, findMessageId } from '../../database/messages/get-messages';
+import { findMessageId } from '../../database/messages/get-messages';
 import type { MessageSource } from '../../database/messages/insert-messages';
+import { listMessagesInThreads } from '../../database/messages/messages-in-threads';
 import { insertNotification } from '../../database/notifications';
-import { findThread } from '../../database/threads/get-threads';
-import { setThreadFlags } from '../../database/threads/set-thread-flags';
-import { isSpam, shouldNotify } from '../../domain/messages/message-sorting';
+import { shouldNotify } from '../../domain/messages/message-sorting';
 import { createSystemMessage } from '../../domain/messages/system-message';
 import type { TelephonyEventOf } from '../../services/event-queue';
 import type { Services } from '../../services/services';
 import { ingestMessages } from '../ingest/ingest-messages';
 import { syncContact } from '../sync/sync-contacts';
+import { unarchiveThread } from './unarchive-thread';
 
 export async function receiveSms(
   services: Services,
@@ -43,15 +43,12 @@ export async function announceMessage(
   { database }: Pick<Services, 'database'>,
   messageId: number,
 ): Promise<void> {
-  const message = await findMessage(database, messageId);
-  const thread = message && (await findThread(database, message.threadId));
-  if (message === null || thread === null) {
+  const [messageInThread] = await listMessagesInThreads(database, [messageId]);
+  if (messageInThread === undefined) {
     return;
   }
-
-  if (thread.isArchived && !thread.isMuted && !isSpam(thread, message)) {
-    await setThreadFlags(database, [thread.id], { isArchived: false });
-  }
+  const { message, thread } = messageInThread;
+  await unarchiveThread(database, messageInThread);
   if (!message.isRead && shouldNotify(thread, message)) {
     await insertNotification(database, message.id);
   }

@@ -1,5 +1,7 @@
 import { updateSettings } from '../../database/settings';
+import { skipThreadIds } from '../../database/threads/skip-thread-ids';
 import type { PlatformServices, Services } from '../../services/services';
+import { runInTransaction } from '../concurrency/run-in-transaction';
 
 /** Archives a database that `loadServices` rejects, and creates one for the next sync to fill. */
 export async function rebuildDatabase(
@@ -7,6 +9,11 @@ export async function rebuildDatabase(
   loadServices: () => Promise<Services>,
 ): Promise<void> {
   await databaseFile.archiveFile();
-  const { database } = await loadServices();
-  await updateSettings(database, { isOnboardingComplete: true });
+  const services = await loadServices();
+  await runInTransaction(services, async ({ clock, database }) => {
+    // Notifications and queued replies hold the old thread ids, which must not match a new thread.
+    await skipThreadIds(database, clock.getTimeMs());
+    await updateSettings(database, { isOnboardingComplete: true });
+  });
+  await services.notifier.removeShortcuts(null);
 }

@@ -17,7 +17,7 @@ import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { addOwnNumbers } from '../groups/add-own-numbers';
 import { removeOwnNumber } from '../groups/remove-own-number';
-import { reanalyzeMessages } from '../sync/reanalyze-messages';
+import { reanalyzeMarkedMessages } from '../sync/reanalyze-messages';
 
 /**
  * Restores everything but the blocked phrases. What the user has chosen on this phone stays. Resolves
@@ -42,7 +42,7 @@ export async function restorePreferences(
       );
     }
   }
-  await reanalyzeMessages(services);
+  await reanalyzeMarkedMessages(services);
   return new Set(
     [...phoneRules.keys()].filter((key) => !isEqual(phoneRules.get(key), backupRules.get(key))),
   );

@@ -1,4 +1,5 @@
 import { findThread } from '../../database/threads/get-threads';
+import { i18n } from '../../i18n/i18n';
 import type { TelephonyEventOf } from '../../services/event-queue';
 import type { Services } from '../../services/services';
 import { openThread } from '../threads/open-thread';
@@ -9,7 +10,9 @@ export async function queueNotificationReply(
   services: Services,
   { threadId, body }: TelephonyEventOf<'replyRequested'>,
 ): Promise<void> {
-  if (body.trim() !== '' && (await findThread(services.database, threadId)) !== null) {
+  if ((await findThread(services.database, threadId)) === null) {
+    await postMissingThreadAlert(services, threadId);
+  } else if (body.trim() !== '') {
     await queueMessage(services, { threadId, body, attachments: [], chosenSubId: null });
   }
   await markThreadsRead(services, [threadId]);
@@ -23,4 +26,15 @@ export async function queueCallReply(
     const threadId = await openThread(services, [address], subId);
     await queueMessage(services, { threadId, body, attachments: [], chosenSubId: subId });
   }
+}
+
+function postMissingThreadAlert({ notifier }: Services, threadId: number): Promise<void> {
+  return notifier.postAlert({
+    alertKey: `replyFailure:${threadId}`,
+    channel: 'failures',
+    title: i18n.t('notifications.notSent'),
+    text: i18n.t('notifications.replyInApp'),
+    path: '/',
+    retryMessageId: null,
+  });
 }

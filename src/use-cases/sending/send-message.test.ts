@@ -79,16 +79,19 @@ test('sends once when Retry is tapped twice', async () => {
   expect(phone.telephony.sentMessages).toHaveLength(1);
 });
 
-test('fails a send whose result never arrives', async () => {
-  const phone = await createTestPhone();
-  phone.telephony.network.isReportingResults = false;
-  await sendSms(phone, PERSON_ADDRESS, 'Hi');
+test.each([HOUR_MS, -HOUR_MS])(
+  'fails a send without a result after the clock moves by %d ms',
+  async (offsetMs) => {
+    const phone = await createTestPhone();
+    phone.telephony.network.isReportingResults = false;
+    await sendSms(phone, PERSON_ADDRESS, 'Hi');
 
-  phone.clock.advanceTime(HOUR_MS);
-  await runBackgroundTask(phone);
+    phone.clock.setTime(phone.clock.getTimeMs() + offsetMs);
+    await runBackgroundTask(phone);
 
-  expect((await getNewestMessage(phone)).message.sendFailure).toBe('unknownResult');
-});
+    expect((await getNewestMessage(phone)).message.sendFailure).toBe('unknownResult');
+  },
+);
 
 test('does not duplicate a message whose insert into the system store was interrupted', async () => {
   const phone = await createTestPhone();

@@ -8,21 +8,27 @@ const SEND_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** Fails a send whose result never arrived. It may have gone out, so it is not sent again. */
 export const sendTimeoutJob: TimedJob = {
-  async getNextRunAtMs({ database }) {
+  async getNextRunAtMs({ clock, database }) {
     const sends = await listUnfinishedSends(database, 'sending');
     return sends.length === 0
       ? null
-      : Math.min(...sends.map(({ startedAtMs }) => startedAtMs)) + SEND_TIMEOUT_MS;
+      : Math.min(...sends.map(({ startedAtMs }) => getDeadlineMs(startedAtMs, clock.getTimeMs())));
   },
 
   runJob: (services) =>
     runInTransaction(services, async (transactionServices) => {
       const { clock, database } = transactionServices;
+      const nowMs = clock.getTimeMs();
       for (const { messageId, startedAtMs } of await listUnfinishedSends(database, 'sending')) {
-        if (startedAtMs + SEND_TIMEOUT_MS <= clock.getTimeMs()) {
+        if (getDeadlineMs(startedAtMs, nowMs) <= nowMs) {
           const result = { type: 'failed', failure: 'unknownResult' } as const;
           await recordSendResult(transactionServices, messageId, result);
         }
       }
     }),
 };
+
+function getDeadlineMs(startedAtMs: number, nowMs: number): number {
+  const wasClockSetBack = startedAtMs - nowMs > SEND_TIMEOUT_MS;
+  return wasClockSetBack ? nowMs : startedAtMs + SEND_TIMEOUT_MS;
+}

@@ -22,7 +22,8 @@ export async function syncContacts(services: ContactServices): Promise<void> {
 
 /** Mirrors one sender, who may have been saved since the app was last open. */
 export async function syncContact(services: ContactServices, address: string): Promise<void> {
-  const contactNumber = await services.contacts.findContactNumber(address);
+  // The message must not wait for a failing contacts provider, so the mirror then stays as it is.
+  const contactNumber = await services.contacts.findContactNumber(address).catch(() => null);
   if (contactNumber !== null) {
     const contacts = await indexBySenderKey(services, [contactNumber]);
     const storedContacts = await getContacts(services.database, [...contacts.keys()]);

@@ -7,9 +7,11 @@ import {
   receiveSms,
   sendSms,
 } from '../../../test/messaging-steps';
+import { HOUR_MS } from '../../domain/time/durations';
 import { runBackgroundTask } from '../events/run-background-task';
 import { sendMessage } from '../sending/send-message';
 import { openThread } from '../threads/open-thread';
+import { updateThreads } from '../threads/update-threads';
 import { SMS_RANGE_SIZE, syncMessages } from './sync-messages';
 import { syncStatusAtom } from './sync-status';
 
@@ -44,6 +46,29 @@ test('reports an import that failed', async () => {
   await importFirstRangeOnly(phone);
 
   expect(phone.store.get(syncStatusAtom)).toEqual({ state: 'failed' });
+});
+
+test('imports the older ranges when a newer one cannot be read', async () => {
+  const phone = await createPhoneWithHistory(2 * SMS_RANGE_SIZE);
+  jest.spyOn(phone.messageStore, 'listMessages').mockRejectedValueOnce(new Error('Row too big'));
+
+  await syncMessages(phone).catch(() => {});
+
+  expect(await listAllMessages(phone)).toHaveLength(SMS_RANGE_SIZE);
+});
+
+test.each([
+  ['unarchives a thread for a message that another app received', TEST_TIME_MS + HOUR_MS, false],
+  ['leaves a thread archived when it imports an older message', TEST_TIME_MS - HOUR_MS, true],
+])('%s', async (_description, dateMs, isArchivedExpected) => {
+  const phone = await createTestPhone();
+  const { thread } = await receiveSms(phone, PERSON_ADDRESS, 'Dinner?');
+  await updateThreads(phone, [thread.id], { isArchived: true });
+  addSystemMessage(phone, { dateMs });
+
+  await syncMessages(phone);
+
+  expect(await listAllThreads(phone)).toMatchObject([{ isArchived: isArchivedExpected }]);
 });
 
 test('resumes an interrupted import', async () => {

@@ -5,8 +5,9 @@ import { waitUntilIdle } from '../../database/wait-until-idle';
 import type { MessageRange } from '../../services/message-store';
 import type { Services } from '../../services/services';
 import { createProcessLock } from '../concurrency/create-process-lock';
+import { runAllSteps } from '../concurrency/run-all-steps';
 import { runInTransaction } from '../concurrency/run-in-transaction';
-import { ingestMessages } from '../ingest/ingest-messages';
+import { importMessages } from './import-messages';
 import { syncStatusAtom } from './sync-status';
 
 /** A range is one transaction, so this bounds how long a send or a screen waits for an import. */
@@ -48,17 +49,24 @@ async function listChangedRanges({
     .sort((first, second) => second.newestDateMs - first.newestDateMs);
 }
 
-async function importRanges(services: Services, ranges: MessageRange[]): Promise<void> {
+/** A range that fails is read again by the next sync, and does not keep the others from importing. */
+function importRanges(services: Services, ranges: MessageRange[]): Promise<void> {
   const totalCount = sumBy(ranges, ({ messageCount }) => messageCount);
   let importedCount = 0;
-  for (const { rangeKey, checksum, messageCount } of ranges) {
-    services.store.set(syncStatusAtom, { state: 'importing', importedCount, totalCount });
-    await runInTransaction(services, async (transactionServices) => {
-      // Reading inside the transaction keeps a message that the user deletes from coming back.
-      await ingestMessages(transactionServices, await services.messageStore.listMessages(rangeKey));
-      await saveImportedChecksum(transactionServices.database, rangeKey, checksum);
-    });
-    importedCount += messageCount;
-    await waitUntilIdle(services.database);
-  }
+  return runAllSteps(
+    ranges.map((range) => async () => {
+      services.store.set(syncStatusAtom, { state: 'importing', importedCount, totalCount });
+      await importRange(services, range);
+      importedCount += range.messageCount;
+      await waitUntilIdle(services.database);
+    }),
+  );
+}
+
+function importRange(services: Services, { rangeKey, checksum }: MessageRange): Promise<void> {
+  return runInTransaction(services, async (transactionServices) => {
+    // Reading inside the transaction keeps a message that the user deletes from coming back.
+    await importMessages(transactionServices, await services.messageStore.listMessages(rangeKey));
+    await saveImportedChecksum(transactionServices.database, rangeKey, checksum);
+  });
 }

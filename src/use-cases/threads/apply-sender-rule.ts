@@ -9,7 +9,7 @@ import { hasThreadPerCategory } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { configureNotifier } from '../notifications/configure-notifier';
-import { reanalyzeMessages } from '../sync/reanalyze-messages';
+import { reanalyzeMarkedMessages } from '../sync/reanalyze-messages';
 
 /** "All messages from this sender", or "Only messages like these" for a header or short code. */
 export type RuleExtent = 'allMessages' | 'similarMessages';
@@ -25,7 +25,7 @@ export async function moveThread(
 ): Promise<number> {
   const effect = { category, isBlocked: false, reportedAtMs: null };
   const movedThreadId = await applySenderRule(services, threadId, effect, extent);
-  await reanalyzeMessages(services);
+  await reanalyzeMarkedMessages(services);
   return movedThreadId;
 }
 

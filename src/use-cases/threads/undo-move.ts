@@ -12,7 +12,7 @@ import type { Thread } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { configureNotifier } from '../notifications/configure-notifier';
-import { reanalyzeMessages } from '../sync/reanalyze-messages';
+import { reanalyzeMarkedMessages } from '../sync/reanalyze-messages';
 
 type MoveSnapshot = ThreadSnapshot & { rules: SenderRule[] };
 
@@ -41,7 +41,7 @@ export async function undoMove(services: Services, snapshot: MoveSnapshot): Prom
       }
     }
   });
-  await reanalyzeMessages(services);
+  await reanalyzeMarkedMessages(services);
 }
 
 export async function restoreSenderRules(services: Services, rules: SenderRule[]): Promise<void> {

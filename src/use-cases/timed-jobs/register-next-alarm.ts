@@ -17,8 +17,10 @@ export function registerNextAlarm(services: Services): Promise<void> {
     if (pendingTimesMs.length === 0) {
       return alarmScheduler.cancelAlarm();
     }
-    const earliestMs = Math.min(...pendingTimesMs);
     const nowMs = clock.getTimeMs();
-    await alarmScheduler.setAlarm(earliestMs > nowMs ? earliestMs : nowMs + OVERDUE_RETRY_DELAY_MS);
+    const alarmTimesMs = pendingTimesMs.map((timeMs) =>
+      timeMs > nowMs ? timeMs : nowMs + OVERDUE_RETRY_DELAY_MS,
+    );
+    await alarmScheduler.setAlarm(Math.min(...alarmTimesMs));
   });
 }

@@ -1,3 +1,4 @@
+import { correctDateUnit } from '../../messages/correct-date-unit';
 import { getImportedStatus } from '../../messages/message-status';
 import {
   createSystemMessage,
@@ -129,7 +130,7 @@ function parseDate(attributes: XmlAttributes, name: string): number | null {
   if (date === null || date < 0 || date > MAX_TIME_MS) {
     return null;
   }
-  return date < MIN_DATE_MS ? date * SECOND_MS : date;
+  return date < MIN_DATE_MS ? date * SECOND_MS : correctDateUnit(date);
 }
 
 function getMessageType(attributes: XmlAttributes): number {
