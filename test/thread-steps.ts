@@ -36,7 +36,14 @@ export async function typeMessage(body: string) {
   await fireEvent.changeText(await findComposer(), body);
 }
 
-/** Lets debounced saves and refetches finish. */
-export function flushTimers() {
-  return act(() => jest.advanceTimersByTimeAsync(2 * SECOND_MS));
+/**
+ * Lets debounced saves and refetches finish. Each timer has its own `act`, because React commits only
+ * when one ends, and a list abandons its initial scroll after eight frames without a commit.
+ */
+export async function flushTimers() {
+  let isFinished = false;
+  setTimeout(() => (isFinished = true), 2 * SECOND_MS);
+  while (!isFinished) {
+    await act(() => jest.advanceTimersToNextTimerAsync());
+  }
 }

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
@@ -86,6 +87,17 @@ test('a tab keeps its scroll position on a later page', async ({ app, page }) =>
   await selectTab(page, 'Unknown');
 
   await expect.poll(() => getRow(page, 'Hello 100').boundingBox()).toEqual(expectedBox);
+});
+
+test('no row is skipped when a page is dropped or loaded again', async ({ app, page }) => {
+  await openLongList(app, page);
+
+  for (const index of range(150, 70, -10)) {
+    await scrollToRow(page, `Hello ${index}`, 250);
+  }
+  for (const index of range(220, 300, 10)) {
+    await scrollToRow(page, `Hello ${index}`, -250);
+  }
 });
 
 test('a selection survives scrolling past the page limit and back', async ({ app, page }) => {

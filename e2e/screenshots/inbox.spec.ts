@@ -67,6 +67,12 @@ test('confirmations', async ({ app, page }) => {
   }
 });
 
+test('a moved thread', async ({ app, page }) => {
+  await app.open();
+  await runSheetCommand(page, 'Mum', 'Move to Promotions');
+  await app.captureScreenshots('inbox-moved');
+});
+
 test('delete in read-only mode', async ({ app, page }) => {
   await app.open({ preparePhone: (phone) => phone.smsRole.setHeld(false) });
   await runSheetCommand(page, 'Mum', 'Delete');

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PlainTextInput } from '../../ui/text-field';
-import { RADIUS } from '../../ui/theme';
+import { RADIUS, SIZE } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/use-theme';
 
 type Props = {
@@ -14,39 +14,48 @@ type Props = {
 };
 
 const MAX_INPUT_HEIGHT = 160;
+const PADDING = 4;
 
-/** `trailing` wraps below the input once the text needs its width. */
+/** The buttons move below the input once the text needs their width, until the text is cleared. */
 export function ComposerField({ body, onChangeBody, leading, trailing }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [hasTwoRows, setHasTwoRows] = useState(false);
+  const isExpanded = hasTwoRows && body !== '';
   return (
-    <View style={styles.field}>
-      {leading}
-      <View style={styles.content}>
-        <PlainTextInput
-          multiline
-          aria-label={t('composer.placeholder')}
-          placeholder={t('composer.placeholder')}
-          value={body}
-          onChangeText={onChangeBody}
-          style={styles.input}
-        />
-        <View style={styles.trailing}>{trailing}</View>
-      </View>
+    <View
+      onLayout={({ nativeEvent }) =>
+        setHasTwoRows(nativeEvent.layout.height > 2 * SIZE.touchTarget)
+      }
+      style={[styles.field, isExpanded && styles.expandedField]}
+    >
+      <View style={styles.leading}>{leading}</View>
+      <PlainTextInput
+        multiline
+        aria-label={t('composer.placeholder')}
+        placeholder={t('composer.placeholder')}
+        value={body}
+        onChangeText={onChangeBody}
+        style={[styles.input, isExpanded && styles.expandedInput]}
+      />
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   field: {
-    alignItems: 'flex-end',
     backgroundColor: colors.surfaceContainer,
     borderRadius: RADIUS.sheet,
     flex: 1,
     flexDirection: 'row',
-    padding: 4,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    padding: PADDING,
+    paddingStart: PADDING + SIZE.touchTarget,
   },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  expandedField: { paddingStart: 18 },
+  leading: { bottom: PADDING, position: 'absolute', start: PADDING },
   input: {
     flexGrow: 1,
     maxHeight: MAX_INPUT_HEIGHT,
@@ -54,5 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingEnd: 4,
     paddingVertical: 13,
   },
+  expandedInput: { width: '100%' },
   trailing: { alignSelf: 'flex-end', flexDirection: 'row' },
 }));

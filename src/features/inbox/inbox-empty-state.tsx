@@ -1,6 +1,7 @@
 import allReadIcon from '@iconify-icons/material-symbols/mark-chat-read-rounded';
 import starIcon from '@iconify-icons/material-symbols/star-rounded';
 import noSpamIcon from '@iconify-icons/material-symbols/verified-user-rounded';
+import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,10 @@ export function InboxEmptyState({ category, subset, onShowAll }: Props): ReactNo
   const { t } = useTranslation();
   const isImportingHistory = useAtomValue(isImportingHistoryAtom);
   const showAllAction = { label: t('inbox.filters.showAll'), onPress: onShowAll };
+  const restoreAction = {
+    label: t('backup.restore.row'),
+    onPress: () => router.navigate('/backup/restore'),
+  };
 
   if (subset === 'unread') {
     return (
@@ -50,6 +55,7 @@ export function InboxEmptyState({ category, subset, onShowAll }: Props): ReactNo
       tone={category === 'spam' ? 'success' : CATEGORY_TONES[category]}
       title={t('inbox.empty.title')}
       message={t(`inbox.empty.${category}`)}
+      secondaryAction={category === 'people' ? restoreAction : undefined}
     />
   );
 }

@@ -137,6 +137,14 @@ test.each([
   expect(screen.queryAllByText('Sorting your messages')).toHaveLength(expectedCount);
 });
 
+test('an empty People tab offers to restore a backup', async () => {
+  await renderApp(await createTestPhone());
+
+  await pressButton('Restore a backup');
+
+  expect(await screen.findByRole('heading', { name: 'Restore' })).toBeOnTheScreen();
+});
+
 test('a failed import can be retried', async () => {
   const phone = await createTestPhone();
   addSystemMessage(phone, { isRead: false });
