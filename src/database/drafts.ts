@@ -22,10 +22,11 @@ export async function saveDraft(
   if (body.trim() === '' && attachments.length === 0) {
     return deleteDraft(database, threadId);
   }
+  const columns = { body, attachments: JSON.stringify(attachments), updatedAtMs };
   await database
     .insertInto('drafts')
-    .orReplace()
-    .values({ threadId, body, attachments: JSON.stringify(attachments), updatedAtMs })
+    .values({ threadId, ...columns })
+    .onConflict((conflict) => conflict.column('threadId').doUpdateSet(columns))
     .execute();
   await refreshThreads(database, [threadId]);
 }
@@ -39,6 +40,28 @@ export async function appendToDraft(
 ): Promise<void> {
   const draft = await getDraft(database, threadId);
   await saveDraft(database, threadId, joinContents(draft, content), updatedAtMs);
+}
+
+export async function getDraftSubId(database: Database, threadId: number): Promise<number | null> {
+  const row = await database
+    .selectFrom('drafts')
+    .select('chosenSubId')
+    .where('threadId', '=', threadId)
+    .executeTakeFirst();
+  return row?.chosenSubId ?? null;
+}
+
+/** Does nothing for a thread that has no draft. */
+export async function setDraftSubId(
+  database: Database,
+  threadId: number,
+  chosenSubId: number | null,
+): Promise<void> {
+  await database
+    .updateTable('drafts')
+    .set({ chosenSubId })
+    .where('threadId', '=', threadId)
+    .execute();
 }
 
 export async function deleteDraft(database: Database, threadId: number): Promise<void> {

@@ -84,6 +84,8 @@ type DraftsTable = {
   body: string;
   /** JSON `Attachment[]` */
   attachments: string;
+  /** The SIM picked in the composer. Null uses the thread's SIM. */
+  chosenSubId: number | null;
   updatedAtMs: number;
 };
 

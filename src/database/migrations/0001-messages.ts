@@ -114,6 +114,7 @@ export const MESSAGES_MIGRATION: string[] = [
     threadId INTEGER PRIMARY KEY REFERENCES threads (id) ON DELETE CASCADE,
     body TEXT NOT NULL,
     attachments TEXT NOT NULL,
+    chosenSubId INTEGER,
     updatedAtMs INTEGER NOT NULL
   ) STRICT`,
 

@@ -117,6 +117,22 @@ describe('SIMs', () => {
     expect(phone.telephony.sentMessages).toMatchObject([{ subId: US_SIM.subId }]);
   });
 
+  test.each([
+    ['with a draft keeps the picked SIM', 'On my', US_SIM],
+    ['without a draft uses the receiving SIM', '', INDIAN_SIM],
+  ])('a thread reopened %s', async (_description, draftBody, expectedSim) => {
+    const { phone, thread } = await renderThread();
+    await pressButton(/Change SIM/);
+    await pressRole('radio', /SIM 2/);
+    await typeMessage(draftBody);
+    await act(() => router.replace('/scheduled'));
+    await act(() => router.push(`/thread/${thread.id}`));
+
+    await sendText('On my way');
+
+    expect(phone.telephony.sentMessages).toMatchObject([{ subId: expectedSim.subId }]);
+  });
+
   test('a thread whose SIM was removed asks for another before it sends', async () => {
     const { phone } = await renderThread({ subId: US_SIM.subId, beforeRender: removeSecondSim });
     await screen.findByRole('button', { name: /SIM removed/ });

@@ -21,11 +21,14 @@ import { ReadOnlyNotice } from './read-only-notice';
 import { SendButton } from './send-button';
 import { SimDialog } from './sim-dialog';
 import { SimPicker } from './sim-picker';
+import type { DraftEditor } from './use-draft';
 import { useSimSelection } from './use-sim-selection';
-import { useSubmitMessage, type Delivery, type SubmitOptions } from './use-submit-message';
+import { useSubmitMessage, type Delivery } from './use-submit-message';
 
-type Props = SubmitOptions & {
+type Props = {
   thread: Pick<Thread, 'id' | 'kind' | 'subId'>;
+  draft: DraftEditor;
+  onSubmitted: () => void;
 };
 
 /** A narrower row with a SIM picker offers Scan text only in the attach sheet. */
@@ -42,18 +45,21 @@ export function Composer(props: Props): ReactNode {
   );
 }
 
-function ComposerForm({ thread, ...submitOptions }: Props): ReactNode {
+function ComposerForm({ thread, draft, onSubmitted }: Props): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const { subscriptions } = useDeviceAccess();
-  const { content, updateContent } = submitOptions;
-  const [chosenSubId, setChosenSubId] = useState<number | null>(null);
+  const { content, updateContent, chosenSubId, setChosenSubId } = draft;
   const [isScheduling, setIsScheduling] = useState(false);
   const [deliveryWithoutSim, setDeliveryWithoutSim] = useState<Delivery | null>(null);
   const [attachStep, setAttachStep] = useState<AttachStep | null>(null);
   const [rowWidth, setRowWidth] = useState(MIN_WIDTH_FOR_ALL_BUTTONS);
   const simSelection = useSimSelection(chosenSubId, thread.subId);
-  const { submitMessage, fitStatus } = useSubmitMessage(thread.id, submitOptions);
+  const { submitMessage, fitStatus } = useSubmitMessage(thread.id, {
+    content,
+    updateContent,
+    onSubmitted,
+  });
   const countedBody = useDeferredValue(content.body);
 
   const isCompressing = fitStatus?.type === 'compressing';

@@ -4,57 +4,71 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDraft } from '../../database/drafts';
+import { getDraft, getDraftSubId } from '../../database/drafts';
 import type { MessageContent } from '../../domain/messages/message';
 import { EMPTY_CONTENT } from '../../domain/messages/message-content';
 import { useToast } from '../../ui/toast';
-import { storeDraft } from '../../use-cases/drafts/store-draft';
+import { storeDraft, type Draft } from '../../use-cases/drafts/store-draft';
 import { useServices } from '../data/services-context';
 
 export type UpdateContent = (update: (content: MessageContent) => MessageContent) => void;
 
-type Draft = { isLoading: boolean; content: MessageContent; updateContent: UpdateContent };
+export type DraftEditor = Draft & {
+  updateContent: UpdateContent;
+  setChosenSubId: (chosenSubId: number | null) => void;
+};
 
+const EMPTY_DRAFT: Draft = { content: EMPTY_CONTENT, chosenSubId: null };
 const SAVE_DELAY_MS = 500;
 
-/** Saves when typing pauses, when the screen loses the focus, and when the app is backgrounded. */
-export function useDraft(threadId: number): Draft {
+/**
+ * Null while the draft loads. Saves when typing pauses, when the screen loses the focus, and when the
+ * app is backgrounded.
+ */
+export function useDraft(threadId: number): DraftEditor | null {
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useToast();
-  const [editedContent, setEditedContent] = useState<MessageContent | null>(null);
-  const editedContentRef = useRef(editedContent);
-  const { data: storedContent = EMPTY_CONTENT, isFetchedAfterMount } = useQuery({
+  const [editedDraft, setEditedDraft] = useState<Draft | null>(null);
+  const editedDraftRef = useRef(editedDraft);
+  const { data: storedDraft = EMPTY_DRAFT, isFetchedAfterMount } = useQuery({
     queryKey: ['draft', threadId],
-    queryFn: () => getDraft(services.database, threadId),
+    queryFn: async () => ({
+      content: await getDraft(services.database, threadId),
+      chosenSubId: await getDraftSubId(services.database, threadId),
+    }),
   });
-  const { mutate: saveContent } = useMutation({
-    mutationFn: (content: MessageContent) => storeDraft(services, threadId, content),
+  const { mutate: saveDraft } = useMutation({
+    mutationFn: (draft: Draft) => storeDraft(services, threadId, draft),
     onError: () => showToast(t('composer.draftNotSaved')),
   });
-  const saveDebounced = useMemo(() => debounce(saveContent, SAVE_DELAY_MS), [saveContent]);
+  const saveDebounced = useMemo(() => debounce(saveDraft, SAVE_DELAY_MS), [saveDraft]);
 
   useEffect(() => services.appActivity.subscribe(saveDebounced.flush), [services, saveDebounced]);
   useFocusEffect(
     useCallback(() => {
       // Another screen may have changed or sent the draft while this one was covered.
-      editedContentRef.current = null;
-      setEditedContent(null);
+      editedDraftRef.current = null;
+      setEditedDraft(null);
       return saveDebounced.flush;
     }, [saveDebounced]),
   );
 
   // A send can finish or fail after the screen has closed, so saving does not depend on a render.
-  const updateContent: UpdateContent = (update) => {
-    const content = update(editedContentRef.current ?? storedContent);
-    editedContentRef.current = content;
-    setEditedContent(content);
-    saveDebounced(content);
-  };
+  function updateDraft(update: (draft: Draft) => Draft): void {
+    const draft = update(editedDraftRef.current ?? storedDraft);
+    editedDraftRef.current = draft;
+    setEditedDraft(draft);
+    saveDebounced(draft);
+  }
 
+  if (!isFetchedAfterMount) {
+    return null; // A cached draft may have been sent since.
+  }
   return {
-    isLoading: !isFetchedAfterMount, // A cached draft may have been sent since.
-    content: editedContent ?? storedContent,
-    updateContent,
+    ...(editedDraft ?? storedDraft),
+    updateContent: (update) =>
+      updateDraft((draft) => ({ ...draft, content: update(draft.content) })),
+    setChosenSubId: (chosenSubId) => updateDraft((draft) => ({ ...draft, chosenSubId })),
   };
 }

@@ -10,7 +10,7 @@ import { useAttachmentFitting, type FitStatus } from '../attachments/use-attachm
 import { useServices } from '../data/services-context';
 import type { UpdateContent } from './use-draft';
 
-export type SubmitOptions = {
+type SubmitOptions = {
   content: MessageContent;
   updateContent: UpdateContent;
   onSubmitted: () => void;

@@ -16,7 +16,7 @@ type Props = { thread: Thread; onSubmitted: () => void };
 export function ThreadComposer({ thread, onSubmitted }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { isLoading, content, updateContent } = useDraft(thread.id);
+  const draft = useDraft(thread.id);
 
   if (!canReceiveReplies(thread.kind)) {
     return (
@@ -28,17 +28,7 @@ export function ThreadComposer({ thread, onSubmitted }: Props): ReactNode {
       </View>
     );
   }
-  if (isLoading) {
-    return null;
-  }
-  return (
-    <Composer
-      thread={thread}
-      content={content}
-      updateContent={updateContent}
-      onSubmitted={onSubmitted}
-    />
-  );
+  return draft && <Composer thread={thread} draft={draft} onSubmitted={onSubmitted} />;
 }
 
 const styles = StyleSheet.create({
