@@ -48,6 +48,17 @@ test('a swipe to the right archives, and Undo restores', async ({ app, page }) =
   await expect(getRow(page, 'Ananya Rao')).toBeInViewport({ ratio: 1 });
 });
 
+test('Undo does not cover "New message"', async ({ app, page }) => {
+  await app.open();
+  await swipeRow(page, 'Ananya Rao', 180);
+  const undoButton = page.getByRole('button', { name: 'Undo' });
+  await undoButton.waitFor();
+
+  await pressButton(page, 'New message');
+
+  await expect(undoButton).toBeVisible();
+});
+
 test('a swipe to the left deletes after confirmation', async ({ app, page }) => {
   await app.open();
 

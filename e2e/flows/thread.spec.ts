@@ -64,6 +64,19 @@ test('a long thread opens at its end and follows new messages', async ({ app, pa
   await expect(getBubble(page, 'One more')).toBeInViewport({ ratio: 1 });
 });
 
+test('a long thread stays at its end when a keyboard takes part of the window', async ({
+  app,
+  page,
+}) => {
+  await openLongHistory(app);
+  await openThreadWith(app, 'Note 0.');
+  await expect(getBubble(page, 'Note 1999.')).toBeInViewport();
+
+  await page.setViewportSize({ width: 412, height: 560 });
+
+  await expect(getBubble(page, 'Note 1999.')).toBeInViewport({ ratio: 1 });
+});
+
 test('a thread opens at an old message and pages in both directions', async ({ app, page }) => {
   await openLongHistory(app);
 

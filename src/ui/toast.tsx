@@ -19,6 +19,8 @@ const TIMEOUT_WITH_ACTION_MS = 8 * SECOND_MS;
 
 const anchorHeightAtom = atom(0);
 const toastAtom = atom<Toast | null>(null);
+const measuredHeightAtom = atom(0);
+const toastHeightAtom = atom((get) => (get(toastAtom) === null ? 0 : get(measuredHeightAtom)));
 const showToastAtom = atom(null, (_get, set, message: string, action?: Action) =>
   set(toastAtom, { message, action }),
 );
@@ -35,11 +37,17 @@ export function useToastAnchor(): (event: LayoutChangeEvent) => void {
   return ({ nativeEvent }) => setAnchorHeight(nativeEvent.layout.height);
 }
 
+/** Zero while there is no toast. A floating button moves up by it. */
+export function useToastHeight(): number {
+  return useAtomValue(toastHeightAtom);
+}
+
 /** Shows the toast above the tab bar, the composer or a sheet, and above the keyboard. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useAtom(toastAtom);
+  const setMeasuredHeight = useSetAtom(measuredHeightAtom);
   const anchorHeight = Math.max(useAtomValue(anchorHeightAtom), SIZE.navigationBar + insets.bottom);
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const keyboardStyle = useAnimatedStyle(() => ({
@@ -69,6 +77,7 @@ export function ToastHost(): ReactNode {
           <Animated.View
             role="alert"
             entering={FadeIn.duration(DURATION_MS.short)}
+            onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
             style={styles.toast}
           >
             <Text variant="bodySmall" color="onInverseSurface" style={styles.message}>
