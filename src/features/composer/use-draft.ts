@@ -8,10 +8,12 @@ import { getDraft, getDraftSubId } from '../../database/drafts';
 import type { MessageContent } from '../../domain/messages/message';
 import { EMPTY_CONTENT } from '../../domain/messages/message-content';
 import { useToast } from '../../ui/toast';
-import { storeDraft, type Draft } from '../../use-cases/drafts/store-draft';
+import { storeDraft } from '../../use-cases/drafts/store-draft';
 import { useServices } from '../data/services-context';
 
 export type UpdateContent = (update: (content: MessageContent) => MessageContent) => void;
+
+type Draft = { content: MessageContent; chosenSubId: number | null };
 
 export type DraftEditor = Draft & {
   updateContent: UpdateContent;
@@ -39,7 +41,7 @@ export function useDraft(threadId: number): DraftEditor | null {
     }),
   });
   const { mutate: saveDraft } = useMutation({
-    mutationFn: (draft: Draft) => storeDraft(services, threadId, draft),
+    mutationFn: (draft: Draft) => storeDraft(services, threadId, draft.content, draft.chosenSubId),
     onError: () => showToast(t('composer.draftNotSaved')),
   });
   const saveDebounced = useMemo(() => debounce(saveDraft, SAVE_DELAY_MS), [saveDraft]);

@@ -4,13 +4,12 @@ import type { MessageContent } from '../../domain/messages/message';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 
-export type Draft = { content: MessageContent; chosenSubId: number | null };
-
 /** Does nothing for a deleted thread, whose composer saves once more as it unmounts. */
 export function storeDraft(
   services: Pick<Services, 'clock' | 'database'>,
   threadId: number,
-  { content, chosenSubId }: Draft,
+  content: MessageContent,
+  chosenSubId: number | null = null,
 ): Promise<void> {
   return runInTransaction(services, async ({ clock, database }) => {
     if ((await findThread(database, threadId)) !== null) {
