@@ -1,4 +1,5 @@
 import type { FakePhone } from '../../dev/fakes/create-fake-phone';
+import { INDIAN_SIM, US_SIM } from '../../dev/fakes/fake-telephony';
 import { createSystemMessage } from '../../src/domain/messages/system-message';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/durations';
 import type { TelephonyEvent } from '../../src/services/event-queue';
@@ -26,15 +27,23 @@ function selectItem<Item>(items: Item[], choice: number) {
   return items[choice % items.length]!;
 }
 
+function addOutgoingMessage(model: InboxModel, choice: number, presence) {
+  const { subId } = selectItem([INDIAN_SIM, INDIAN_SIM, US_SIM], choice);
+  return model.addMessage(selectItem(PEOPLE_ADDRESSES, choice), {
+    presence,
+    subId,
+    maxSendCount: 1,
+  });
+}
+
 async function composeMessage({ model, services }: Context, choice: number, submitRequest) {
-  const address = selectItem(PEOPLE_ADDRESSES, choice);
-  const message = model.addMessage(address, { presence: 'optional', maxSendCount: 1 });
-  const threadId = await openThread(services, [address]);
+  const message = addOutgoingMessage(model, choice, 'optional');
+  const threadId = await openThread(services, [message.address]);
   const result = await submitRequest({
     threadId,
     body: message.body,
     attachments: [],
-    chosenSubId: null,
+    chosenSubId: message.subId,
   });
   message.presence = result === 'sendTimeNotInFuture' ? 'absent' : 'required';
 }
@@ -55,13 +64,13 @@ export const COMMANDS: Record<string, (context: Context, choice: number) => Prom
   async receiveSms({ model, phone }, choice) {
     const message = model.addMessage(selectItem(ADDRESSES, choice));
     const [isHeld] = await Promise.all([phone.smsRole.isHeld(), phone.receiveSms(message)]);
-    message.shouldNotify = isHeld;
+    message.notification = isHeld ? 'required' : 'absent';
   },
 
   async receiveMms({ model, phone }, choice) {
     if (await phone.smsRole.isHeld()) {
       const { address, body } = model.addMessage(selectItem(PEOPLE_ADDRESSES, choice), {
-        shouldNotify: true,
+        notification: 'required',
       });
       await phone.mmsTransport.receiveMms({ from: address, body });
     }
@@ -95,14 +104,12 @@ export const COMMANDS: Record<string, (context: Context, choice: number) => Prom
     ),
 
   async replyToCall({ model, phone }, choice) {
-    const { address, body } = model.addMessage(selectItem(PEOPLE_ADDRESSES, choice), {
-      maxSendCount: 1,
-    });
+    const { address, body, subId } = addOutgoingMessage(model, choice, 'required');
     phone.eventQueue.queueEvent({
       type: 'callReplyRequested',
       addresses: [address],
       body,
-      subId: null,
+      subId,
     });
   },
 

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { listDownloads } from '../../src/database/mms/downloads';
+import { listSchedules } from '../../src/database/schedules';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/domain/time/durations';
 import { runBackgroundTask } from '../../src/use-cases/events/run-background-task';
 import { downloadMessage } from '../../src/use-cases/mms/download-message';
@@ -16,7 +17,11 @@ const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 150);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const TIMEOUT_MS = 180_000 + SEQUENCE_COUNT * 1000;
 
-const callCountArbitrary = fc.noBias(fc.nat(90));
+/** Splits even a small inbox into several import transactions. */
+const RANGE_SIZE = 3;
+
+// Most steps make fewer than 90 calls, and one that empties a long event queue makes hundreds.
+const callCountArbitrary = fc.noBias(fc.oneof({ arbitrary: fc.nat(90), weight: 3 }, fc.nat(400)));
 const stepArbitrary = fc.record({
   // The commands of one step run concurrently.
   commands: fc.array(fc.tuple(fc.noBias(fc.constantFrom(...Object.keys(COMMANDS))), fc.nat(30)), {
@@ -49,31 +54,58 @@ async function runSteps(phone, model, steps) {
         (services) =>
           COMMANDS[name]({ phone, services, model, pastEvents }, choice),
     );
-    await appProcess.runOperations(
+    const errors = await appProcess.runOperations(
       runsBackgroundTask ? [...operations, runBackgroundTask] : operations,
       fault,
     );
+    if (
+      fault.type !== 'fullDisk' &&
+      (await phone.smsRole.isHeld()) &&
+      phone.permissions.isGranted('sms')
+    ) {
+      expect(errors).toEqual([]);
+    }
     await RESTARTS[restart]?.(phone);
+    if (appProcess.isKilled) {
+      // WorkManager runs the background task again after its process dies.
+      phone.eventQueue.queueEvent({ type: 'wakeUp' });
+    }
     if (appProcess.isKilled || restart !== null) {
       appProcess = await SimulatedProcess.start(phone);
     }
   }
 }
 
-/** Ends every fault, opens the app, taps Download, and lets all schedules and timeouts elapse. */
-async function recoverPhone(faultyPhone) {
-  faultyPhone.grantMessagingAccess();
-  faultyPhone.telephony.network.hasService = true;
-  const phone = await startProcess(faultyPhone);
+async function createPhone() {
+  const phone = await createTestPhone();
+  phone.contacts.addContact({ name: 'Ananya', address: PERSON_ADDRESS });
+  const { listRanges } = phone.messageStore;
+  phone.messageStore.listRanges = () => listRanges(RANGE_SIZE, RANGE_SIZE);
+  return phone;
+}
+
+function clearFaults(phone) {
+  phone.grantMessagingAccess();
+  phone.telephony.network.hasService = true;
+  return startProcess(phone);
+}
+
+/** Lets all schedules and timeouts elapse. Only an event or the alarm starts the background task. */
+async function advanceClockInBackground(phone) {
+  for (const durationMs of [0, 0, DAY_MS, 0, HOUR_MS, 0]) {
+    phone.clock.advanceTime(durationMs);
+    if ((await phone.eventQueue.listEvents()).length > 0) {
+      await runBackgroundTask(phone);
+    }
+  }
+}
+
+async function openAppAndDownload(phone) {
   await Promise.all([runBackgroundTask(phone), syncWithPhone(phone)]);
   for (const { messageId } of await listDownloads(phone.database, ['deferred'])) {
     await downloadMessage(phone, messageId);
   }
-  for (const durationMs of [0, 0, DAY_MS, 0, HOUR_MS, 0]) {
-    phone.clock.advanceTime(durationMs);
-    await runBackgroundTask(phone);
-  }
-  return phone;
+  await advanceClockInBackground(phone);
 }
 
 test(
@@ -82,13 +114,16 @@ test(
     const property = fc.asyncProperty(
       fc.array(stepArbitrary, { maxLength: 12, size: 'max' }),
       async (steps) => {
-        const phone = await createTestPhone();
-        phone.contacts.addContact({ name: 'Ananya', address: PERSON_ADDRESS });
+        const faultyPhone = await createPhone();
         const model = new InboxModel();
 
-        await runSteps(phone, model, steps);
+        await runSteps(faultyPhone, model, steps);
+        const phone = await clearFaults(faultyPhone);
+        await advanceClockInBackground(phone);
+        const missedSchedules = await listSchedules(phone.database);
+        await openAppAndDownload(phone);
 
-        expect(await listViolations(await recoverPhone(phone), model)).toEqual([]);
+        expect([...missedSchedules, ...(await listViolations(phone, model))]).toEqual([]);
       },
     );
     await fc.assert(property, { numRuns: SEQUENCE_COUNT, seed: SEED });

@@ -36,7 +36,7 @@ export class SimulatedProcess {
     return process;
   }
 
-  /** Resolves when `operations` have settled or the process has been killed. */
+  /** Resolves to the errors of `operations` when they have settled, or to none after a kill. */
   async runOperations(operations: ((services: Services) => Promise<unknown>)[], fault: Fault) {
     this.fault = fault;
     this.callCount = 0;
@@ -45,7 +45,9 @@ export class SimulatedProcess {
       this.kill.promise,
     ]);
     this.fault = { type: 'none' };
-    return results ?? [];
+    return (results ?? []).flatMap((result) =>
+      result.status === 'rejected' ? [result.reason] : [],
+    );
   }
 
   private interceptService(service) {

@@ -5,7 +5,10 @@ import {
   listAllThreads,
   receiveSms,
 } from '../../../test/messaging-steps';
-import { reanalyzeMessages } from './reanalyze-messages';
+import { reanalyzeMarkedMessages, reanalyzeMessages } from './reanalyze-messages';
+
+/** Below every `ANALYZER_VERSION`, and not the 0 that marks a message. */
+const OLDER_VERSION = -1;
 
 /** A phone on which an older analyzer read a debit as an offer. */
 async function createPhoneWithOutdatedMessage() {
@@ -14,7 +17,7 @@ async function createPhoneWithOutdatedMessage() {
   const { database } = phone;
   await database
     .updateTable('messages')
-    .set({ analyzerVersion: 0, category: 'promotions' })
+    .set({ analyzerVersion: OLDER_VERSION, category: 'promotions' })
     .execute();
   await database.updateTable('threads').set({ category: 'promotions' }).execute();
   await database.deleteFrom('transactions').execute();
@@ -36,4 +39,12 @@ test('stores a transaction that the older analyzer missed', async () => {
 
   const rows = await phone.database.selectFrom('transactions').select('amountMinor').execute();
   expect(rows).toEqual([{ amountMinor: 125_000 }]);
+});
+
+test("does not make a move wait for an older analyzer's messages", async () => {
+  const phone = await createPhoneWithOutdatedMessage();
+
+  await reanalyzeMarkedMessages(phone);
+
+  expect(await listAllThreads(phone)).toMatchObject([{ category: 'promotions' }]);
 });
