@@ -28,6 +28,8 @@ declare global {
 export type PreviewPhone = FakePhone & { databaseFile: DatabaseFaults };
 
 export type PreviewOptions = {
+  /** Android's font size setting. */
+  fontScale?: number;
   hasSampleInbox?: boolean;
   hasSimulator?: boolean;
   /** Starts with the SMS role, the permissions of onboarding and the inbox imported. */

@@ -10,14 +10,24 @@ const VARIANTS = {
   arabic: { settings: { language: 'ar' } },
 };
 
+test.use({ viewport: { width: 360, height: 780 } });
+
 for (const [variantName, options] of Object.entries(VARIANTS)) {
   test(`the main screens at 360 dp: ${variantName}`, async ({ app, page }) => {
     test.slow();
-    await page.setViewportSize({ width: 360, height: 780 });
     await app.open(options);
 
     for await (const screenName of visitMainScreens(app, page)) {
       await app.captureScreenshots(`${screenName}-${variantName}`);
     }
+  });
+
+  test(`onboarding at 360 dp: ${variantName}`, async ({ app, page }) => {
+    await app.open({ ...options, isOnboarded: false });
+    await app.captureScreenshots(`onboarding-welcome-${variantName}`);
+
+    await page.getByRole('button').first().click();
+    await page.locator('[role=progressbar][aria-valuenow="100"]').waitFor();
+    await app.captureScreenshots(`onboarding-imported-${variantName}`);
   });
 }

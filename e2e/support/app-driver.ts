@@ -4,7 +4,7 @@ import type { PreviewOptions, PreviewPhone } from '../../dev/preview/create-prev
 import type { Services } from '../../src/services/services';
 import { emulateFontScale } from './emulate-font-scale';
 
-type OpenOptions = PreviewOptions & { path?: string; fontScale?: number };
+type OpenOptions = PreviewOptions & { path?: string };
 
 /** 9:41 on Friday 22 January 2027, in the local time zone. */
 const START_TIME_MS = new Date(2027, 0, 22, 9, 41).getTime();
@@ -25,7 +25,6 @@ export class AppDriver {
   /** By default the app is past onboarding, with the sample inbox imported. */
   async open({
     path = '/',
-    fontScale,
     preparePhone,
     beforeRender,
     ...overrides
@@ -41,8 +40,8 @@ export class AppDriver {
       preparePhone: ${preparePhone},
       beforeRender: ${beforeRender},
     };`);
-    if (fontScale !== undefined) {
-      await this.page.addInitScript(emulateFontScale, fontScale);
+    if (options.fontScale !== undefined) {
+      await this.page.addInitScript(emulateFontScale, options.fontScale);
     }
     if (!options.hasSimulator) {
       const devTools = await this.page.context().newCDPSession(this.page);

@@ -5,7 +5,7 @@ import { getBubble, openThreadWith } from './thread-steps';
 
 const THREADS = {
   conversation: 'booked the terrace',
-  bank: 'INR 1,250.00',
+  bank: 'debited INR 1,250.00',
   spam: 'redelivery fee',
 };
 
