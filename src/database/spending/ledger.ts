@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { buildLedger } from '../../domain/ledger/build-ledger';
 import type {
   LedgerEntry,
@@ -8,6 +10,8 @@ import type {
 import { REFERENCE_WINDOW_MS } from '../../domain/ledger/mark-duplicates';
 import type { Currency } from '../../domain/spending/parsed-transaction';
 import { toFlag } from '../flag';
+import { selectValues } from '../json-parameters';
+import { getFirstMessageId } from '../messages/allocate-message-ids';
 import type { Database } from '../schema';
 import { listFacts, type FactFilter } from './list-facts';
 
@@ -38,12 +42,13 @@ export async function listLedgerEntries(
   return entries.filter(({ occurredAtMs }) => occurredAtMs >= startMs && occurredAtMs < endMs);
 }
 
-/** Maps messages to their entries. Duplicates and transfers are resolved only among `messageIds`. */
+/** Maps messages to their entries, as `listLedgerEntries` resolves them. */
 export async function getMessageEntries(
   database: Database,
   messageIds: number[],
 ): Promise<Map<number, LedgerEntry>> {
-  const entries = await loadLedger(database, messageIds);
+  const relatedIds = await listSameAmountIds(database, messageIds);
+  const entries = await loadLedger(database, [...messageIds, ...relatedIds]);
   return new Map(entries.map((entry) => [entry.messageId, entry]));
 }
 
@@ -81,6 +86,19 @@ export function listMerchantRules(database: Database): Promise<MerchantRule[]> {
 
 export async function saveMerchantRule(database: Database, rule: MerchantRule): Promise<void> {
   await database.insertInto('merchantRules').orReplace().values(rule).execute();
+}
+
+/** Lists the transactions that can be a duplicate, or the other side, of one of `messageIds`. */
+async function listSameAmountIds(database: Database, messageIds: number[]): Promise<number[]> {
+  const idRange = getFirstMessageId(REFERENCE_WINDOW_MS);
+  const { rows } = await sql<{ messageId: number }>`
+    SELECT other.messageId
+    FROM transactions AS own
+    CROSS JOIN transactions AS other
+      ON other.messageId BETWEEN own.messageId - ${idRange} AND own.messageId + ${idRange}
+    WHERE own.messageId IN ${selectValues(messageIds)} AND other.amountMinor = own.amountMinor
+  `.execute(database);
+  return rows.map(({ messageId }) => messageId);
 }
 
 async function loadLedger(database: Database, filter: FactFilter): Promise<LedgerEntry[]> {

@@ -6,6 +6,12 @@ import { buildLedger } from './build-ledger';
 import { listMerchantTotals, sumReceived, sumSpent } from './summarize-spending';
 
 const OTHER_ACCOUNT_CREDIT = { type: 'credit', senderKey: 'ICICIB', accountSuffix: '7702' };
+const CARD_RECEIPT = {
+  ...OTHER_ACCOUNT_CREDIT,
+  type: 'transfer',
+  accountKind: 'card',
+  purpose: 'cardBillPayment',
+};
 const CORRECTION = {
   type: 'debit',
   amountMinor: 50_000,
@@ -74,6 +80,26 @@ test.each([
   const entries = buildEntries([debit, { ...OTHER_ACCOUNT_CREDIT, ...credit }]);
 
   expect([sumSpent(entries), sumReceived(entries)]).toEqual([0, 0]);
+});
+
+test.each([null, 'BILLDESK', 'ICICI Bank'])(
+  "leaves out a debit to %s that a card's receipt confirms",
+  (merchant) => {
+    expect(sumSpent(buildEntries([{ merchant }, CARD_RECEIPT]))).toBe(0);
+  },
+);
+
+test.each([
+  ['a payment to a shop', [{ merchant: 'FreshMart' }, CARD_RECEIPT]],
+  ['a card purchase', [{ accountKind: 'card' }, CARD_RECEIPT]],
+  ['a cash withdrawal', [{ purpose: 'cashWithdrawal' }, CARD_RECEIPT]],
+  ['a debit over 72 hours earlier', [{}, { ...CARD_RECEIPT, occurredAtMs: 73 * HOUR_MS }]],
+  [
+    'a debit beside the one that paid the bill',
+    [{ type: 'transfer', purpose: 'cardBillPayment' }, {}, CARD_RECEIPT],
+  ],
+])("counts %s of the same amount as a card's receipt", (_description, records) => {
+  expect(sumSpent(buildEntries(records))).toBe(50_000);
 });
 
 test.each([

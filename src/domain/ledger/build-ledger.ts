@@ -7,6 +7,7 @@ import type {
   TransactionCorrection,
   TransactionRecord,
 } from './ledger-entry';
+import { markCardBillDebits } from './mark-card-bill-debits';
 import { markDuplicates } from './mark-duplicates';
 import { markTransfers } from './mark-transfers';
 
@@ -25,7 +26,7 @@ export function buildLedger(records: TransactionRecord[], rules: MerchantRule[])
     .sort((first, second) => first.messageId - second.messageId);
   const entriesByAmount = Map.groupBy(entries, (entry) => entry.currency + entry.amountMinor);
   return [...entriesByAmount.values()]
-    .flatMap((group) => markTransfers(markDuplicates(group)))
+    .flatMap((group) => markCardBillDebits(markTransfers(markDuplicates(group))))
     .map((entry) => applyCorrection(entry, corrections.get(entry.messageId) ?? null))
     .sort((first, second) => second.messageId - first.messageId);
 }
