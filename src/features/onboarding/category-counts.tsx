@@ -27,7 +27,7 @@ export function CategoryCounts(): ReactNode {
           <IconTile
             icon={CATEGORY_ICONS[category].filled}
             tone={CATEGORY_TONES[category]}
-            size={40}
+            size={36}
           />
           <View style={styles.lines}>
             <Text variant="bodySmall" weight="medium">
@@ -45,6 +45,13 @@ export function CategoryCounts(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16 },
-  cell: { alignItems: 'center', flexDirection: 'row', gap: 10, maxWidth: '100%', minWidth: '50%' },
+  cell: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 8,
+    maxWidth: '100%',
+    minWidth: '50%',
+    paddingEnd: 6,
+  },
   lines: { flexShrink: 1 },
 });

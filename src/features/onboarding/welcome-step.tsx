@@ -3,7 +3,7 @@ import noAccountIcon from '@iconify-icons/material-symbols/no-accounts-outline-r
 import phoneLockIcon from '@iconify-icons/material-symbols/mobile-lock-portrait-outline-rounded';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../ui/button';
@@ -48,44 +48,50 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
   });
 
   return (
-    <Screen header={null} hasSurface={false} hasBottomInset={false} isScrollable>
-      <ExampleCards />
-      <View style={[styles.panel, { paddingBottom: insets.bottom + 8 }]}>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
-          {t('onboarding.welcome.title')}
-        </Text>
-        <View style={styles.benefits}>
-          {BENEFITS.map(({ name, icon }) => (
-            <View key={name} style={styles.benefit}>
-              <Icon source={icon} color="primary" size={22} />
-              <Text color="onSurfaceVariant" style={styles.benefitText}>
-                {t(`onboarding.welcome.${name}`)}
-              </Text>
-            </View>
-          ))}
+    <Screen header={null} hasSurface={false} hasBottomInset={false}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <ExampleCards />
+        <View style={styles.panel}>
+          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
+            {t('onboarding.welcome.title')}
+          </Text>
+          <View style={styles.benefits}>
+            {BENEFITS.map(({ name, icon }) => (
+              <View key={name} style={styles.benefit}>
+                <Icon source={icon} color="primary" size={22} />
+                <Text color="onSurfaceVariant" style={styles.benefitText}>
+                  {t(`onboarding.welcome.${name}`)}
+                </Text>
+              </View>
+            ))}
+          </View>
         </View>
+      </ScrollView>
+      <View style={[styles.actions, { paddingBottom: insets.bottom + 4 }]}>
         <Button
           size="large"
           label={t('onboarding.welcome.setDefault')}
           isBusy={accessRequest.isPending}
           onPress={accessRequest.mutate}
         />
-        <Button size="large" variant="text" label={t('common.notNow')} onPress={onContinue} />
+        <Button variant="text" label={t('common.notNow')} onPress={onContinue} />
       </View>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  content: { flexGrow: 1 },
+  actions: { backgroundColor: colors.surface, gap: 4, paddingHorizontal: 24, paddingTop: 12 },
   panel: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     paddingHorizontal: 24,
-    paddingTop: 32,
+    paddingTop: 28,
   },
-  title: { fontSize: 34, lineHeight: 40 },
-  benefits: { gap: 14, marginBottom: 28, marginTop: 18 },
+  title: { fontSize: 32, lineHeight: 40 },
+  benefits: { gap: 14, marginBottom: 12, marginTop: 18 },
   benefit: { alignItems: 'center', flexDirection: 'row', gap: 14 },
   benefitText: { flex: 1 },
 }));
