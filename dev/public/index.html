@@ -28,6 +28,9 @@
       [dir='rtl'] [dir='auto']:not(input, textarea, [class*='textAlign']) {
         text-align: right;
       }
+      [dir='rtl'] textarea:placeholder-shown {
+        text-align: right;
+      }
       /* On Android a multiline input starts at one line and grows with its text. */
       textarea {
         field-sizing: content;

@@ -99,7 +99,7 @@ const PAYMENT_SERIES: PaymentSeries[] = [
   },
   {
     alertFormat: UPI_DEBIT,
-    name: 'Lakeview Rentals',
+    name: 'Lakeview Housing',
     dayOfMonth: 9,
     timeOfDay: '09:05',
     amounts: [18000],
@@ -181,7 +181,7 @@ const PAYMENT_SERIES: PaymentSeries[] = [
     name: "Trader Joe's",
     intervalDays: 9,
     timeOfDay: '11:42',
-    amounts: [64.18, 42.9, 87.35],
+    amounts: [64.18, 42.9, 87.35, 29.64, 71.02],
   },
   {
     alertFormat: US_CARD_DEBIT,

@@ -23,12 +23,7 @@ export class AppDriver {
   constructor(private readonly page: Page) {}
 
   /** By default the app is past onboarding, with the sample inbox imported. */
-  async open({
-    path = '/',
-    preparePhone,
-    beforeRender,
-    ...overrides
-  }: OpenOptions = {}) {
+  async open({ path = '/', preparePhone, beforeRender, ...overrides }: OpenOptions = {}) {
     const options = {
       hasSimulator: false,
       isOnboarded: true,

@@ -87,7 +87,7 @@ function invertTone({ container, content }: ToneColors): ToneColors {
 
 const styles = StyleSheet.create({
   shape: { borderRadius: RADIUS.sheet, gap: 8, paddingVertical: 8 },
-  medium: { minHeight: 40, paddingHorizontal: 18 },
+  medium: { marginVertical: 4, minHeight: 40, paddingHorizontal: 18 },
   large: { minHeight: 56, paddingHorizontal: 24 },
   text: { paddingHorizontal: 12 },
   disabled: { opacity: 0.38 },

@@ -76,6 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.chip,
     borderWidth: 1,
     gap: 6,
+    marginVertical: 7,
     minHeight: 34,
     paddingHorizontal: 12,
     paddingVertical: 4,

@@ -11,7 +11,7 @@ type Props = { title: string; action?: Action };
 export function SectionHeader({ title, action }: Props): ReactNode {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" style={styles.title}>
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.6} style={styles.title}>
         {title}
       </Text>
       {action && <Button {...action} variant="text" />}

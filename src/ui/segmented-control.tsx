@@ -8,7 +8,7 @@ import { useTheme } from './use-theme';
 
 type Props<Value> = {
   accessibilityLabel: string;
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value;
   onChange: (value: Value) => void;
   /** The colour of the unselected segments. Use 'surface' in an app bar. */
@@ -34,6 +34,7 @@ export function SegmentedControl<Value>({
             key={option.label}
             role="radio"
             aria-checked={isSelected}
+            aria-label={option.accessibilityLabel}
             onPress={() => onChange(option.value)}
             style={styles.target}
             shapeStyle={[
@@ -49,6 +50,7 @@ export function SegmentedControl<Value>({
               color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
               isCentered
               maxFontSizeMultiplier={1.4}
+              style={styles.label}
             >
               {option.label}
             </Text>
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 13,
     paddingVertical: 4,
   },
+  label: { flexShrink: 1 },
   firstSegment: { borderBottomStartRadius: END_RADIUS, borderTopStartRadius: END_RADIUS },
   lastSegment: { borderBottomEndRadius: END_RADIUS, borderTopEndRadius: END_RADIUS },
 });

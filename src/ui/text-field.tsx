@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { Text } from './text';
 import { RADIUS, TYPOGRAPHY } from './theme';
+import { useDirection } from './use-direction';
 import { createThemedStyles, useTheme } from './use-theme';
 
 type InputProps = ComponentPropsWithRef<typeof TextInput>;
@@ -69,6 +70,8 @@ export function TextField({
 export function PlainTextInput({ style, ...inputProps }: InputProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Unlike a Text, an input aligns by its script. That suits a message, but not a name or a number.
+  const isRightAligned = useDirection() === 'rtl' && !inputProps.multiline;
   return (
     <TextInput
       cursorColor={colors.primary}
@@ -76,7 +79,7 @@ export function PlainTextInput({ style, ...inputProps }: InputProps): ReactNode 
       selectionColor={colors.primaryContainer}
       selectionHandleColor={colors.primary}
       {...inputProps}
-      style={[styles.input, style]}
+      style={[styles.input, isRightAligned && styles.rightAligned, style]}
     />
   );
 }
@@ -104,6 +107,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: 0,
     padding: 0,
   },
+  rightAligned: { textAlign: 'right' },
   boxedInput: { flex: 1, minHeight: 50, paddingEnd: 14, paddingVertical: 12 },
   multilineInput: { minHeight: 96, textAlignVertical: 'top' },
 }));

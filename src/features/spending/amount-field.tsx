@@ -12,25 +12,19 @@ type Props = {
   onChangeText: (value: string) => void;
   /** An invalid value shows its error only after the user has tried to save. */
   isSubmitted: boolean;
+  autoFocus?: boolean;
   trailing?: ReactNode;
 };
 
-export function AmountField({
-  currency,
-  value,
-  onChangeText,
-  isSubmitted,
-  trailing,
-}: Props): ReactNode {
+export function AmountField({ currency, value, isSubmitted, ...fieldProps }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <TextField
       label={t('spending.amount')}
       prefix={CURRENCY_SYMBOLS[currency]}
       inputMode="decimal"
-      trailing={trailing}
+      {...fieldProps}
       value={value}
-      onChangeText={onChangeText}
       error={isSubmitted && parseAmountText(value) === null ? t('spending.invalidAmount') : null}
     />
   );

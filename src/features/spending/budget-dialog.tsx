@@ -54,6 +54,7 @@ export function BudgetDialog({ currency, onDismiss }: Props): ReactNode {
       }
     >
       <AmountField
+        autoFocus
         currency={currency}
         value={amountText}
         onChangeText={setAmountText}

@@ -12,6 +12,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { BarChart } from './bar-chart';
+import { formatTotal } from './entry-appearance';
 import { SpentTotal } from './spent-total';
 
 const LABELLED_DAYS = [1, 8, 16, 24];
@@ -23,6 +24,7 @@ export function DailySpending({ month }: { month: MonthSpending }): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const highestMinor = Math.max(...dailySpentMinor);
   const highestIndex = dailySpentMinor.indexOf(highestMinor);
+  const highlightedIndex = selectedIndex ?? highestIndex;
   const formatDayAt = (index: number): string =>
     formatDate(addDays(monthStartMs, index).getTime(), monthStartMs);
 
@@ -43,9 +45,10 @@ export function DailySpending({ month }: { month: MonthSpending }): ReactNode {
       )}
       <MonthComparison month={month} />
       <View style={styles.chart}>
+        <BarCaption month={month} index={highlightedIndex} />
         <BarChart
           values={dailySpentMinor}
-          highlightedIndex={selectedIndex ?? highestIndex}
+          highlightedIndex={highlightedIndex}
           height={84}
           accessibilityLabel={t('spending.dailyChart', {
             amount: formatMoney(highestMinor, currency),
@@ -79,6 +82,24 @@ export function DailySpending({ month }: { month: MonthSpending }): ReactNode {
   );
 }
 
+/** The amount of the day at `index`. It starts at that bar and extends towards the chart's middle. */
+function BarCaption({ month, index }: { month: MonthSpending; index: number }): ReactNode {
+  const dayCount = month.dailySpentMinor.length;
+  const isInFirstHalf = index < dayCount / 2;
+  const outerDayCount = isInFirstHalf ? index : dayCount - 1 - index;
+  return (
+    <View
+      aria-hidden
+      style={[styles.caption, { flexDirection: isInFirstHalf ? 'row' : 'row-reverse' }]}
+    >
+      <View style={{ width: `${(100 * outerDayCount) / dayCount}%` }} />
+      <Text variant="label" weight="semibold" color="primary" maxFontSizeMultiplier={1.3}>
+        {formatTotal(month.dailySpentMinor[index] ?? 0, month.currency)}
+      </Text>
+    </View>
+  );
+}
+
 function MonthComparison({ month }: { month: MonthSpending }): ReactNode {
   const { t } = useTranslation();
   const { changeFraction, isCurrentMonth, monthStartMs } = month;
@@ -89,8 +110,19 @@ function MonthComparison({ month }: { month: MonthSpending }): ReactNode {
   const color = direction === 'more' ? 'warning' : 'success';
   return (
     <View style={styles.comparison}>
-      <Icon source={direction === 'more' ? increaseIcon : decreaseIcon} size={16} color={color} />
-      <Text variant="bodySmall" weight="medium" color={color} style={styles.comparisonText}>
+      <Icon
+        source={direction === 'more' ? increaseIcon : decreaseIcon}
+        size={16}
+        color={color}
+        isDirectional
+      />
+      <Text
+        variant="bodySmall"
+        weight="medium"
+        color={color}
+        maxFontSizeMultiplier={1.5}
+        style={styles.comparisonText}
+      >
         {t(isCurrentMonth ? `spending.${direction}SoFar` : `spending.${direction}ThanMonth`, {
           percent: formatPercent(Math.abs(changeFraction)),
           month: formatMonth(monthStartMs - 1),
@@ -104,7 +136,8 @@ const styles = StyleSheet.create({
   section: { gap: 6, paddingHorizontal: 16 },
   comparison: { alignItems: 'center', flexDirection: 'row', gap: 4, justifyContent: 'center' },
   comparisonText: { flexShrink: 1 },
-  chart: { marginHorizontal: 2, marginTop: 6, paddingBottom: 24 },
+  chart: { marginHorizontal: 2, paddingBottom: 24 },
+  caption: { paddingBottom: 2 },
   days: { flexDirection: 'row', inset: 0, position: 'absolute' },
   day: { alignItems: 'center', flex: 1, justifyContent: 'flex-end' },
   dayLabel: { minWidth: 28 },

@@ -1,7 +1,6 @@
 import cashIcon from '@iconify-icons/material-symbols/local-atm-rounded';
 import fuelIcon from '@iconify-icons/material-symbols/local-gas-station-rounded';
 import travelIcon from '@iconify-icons/material-symbols/local-taxi-rounded';
-import groceriesIcon from '@iconify-icons/material-symbols/grocery';
 import healthIcon from '@iconify-icons/material-symbols/medical-services-rounded';
 import entertainmentIcon from '@iconify-icons/material-symbols/movie-rounded';
 import otherIcon from '@iconify-icons/material-symbols/payments-rounded';
@@ -9,6 +8,7 @@ import billsIcon from '@iconify-icons/material-symbols/receipt-long-rounded';
 import foodIcon from '@iconify-icons/material-symbols/restaurant-rounded';
 import educationIcon from '@iconify-icons/material-symbols/school-rounded';
 import shoppingIcon from '@iconify-icons/material-symbols/shopping-bag';
+import groceriesIcon from '@iconify-icons/material-symbols/shopping-cart-rounded';
 import receivedIcon from '@iconify-icons/material-symbols/south-west-rounded';
 import transferIcon from '@iconify-icons/material-symbols/sync-alt-rounded';
 import investmentsIcon from '@iconify-icons/material-symbols/trending-up-rounded';

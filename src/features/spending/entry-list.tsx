@@ -1,12 +1,13 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { isSameDay } from 'date-fns/isSameDay';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
-import { formatDay } from '../../i18n/format-date';
+import { formatDate, formatDay, formatMonthAndYear } from '../../i18n/format-date';
 import { getAccountName, getEntryStatus, getEntryTitle } from '../../i18n/ledger-labels';
 import { ListCaption } from '../../ui/section-header';
 import { useServices } from '../data/services-context';
@@ -14,18 +15,26 @@ import { AmountRow } from './amount-row';
 import { formatEntryAmount, getAmountColor, getEntryTile } from './entry-appearance';
 import { openSourceMessage, openTransactionEditor } from './spending-routes';
 
-type Props = { entries: LedgerEntry[]; header: ReactElement };
+type Props = {
+  entries: LedgerEntry[];
+  /** Scrolls with the rows. */
+  header: ReactElement;
+  /** Rows lead with their day and are grouped by month, instead of repeating the merchant's name. */
+  isOneMerchant?: boolean;
+};
 
-type RowProps = { entry: LedgerEntry; isFirstOfDay: boolean };
+type RowProps = { entry: LedgerEntry; isFirstOfGroup: boolean; isOneMerchant: boolean };
 
-const ROW_HEIGHT = 60;
+/** LegendList sizes its row pool from this, and an underestimate covers the scrolled-off header. */
+const ESTIMATED_ROW_HEIGHT = 30;
 
-/** Lists `entries` under their days, below a `header` that scrolls with them. */
-export function EntryList({ entries, header }: Props): ReactNode {
+export function EntryList({ entries, header, isOneMerchant = false }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const isSameGroup = isOneMerchant ? isSameMonth : isSameDay;
   const rows = entries.map((entry, index) => ({
     entry,
-    isFirstOfDay: !isSameDay(entry.occurredAtMs, entries[index - 1]?.occurredAtMs ?? 0),
+    isFirstOfGroup: !isSameGroup(entry.occurredAtMs, entries[index - 1]?.occurredAtMs ?? 0),
+    isOneMerchant,
   }));
   return (
     <LegendList
@@ -33,7 +42,7 @@ export function EntryList({ entries, header }: Props): ReactNode {
       keyExtractor={({ entry }) => String(entry.messageId)}
       renderItem={({ item }) => <EntryRow {...item} />}
       ListHeaderComponent={header}
-      estimatedItemSize={ROW_HEIGHT}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       recycleItems
       style={styles.list}
       contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
@@ -41,9 +50,14 @@ export function EntryList({ entries, header }: Props): ReactNode {
   );
 }
 
-const EntryRow = memo(function EntryRow({ entry, isFirstOfDay }: RowProps): ReactNode {
+const EntryRow = memo(function EntryRow({
+  entry,
+  isFirstOfGroup,
+  isOneMerchant,
+}: RowProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const { occurredAtMs } = entry;
   const kind =
     entry.type === 'debit'
       ? t(`spending.categories.${entry.category}`)
@@ -51,10 +65,18 @@ const EntryRow = memo(function EntryRow({ entry, isFirstOfDay }: RowProps): Reac
   const editEntry = (): void => openTransactionEditor(entry.messageId);
   return (
     <>
-      {isFirstOfDay && <ListCaption title={formatDay(entry.occurredAtMs, clock.getTimeMs())} />}
+      {isFirstOfGroup && (
+        <ListCaption
+          title={
+            isOneMerchant
+              ? formatMonthAndYear(occurredAtMs)
+              : formatDay(occurredAtMs, clock.getTimeMs())
+          }
+        />
+      )}
       <AmountRow
         tile={getEntryTile(entry)}
-        title={getEntryTitle(entry)}
+        title={isOneMerchant ? formatDate(occurredAtMs, occurredAtMs) : getEntryTitle(entry)}
         description={`${getEntryStatus(entry) ?? kind} · ${getAccountName(entry)}`}
         amount={formatEntryAmount(entry)}
         amountColor={getAmountColor(entry)}

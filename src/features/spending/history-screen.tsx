@@ -20,6 +20,7 @@ import { BarChart } from './bar-chart';
 import { CATEGORY_TILES } from './entry-appearance';
 import { EntryList } from './entry-list';
 import { SpendingQueryState } from './spending-query-state';
+import { SpendingSkeleton } from './spending-skeleton';
 import { SpentTotal } from './spent-total';
 import { useSpendingHistory } from './use-spending-history';
 
@@ -38,12 +39,16 @@ export function HistoryScreen(): ReactNode {
       avatar={newestEntry && <IconTile {...CATEGORY_TILES[newestEntry.category]} size={40} />}
       hasBottomInset={false}
     >
-      <SpendingQueryState query={historyQuery}>
+      <SpendingQueryState query={historyQuery} skeleton={<SpendingSkeleton />}>
         {(history) =>
           history.entries.length === 0 ? (
             <EmptyState icon={emptyIcon} title={t('spending.noPayments')} />
           ) : (
-            <EntryList entries={history.entries} header={<MonthlyChart history={history} />} />
+            <EntryList
+              entries={history.entries}
+              header={<MonthlyChart history={history} />}
+              isOneMerchant={isMerchant}
+            />
           )
         }
       </SpendingQueryState>

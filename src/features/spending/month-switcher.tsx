@@ -21,7 +21,14 @@ export function MonthSwitcher({ monthStartMs }: { monthStartMs: number }): React
         label={t('spending.previousMonth')}
         onPress={() => setMonthOffset(monthOffset - 1)}
       />
-      <Text role="heading" aria-live="polite" weight="medium" isCentered style={styles.title}>
+      <Text
+        maxFontSizeMultiplier={1.5}
+        role="heading"
+        aria-live="polite"
+        weight="medium"
+        isCentered
+        style={styles.title}
+      >
         {formatMonthAndYear(monthStartMs)}
       </Text>
       <IconButton

@@ -1,34 +1,31 @@
 import emptyIcon from '@iconify-icons/material-symbols/bar-chart-rounded';
 import exportIcon from '@iconify-icons/material-symbols/download-rounded';
 import budgetIcon from '@iconify-icons/material-symbols/savings-outline-rounded';
-import { useSetAtom } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CURRENCIES } from '../../domain/spending/parsed-transaction';
-import { CURRENCY_SYMBOLS } from '../../i18n/format-money';
 import { EmptyState } from '../../ui/empty-state';
 import { OverflowMenu } from '../../ui/overflow-menu';
 import { Screen } from '../../ui/screen';
-import { SegmentedControl } from '../../ui/segmented-control';
 import { useToast } from '../../ui/toast';
 import { exportMonthCsv } from '../../use-cases/spending/export-month-csv';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
 import { BudgetDialog } from './budget-dialog';
+import { CurrencySwitcher } from './currency-switcher';
 import { EntryList } from './entry-list';
 import { MonthOverview } from './month-overview';
 import { MonthSwitcher } from './month-switcher';
 import { SpendingQueryState } from './spending-query-state';
-import { selectedCurrencyAtom, useSelectedMonthSpending } from './use-month-spending';
+import { SpendingSkeleton } from './spending-skeleton';
+import { useSelectedMonthSpending } from './use-month-spending';
 
 export function SpendingScreen(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useToast();
   const monthQuery = useSelectedMonthSpending();
-  const selectCurrency = useSetAtom(selectedCurrencyAtom);
   const [isEditingBudget, setIsEditingBudget] = useState(false);
   const editBudget = (): void => setIsEditingBudget(true);
   const { mutate: exportMonth } = useAction(async (month: MonthSpending) => {
@@ -40,16 +37,7 @@ export function SpendingScreen(): ReactNode {
   function renderActions(month: MonthSpending): ReactNode {
     return (
       <>
-        <SegmentedControl
-          accessibilityLabel={t('spending.currency')}
-          options={CURRENCIES.map((value) => ({
-            value,
-            label: `${CURRENCY_SYMBOLS[value]} ${value}`,
-          }))}
-          value={month.currency}
-          onChange={selectCurrency}
-          trackColor="surface"
-        />
+        <CurrencySwitcher currency={month.currency} />
         <OverflowMenu
           items={[
             { label: t('spending.budget.title'), icon: budgetIcon, onPress: editBudget },
@@ -66,7 +54,7 @@ export function SpendingScreen(): ReactNode {
       actions={monthQuery.data && renderActions(monthQuery.data)}
       hasBottomInset={false}
     >
-      <SpendingQueryState query={monthQuery}>
+      <SpendingQueryState query={monthQuery} skeleton={<SpendingSkeleton />}>
         {(month) => (
           <>
             <MonthSwitcher monthStartMs={month.monthStartMs} />

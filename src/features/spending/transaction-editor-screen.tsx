@@ -4,15 +4,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findMessage } from '../../database/messages/get-messages';
-import { listLedgerEntries } from '../../database/spending/ledger';
-import type { Services } from '../../services/services';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
-import { getMainCurrency } from '../../use-cases/spending/load-month-spending';
+import { loadEditedTransaction } from '../../use-cases/spending/load-edited-transaction';
 import { useServices } from '../data/services-context';
 import { SpendingQueryState } from './spending-query-state';
-import { TransactionForm, type EditedTransaction } from './transaction-form';
+import { TransactionForm } from './transaction-form';
 
 export function TransactionEditorScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,17 +34,4 @@ export function TransactionEditorScreen(): ReactNode {
       </SpendingQueryState>
     </Screen>
   );
-}
-
-async function loadEditedTransaction(
-  services: Services,
-  messageId: number,
-): Promise<EditedTransaction | null> {
-  const message = await findMessage(services.database, messageId);
-  if (message === null) {
-    return null;
-  }
-  const entries = await listLedgerEntries(services.database, message.dateMs, message.dateMs + 1);
-  const entry = entries.find((candidate) => candidate.messageId === messageId) ?? null;
-  return { message, entry, defaultCurrency: await getMainCurrency(services) };
 }

@@ -4,39 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { parseAmountText, toAmountText } from '../../domain/ledger/amount-text';
-import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
-import { SPENDING_CATEGORIES } from '../../domain/merchants/spending-category';
-import type { Message } from '../../domain/messages/message';
-import {
-  CURRENCIES,
-  type Currency,
-  type TransactionType,
-} from '../../domain/spending/parsed-transaction';
+import { CURRENCIES, type TransactionType } from '../../domain/spending/parsed-transaction';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Chip } from '../../ui/chip';
 import { CheckboxRow } from '../../ui/choice-rows';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { correctTransaction } from '../../use-cases/spending/correct-transaction';
+import type { EditedTransaction } from '../../use-cases/spending/load-edited-transaction';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
-import { useDiscardGuard } from './use-discard-guard';
 import { AmountField } from './amount-field';
-import { CATEGORY_TILES } from './entry-appearance';
-
-/** `entry` is null when no transaction was found in `message`. */
-export type EditedTransaction = {
-  message: Message;
-  entry: LedgerEntry | null;
-  defaultCurrency: Currency;
-};
+import { CategoryField } from './category-field';
+import { useDiscardGuard } from './use-discard-guard';
 
 const TRANSACTION_TYPES: TransactionType[] = ['debit', 'credit', 'transfer'];
 const MAX_MERCHANT_LENGTH = 60;
 
-export function TransactionForm({ message, entry, defaultCurrency }: EditedTransaction): ReactNode {
+export function TransactionForm({
+  message,
+  entry,
+  hasOwnCategory,
+  defaultCurrency,
+}: EditedTransaction): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const sourceMerchantKey = entry?.sourceMerchantKey ?? null;
@@ -47,7 +38,7 @@ export function TransactionForm({ message, entry, defaultCurrency }: EditedTrans
     merchantName: entry?.merchantName ?? '',
     category: entry?.category ?? 'other',
     isExcluded: entry !== null && entry.exclusion !== null,
-    isRemembered: true,
+    isRemembered: !hasOwnCategory,
   };
   const [values, setValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -94,13 +85,15 @@ export function TransactionForm({ message, entry, defaultCurrency }: EditedTrans
         onChangeText={(amountText) => changeValues({ amountText })}
         isSubmitted={isSubmitted}
         trailing={
-          <SegmentedControl
-            accessibilityLabel={t('spending.currency')}
-            options={CURRENCIES.map((value) => ({ value, label: value }))}
-            value={values.currency}
-            onChange={(currency) => changeValues({ currency })}
-            trackColor="surfaceContainerHigh"
-          />
+          <View style={styles.currency}>
+            <SegmentedControl
+              accessibilityLabel={t('spending.currency')}
+              options={CURRENCIES.map((value) => ({ value, label: value }))}
+              value={values.currency}
+              onChange={(currency) => changeValues({ currency })}
+              trackColor="surfaceContainerHigh"
+            />
+          </View>
         }
       />
       <TextField
@@ -110,17 +103,12 @@ export function TransactionForm({ message, entry, defaultCurrency }: EditedTrans
         autoCapitalize="words"
         maxLength={MAX_MERCHANT_LENGTH}
       />
-      <View role="group" aria-label={t('spending.columns.category')} style={styles.categories}>
-        {SPENDING_CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            icon={CATEGORY_TILES[category].icon}
-            label={t(`spending.categories.${category}`)}
-            isSelected={category === values.category}
-            onPress={() => changeValues({ category })}
-          />
-        ))}
-      </View>
+      {values.type === 'debit' && (
+        <CategoryField
+          value={values.category}
+          onChange={(category) => changeValues({ category })}
+        />
+      )}
       <View>
         {sourceMerchantKey !== null && (
           <CheckboxRow
@@ -150,5 +138,5 @@ export function TransactionForm({ message, entry, defaultCurrency }: EditedTrans
 
 const styles = StyleSheet.create({
   form: { gap: 12, padding: 16 },
-  categories: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
+  currency: { paddingEnd: 7 },
 });

@@ -1,4 +1,5 @@
 import copyIcon from '@iconify-icons/material-symbols/content-copy-outline-rounded';
+import editIcon from '@iconify-icons/material-symbols/edit-outline-rounded';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
 import { isolateLeftToRight } from '../../i18n/bidi';
 import { getEntryStatus } from '../../i18n/ledger-labels';
 import { Chip } from '../../ui/chip';
+import { IconButton } from '../../ui/icon-button';
 import { IconTile } from '../../ui/icon-tile';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
@@ -14,6 +16,7 @@ import { createThemedStyles } from '../../ui/use-theme';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
 import { formatEntryAmount, getAmountColor, getEntryTile } from '../spending/entry-appearance';
+import { openTransactionEditor } from '../spending/spending-routes';
 
 type Props = { entry: LedgerEntry | null; oneTimeCode: string | null };
 
@@ -38,14 +41,28 @@ function AmountCard({ entry }: { entry: LedgerEntry }): ReactNode {
   return (
     <View style={styles.card}>
       <IconTile {...getEntryTile(entry)} />
-      <View style={styles.texts}>
-        <Text variant="bodySmall" color="onSurfaceVariant">
+      <View style={styles.amountTexts}>
+        <Text variant="bodySmall" color="onSurfaceVariant" style={styles.amountLabel}>
           {getEntryStatus(entry) ?? label}
         </Text>
-        <Text variant="headline" color={getAmountColor(entry)} maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="headline"
+          color={getAmountColor(entry)}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={1}
+        >
           {formatEntryAmount(entry)}
         </Text>
       </View>
+      <IconButton
+        icon={editIcon}
+        iconSize={18}
+        color="onSurfaceVariant"
+        label={t('spending.editor.title')}
+        onPress={() => openTransactionEditor(entry.messageId)}
+        style={styles.editButton}
+      />
     </View>
   );
 }
@@ -60,8 +77,8 @@ function CodeCard({ code }: { code: string }): ReactNode {
     showToast(t('common.copied'));
   });
   return (
-    <View style={styles.card}>
-      <View style={styles.texts}>
+    <View style={[styles.card, styles.codeCard]}>
+      <View style={styles.codeTexts}>
         <Text variant="bodySmall" color="onSurfaceVariant">
           {t('spending.oneTimeCode')}
         </Text>
@@ -81,11 +98,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     columnGap: 12,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     marginBottom: 10,
     paddingBottom: 12,
     paddingTop: 6,
   },
-  texts: { flexBasis: 150, flexGrow: 1, flexShrink: 1 },
+  amountTexts: { flex: 1 },
+  amountLabel: { marginEnd: 22 },
+  editButton: { end: -14, position: 'absolute', top: -8 },
+  codeCard: { flexWrap: 'wrap' },
+  codeTexts: { flexGrow: 1, flexShrink: 1 },
   code: { letterSpacing: 2 },
 }));

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatMonth } from '../../i18n/format-date';
 import { Card } from '../../ui/card';
@@ -17,10 +17,14 @@ import { monthOffsetAtom, useMonthSpending } from '../spending/use-month-spendin
 
 const CHART_DAY_COUNT = 8;
 
+/** Larger text needs the room of the chart and of the link's label. */
+const MAX_FONT_SCALE_WITH_CHART = 1.4;
+
 export function MonthSummaryCard(): ReactNode {
   const { t } = useTranslation();
   const nowMs = useServices().clock.getTimeMs();
   const monthQuery = useMonthSpending(0);
+  const hasChart = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_CHART;
   const setMonthOffset = useSetAtom(monthOffsetAtom);
 
   function openSpending(): void {
@@ -30,52 +34,63 @@ export function MonthSummaryCard(): ReactNode {
 
   return (
     <Card tone="primary" onPress={openSpending} style={styles.card}>
-      <View style={styles.line}>
-        <Text variant="bodySmall" weight="medium" color="onPrimaryContainer">
+      <View style={styles.heading}>
+        <Text variant="bodySmall" weight="medium" color="onPrimaryContainer" style={styles.title}>
           {t('spending.spentInMonth', { month: formatMonth(nowMs) })}
         </Text>
         <View style={styles.link}>
-          <Text variant="bodySmall" weight="medium" color="onPrimaryContainer">
-            {t('spending.title')}
-          </Text>
+          {hasChart && (
+            <Text variant="bodySmall" weight="medium" color="onPrimaryContainer">
+              {t('spending.title')}
+            </Text>
+          )}
           <Icon source={chevronIcon} size={20} color="onPrimaryContainer" isDirectional />
         </View>
       </View>
-      {monthQuery.isSuccess && <MonthFigures month={monthQuery.data} nowMs={nowMs} />}
+      {monthQuery.isSuccess && (
+        <View style={styles.line}>
+          <MonthFigures month={monthQuery.data} />
+          {hasChart && <RecentDaysChart month={monthQuery.data} nowMs={nowMs} />}
+        </View>
+      )}
       {monthQuery.isError && <Text color="onPrimaryContainer">{t('spending.loadFailed')}</Text>}
     </Card>
   );
 }
 
-function MonthFigures({ month, nowMs }: { month: MonthSpending; nowMs: number }): ReactNode {
+function MonthFigures({ month }: { month: MonthSpending }): ReactNode {
   const { t } = useTranslation();
+  return (
+    <View style={styles.figures}>
+      <Text variant="display" color="onPrimaryContainer" maxFontSizeMultiplier={1.3}>
+        {formatTotal(month.spentMinor, month.currency)}
+      </Text>
+      <Text variant="bodySmall" color="onPrimaryContainer">
+        {t('spending.amountReceived', { amount: formatTotal(month.receivedMinor, month.currency) })}
+      </Text>
+    </View>
+  );
+}
+
+function RecentDaysChart({ month, nowMs }: { month: MonthSpending; nowMs: number }): ReactNode {
   const todayIndex = new Date(nowMs).getDate() - 1;
   const firstIndex = Math.max(0, todayIndex + 1 - CHART_DAY_COUNT);
   return (
-    <View style={styles.line}>
-      <View>
-        <Text variant="display" color="onPrimaryContainer" maxFontSizeMultiplier={1.3}>
-          {formatTotal(month.spentMinor, month.currency)}
-        </Text>
-        <Text variant="bodySmall" color="onPrimaryContainer">
-          {t('spending.amountReceived', {
-            amount: formatTotal(month.receivedMinor, month.currency),
-          })}
-        </Text>
-      </View>
-      <BarChart
-        values={month.dailySpentMinor.slice(firstIndex, firstIndex + CHART_DAY_COUNT)}
-        highlightedIndex={todayIndex - firstIndex}
-        height={52}
-        color="onPrimaryContainer"
-        style={styles.chart}
-      />
-    </View>
+    <BarChart
+      values={month.dailySpentMinor.slice(firstIndex, firstIndex + CHART_DAY_COUNT)}
+      highlightedIndex={todayIndex - firstIndex}
+      height={52}
+      color="onPrimaryContainer"
+      style={styles.chart}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 4, marginHorizontal: 16, minHeight: 124, paddingHorizontal: 20, paddingTop: 18 },
+  heading: { alignItems: 'center', flexDirection: 'row', gap: 12 },
+  title: { flex: 1 },
+  figures: { flexShrink: 1 },
   line: {
     alignItems: 'flex-end',
     columnGap: 12,

@@ -4,6 +4,7 @@ import parcelIcon from '@iconify-icons/material-symbols/local-shipping-rounded';
 import billIcon from '@iconify-icons/material-symbols/receipt-long-rounded';
 import { useQuery } from '@tanstack/react-query';
 import { isSameDay } from 'date-fns/isSameDay';
+import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -14,6 +15,7 @@ import {
   listArrivingParcels,
   listDueBills,
 } from '../../database/spending/trackers';
+import { DAY_MS } from '../../domain/time/durations';
 import type { OpenBill } from '../../domain/trackers/list-open-bills';
 import type { OpenParcel } from '../../domain/trackers/list-open-parcels';
 import { formatMoney } from '../../i18n/format-money';
@@ -38,9 +40,10 @@ type CardProps = {
   detail: string;
 };
 
-/** The bills that are due and the parcels on their way. */
+const DUE_SOON_MS = 5 * DAY_MS;
+
+/** The bills that are due and the parcels on their way, most urgent first. */
 export function TrackerCards(): ReactNode {
-  const { t } = useTranslation();
   const { clock, database } = useServices();
   const { data: [bills, parcels] = [[], []] } = useQuery({
     queryKey: ['trackers'],
@@ -54,8 +57,7 @@ export function TrackerCards(): ReactNode {
     return null;
   }
   const nowMs = clock.getTimeMs();
-  const isArrivingToday = ({ state, occurredAtMs }: OpenParcel): boolean =>
-    state === 'outForDelivery' && isSameDay(occurredAtMs, nowMs);
+  const [urgentBills, laterBills] = partition(bills, (bill) => isDueSoon(bill, nowMs));
 
   return (
     <ScrollView
@@ -63,29 +65,50 @@ export function TrackerCards(): ReactNode {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >
-      {bills.map((bill) => (
-        <TrackerCard
-          key={bill.trackerKey}
-          tracker={bill}
-          icon={bill.kind === 'electricity' ? electricityIcon : billIcon}
-          color={bill.dueAtMs <= nowMs ? 'error' : 'warning'}
-          status={getDueLabel(bill, nowMs)}
-          title={getBillTitle(bill)}
-          detail={formatMoney(bill.amountMinor, bill.currency, { decimals: 'auto' })}
-        />
+      {urgentBills.map((bill) => (
+        <BillCard key={bill.trackerKey} bill={bill} nowMs={nowMs} />
       ))}
       {parcels.map((parcel) => (
-        <TrackerCard
-          key={parcel.messageId}
-          tracker={parcel}
-          icon={parcelIcon}
-          color={parcel.state === 'delayed' ? 'warning' : 'success'}
-          status={t(isArrivingToday(parcel) ? 'spending.arrivingToday' : 'spending.onItsWay')}
-          title={t('spending.parcel', { name: getSenderName(parcel.senderKey, null) })}
-          detail={t(`spending.parcelStates.${parcel.state}`)}
-        />
+        <ParcelCard key={parcel.messageId} parcel={parcel} nowMs={nowMs} />
+      ))}
+      {laterBills.map((bill) => (
+        <BillCard key={bill.trackerKey} bill={bill} nowMs={nowMs} />
       ))}
     </ScrollView>
+  );
+}
+
+function isDueSoon({ dueAtMs }: OpenBill, nowMs: number): boolean {
+  return dueAtMs - nowMs <= DUE_SOON_MS;
+}
+
+function BillCard({ bill, nowMs }: { bill: OpenBill; nowMs: number }): ReactNode {
+  const upcomingColor = isDueSoon(bill, nowMs) ? 'warning' : 'onSurfaceVariant';
+  return (
+    <TrackerCard
+      tracker={bill}
+      icon={bill.kind === 'electricity' ? electricityIcon : billIcon}
+      color={bill.dueAtMs <= nowMs ? 'error' : upcomingColor}
+      status={getDueLabel(bill, nowMs)}
+      title={getBillTitle(bill)}
+      detail={formatMoney(bill.amountMinor, bill.currency, { decimals: 'auto' })}
+    />
+  );
+}
+
+function ParcelCard({ parcel, nowMs }: { parcel: OpenParcel; nowMs: number }): ReactNode {
+  const { t } = useTranslation();
+  const isArrivingToday =
+    parcel.state === 'outForDelivery' && isSameDay(parcel.occurredAtMs, nowMs);
+  return (
+    <TrackerCard
+      tracker={parcel}
+      icon={parcelIcon}
+      color={parcel.state === 'delayed' ? 'warning' : 'success'}
+      status={t(isArrivingToday ? 'spending.arrivingToday' : 'spending.onItsWay')}
+      title={t('spending.parcel', { name: getSenderName(parcel.senderKey, null) })}
+      detail={t(`spending.parcelStates.${parcel.state}`)}
+    />
   );
 }
 
@@ -130,7 +153,7 @@ function TrackerCard({ tracker, icon, color, status, title, detail }: CardProps)
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, gap: 8, paddingHorizontal: 16 },
-  item: { flexGrow: 1, minWidth: 160 },
+  item: { flexGrow: 1, minWidth: 140 },
   card: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: 12 },
   status: { alignItems: 'center', flexDirection: 'row', gap: 4, marginBottom: 4, marginEnd: 28 },
   dismiss: { end: 0, position: 'absolute', top: -3 },
