@@ -13,13 +13,13 @@ export type Example = {
 export type ClassParameters = { bias: number; weights: Float32Array };
 
 /** Hiding random features spreads the weight over many words, which carries over to new sources. */
-const DROPOUT_RATE = 0.45;
-const EPOCH_COUNT = 12;
+const DROPOUT_RATE = 0.6;
+const EPOCH_COUNT = 30;
 const INITIAL_LEARNING_RATE = 8;
-/** Most examples are soon fitted, and skipping their updates halves the training time. */
+/** Most examples are soon fitted, and skipping their updates saves training time. */
 const MIN_STEP = 0.001;
 const BIAS_LEARNING_RATE_RATIO = 0.002;
-const WEIGHT_DECAY_PER_EPOCH = 0.004;
+const WEIGHT_DECAY_PER_EPOCH = 0.003;
 
 /** Fits a multinomial logistic regression by stochastic gradient descent. */
 export function fitLogisticRegression(

@@ -22,7 +22,7 @@ export type WordingModel = {
 };
 
 /** Keeps one word from deciding a very short message. */
-const LENGTH_SMOOTHING = 40;
+const LENGTH_SMOOTHING = 60;
 
 export function parseWordingModel(model: SerializedWordingModel): WordingModel {
   return {

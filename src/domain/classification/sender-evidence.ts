@@ -76,7 +76,7 @@ const SENDER_EVIDENCE = {
 
 /** No Indian bank reports a payment from a mobile number, however exact the wording is. */
 const FORGED_ALERT_EVIDENCE: Evidence = {
-  scores: { transactions: -20, promotions: -3, spam: 1 },
+  scores: { transactions: -20, promotions: -3, spam: 2 },
   reasons: {},
 };
 /** A small shop can send a receipt from its mobile. It is not a scam, and must not count as spending. */

@@ -51,12 +51,12 @@ export function extractWordingFeatures(words: string[], vocabulary: Vocabulary):
   let previousIndex = MESSAGE_START_INDEX;
   for (let wordIndex = 0; wordIndex < words.length; wordIndex += 1) {
     const word = words[wordIndex] ?? '';
-    const { index, prefixHash, topicIndex } =
-      vocabulary.get(word) ?? getSubstituteTerm(words, wordIndex, vocabulary);
     // Some corpora lost their line breaks, so a line break would identify the corpus.
     if (word === '\n') {
       continue;
     }
+    const { index, prefixHash, topicIndex } =
+      vocabulary.get(word) ?? getSubstituteTerm(words, wordIndex, vocabulary);
     if (prefixHash !== null) {
       indexes.push(prefixHash);
     }

@@ -37,7 +37,7 @@ export function findCodeCandidates({
     tokenEndOffset = offset + token.length;
     if (candidate !== null && offset < candidateEndOffset) {
       candidate.endIndex = index + 1;
-    } else if (canStartCandidate(tokens, index)) {
+    } else if (canStartCandidate(tokens, index, lowerCaseText[tokenEndOffset] ?? '')) {
       CANDIDATE_PATTERN.lastIndex = offset;
       const match = CANDIDATE_PATTERN.exec(text);
       if (match !== null) {
@@ -56,14 +56,13 @@ export function findCodeCandidates({
   return candidates;
 }
 
-/** Spares most tokens the regular expression. */
-function canStartCandidate(tokens: string[], index: number): boolean {
-  const previousToken = index === 0 ? '' : tokens[index - 1];
-  const nextToken = tokens[index + 1] ?? '';
+/** Spares most tokens the regular expression. `nextCharacter` directly follows the token. */
+function canStartCandidate(tokens: string[], index: number, nextCharacter: string): boolean {
+  const previousToken = tokens[index - 1];
   return (
     isNumberToken(tokens[index] ?? '') ||
-    isNumberToken(nextToken) ||
-    nextToken === '-' ||
+    isNumberToken(nextCharacter) ||
+    nextCharacter === '-' ||
     previousToken === ':' ||
     previousToken === 'is'
   );

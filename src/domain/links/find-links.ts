@@ -28,6 +28,8 @@ const LINK_PATTERN = new RegExp(
     String.raw`((?::\d{2,5})?(?:\/\S*|\?\w+=\S*)?)`,
   'y',
 );
+/** Most bank alerts have an amount such as "rs.500.00", which needs no public suffix lookup. */
+const AMOUNT_PATTERN = /^[a-z]+\.\d+\.\d+$/;
 const SCHEME_PATTERN = /https?:\/{1,2}$/;
 
 // An inbox repeats a few hundred hostnames, and the public suffix lookup is slow.
@@ -97,7 +99,7 @@ function parseLink(match: RegExpExecArray): Link | null {
     path === '' &&
     (match.input[endOffset] === '@' ||
       (match.input[match.index - 1] === '@' && match.input[match.index - 2] !== ' '));
-  if (isEmailOrUpiAddress) {
+  if (isEmailOrUpiAddress || AMOUNT_PATTERN.test(candidate)) {
     return null;
   }
   const parsed = path === '' ? parseHostnameBeforeSentence(candidate) : parseHostname(candidate);
