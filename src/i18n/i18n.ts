@@ -5,7 +5,7 @@ import { createInstance } from 'i18next';
 
 import { english } from './english';
 import { LANGUAGE_LOADERS } from './language-loaders';
-import type { Language } from './languages';
+import { selectLatinDigits, type Language } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -28,6 +28,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
   lng: 'en',
   resources: { en: { translation: english } },
+});
+
+i18n.services.formatter?.addCached('number', (locale = 'en') => {
+  const numberFormat = new Intl.NumberFormat(selectLatinDigits(locale));
+  return (value: number) => numberFormat.format(value);
 });
 
 /**

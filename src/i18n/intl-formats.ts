@@ -1,4 +1,5 @@
 import { i18n } from './i18n';
+import { selectLatinDigits } from './languages';
 
 // Constructing an Intl object costs far more than formatting with one.
 const numberFormats = new Map<string, Intl.NumberFormat>();
@@ -22,9 +23,4 @@ export function getDateTimeFormat(options: Intl.DateTimeFormatOptions): Intl.Dat
     dateTimeFormats.get(key) ?? new Intl.DateTimeFormat(selectLatinDigits(i18n.language), options);
   dateTimeFormats.set(key, format);
   return format;
-}
-
-/** Codes, phone numbers and bank messages use 0-9, so the figures beside them do too. */
-function selectLatinDigits(locale: string): string {
-  return `${locale}-u-ca-gregory-nu-latn`;
 }

@@ -42,3 +42,8 @@ export function getDirection(language: string): Direction {
 function isLanguage(value: unknown): value is Language {
   return LANGUAGES.some(({ code }) => code === value);
 }
+
+/** Codes, phone numbers and bank messages use 0-9, so the figures beside them do too. */
+export function selectLatinDigits(locale: string): string {
+  return `${locale}-u-ca-gregory-nu-latn`;
+}
