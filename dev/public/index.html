@@ -21,6 +21,20 @@
       * {
         scrollbar-width: none;
       }
+      /* Android draws the scripts that the font lacks in its sans-serif, at the font's weight. */
+      [style*='GoogleSansFlex_400'] {
+        font-family: GoogleSansFlex_400Regular, 'Noto Sans', sans-serif !important;
+        font-weight: 400 !important;
+      }
+      [style*='GoogleSansFlex_500'] {
+        font-family: GoogleSansFlex_500Medium, 'Noto Sans', sans-serif !important;
+        font-weight: 500 !important;
+      }
+      [style*='GoogleSansFlex_600'] {
+        font-family: GoogleSansFlex_600SemiBold, 'Noto Sans', sans-serif !important;
+        font-synthesis: none;
+        font-weight: 600 !important;
+      }
       /* Android aligns text with the layout, whereas a browser aligns it by its own script. */
       [dir='ltr'] [dir='auto']:not(input, textarea, [class*='textAlign']) {
         text-align: left;

@@ -43,6 +43,7 @@ export function AppBar({
           <Text
             role="heading"
             variant={isTopLevel ? 'headline' : nestedVariant}
+            adjustsFontSizeToFit={!avatar}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             numberOfLines={1}
           >

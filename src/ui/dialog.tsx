@@ -21,7 +21,11 @@ export function Dialog({ title, message, children, actions, onDismiss }: Props):
   return (
     <Overlay onDismiss={onDismiss} style={styles.overlay}>
       <View role="dialog" aria-label={title} style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          persistentScrollbar
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" variant="titleLarge">
             {title}
           </Text>

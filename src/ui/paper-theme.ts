@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-import { FONT_FAMILIES, type Theme } from './theme';
+import { FONT_FAMILIES, TYPOGRAPHY, type Theme } from './theme';
 
 export function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
@@ -14,7 +14,8 @@ export function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
 
   return {
     ...baseTheme,
-    fonts,
+    // The calendar draws its days in `bodySmall`.
+    fonts: { ...fonts, bodySmall: { ...fonts.bodySmall, ...TYPOGRAPHY.bodySmall } },
     colors: {
       ...baseTheme.colors,
       ...colors,

@@ -114,6 +114,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
-  text: { flexBasis: 140, flexGrow: 1 },
+  text: { flexBasis: 150, flexGrow: 1 },
   disabled: { opacity: 0.38 },
 }));

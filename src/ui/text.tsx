@@ -8,6 +8,14 @@ type SpanProps = TextProps & { color?: ColorName; weight?: keyof typeof FONT_FAM
 
 type Props = SpanProps & { variant?: keyof typeof TYPOGRAPHY; isCentered?: boolean };
 
+/** Large type grows less than body text, as on Android 14 and later, so that its words stay whole. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+  display: 1.3,
+  headline: 1.4,
+  titleLarge: 1.55,
+  title: 1.8,
+};
+
 export function Text({
   variant = 'body',
   color = 'onSurface',
@@ -19,6 +27,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

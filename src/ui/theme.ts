@@ -89,6 +89,21 @@ const DARK_HUES: Record<Hue, ToneColors> = {
   green: { container: '#3A4713', content: '#E3EFC0' },
 };
 
+/** Mid-tones, which stay distinct side by side in both themes. */
+export const CHART_COLORS: Record<Tone, string> = {
+  pink: '#DB5C92',
+  blue: '#2F9BD8',
+  purple: '#9168E3',
+  orange: '#DC7A2E',
+  teal: '#1AA093',
+  green: '#7C9F22',
+  primary: '#5470E8',
+  success: '#2BA36B',
+  warning: '#C0890C',
+  error: '#E0564D',
+  neutral: '#868CA0',
+};
+
 /** Each weight is its own family, because Android does not select a loaded font by fontWeight. */
 export const FONT_FAMILIES = {
   regular: 'GoogleSansFlex_400Regular',

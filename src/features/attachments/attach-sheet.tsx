@@ -86,12 +86,12 @@ export function AttachSheet({ pendingSource, onSelect, onDismiss }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 16 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8 },
   tile: {
     alignItems: 'center',
     borderRadius: RADIUS.field,
     gap: 6,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     paddingVertical: 10,
   },
   shape: {
@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     height: 56,
     justifyContent: 'center',
     maxWidth: '100%',
-    width: 76,
+    width: 72,
   },
   label: { maxWidth: '100%' },
 });

@@ -52,7 +52,7 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
       <ScrollView contentContainerStyle={styles.content}>
         <ExampleCards />
         <View style={styles.panel}>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
+          <Text role="heading" variant="display" style={styles.title}>
             {t('onboarding.welcome.title')}
           </Text>
           <View style={styles.benefits}>

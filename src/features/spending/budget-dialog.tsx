@@ -18,7 +18,9 @@ export function BudgetDialog({ currency, onDismiss }: Props): ReactNode {
   const { database } = useServices();
   const { monthlyBudgetsMinor } = useSettings();
   const budgetMinor = monthlyBudgetsMinor[currency];
-  const [amountText, setAmountText] = useState(budgetMinor ? toAmountText(budgetMinor) : '');
+  const [amountText, setAmountText] = useState(
+    budgetMinor ? toAmountText(budgetMinor).replace('.00', '') : '',
+  );
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { mutate: saveBudget } = useAction(async (amountMinor: number | undefined) => {
     await updateSettings(database, {

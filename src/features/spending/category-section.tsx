@@ -6,15 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { listCategoryTotals } from '../../domain/ledger/summarize-spending';
 import { formatPercent } from '../../i18n/format-number';
 import { SectionHeader } from '../../ui/section-header';
-import { RADIUS } from '../../ui/theme';
-import { useTheme } from '../../ui/use-theme';
+import { RADIUS , CHART_COLORS } from '../../ui/theme';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { AmountRow } from './amount-row';
 import { CATEGORY_TILES, formatTotal } from './entry-appearance';
 
 export function CategorySection({ month }: { month: MonthSpending }): ReactNode {
   const { t } = useTranslation();
-  const { tones } = useTheme();
   const totals = listCategoryTotals(month.entries);
   if (totals.length === 0) {
     return null;
@@ -28,7 +26,7 @@ export function CategorySection({ month }: { month: MonthSpending }): ReactNode 
             key={category}
             style={[
               styles.segment,
-              { backgroundColor: tones[CATEGORY_TILES[category].tone].content, flex: spentMinor },
+              { backgroundColor: CHART_COLORS[CATEGORY_TILES[category].tone], flex: spentMinor },
             ]}
           />
         ))}

@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
   section: { gap: 6, paddingHorizontal: 16 },
   comparison: { alignItems: 'center', flexDirection: 'row', gap: 4, justifyContent: 'center' },
   comparisonText: { flexShrink: 1 },
-  chart: { marginHorizontal: 2, paddingBottom: 24 },
+  chart: { marginHorizontal: 2, marginTop: 4, paddingBottom: 24 },
   caption: { paddingBottom: 2 },
   days: { flexDirection: 'row', inset: 0, position: 'absolute' },
   day: { alignItems: 'center', flex: 1, justifyContent: 'flex-end' },

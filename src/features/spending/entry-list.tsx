@@ -25,8 +25,7 @@ type Props = {
 
 type RowProps = { entry: LedgerEntry; isFirstOfGroup: boolean; isOneMerchant: boolean };
 
-/** LegendList sizes its row pool from this, and an underestimate covers the scrolled-off header. */
-const ESTIMATED_ROW_HEIGHT = 30;
+const ESTIMATED_ROW_HEIGHT = 60;
 
 export function EntryList({ entries, header, isOneMerchant = false }: Props): ReactNode {
   const insets = useSafeAreaInsets();

@@ -31,7 +31,7 @@ export function MonthOverview({ month, onEditBudget, onExport }: Props): ReactNo
   return (
     <View>
       <View style={styles.totals}>
-        <DailySpending key={currency + month.monthStartMs} month={month} />
+        <DailySpending month={month} />
         <FigureCardGrid>
           <FigureCard
             tone="success"

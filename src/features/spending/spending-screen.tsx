@@ -66,6 +66,7 @@ export function SpendingScreen(): ReactNode {
               />
             ) : (
               <EntryList
+                key={month.currency + month.monthStartMs}
                 entries={month.entries}
                 header={
                   <MonthOverview

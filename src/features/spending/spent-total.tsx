@@ -15,7 +15,7 @@ export function SpentTotal({ label, amountMinor, currency }: Props): ReactNode {
       <Text variant="bodySmall" color="onSurfaceVariant">
         {label}
       </Text>
-      <Text variant="display" maxFontSizeMultiplier={1.3}>
+      <Text variant="display">
         {units}
         <Span color="onSurfaceVariant" style={styles.decimals}>{`.${decimals}`}</Span>
       </Text>

@@ -62,7 +62,7 @@ function MonthFigures({ month }: { month: MonthSpending }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.figures}>
-      <Text variant="display" color="onPrimaryContainer" maxFontSizeMultiplier={1.3}>
+      <Text variant="display" color="onPrimaryContainer">
         {formatTotal(month.spentMinor, month.currency)}
       </Text>
       <Text variant="bodySmall" color="onPrimaryContainer">
