@@ -35,6 +35,7 @@ test.each([
     { referenceNumber: 'A' },
     { referenceNumber: 'A', senderKey: 'PHONPE', occurredAtMs: 72 * HOUR_MS },
   ],
+  ['two headers of one bank', { senderKey: 'SBIINB' }, { senderKey: 'ATMSBI' }],
   ['one sender within two minutes', {}, { referenceNumber: 'A', occurredAtMs: 2 * MINUTE_MS }],
   [
     'two spellings of a merchant',
@@ -53,6 +54,11 @@ test.each([
     { referenceNumber: 'A', occurredAtMs: 73 * HOUR_MS },
   ],
   ['one sender after two minutes', {}, { occurredAtMs: 3 * MINUTE_MS }],
+  [
+    'two headers of one bank, for two accounts',
+    { senderKey: 'SBIINB' },
+    { senderKey: 'ATMSBI', accountSuffix: '7702' },
+  ],
   ['two senders and no merchant', {}, { senderKey: 'ICICIB' }],
   ['a duplicate that the user included', {}, { correction: CORRECTION }],
 ])('counts twice: %s', (_description, first, second) => {
@@ -82,7 +88,7 @@ test.each([
   expect([sumSpent(entries), sumReceived(entries)]).toEqual([0, 0]);
 });
 
-test.each([null, 'BILLDESK', 'ICICI Bank'])(
+test.each([null, 'BILLDESK', 'ICICI Bank', 'PhonePe'])(
   "leaves out a debit to %s that a card's receipt confirms",
   (merchant) => {
     expect(sumSpent(buildEntries([{ merchant }, CARD_RECEIPT]))).toBe(0);

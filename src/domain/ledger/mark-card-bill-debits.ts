@@ -3,8 +3,9 @@ import { minBy } from 'es-toolkit';
 import { isSpending, type LedgerEntry } from './ledger-entry';
 import { REFERENCE_WINDOW_MS } from './mark-duplicates';
 
-/** Issuers and bill payment gateways, which a bank names in place of the card. */
-const COLLECTOR_PATTERN = /\b(?:bank|cards?|cc ?pay|bill ?(?:desk|pay)|bbps|auto ?pay)\b/i;
+/** Issuers, bill payment gateways and payment apps, which a bank names in place of the card. */
+const COLLECTOR_PATTERN =
+  /\b(?:bank|cards?|cc ?pay|bill ?(?:desk|pay)|bbps|auto ?pay|cheq|phonepe|paytm|mobikwik|g(?:oogle )?pay)\b/i;
 
 /**
  * Marks the debit that paid a card bill as a transfer when only the card's receipt says what the

@@ -1,4 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import { isSameBusiness } from './is-same-business';
+import { isSameSuffix } from './is-same-suffix';
 import type { LedgerEntry } from './ledger-entry';
 
 /** A monthly instalment can repeat its reference number, so a match is bounded in time. */
@@ -30,9 +32,15 @@ function isSamePayment(earlier: LedgerEntry, later: LedgerEntry): boolean {
     return earlier.referenceNumber === later.referenceNumber && intervalMs <= REFERENCE_WINDOW_MS;
   }
   const hasSameMerchant = earlier.merchantKey !== null && earlier.merchantKey === later.merchantKey;
+  return intervalMs <= UNREFERENCED_WINDOW_MS && (hasSameMerchant || hasSameSender(earlier, later));
+}
+
+/** A bank can report one account's payment from two of its headers. */
+function hasSameSender(first: LedgerEntry, second: LedgerEntry): boolean {
   return (
-    intervalMs <= UNREFERENCED_WINDOW_MS &&
-    (hasSameMerchant || earlier.senderKey === later.senderKey)
+    first.senderKey === second.senderKey ||
+    (isSameSuffix(first.accountSuffix, second.accountSuffix) &&
+      isSameBusiness(first.senderKey, second.senderKey))
   );
 }
 
