@@ -187,6 +187,15 @@ test('imports nothing without the SMS permission', async () => {
   expect(await listAllMessages(phone)).toEqual([]);
 });
 
+test('does not report a finished import without the SMS permission', async () => {
+  const phone = await createPhoneWithHistory(3);
+  phone.permissions.setStatus('sms', 'denied');
+
+  await syncMessages(phone);
+
+  expect(phone.store.get(syncStatusAtom)).toEqual({ state: 'noAccess' });
+});
+
 test("pauses between ranges for a screen's consecutive queries", async () => {
   const phone = await createPhoneWithHistory(2000);
   const importPromise = syncMessages(phone);

@@ -25,6 +25,10 @@ const runExclusively = createProcessLock();
 export function syncMessages(services: Services): Promise<void> {
   return runExclusively(services, async () => {
     try {
+      if ((await services.permissions.getStatus('sms')) !== 'granted') {
+        services.store.set(syncStatusAtom, { state: 'noAccess' });
+        return;
+      }
       await importRanges(services, await listChangedRanges(services));
       services.store.set(syncStatusAtom, { state: 'idle' });
     } catch (error) {
@@ -34,14 +38,7 @@ export function syncMessages(services: Services): Promise<void> {
   });
 }
 
-async function listChangedRanges({
-  database,
-  messageStore,
-  permissions,
-}: Services): Promise<MessageRange[]> {
-  if ((await permissions.getStatus('sms')) !== 'granted') {
-    return [];
-  }
+async function listChangedRanges({ database, messageStore }: Services): Promise<MessageRange[]> {
   const ranges = await messageStore.listRanges(SMS_RANGE_SIZE, MMS_RANGE_SIZE);
   const importedChecksums = await getImportedChecksums(database);
   return ranges
