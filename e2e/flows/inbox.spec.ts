@@ -13,6 +13,7 @@ import {
   swipeRow,
 } from '../support/inbox-steps';
 import { listAccessibilityViolations } from '../support/list-accessibility-violations';
+import { scrollUntilVisible } from '../support/scroll-until-visible';
 
 /** Opens Unknown with 300 threads, from "Hello 299" at the top to "Hello 0". */
 async function openLongList(app: AppDriver, page: Page) {
@@ -32,10 +33,7 @@ async function openLongList(app: AppDriver, page: Page) {
 }
 
 async function scrollToRow(page: Page, text: string, stepPixels = 400) {
-  await expect(async () => {
-    await page.mouse.wheel(0, stepPixels);
-    await expect(page.getByText(text, { exact: true })).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  await scrollUntilVisible(page.getByText(text, { exact: true }), stepPixels);
 }
 
 test('a swipe to the right archives, and Undo restores', async ({ app, page }) => {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
+import { scrollUntilVisible } from '../support/scroll-until-visible';
 import {
   clickButton,
   findMessageIds,
@@ -35,10 +36,7 @@ async function openAtMessage(app: AppDriver, bodyPart: string) {
 
 async function scrollToBubble(page: Page, bodyPart: string, stepPixels: number) {
   await page.mouse.move(200, 500);
-  await expect(async () => {
-    await page.mouse.wheel(0, stepPixels);
-    await expect(getBubble(page, bodyPart)).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  await scrollUntilVisible(getBubble(page, bodyPart), stepPixels);
 }
 
 test('a reply appears as delivered', async ({ app, page }) => {

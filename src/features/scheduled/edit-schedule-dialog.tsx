@@ -32,7 +32,7 @@ export function EditScheduleDialog({ schedule, onDismiss }: Props): ReactNode {
   const isInFuture = sendAtMs > useCurrentMinuteMs();
   const hasChanges = body !== schedule.body || sendAtMs !== schedule.sendAtMs;
   const setEditedSchedule = useSetAtom(editedScheduleAtom);
-  const { sendNow, simDialog } = useSendNow({ ...schedule, body: body.trim() });
+  const { sendNow, simDialog } = useSendNow(schedule, body.trim());
   const { mutate: saveSchedule, isPending } = useMutation({
     mutationFn: () => editSchedule(services, { id: schedule.id, body: body.trim(), sendAtMs }),
     onSuccess: (result) =>

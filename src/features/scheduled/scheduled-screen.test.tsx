@@ -7,11 +7,13 @@ import { renderApp } from '../../../test/render-app';
 import { SCHEDULE_DELAY_MS, scheduleSms } from '../../../test/scheduling-steps';
 import { pressButton, pressRole } from '../../../test/screen-steps';
 import { flushTimers } from '../../../test/thread-steps';
+import { updateSchedule } from '../../database/schedules';
 
 let phone;
+let schedule;
 beforeEach(async () => {
   phone = await createTestPhone();
-  await scheduleSms(phone);
+  schedule = await scheduleSms(phone);
 });
 
 async function advanceToSendTime() {
@@ -42,6 +44,19 @@ test('a schedule goes out at its time after the edit dialog has closed', async (
   await advanceToSendTime();
 
   expect(phone.telephony.sentMessages).toHaveLength(1);
+});
+
+test('"Send now" sends the stored body before the list shows it', async () => {
+  await renderApp(phone, '/scheduled');
+  await screen.findByText('Send now');
+  const transaction = await phone.database.startTransaction().execute();
+  await act(() => updateSchedule(transaction, schedule.id, { body: 'Leaving in ten' }));
+
+  await pressButton('Send now');
+  await act(() => transaction.commit().execute());
+  await flushTimers();
+
+  expect(phone.telephony.sentMessages).toMatchObject([{ body: 'Leaving in ten' }]);
 });
 
 test('"Send now" asks for another SIM when the schedule’s SIM was removed', async () => {

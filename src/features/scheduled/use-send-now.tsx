@@ -13,13 +13,16 @@ type SendNowFlow = {
   simDialog: ReactNode;
 };
 
-/** `body` may differ from the stored one. The caller renders `simDialog`. */
-export function useSendNow({ id, body, subId }: Schedule): SendNowFlow {
+/**
+ * Without `editedBody` it sends the stored body, which may be newer than the rendered one. The caller
+ * renders `simDialog`.
+ */
+export function useSendNow({ id, subId }: Schedule, editedBody?: string): SendNowFlow {
   const services = useServices();
   const simSelection = useSimSelection(subId, null);
   const [isChoosingSim, setIsChoosingSim] = useState(false);
   const { mutate: sendFromSim } = useAction((chosenSubId: number | null) =>
-    sendScheduleNow(services, id, { body, subId: chosenSubId }),
+    sendScheduleNow(services, id, { body: editedBody, subId: chosenSubId }),
   );
   return {
     sendNow: () => (simSelection.isMissing ? setIsChoosingSim(true) : sendFromSim(subId)),

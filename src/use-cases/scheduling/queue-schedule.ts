@@ -16,8 +16,8 @@ export function queueSchedule(
     const { database } = transactionServices;
     const schedule = await findSchedule(database, scheduleId);
     if (schedule !== null) {
-      const { subId, ...content } = { ...schedule, ...overrides };
-      const request = { ...content, chosenSubId: subId };
+      const { body = schedule.body, subId = schedule.subId } = overrides;
+      const request = { ...schedule, body, chosenSubId: subId };
       const [messageId] = await queueMessage(transactionServices, request);
       await updateSchedule(database, scheduleId, { state: 'sending', messageId });
     }
