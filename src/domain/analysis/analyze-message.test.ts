@@ -44,6 +44,7 @@ describe('category', () => {
       'Get a pre-approved loan of Rs 5,00,000 in minutes. Apply now. T&C',
     ],
     ['spam', US_NUMBER, PARCEL_SCAM_BODY],
+    ['spam', US_NUMBER, 'Congratulations! You won a prize in the lottery. Claim now'],
     [
       'spam',
       INDIAN_NUMBER,

@@ -1,3 +1,4 @@
+import { hasContactPoint } from '../classification/contact-point-evidence';
 import { addScores, NO_EVIDENCE, type Scores } from '../classification/evidence';
 import type { Topic } from '../classification/topics';
 import { parseBill } from '../spending/parse-bill';
@@ -38,10 +39,6 @@ export function getFactScores(facts: MessageFacts, topics: Set<Topic>): Scores {
   const hasFact = facts.transaction !== null || facts.bill !== null || facts.parcel !== null;
   const scores = getPersonalDetailScores(facts, topics);
   return hasFact && !hasContactPoint(topics) ? addScores(scores, NO_CONTACT_POINT_SCORES) : scores;
-}
-
-function hasContactPoint(topics: Set<Topic>): boolean {
-  return topics.has('link') || topics.has('phoneNumber');
 }
 
 function mentionsAccount(topics: Set<Topic>): boolean {

@@ -3,7 +3,7 @@ import { extractOneTimeCode } from '../codes/extract-one-time-code';
 import { findAssessedLinks } from '../links/find-assessed-links';
 import { hasDisguisedWord } from '../text/normalize-text';
 import type { TokenizedText } from '../text/tokenize-text';
-import { getContactPointEvidence } from './contact-point-evidence';
+import { getContactPointEvidence, hasContactPoint } from './contact-point-evidence';
 import { addScores, NO_EVIDENCE, type Evidence, type Scores } from './evidence';
 import { scoreWording, type WordingModel } from './linear-model';
 import { getLinkEvidence } from './link-evidence';
@@ -27,6 +27,11 @@ const ONE_TIME_CODE_EVIDENCE: Evidence = {
   scores: { transactions: 3.5, promotions: 0, spam: 0 },
   reasons: {},
 };
+/** A fake code is bait for a link or a call, so a code with neither is real. */
+const BARE_CODE_EVIDENCE: Evidence = {
+  scores: { transactions: 3.5, promotions: 0, spam: -2 },
+  reasons: {},
+};
 const DISGUISED_TEXT_EVIDENCE: Evidence = {
   scores: { transactions: 0, promotions: 0, spam: 3 },
   reasons: { spam: ['disguisedText'] },
@@ -42,13 +47,14 @@ export function assessMessage(
   const { indexes, topics } = extractWordingFeatures(words, model.vocabulary);
   const canHaveCode = CODE_TOPICS.some((topic) => topics.has(topic));
   const oneTimeCode = canHaveCode ? extractOneTimeCode(text) : null;
+  const codeEvidence = hasContactPoint(topics) ? ONE_TIME_CODE_EVIDENCE : BARE_CODE_EVIDENCE;
   const evidence = [
     getScamPatternEvidence(topics),
     getLinkEvidence(words, links),
     getSenderEvidence(sender, countryCode, topics),
     text.text !== body && hasDisguisedWord(body) ? DISGUISED_TEXT_EVIDENCE : NO_EVIDENCE,
     getContactPointEvidence(topics),
-    oneTimeCode === null ? NO_EVIDENCE : ONE_TIME_CODE_EVIDENCE,
+    oneTimeCode === null ? NO_EVIDENCE : codeEvidence,
   ].filter((item) => item !== NO_EVIDENCE);
   const scores = evidence.reduce(
     (total, item) => addScores(total, item.scores),

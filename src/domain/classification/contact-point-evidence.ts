@@ -14,6 +14,10 @@ const INSTRUCTION_EVIDENCE: Evidence = {
   reasons: {},
 };
 
+export function hasContactPoint(topics: Set<Topic>): boolean {
+  return topics.has('link') || topics.has('phoneNumber');
+}
+
 /** A scam needs a link or a number for its victim to use, and few personal messages have one. */
 export function getContactPointEvidence(topics: Set<Topic>): Evidence {
   if (topics.has('link')) {

@@ -13,7 +13,7 @@ export const ONE_TIME_CODE_NOUNS = createWordSet(
 export const GENERAL_CODE_NOUNS =
   createWordSet(`code passcode passcodes pin password pwd token mpin tpin passkey verification
   कोड पासवर्ड पिन কোড குறியீடு கடவுச்சொல் পাসওয়ার্ড પાસવર્ડ संकेतशब्द కోడ్ ಕೋಡ್ കോഡ് કોડ ਕੋਡ código codigo kode codice kod mã код رمز کوڈ
-  bestätigungscode sicherheitscode`);
+  bestätigungscode sicherheitscode 码 碼 인증번호`);
 
 /** Before a general noun, these name another kind of code. */
 export const OTHER_CODE_QUALIFIERS =
