@@ -34,7 +34,9 @@ export const PURPOSE_WORDS = createWordSet(
 
 /** Can stand between a noun and its code. */
 export const CONNECTORS = new Set([
-  ...createWordSet(`is : - – = . , ( ) [ " ' “ # > number no was es é est ist è adalah là है হল`),
+  ...createWordSet(
+    `is : - – = . , ( ) [ " ' “ # > number no was es é est ist è adalah là है হল 是 为`,
+  ),
   '\n',
 ]);
 
