@@ -10,7 +10,7 @@ import { createTestPhone, startProcess } from '../create-test-phone';
 import { PERSON_ADDRESS } from '../messaging-steps';
 import { COMMANDS, RESTARTS } from './commands';
 import { InboxModel } from './inbox-model';
-import { listViolations } from './invariants';
+import { hasScheduleWithoutAlarm, listViolations } from './invariants';
 import { SimulatedProcess } from './simulated-process';
 
 const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 150);
@@ -73,6 +73,7 @@ async function runSteps(phone, model, steps) {
     if (appProcess.isKilled || restart !== null) {
       appProcess = await SimulatedProcess.start(phone);
     }
+    expect(await hasScheduleWithoutAlarm(phone, appProcess.services)).toBe(false);
   }
 }
 

@@ -1,5 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
+import type { FakePhone } from '../../dev/fakes/create-fake-phone';
+import { listSchedules } from '../../src/database/schedules';
 import { listSearchHits } from '../../src/database/search/list-search-hits';
 import { listLedgerEntries } from '../../src/database/spending/ledger';
 import { sumSpent } from '../../src/domain/ledger/summarize-spending';
@@ -26,6 +28,15 @@ export async function listViolations(phone: TestPhone, model: InboxModel) {
     violations.push(...descriptions.map((description) => `${expected.marker} ${description}`));
   }
   return violations;
+}
+
+/** A queued event also counts as an alarm, because it starts the background task. */
+export async function hasScheduleWithoutAlarm(phone: FakePhone, { database }) {
+  return (
+    phone.alarmScheduler.getTriggerAtMs() === null &&
+    (await phone.eventQueue.listEvents()).length === 0 &&
+    (await listSchedules(database)).length > 0
+  );
 }
 
 /** `checks` maps the description of each violation to whether it occurred. */

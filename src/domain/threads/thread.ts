@@ -20,7 +20,7 @@ export type Thread = {
   categorySource: CategorySource;
   /** The name that the user gave a group. */
   name: string | null;
-  /** The SIM of the newest message that has one. */
+  /** The SIM of the newest recent message that has one. */
   subId: number | null;
   unreadCount: number;
   isPinned: boolean;

@@ -10,7 +10,7 @@ import { addOwnNumbers } from '../groups/add-own-numbers';
 /** Resolves to the user's own numbers: those known so far, and those that the SIMs report. */
 export async function learnOwnSenderKeys(
   services: Services,
-  messages: Pick<NewSystemMessage, 'box' | 'recipients' | 'subId'>[],
+  messages: Pick<NewSystemMessage, 'recipients'>[],
 ): Promise<string[]> {
   const { database, telephony } = services;
   const { ownSenderKeys: knownKeys } = await getSettings(database);

@@ -16,9 +16,7 @@ export function openThread(
 ): Promise<number> {
   return runInTransaction(services, async (transactionServices) => {
     const { database, telephony } = transactionServices;
-    const ownSenderKeys = await learnOwnSenderKeys(transactionServices, [
-      { box: 'outbox', recipients, subId },
-    ]);
+    const ownSenderKeys = await learnOwnSenderKeys(transactionServices, [{ recipients }]);
     const countryCode = telephony.getCountryCode(subId);
     const participants = resolveParticipants(null, recipients, countryCode, ownSenderKeys);
     const threadId = await getOrCreateThreadId(database, { ...participants, sorting: null });
