@@ -1,23 +1,5 @@
-import type { Message } from '../../domain/messages/message';
 import { selectValues } from '../json-parameters';
-import { findMessage } from '../messages/get-messages';
 import type { Database } from '../schema';
-
-export async function findLastIncomingText(
-  database: Database,
-  threadId: number,
-): Promise<Message | null> {
-  const row = await database
-    .selectFrom('messages')
-    .select('id')
-    .where('threadId', '=', threadId)
-    .where('senderKey', 'is not', null)
-    .where('body', '!=', '')
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row === undefined ? null : findMessage(database, row.id);
-}
 
 /** True when any thread of `senderKey` holds a message whose content category is 'transactions'. */
 export async function hasTransactionalMessages(

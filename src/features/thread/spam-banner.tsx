@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findNewestScam } from '../../database/messages/find-newest-scam';
+import { findNewestScam } from '../../database/messages/newest-messages';
 import type { Message } from '../../domain/messages/message';
 import { hasThreadPerCategory, type Thread } from '../../domain/threads/thread';
 import { CATEGORY_ICONS } from '../../ui/category-icons';

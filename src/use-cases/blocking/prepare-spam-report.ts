@@ -1,4 +1,4 @@
-import { findLastIncomingText } from '../../database/threads/thread-content';
+import { findLastIncomingText } from '../../database/messages/newest-messages';
 import { buildSpamReport, type SpamReport } from '../../domain/blocking/spam-report';
 import type { Services } from '../../services/services';
 import { resolveSim } from '../sending/resolve-sim';

@@ -34,10 +34,7 @@ export function restoreMessages(
   return runInTransaction(services, async (transactionServices) => {
     const { database } = transactionServices;
     const { contentUri } = context;
-    const ownSenderKeys = await learnOwnSenderKeys(
-      transactionServices,
-      batch.map(({ recipients }) => ({ box: 'inbox', recipients, subId: null })),
-    );
+    const ownSenderKeys = await learnOwnSenderKeys(transactionServices, batch);
     const records = await removeRepeatedRecords(
       transactionServices,
       batch,
