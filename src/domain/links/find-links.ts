@@ -32,6 +32,8 @@ const LINK_PATTERN = new RegExp(
 const AMOUNT_PATTERN = /^[a-z]+\.\d+\.\d+$/;
 const SCHEME_PATTERN = /https?:\/{1,2}$/;
 
+const MAX_CACHED_HOSTNAME_COUNT = 2000;
+
 // An inbox repeats a few hundred hostnames, and the public suffix lookup is slow.
 const parseHostname = memoize((hostname: string) => parse(hostname, { extractHostname: false }));
 
@@ -101,6 +103,9 @@ function parseLink(match: RegExpExecArray): Link | null {
       (match.input[match.index - 1] === '@' && match.input[match.index - 2] !== ' '));
   if (isEmailOrUpiAddress || AMOUNT_PATTERN.test(candidate)) {
     return null;
+  }
+  if (parseHostname.cache.size >= MAX_CACHED_HOSTNAME_COUNT) {
+    parseHostname.cache.clear();
   }
   const parsed = path === '' ? parseHostnameBeforeSentence(candidate) : parseHostname(candidate);
   const { domain, publicSuffix, isIcann, isIp } = parsed;
