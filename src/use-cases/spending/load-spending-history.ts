@@ -36,12 +36,11 @@ export async function loadSpendingHistory(
     getStartMs(1 - MONTH_COUNT),
     getStartMs(1),
   );
-  const entries = allEntries
-    .filter((entry) => entry.currency === currency)
-    .filter(
-      (entry) =>
-        entry.merchantKey === merchantKey || (isSpending(entry) && entry.category === category),
-    );
+  const currencyEntries = allEntries.filter((entry) => entry.currency === currency);
+  const entries =
+    merchantKey === undefined
+      ? currencyEntries.filter((entry) => isSpending(entry) && entry.category === category)
+      : listMerchantEntries(currencyEntries, merchantKey);
   const months = range(1 - MONTH_COUNT, 1)
     .map(getStartMs)
     .map((monthStartMs) => ({
@@ -51,4 +50,12 @@ export async function loadSpendingHistory(
       ),
     }));
   return { currency, entries, months };
+}
+
+/** Follows a merchant that was renamed, and so got a new key, while its screen was open. */
+function listMerchantEntries(entries: LedgerEntry[], merchantKey: string): LedgerEntry[] {
+  const newestEntry =
+    entries.find((entry) => entry.merchantKey === merchantKey) ??
+    entries.find((entry) => entry.sourceMerchantKey === merchantKey);
+  return entries.filter((entry) => entry.merchantKey === newestEntry?.merchantKey);
 }
