@@ -63,6 +63,18 @@ test('offers to copy a one-time code', async () => {
   expect(phone.notifier.postedNotifications[0].content.copyAction.text).toBe('730154');
 });
 
+test('does not offer to copy an old code with a later message', async () => {
+  const phone = await createTestPhone();
+  await receiveSms(phone, BANK_ADDRESS, '482916 is your OTP. Do not share it.');
+  phone.clock.advanceTime(3_600_000);
+
+  await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
+
+  expect(phone.notifier.getState().threadNotifications).toMatchObject([
+    { content: { copyAction: null } },
+  ]);
+});
+
 test('notifies when catch-up imports the message before its event', async () => {
   const phone = await createTestPhone();
   await phone.receiveSms({ address: PERSON_ADDRESS, body: 'Hello' });

@@ -1,6 +1,7 @@
 import { listMessages } from '../../database/messages/get-messages';
 import { getSettings } from '../../database/settings';
 import { findThread } from '../../database/threads/get-threads';
+import { findFreshCode } from '../../domain/messages/find-fresh-code';
 import type { Message } from '../../domain/messages/message';
 import { canReceiveReplies, type Thread } from '../../domain/threads/thread';
 import { i18n } from '../../i18n/i18n';
@@ -32,16 +33,23 @@ export async function showThreadNotification(
     return notifier.cancelThreadNotification(threadId);
   }
 
-  const content = (await isAppLockEnabled(services)) ? null : buildContent(thread, messages);
+  const content = (await isAppLockEnabled(services))
+    ? null
+    : buildContent(thread, messages, services.clock.getTimeMs());
   await notifier.postThreadNotification({ threadId, channel: thread.category, content, isSilent });
   if (!isSilent) {
     await showPopup(services, threadId, content);
   }
 }
 
-function buildContent(thread: Thread, messages: Message[]): ThreadNotificationContent {
+function buildContent(
+  thread: Thread,
+  messages: Message[],
+  nowMs: number,
+): ThreadNotificationContent {
   const isGroup = thread.kind === 'group';
-  const code = messages.findLast(({ oneTimeCode }) => oneTimeCode !== null)?.oneTimeCode ?? null;
+  const code =
+    messages.flatMap((message) => findFreshCode(thread, message, nowMs) ?? []).at(-1) ?? null;
   return {
     title: getThreadTitle(thread),
     photoUri: isGroup ? null : (thread.participants[0]?.contact?.photoUri ?? null),
