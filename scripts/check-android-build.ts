@@ -5,6 +5,7 @@ import { globSync, readFileSync, statSync } from 'node:fs';
 
 import { PERMISSIONS } from '../plugins/android-permissions';
 import { createExtractionRules } from '../plugins/with-backup-disabled';
+import { runCommand } from './run-command';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|scripts|test)\/|^\/(modules|src)\/.*\.test\.tsx?$/;
@@ -42,9 +43,7 @@ function checkBundle(): void {
   console.log(`Bundle: ${sizeBytes} bytes from ${sources.length} sources, no development code`);
 }
 
-async function main(): Promise<void> {
+runCommand(async () => {
   await checkManifest();
   checkBundle();
-}
-
-void main();
+});

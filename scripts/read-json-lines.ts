@@ -44,8 +44,10 @@ function parseRow<Row>(json: string, location: string, rowSchema: ZodType<Row>):
   }
   const result = rowSchema.safeParse(value);
   if (!result.success) {
-    const problems = result.error.issues.map(({ path, message }) => [...path, message].join(': '));
-    throw new Error(`${location}: ${problems.join('; ')}`);
+    const issueMessages = result.error.issues.map(({ path, message }) =>
+      [...path, message].join(': '),
+    );
+    throw new Error(`${location}: ${issueMessages.join('; ')}`);
   }
   return result.data;
 }

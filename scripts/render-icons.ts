@@ -4,9 +4,11 @@ import { chromium } from '@playwright/test';
 import { globSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 
+import { runCommand } from './run-command';
+
 const ICON_SIZE_PX = 1024;
 
-async function main(): Promise<void> {
+runCommand(async () => {
   const browser = await chromium.launch({ executablePath: process.argv[2] });
   const page = await browser.newPage({ viewport: { width: ICON_SIZE_PX, height: ICON_SIZE_PX } });
   for (const svgPath of globSync('assets/*.svg')) {
@@ -14,6 +16,4 @@ async function main(): Promise<void> {
     await page.screenshot({ path: svgPath.replace(/svg$/, 'png'), omitBackground: true });
   }
   await browser.close();
-}
-
-void main();
+});

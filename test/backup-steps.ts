@@ -8,10 +8,10 @@ import {
 import { pick, sortBy } from 'es-toolkit';
 
 import { getPreferences } from '../src/database/backup/get-preferences';
-import { getCorrections } from '../src/database/backup/stored-messages';
 import { getDraft } from '../src/database/drafts';
 import { listThreadSchedules } from '../src/database/schedules';
 import { updateSettings } from '../src/database/settings';
+import { getCorrections } from '../src/database/spending/corrections';
 import type { MessageContent } from '../src/domain/messages/message';
 import { createUnattendedTask } from '../src/use-cases/backup/backup-task';
 import { runBackup } from '../src/use-cases/backup/run-backup';

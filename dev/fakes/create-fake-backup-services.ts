@@ -8,9 +8,7 @@ export type FakeBackupServices = BackupServices & { backupStores: FakeBackupStor
 
 export function createFakeBackupServices(files: FakeFiles): FakeBackupServices {
   return {
-    archives: createFakeArchives(files, (directoryUri) =>
-      [...files.bytesByUri.keys()].filter((uri) => uri.startsWith(directoryUri)),
-    ),
+    archives: createFakeArchives(files, files.listDescendants),
     backupStores: createFakeBackupStores(files),
     fileDigests: createFakeFileDigests(files),
   };

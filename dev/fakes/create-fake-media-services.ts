@@ -1,4 +1,5 @@
 import type { Coordinates } from '../../src/domain/attachments/location-url';
+import { BINARY_CONTENT_TYPE } from '../../src/domain/mms/content-types';
 import { SECOND_MS } from '../../src/domain/time/durations';
 import type { Files } from '../../src/services/files';
 import type { MediaServices } from '../../src/services/media-services';
@@ -64,7 +65,7 @@ export function createFakeMediaServices({
     fileOpener: {
       openFile: async (file) => {
         media.openedFiles.push(file);
-        return file.contentType === 'application/octet-stream' ? 'noApp' : 'opened';
+        return file.contentType === BINARY_CONTENT_TYPE ? 'noApp' : 'opened';
       },
     },
     gallery: { pickMedia, pickImage: async () => (await pickMedia(1))[0] ?? null },

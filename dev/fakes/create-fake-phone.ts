@@ -13,7 +13,7 @@ import {
 import type { FakeClock } from './fake-clock';
 
 /** `subId` defaults to the first SIM. */
-export type IncomingSms = { address: string | null; body: string; subId?: number };
+type IncomingSms = { address: string | null; body: string; subId?: number };
 
 /** The `PlatformServices` of a simulated phone, with controls for what happens to it. */
 export type FakePhone = FakeBackupServices &

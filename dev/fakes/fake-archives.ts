@@ -7,6 +7,7 @@ import {
   type FileEntry,
 } from '@zip.js/zip.js/index-native.cjs';
 
+import { toUriPath } from '../../src/domain/backup/archive-entries';
 import { throwIfCancelled } from '../../src/domain/backup/backup-error';
 import type { Archives } from '../../src/services/backup-services';
 import type { Files } from '../../src/services/files';
@@ -50,7 +51,7 @@ export function createFakeArchives(files: Files, listDescendants: ListDescendant
       try {
         for (const [index, entry] of entries.entries()) {
           throwIfCancelled(signal);
-          const uri = directoryUri + entry.filename.split('/').map(encodeURIComponent).join('/');
+          const uri = directoryUri + toUriPath(entry.filename);
           await entry.getData(await createWritable(files, uri), {
             checkSignature: true,
             password: password ?? undefined,

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import { concatenateBytes } from '../../src/domain/bytes/concatenate-bytes';
 import type { Files } from '../../src/services/files';
 
 const DEFAULT_CAPACITY_BYTES = 8 * 1024 ** 3;
@@ -7,6 +8,8 @@ const DEFAULT_CAPACITY_BYTES = 8 * 1024 ** 3;
 export type FakeFiles = Files & {
   /** Every file and `content:` URI. */
   bytesByUri: Map<string, Uint8Array>;
+  /** Lists the URIs of the files at any depth below `directoryUri`. */
+  listDescendants(directoryUri: string): string[];
   setFreeSpaceBytes(byteCount: number): void;
 };
 
@@ -37,6 +40,7 @@ export function createFakeFiles(): FakeFiles {
 
   return {
     bytesByUri,
+    listDescendants,
     cacheDirectoryUri: 'file:///cache/',
     documentDirectoryUri: 'file:///documents/',
     createUniqueName: () => `file-${++nameCount}`,
@@ -48,7 +52,7 @@ export function createFakeFiles(): FakeFiles {
       const chunks: Uint8Array[] = [];
       return {
         writeBytes: async (bytes) => void chunks.push(bytes.slice()),
-        close: async () => writeBytes(uri, concatenateChunks(chunks)),
+        close: async () => writeBytes(uri, concatenateBytes(chunks)),
       };
     },
     copyFile: async (sourceUri, destinationUri) => writeBytes(destinationUri, readBytes(sourceUri)),
@@ -69,14 +73,4 @@ export function createFakeFiles(): FakeFiles {
 
 function addTrailingSlash(uri: string): string {
   return uri.endsWith('/') ? uri : `${uri}/`;
-}
-
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }

@@ -1,3 +1,5 @@
+import { difference, union } from 'es-toolkit';
+
 import type {
   AlertNotification,
   NotificationChannel,
@@ -8,7 +10,7 @@ import type {
 import { createEmitter, type Emitter } from './create-emitter';
 import type { FakePermissions } from './fake-permissions';
 
-export type FakeNotifierState = {
+type FakeNotifierState = {
   labels: NotificationLabels | null;
   silentSenderKeys: string[];
   /** What the notification shade shows now. */
@@ -64,7 +66,7 @@ export function createFakeNotifier(permissions: FakePermissions): FakeNotifier {
         threadNotifications: [notification, ...listOtherThreadNotifications(threadId)],
       });
       if (content !== null) {
-        updateState({ shortcutThreadIds: [...new Set([...state.shortcutThreadIds, threadId])] });
+        updateState({ shortcutThreadIds: union(state.shortcutThreadIds, [threadId]) });
       }
     },
     cancelThreadNotification: async (threadId) =>
@@ -78,8 +80,7 @@ export function createFakeNotifier(permissions: FakePermissions): FakeNotifier {
     cancelAllAlerts: async () => updateState({ alerts: [] }),
     removeShortcuts: async (threadIds) =>
       updateState({
-        shortcutThreadIds:
-          threadIds === null ? [] : state.shortcutThreadIds.filter((id) => !threadIds.includes(id)),
+        shortcutThreadIds: threadIds === null ? [] : difference(state.shortcutThreadIds, threadIds),
       }),
     openChannelSettings: async (openedChannel) => updateState({ openedChannel }),
   };

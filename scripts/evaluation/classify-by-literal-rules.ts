@@ -1,7 +1,7 @@
 import type { AnalysisInput } from '../../src/domain/analysis/message-analysis';
 import type { ContentCategory } from '../../src/domain/classification/category';
 
-const LURE_PATTERN = /prize|lottery|loan approved/i;
+const SCAM_KEYWORD_PATTERN = /prize|lottery|loan approved/i;
 const URGENT_PAYMENT_LINK_PATTERNS = [/urgent/i, /https?:\/\/|www\./i, /\bpay/i];
 const TRANSACTION_PATTERN =
   /[₹$]|\b(?:debited|credited|inr|rs|a\/c|upi|otp|delivered|shipped|bill due)\b/i;
@@ -10,7 +10,7 @@ const OFFER_PATTERN = /% off|\b(?:sale|coupon|offer)/i;
 /** The baseline: keyword rules exactly as the product specification lists them. */
 export function classifyByLiteralRules({ sender, body }: AnalysisInput): ContentCategory {
   if (
-    LURE_PATTERN.test(body) ||
+    SCAM_KEYWORD_PATTERN.test(body) ||
     URGENT_PAYMENT_LINK_PATTERNS.every((pattern) => pattern.test(body))
   ) {
     return 'spam';

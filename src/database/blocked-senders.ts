@@ -1,5 +1,5 @@
 import type { SenderRule } from '../domain/threads/sender-rule';
-import { toSenderKeys, type Participant } from '../domain/threads/thread';
+import { toParticipants, toSenderKeys, type Participant } from '../domain/threads/thread';
 import { getContacts } from './contacts';
 import type { Database } from './schema';
 import { listSenderRules } from './sender-rules';
@@ -20,10 +20,7 @@ export async function listBlockedSenders(database: Database): Promise<BlockedSen
   const rulesBySender = Map.groupBy(blockRules, ({ senderKey }) => senderKey);
   return Array.from(rulesBySender, ([senderKey, rules]) => ({
     senderKey,
-    participants: toSenderKeys(senderKey).map((key) => ({
-      senderKey: key,
-      contact: contacts.get(key) ?? null,
-    })),
+    participants: toParticipants(senderKey, contacts),
     rules,
   }));
 }

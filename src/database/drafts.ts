@@ -1,15 +1,30 @@
 import type { MessageContent } from '../domain/messages/message';
-import { joinContents } from '../domain/messages/message-content';
+import { EMPTY_CONTENT, joinContents } from '../domain/messages/message-content';
+import { selectValues } from './json-parameters';
 import type { Database } from './schema';
 import { refreshThreads } from './threads/refresh-threads';
 
 export async function getDraft(database: Database, threadId: number): Promise<MessageContent> {
-  const row = await database
+  const drafts = await getDrafts(database, [threadId]);
+  return drafts.get(threadId) ?? EMPTY_CONTENT;
+}
+
+/** Maps each of `threadIds` that has a draft to its content. */
+export async function getDrafts(
+  database: Database,
+  threadIds: number[],
+): Promise<Map<number, MessageContent>> {
+  const rows = await database
     .selectFrom('drafts')
-    .select(['body', 'attachments'])
-    .where('threadId', '=', threadId)
-    .executeTakeFirst();
-  return { body: row?.body ?? '', attachments: JSON.parse(row?.attachments ?? '[]') };
+    .select(['threadId', 'body', 'attachments'])
+    .where('threadId', 'in', selectValues(threadIds))
+    .execute();
+  return new Map(
+    rows.map(({ threadId, body, attachments }) => [
+      threadId,
+      { body, attachments: JSON.parse(attachments) },
+    ]),
+  );
 }
 
 /** Saving empty content deletes the draft. */

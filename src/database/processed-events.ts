@@ -1,6 +1,6 @@
 import type { Database } from './schema';
 
-/** An event repeats only until it is acknowledged, so old records are of no use. */
+/** An event repeats only until it is acknowledged, so older rows can be deleted. */
 const RETAINED_EVENT_COUNT = 5000;
 
 /** Resolves to false when `eventId` has been recorded before. */

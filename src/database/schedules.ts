@@ -1,7 +1,6 @@
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 
-import type { ScheduledMessageState } from '../domain/messages/scheduled-message';
-import type { Schedule } from '../domain/scheduling/schedule';
+import type { Schedule, ScheduledMessageState } from '../domain/scheduling/schedule';
 import type { Database, ScheduledMessagesTable, Schema } from './schema';
 import { refreshThreads } from './threads/refresh-threads';
 
@@ -9,7 +8,7 @@ type ScheduleRow = Selectable<ScheduledMessagesTable>;
 
 type ScheduleChanges = Partial<Pick<ScheduleRow, 'body' | 'sendAtMs' | 'state' | 'messageId'>>;
 
-const UNSENT_STATES: ScheduledMessageState[] = ['pending', 'paused'];
+export const UNSENT_STATES: ScheduledMessageState[] = ['pending', 'paused'];
 
 export async function insertSchedule(
   database: Database,
@@ -72,6 +71,28 @@ export async function listThreadSchedules(
 ): Promise<Schedule[]> {
   const rows = await selectUnsentRows(database).where('threadId', '=', threadId).execute();
   return rows.map(toSchedule);
+}
+
+export async function countScheduledMessages(database: Database): Promise<number> {
+  const { count } = await database
+    .selectFrom('scheduledMessages')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('state', 'in', UNSENT_STATES)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Includes the schedules that have been sent or cancelled. */
+export async function listScheduleCreationTimes(
+  database: Database,
+  threadId: number,
+): Promise<number[]> {
+  const rows = await database
+    .selectFrom('scheduledMessages')
+    .select('createdAtMs')
+    .where('threadId', '=', threadId)
+    .execute();
+  return rows.map(({ createdAtMs }) => createdAtMs);
 }
 
 function selectUnsentRows(

@@ -4,8 +4,8 @@ import type { Category, ContentCategory } from '../domain/classification/categor
 import type { Attachment } from '../domain/messages/attachment';
 import type { DownloadFailure, DownloadState } from '../domain/messages/download';
 import type { MessageStatus, SendFailure } from '../domain/messages/message-status';
-import type { ScheduledMessageState } from '../domain/messages/scheduled-message';
 import type { PendingDownload } from '../domain/messages/system-message';
+import type { ScheduledMessageState } from '../domain/scheduling/schedule';
 import type { RuleScope } from '../domain/threads/sender-rule';
 import type { CategorySource, Contact, ThreadKind } from '../domain/threads/thread';
 import type { BackupSchema } from './backup/backup-schema';

@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import type { RuleScope, SenderRule } from '../domain/threads/sender-rule';
 import { toFlag } from './flag';
 import { selectValues } from './json-parameters';
@@ -26,6 +28,13 @@ export async function saveSenderRule(database: Database, rule: SenderRule): Prom
     .orReplace()
     .values({ ...rule, isBlocked: toFlag(rule.isBlocked) })
     .execute();
+}
+
+/** Saves a rule with the scope 'all' first, so that it replaces none of the other `rules`. */
+export async function saveSenderRules(database: Database, rules: SenderRule[]): Promise<void> {
+  for (const rule of partition(rules, ({ scope }) => scope === 'all').flat()) {
+    await saveSenderRule(database, rule);
+  }
 }
 
 export async function deleteSenderRule(

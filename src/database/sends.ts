@@ -7,7 +7,7 @@ import type { Database } from './schema';
 
 export type Send = SendProgress & { systemId: string | null; mmsMessageId: string | null };
 
-/** Starts a new attempt, which forgets the results of the previous one. */
+/** Starts a new attempt, which discards the results of the previous one. */
 export async function resetSend(
   database: Database,
   messageId: number,

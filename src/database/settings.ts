@@ -1,19 +1,11 @@
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
+import { readFields, writeFields } from './key-value-tables';
 import type { Database } from './schema';
 
-export async function getSettings(database: Database): Promise<Settings> {
-  const rows = await database.selectFrom('settings').selectAll().execute();
-  const storedSettings = Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
-  return { ...DEFAULT_SETTINGS, ...storedSettings };
+export function getSettings(database: Database): Promise<Settings> {
+  return readFields(database, 'settings', DEFAULT_SETTINGS);
 }
 
-export async function updateSettings(
-  database: Database,
-  changes: Partial<Settings>,
-): Promise<void> {
-  await database
-    .insertInto('settings')
-    .orReplace()
-    .values(Object.entries(changes).map(([key, value]) => ({ key, value: JSON.stringify(value) })))
-    .execute();
+export function updateSettings(database: Database, changes: Partial<Settings>): Promise<void> {
+  return writeFields(database, 'settings', changes);
 }

@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { contentFilesModule } from '../../modules/sharing/content-files-module';
+import { BINARY_CONTENT_TYPE } from '../domain/mms/content-types';
 import type { Documents } from '../services/documents';
 
 export const documents: Documents = {
@@ -14,7 +15,7 @@ export const documents: Documents = {
     }
     return {
       uri: asset.uri,
-      contentType: asset.mimeType ?? 'application/octet-stream',
+      contentType: asset.mimeType ?? BINARY_CONTENT_TYPE,
       fileName: asset.name,
       sizeBytes: asset.size ?? new File(asset.uri).size,
     };

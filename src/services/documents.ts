@@ -1,6 +1,6 @@
 import type { Attachment } from '../domain/messages/attachment';
 
-export type ExportedFile = { uri: string; contentType: string; fileName: string };
+type ExportedFile = { uri: string; contentType: string; fileName: string };
 
 /** Android's document picker and share sheet. */
 export type Documents = {

@@ -5,7 +5,7 @@ import { listRejectedOwnNumbers } from '../groups/own-number-evidence';
 import type { Database } from '../schema';
 import { listSenderRules } from '../sender-rules';
 import { getSettings } from '../settings';
-import { listMerchantRules } from '../spending/ledger';
+import { listMerchantRules } from '../spending/merchant-rules';
 
 export async function getPreferences(database: Database): Promise<Preferences> {
   return {

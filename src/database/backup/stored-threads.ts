@@ -4,6 +4,7 @@ import type { ThreadRecord } from '../../domain/backup/backup-format';
 import type { MessageContent } from '../../domain/messages/message';
 import { toFlag } from '../flag';
 import { selectValues } from '../json-parameters';
+import { UNSENT_STATES } from '../schedules';
 import type { Database, ThreadsTable } from '../schema';
 
 export type StoredThread = Selectable<ThreadsTable> & {
@@ -35,7 +36,7 @@ export async function listThreadsAfter(
     .selectFrom('scheduledMessages')
     .selectAll()
     .where('threadId', 'in', threadIds)
-    .where('state', 'in', ['pending', 'paused'])
+    .where('state', 'in', UNSENT_STATES)
     .orderBy('id')
     .execute();
   return threads.map((thread) => ({
@@ -54,7 +55,10 @@ function listThreadContents<Row extends { threadId: number; body: string; attach
     .map((row) => ({ ...row, attachments: JSON.parse(row.attachments) }));
 }
 
-/** Sets the flags and the name of `record`, and clears none. A thread with later activity stays unarchived. */
+/**
+ * Sets the flags and the name of `record`, and clears none. A thread with later activity stays
+ * unarchived.
+ */
 export async function mergeThreadFlags(
   database: Database,
   threadId: number,
@@ -77,19 +81,6 @@ export async function mergeThreadFlags(
     })
     .where('id', '=', threadId)
     .execute();
-}
-
-/** Includes the schedules that have been sent or cancelled. */
-export async function listScheduleCreationTimes(
-  database: Database,
-  threadId: number,
-): Promise<number[]> {
-  const rows = await database
-    .selectFrom('scheduledMessages')
-    .select('createdAtMs')
-    .where('threadId', '=', threadId)
-    .execute();
-  return rows.map(({ createdAtMs }) => createdAtMs);
 }
 
 export function listParticipantThreads(

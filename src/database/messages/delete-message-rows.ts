@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { selectValues } from '../json-parameters';
 import type { Database } from '../schema';
 import { refreshThreads } from '../threads/refresh-threads';
@@ -8,7 +10,7 @@ export async function deleteMessageRows(database: Database, messageIds: number[]
     .where('id', 'in', selectValues(messageIds))
     .returning('threadId')
     .execute();
-  await refreshThreads(database, [...new Set(rows.map(({ threadId }) => threadId))]);
+  await refreshThreads(database, uniq(rows.map(({ threadId }) => threadId)));
 }
 
 /** Deletes those of `threadIds` that have no message, with their drafts and schedules. */

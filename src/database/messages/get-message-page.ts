@@ -3,7 +3,7 @@ import type { Database } from '../schema';
 import { listMessages } from './get-messages';
 
 /** Selects `olderCount` messages below `boundaryId`, and `newerCount` from `boundaryId` upward. */
-export type MessageRange = { boundaryId: number; olderCount: number; newerCount: number };
+export type PageRange = { boundaryId: number; olderCount: number; newerCount: number };
 
 export type MessagePage = {
   /** Oldest first. */
@@ -16,7 +16,7 @@ export type MessagePage = {
 export async function getMessagePage(
   database: Database,
   threadId: number,
-  { boundaryId, olderCount, newerCount }: MessageRange,
+  { boundaryId, olderCount, newerCount }: PageRange,
 ): Promise<MessagePage> {
   const idQuery = database.selectFrom('messages').select('id').where('threadId', '=', threadId);
   // One extra row in each direction shows whether another page exists.

@@ -5,7 +5,7 @@ import type { Message } from '../../domain/messages/message';
 import { selectValues } from '../json-parameters';
 import type { Database, MessagesTable } from '../schema';
 
-/** The string columns that `messages` lacks hold JSON. */
+/** `senderContact`, `attachments` and `download` hold JSON. */
 type MessageRow = Selectable<MessagesTable> & {
   sendFailure: Message['sendFailure'];
   senderContact: string | null;

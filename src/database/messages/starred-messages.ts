@@ -3,15 +3,13 @@ import { sql } from 'kysely';
 import type { Database } from '../schema';
 import { listMessagesInThreads, type MessageInThread } from './messages-in-threads';
 
-export type StarredMessage = MessageInThread;
-
 export const STARRED_PAGE_SIZE = 30;
 
 /** Lists one page of the starred messages whose id is below `beforeId`, newest first. */
 export async function listStarredMessages(
   database: Database,
   beforeId: number,
-): Promise<StarredMessage[]> {
+): Promise<MessageInThread[]> {
   const rows = await database
     .selectFrom('messages')
     .select('id')

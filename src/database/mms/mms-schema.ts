@@ -5,11 +5,11 @@ import type { Flag } from '../flag';
 
 export type MmsNotification = {
   downloadUrl: string;
-  /** The one that `response` must carry. */
+  /** The transaction id that `response` must carry. */
   transactionId: string;
   subId: number | null;
   expiresAtMs: number;
-  /** The answer that the carrier is owed. 'acknowledged' reports a download after 'deferred'. */
+  /** The response to send to the carrier. 'acknowledged' reports a download after 'deferred'. */
   response: 'deferred' | 'retrieved' | 'acknowledged' | null;
 };
 

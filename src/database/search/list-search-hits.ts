@@ -2,8 +2,6 @@ import { listMessagesInThreads, type MessageInThread } from '../messages/message
 import type { Database } from '../schema';
 import { searchMessageIds, type SearchFilter } from './search-messages';
 
-export type SearchHit = MessageInThread;
-
 export const SEARCH_PAGE_SIZE = 50;
 
 /** Lists a page of hits, newest first. */
@@ -11,7 +9,7 @@ export async function listSearchHits(
   database: Database,
   filter: SearchFilter,
   beforeId: number = Number.MAX_SAFE_INTEGER,
-): Promise<SearchHit[]> {
+): Promise<MessageInThread[]> {
   const messageIds = await searchMessageIds(database, filter, beforeId, SEARCH_PAGE_SIZE);
   return listMessagesInThreads(database, messageIds);
 }

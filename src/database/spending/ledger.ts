@@ -1,19 +1,14 @@
 import { sql } from 'kysely';
 
 import { buildLedger } from '../../domain/ledger/build-ledger';
-import type {
-  LedgerEntry,
-  MerchantRule,
-  TransactionCorrection,
-  TransactionRecord,
-} from '../../domain/ledger/ledger-entry';
+import type { LedgerEntry, TransactionRecord } from '../../domain/ledger/ledger-entry';
 import { REFERENCE_WINDOW_MS } from '../../domain/ledger/mark-duplicates';
 import type { Currency } from '../../domain/spending/parsed-transaction';
-import { toFlag } from '../flag';
 import { selectValues } from '../json-parameters';
 import { getFirstMessageId } from '../messages/allocate-message-ids';
 import type { Database } from '../schema';
 import { listFacts, type FactFilter } from './list-facts';
+import { listMerchantRules } from './merchant-rules';
 
 /** The details of a transaction that the user added to a message in which none was found. */
 const NO_DETAILS = {
@@ -34,7 +29,7 @@ export async function listLedgerEntries(
   startMs: number,
   endMs: number,
 ): Promise<LedgerEntry[]> {
-  // An entry's duplicate or other side can be just outside the range.
+  // An entry's duplicate or transfer counterpart can be just outside the range.
   const entries = await loadLedger(database, {
     startMs: startMs - REFERENCE_WINDOW_MS,
     endMs: endMs + REFERENCE_WINDOW_MS,
@@ -68,27 +63,7 @@ export async function findMainCurrency(database: Database): Promise<Currency | n
   return row?.currency ?? null;
 }
 
-export async function saveCorrection(
-  database: Database,
-  messageId: number,
-  correction: TransactionCorrection,
-): Promise<void> {
-  await database
-    .insertInto('transactionCorrections')
-    .orReplace()
-    .values({ ...correction, messageId, isExcluded: toFlag(correction.isExcluded) })
-    .execute();
-}
-
-export function listMerchantRules(database: Database): Promise<MerchantRule[]> {
-  return database.selectFrom('merchantRules').selectAll().execute();
-}
-
-export async function saveMerchantRule(database: Database, rule: MerchantRule): Promise<void> {
-  await database.insertInto('merchantRules').orReplace().values(rule).execute();
-}
-
-/** Lists the transactions that can be a duplicate, or the other side, of one of `messageIds`. */
+/** Lists the transactions that can be a duplicate or a transfer counterpart of one of `messageIds`. */
 async function listSameAmountIds(database: Database, messageIds: number[]): Promise<number[]> {
   const idRange = getFirstMessageId(REFERENCE_WINDOW_MS);
   const { rows } = await sql<{ messageId: number }>`

@@ -8,10 +8,9 @@ import {
   PARCEL_HISTORY_MS,
   type OpenParcel,
 } from '../../domain/trackers/list-open-parcels';
-import { selectValues } from '../json-parameters';
 import type { Database } from '../schema';
 import { listFacts } from './list-facts';
-import type { TrackerMark } from './spending-schema';
+import { excludeMarkedTrackers } from './tracker-marks';
 
 export async function listDueBills(database: Database, nowMs: number): Promise<OpenBill[]> {
   const records = await listFacts(database, 'bills', {
@@ -21,7 +20,7 @@ export async function listDueBills(database: Database, nowMs: number): Promise<O
   // Payments are many, so only those since the oldest bill without a receipt are read.
   const startMs = Math.min(...listOpenBills(records, [], nowMs).map((bill) => bill.occurredAtMs));
   const payments = await listFacts(database, 'transactions', { startMs, endMs: Infinity });
-  return excludeMarked(database, listOpenBills(records, payments, nowMs), 'dismissed');
+  return excludeMarkedTrackers(database, listOpenBills(records, payments, nowMs), 'dismissed');
 }
 
 export async function listArrivingParcels(
@@ -32,39 +31,5 @@ export async function listArrivingParcels(
     startMs: nowMs - PARCEL_HISTORY_MS,
     endMs: Infinity,
   });
-  return excludeMarked(database, listOpenParcels(records, nowMs), 'dismissed');
-}
-
-export async function excludeMarked<Tracker extends { trackerKey: string }>(
-  database: Database,
-  trackers: Tracker[],
-  mark: TrackerMark,
-): Promise<Tracker[]> {
-  const rows = await database
-    .selectFrom('trackerMarks')
-    .select('trackerKey')
-    .where('trackerKey', 'in', selectValues(trackers.map(({ trackerKey }) => trackerKey)))
-    .where('mark', '=', mark)
-    .execute();
-  return trackers.filter(({ trackerKey }) => !rows.some((row) => row.trackerKey === trackerKey));
-}
-
-export async function insertTrackerMark(
-  database: Database,
-  trackerKey: string,
-  mark: TrackerMark,
-): Promise<void> {
-  await database.insertInto('trackerMarks').orIgnore().values({ trackerKey, mark }).execute();
-}
-
-export async function deleteTrackerMark(
-  database: Database,
-  trackerKey: string,
-  mark: TrackerMark,
-): Promise<void> {
-  await database
-    .deleteFrom('trackerMarks')
-    .where('trackerKey', '=', trackerKey)
-    .where('mark', '=', mark)
-    .execute();
+  return excludeMarkedTrackers(database, listOpenParcels(records, nowMs), 'dismissed');
 }

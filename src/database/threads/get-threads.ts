@@ -1,7 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 
 import type { SenderRule } from '../../domain/threads/sender-rule';
-import { toSenderKeys, type Thread } from '../../domain/threads/thread';
+import { toParticipants, toSenderKeys, type Thread } from '../../domain/threads/thread';
 import { getContacts } from '../contacts';
 import { selectValues } from '../json-parameters';
 import type { Database, ThreadsTable } from '../schema';
@@ -35,10 +35,7 @@ export async function toThreads(
     id: row.id,
     kind: row.kind,
     participantsKey: row.participantsKey,
-    participants: toSenderKeys(row.participantsKey).map((senderKey) => ({
-      senderKey,
-      contact: contacts.get(senderKey) ?? null,
-    })),
+    participants: toParticipants(row.participantsKey, contacts),
     category: row.category,
     categorySource: row.categorySource,
     name: row.name,

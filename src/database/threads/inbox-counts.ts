@@ -17,15 +17,6 @@ export async function getUnreadCounts(database: Database): Promise<UnreadCounts>
   return zipObject(CATEGORIES, counts);
 }
 
-export async function countScheduledMessages(database: Database): Promise<number> {
-  const { count } = await database
-    .selectFrom('scheduledMessages')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('state', 'in', ['pending', 'paused'])
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
 async function countUnreadMessages(database: Database, category: Category): Promise<number> {
   const unreadThreads = selectThreads(database, {
     categories: [category],

@@ -5,8 +5,8 @@ import type { Category } from '../../domain/classification/category';
 import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
 import type { Message, MessageContent } from '../../domain/messages/message';
 import type { Thread } from '../../domain/threads/thread';
+import { getDrafts } from '../drafts';
 import { toFlag, type Flag } from '../flag';
-import { selectValues } from '../json-parameters';
 import { listMessages } from '../messages/get-messages';
 import type { Database, Schema } from '../schema';
 import { getMessageEntries } from '../spending/ledger';
@@ -102,23 +102,6 @@ export function selectThreads(
     .where('lastActivityAtMs', 'is not', null)
     .$if(subset === 'unread', (query) => query.where('unreadCount', '>', sql.lit(0)))
     .$if(subset === 'starred', (query) => query.where('isStarred', '=', sql.lit(1)));
-}
-
-async function getDrafts(
-  database: Database,
-  threadIds: number[],
-): Promise<Map<number, MessageContent>> {
-  const rows = await database
-    .selectFrom('drafts')
-    .select(['threadId', 'body', 'attachments'])
-    .where('threadId', 'in', selectValues(threadIds))
-    .execute();
-  return new Map(
-    rows.map(({ threadId, body, attachments }) => [
-      threadId,
-      { body, attachments: JSON.parse(attachments) },
-    ]),
-  );
 }
 
 function toCursor({ thread, lastActivityAtMs }: ThreadSummary): ThreadCursor {

@@ -1,7 +1,10 @@
 import { appendToDraft, getDraft } from '../drafts';
 import type { Database } from '../schema';
 
-/** Moves the content and the user's marks of `sourceId` to `targetId`, and deletes `sourceId`. */
+/**
+ * Moves the content, name, pin and star of `sourceId` to `targetId`, and deletes `sourceId`. The
+ * target keeps its own `isMuted`, and stays archived only if both threads were.
+ */
 export async function mergeThreads(
   database: Database,
   sourceId: number,

@@ -1,6 +1,6 @@
 import type { Database } from '../schema';
 
-/** Makes every later thread's id greater than `lastId`. AUTOINCREMENT remembers a deleted row's id. */
+/** Makes every later thread's id greater than `lastId`. AUTOINCREMENT never reuses a deleted id. */
 export async function skipThreadIds(database: Database, lastId: number): Promise<void> {
   await database
     .insertInto('threads')

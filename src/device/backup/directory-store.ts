@@ -7,6 +7,7 @@ import {
   rethrowAs,
   throwIfCancelled,
 } from '../../domain/backup/backup-error';
+import { BACKUP_CONTENT_TYPE } from '../../domain/backup/backup-format';
 import type { BackupStore, BackupStores } from '../../services/backup-services';
 import { files } from '../files';
 import { hasErrorCode } from './has-error-code';
@@ -28,7 +29,7 @@ export function createDirectoryStore(treeUri: string): BackupStore {
   return {
     upload: async (sourceUri, fileName, { signal }) => {
       try {
-        const uri = await documentTreeModule.createFile(treeUri, fileName, 'application/zip');
+        const uri = await documentTreeModule.createFile(treeUri, fileName, BACKUP_CONTENT_TYPE);
         await files.copyFile(sourceUri, uri);
       } catch (error) {
         const isFull = getBackupFailure(error) === 'noSpace';

@@ -33,7 +33,7 @@ const SHORT_CODE_PATTERN = /^\+?(\d{3,6})$/;
 const INDIAN_SHORT_CODE_PATTERN = /^(?:\+91|\+)?(\d{3,6}|5\d{6,8})$/;
 const MAX_CACHE_SIZE = 5000;
 
-// An import meets the same few thousand senders repeatedly, and parsing a number is slow.
+// An import parses the same few thousand senders repeatedly, and parsing a number is slow.
 const addressCache = new Map<string, Address>();
 
 /** `countryCode` is the SIM's country, which resolves numbers that have no calling code. */

@@ -9,6 +9,7 @@ import { CURRENCIES } from '../spending/parsed-transaction';
 
 export const FORMAT_NAME = 'sms-sorting-backup';
 export const FORMAT_VERSION = 1;
+export const BACKUP_CONTENT_TYPE = 'application/zip';
 
 export const MANIFEST_PATH = 'manifest.json';
 export const PREFERENCES_PATH = 'preferences.json';

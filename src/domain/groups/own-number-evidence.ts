@@ -10,8 +10,8 @@ export type RecipientCount = {
 };
 
 /**
- * The strongest thing that the history shows about a number: it wrote a message of its own, it only
- * returned the user's messages, the user only wrote to it, or nothing.
+ * The strongest evidence about a number: it wrote a message ('author'), it only repeated the user's
+ * messages ('echo'), or the user only wrote to it ('addressee').
  */
 export type NumberActivity = 'author' | 'echo' | 'addressee' | 'none';
 

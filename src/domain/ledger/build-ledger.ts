@@ -12,7 +12,7 @@ import { markDuplicates } from './mark-duplicates';
 import { markTransfers } from './mark-transfers';
 
 // Screens rebuild the ledger after every database write, from the same few hundred merchants.
-const identifyMerchantOnce = memoize(identifyMerchant);
+const identifyMerchantMemoized = memoize(identifyMerchant);
 
 /**
  * Resolves `records` to entries, newest first. Nothing resolved is stored, so totals cannot depend on
@@ -35,13 +35,13 @@ function createEntry(
   { merchant: rawMerchant, correction, ...facts }: TransactionRecord,
   rulesByKey: Map<string, MerchantRule>,
 ): LedgerEntry {
-  const merchant = rawMerchant === null ? undefined : identifyMerchantOnce(rawMerchant);
+  const merchant = rawMerchant === null ? undefined : identifyMerchantMemoized(rawMerchant);
   const rule = merchant && rulesByKey.get(merchant.merchantKey);
   const purposeCategory = facts.purpose === 'cashWithdrawal' ? 'cash' : 'other';
   return {
     ...facts,
     sourceMerchantKey: merchant?.merchantKey ?? null,
-    merchantKey: (rule ? identifyMerchantOnce(rule.name) : merchant)?.merchantKey ?? null,
+    merchantKey: (rule ? identifyMerchantMemoized(rule.name) : merchant)?.merchantKey ?? null,
     merchantName: (rule ?? merchant)?.name ?? null,
     category: (rule ?? merchant)?.category ?? purposeCategory,
     exclusion: null,
@@ -62,7 +62,9 @@ function applyCorrection(
     amountMinor,
     currency,
     merchantKey:
-      merchantName === null ? entry.merchantKey : identifyMerchantOnce(merchantName).merchantKey,
+      merchantName === null
+        ? entry.merchantKey
+        : identifyMerchantMemoized(merchantName).merchantKey,
     merchantName: merchantName ?? entry.merchantName,
     category: category ?? entry.category,
     exclusion: isExcluded ? 'user' : null,

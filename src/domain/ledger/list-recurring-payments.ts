@@ -8,9 +8,9 @@ type Frequency = 'weekly' | 'fortnightly' | 'monthly' | 'quarterly';
 
 export type RecurringPayment = { lastEntry: LedgerEntry; frequency: Frequency; nextAtMs: number };
 
-type Schedule = { frequency: Frequency; interval: Duration; toleranceDays: number };
+type Recurrence = { frequency: Frequency; interval: Duration; toleranceDays: number };
 
-const SCHEDULES: Schedule[] = [
+const RECURRENCES: Recurrence[] = [
   { frequency: 'weekly', interval: { weeks: 1 }, toleranceDays: 0.75 },
   { frequency: 'fortnightly', interval: { weeks: 2 }, toleranceDays: 0.75 },
   // Wide enough for a 28-day mobile plan, and for a debit that waits for a working day.
@@ -55,16 +55,19 @@ function findSeries(payments: LedgerEntry[], nowMs: number): RecurringPayment | 
   ) {
     return null;
   }
-  const schedule = SCHEDULES.find((candidate) => followsSchedule(recentPayments, candidate));
-  if (schedule === undefined) {
+  const recurrence = RECURRENCES.find((candidate) => matchesRecurrence(recentPayments, candidate));
+  if (recurrence === undefined) {
     return null;
   }
-  const nextAtMs = add(lastEntry.occurredAtMs, schedule.interval).getTime();
-  const hasLapsed = nowMs > nextAtMs + schedule.toleranceDays * DAY_MS;
-  return hasLapsed ? null : { lastEntry, frequency: schedule.frequency, nextAtMs };
+  const nextAtMs = add(lastEntry.occurredAtMs, recurrence.interval).getTime();
+  const hasLapsed = nowMs > nextAtMs + recurrence.toleranceDays * DAY_MS;
+  return hasLapsed ? null : { lastEntry, frequency: recurrence.frequency, nextAtMs };
 }
 
-function followsSchedule(payments: LedgerEntry[], { interval, toleranceDays }: Schedule): boolean {
+function matchesRecurrence(
+  payments: LedgerEntry[],
+  { interval, toleranceDays }: Recurrence,
+): boolean {
   return payments.every(({ occurredAtMs }, index) => {
     const previous = payments[index + 1];
     return (

@@ -9,11 +9,11 @@ export function markTransfers(entries: LedgerEntry[]): LedgerEntry[] {
   );
   const pairedEntries = new Set<LedgerEntry>();
   for (const entry of candidates) {
-    const otherSide = candidates.find(
-      (other) => !pairedEntries.has(other) && isOtherSide(entry, other),
+    const counterpart = candidates.find(
+      (other) => !pairedEntries.has(other) && isCounterpart(entry, other),
     );
-    if (otherSide !== undefined && !pairedEntries.has(entry)) {
-      pairedEntries.add(entry).add(otherSide);
+    if (counterpart !== undefined && !pairedEntries.has(entry)) {
+      pairedEntries.add(entry).add(counterpart);
     }
   }
   return entries.map((entry) =>
@@ -22,7 +22,7 @@ export function markTransfers(entries: LedgerEntry[]): LedgerEntry[] {
 }
 
 /** One side can already be a 'transfer', when only its message says whose account the other is. */
-function isOtherSide(first: LedgerEntry, second: LedgerEntry): boolean {
+function isCounterpart(first: LedgerEntry, second: LedgerEntry): boolean {
   if (
     first.type === second.type ||
     Math.abs(first.occurredAtMs - second.occurredAtMs) > REFERENCE_WINDOW_MS ||

@@ -34,9 +34,8 @@ export function sumSpentByDay(entries: LedgerEntry[], monthStartMs: number): num
 /** Largest first. */
 export function listMerchantTotals(entries: LedgerEntry[]): MerchantTotal[] {
   const totals = new Map<string, MerchantTotal>();
-  for (const { merchantKey, merchantName: name, category, amountMinor } of entries.filter(
-    isSpending,
-  )) {
+  const payments = entries.filter(isSpending);
+  for (const { merchantKey, merchantName: name, category, amountMinor } of payments) {
     if (merchantKey !== null && name !== null) {
       const total = totals.get(merchantKey) ?? { merchantKey, name, category, spentMinor: 0 };
       totals.set(merchantKey, { ...total, spentMinor: total.spentMinor + amountMinor });

@@ -1,4 +1,5 @@
 import type { Category } from '../classification/category';
+import { isSilentCategory } from '../threads/inbox-tabs';
 import type { CategorySource, Thread } from '../threads/thread';
 import type { Message } from './message';
 
@@ -31,7 +32,7 @@ export function shouldNotify(
   thread: SortedThread & Pick<Thread, 'isMuted'>,
   message: SortedMessage,
 ): boolean {
-  if (thread.isMuted || thread.category === 'promotions' || thread.category === 'spam') {
+  if (thread.isMuted || isSilentCategory(thread.category)) {
     return false;
   }
   const { category } = getMessageSorting(thread, message);

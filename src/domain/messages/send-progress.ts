@@ -16,7 +16,7 @@ export type SendResult =
 
 /** Results can repeat and arrive in any order. A message is sent only when every part is. */
 export function applySendResult(progress: SendProgress, result: SendResult): SendProgress {
-  // A late result settles an unknown outcome, but never overturns a reported one.
+  // A late result replaces 'unknownResult', but never a reported outcome.
   const isFinal =
     progress.status === 'delivered' ||
     (progress.status === 'failed' && progress.failure !== 'unknownResult');

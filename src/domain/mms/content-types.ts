@@ -100,7 +100,7 @@ export const TEXT_CONTENT_TYPE = 'text/plain';
 export const PDU_FILE = { contentType: 'application/vnd.wap.mms-message', fileName: 'message.mms' };
 
 /** The system store and other phones would merge a text/plain file into the message's body. */
-export function withPartContentType<File extends { contentType: string }>(file: File): File {
+export function withPartContentType<Part extends { contentType: string }>(file: Part): Part {
   return file.contentType === TEXT_CONTENT_TYPE
     ? { ...file, contentType: BINARY_CONTENT_TYPE }
     : file;

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import { concatenateBytes } from '../bytes/concatenate-bytes';
 import type { Attachment } from '../messages/attachment';
 import { encodeBody } from './encode-body';
 import type { MmsContent } from './message-content';
@@ -20,10 +21,10 @@ const NO = 129;
 /** Holds any safe integer in base 36. */
 const TRANSACTION_ID_FIELD_LENGTH = 11;
 
-export type SendRequest = MmsContent & { transactionId: string; recipients: string[] };
+export type MmsSendRequest = MmsContent & { transactionId: string; recipients: string[] };
 
 /** A send request whose attachments have not been read. */
-export type MmsDraft = Pick<SendRequest, 'recipients' | 'subject' | 'body'> & {
+export type MmsDraft = Pick<MmsSendRequest, 'recipients' | 'subject' | 'body'> & {
   attachments: Omit<Attachment, 'uri'>[];
 };
 
@@ -34,7 +35,7 @@ export function createTransactionId(messageId: number, startedAtMs: number): str
     .join('');
 }
 
-export function encodeSendRequest(request: SendRequest): Uint8Array {
+export function encodeSendRequest(request: MmsSendRequest): Uint8Array {
   const insertAddressToken = [1, 129];
   return encodePdu(MESSAGE_TYPES.sendRequest, request.transactionId, [
     encodeField(HEADER_CODES.from, insertAddressToken),
@@ -92,17 +93,10 @@ export function encodePdu(
   transactionId: string,
   chunks: ArrayLike<number>[],
 ): Uint8Array {
-  const allChunks = [
+  return concatenateBytes([
     encodeField(HEADER_CODES.messageType, [messageType]),
     encodeField(HEADER_CODES.transactionId, encodeText(transactionId)),
     encodeField(HEADER_CODES.mmsVersion, encodeShortInteger(MMS_VERSION_1_2)),
     ...chunks,
-  ];
-  const bytes = new Uint8Array(sumBy(allChunks, (chunk) => chunk.length));
-  let offset = 0;
-  for (const chunk of allChunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+  ]);
 }

@@ -6,6 +6,9 @@ export type Schedule = MessageContent & {
   threadId: number;
   subId: number | null;
   sendAtMs: number;
-  /** Restored from a backup. It is not sent until the user confirms it. */
+  /** Restored from a backup, or due during an edit. It is not sent until the user confirms it. */
   isPaused: boolean;
 };
+
+export type ScheduledMessageState =
+  'pending' | 'paused' | 'sending' | 'sent' | 'failed' | 'cancelled';

@@ -29,6 +29,6 @@ export function listInboxTabs({
 }
 
 /** True for the categories that never notify. */
-export function isSilentCategory(category: Category): boolean {
+export function isSilentCategory(category: Category): category is 'promotions' | 'spam' {
   return category === 'promotions' || category === 'spam';
 }

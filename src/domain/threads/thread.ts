@@ -40,6 +40,16 @@ export function toSenderKeys(participantsKey: string): string[] {
   return participantsKey.split(PARTICIPANT_SEPARATOR);
 }
 
+export function toParticipants(
+  participantsKey: string,
+  contactsBySenderKey: Map<string, Contact>,
+): Participant[] {
+  return toSenderKeys(participantsKey).map((senderKey) => ({
+    senderKey,
+    contact: contactsBySenderKey.get(senderKey) ?? null,
+  }));
+}
+
 /** A header or short code has one thread per category; any other sender has a single thread. */
 export const THREAD_PER_CATEGORY_KINDS: ThreadKind[] = ['header', 'shortCode'];
 

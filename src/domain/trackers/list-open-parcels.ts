@@ -18,7 +18,7 @@ const LIFETIMES_MS: Record<ParcelState, number> = {
   cancelled: -Infinity,
 };
 
-/** Lists the latest state of each parcel on its way, newest first. `records` are oldest first. */
+/** Lists the latest state of each parcel in transit, newest first. `records` are oldest first. */
 export function listOpenParcels(records: ParcelRecord[], nowMs: number): OpenParcel[] {
   let parcels: OpenParcel[] = [];
   for (const record of records) {
@@ -30,7 +30,7 @@ export function listOpenParcels(records: ParcelRecord[], nowMs: number): OpenPar
     };
     parcels = [parcel, ...parcels.filter((other) => other !== previous)];
   }
-  return parcels.filter((parcel) => isOnItsWay(parcel, nowMs));
+  return parcels.filter((parcel) => isInTransit(parcel, nowMs));
 }
 
 /** When either message lacks a tracking id, it concerns the sender's latest open parcel. */
@@ -41,11 +41,11 @@ function findSameParcel(parcels: OpenParcel[], record: ParcelRecord): OpenParcel
       (parcel) =>
         (parcel.trackingId === null || record.trackingId === null) &&
         isSameBusiness(parcel.senderKey, record.senderKey) &&
-        isOnItsWay(parcel, record.occurredAtMs),
+        isInTransit(parcel, record.occurredAtMs),
     )
   );
 }
 
-function isOnItsWay({ state, occurredAtMs }: OpenParcel, timeMs: number): boolean {
+function isInTransit({ state, occurredAtMs }: OpenParcel, timeMs: number): boolean {
   return timeMs - occurredAtMs < LIFETIMES_MS[state];
 }

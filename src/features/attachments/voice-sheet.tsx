@@ -12,7 +12,7 @@ import { BottomSheet } from '../../ui/bottom-sheet';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
-import { importRecording } from '../../use-cases/attachments/compress-attachment';
+import { importRecording } from '../../use-cases/attachments/import-attachment';
 import { useServices } from '../data/services-context';
 import { useBackgroundListener } from './use-background-listener';
 import { useMaxRecordingDurationMs } from './use-max-recording-duration';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { findPasswordProblem, MIN_PASSWORD_LENGTH } from '../../domain/backup/validate-inputs';
+import { MIN_PASSWORD_LENGTH, validatePassword } from '../../domain/backup/validate-password';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { CheckboxRow } from '../../ui/choice-rows';
@@ -25,12 +25,12 @@ export function PasswordForm({ children, submitLabel, isBusy, onSubmit }: Props)
   const [password, setPassword] = useState('');
   const [confirmation, setConfirmation] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const problem = isProtected ? findPasswordProblem(password, confirmation) : null;
-  const visibleProblem = wasSubmitted ? problem : null;
+  const error = isProtected ? validatePassword(password, confirmation) : null;
+  const visibleError = wasSubmitted ? error : null;
 
   function submitForm(): void {
     setWasSubmitted(true);
-    if (problem === null) {
+    if (error === null) {
       onSubmit(isProtected ? password : null);
     }
   }
@@ -53,7 +53,7 @@ export function PasswordForm({ children, submitLabel, isBusy, onSubmit }: Props)
             autoComplete="new-password"
             hint={t('backup.password.hint')}
             error={
-              visibleProblem === 'tooShort'
+              visibleError === 'tooShort'
                 ? t('backup.password.tooShort', { count: MIN_PASSWORD_LENGTH })
                 : null
             }
@@ -63,7 +63,7 @@ export function PasswordForm({ children, submitLabel, isBusy, onSubmit }: Props)
           <PasswordField
             label={t('backup.password.confirm')}
             autoComplete="new-password"
-            error={visibleProblem === 'mismatch' ? t('backup.password.mismatch') : null}
+            error={visibleError === 'mismatch' ? t('backup.password.mismatch') : null}
             value={confirmation}
             onChangeText={setConfirmation}
             onSubmitEditing={submitForm}

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getBackupFailure } from '../../domain/backup/backup-error';
-import { parseWebDavUrl } from '../../domain/backup/validate-inputs';
+import { parseWebDavUrl } from '../../domain/backup/parse-webdav-url';
 import { getFailureMessage } from '../../i18n/backup-labels';
 import type { WebDavAccount } from '../../services/backup-services';
 import { Banner } from '../../ui/banner';
@@ -65,7 +65,7 @@ export function WebDavScreen(): ReactNode {
           inputMode="url"
           placeholder="https://"
           error={
-            wasSubmitted && 'problem' in parsedUrl ? t(`backup.webDav.${parsedUrl.problem}`) : null
+            wasSubmitted && 'error' in parsedUrl ? t(`backup.webDav.${parsedUrl.error}`) : null
           }
           value={fields.url}
           onChangeText={(url) => setEdits((previous) => ({ ...previous, url }))}

@@ -14,7 +14,7 @@ import { SettingsGroup } from '../../ui/settings-group';
 import { SettingsRow, SwitchRow } from '../../ui/settings-rows';
 import { Text } from '../../ui/text';
 import { ThreadAvatar } from '../../ui/thread-avatar';
-import { usesGroupMms } from '../../use-cases/sending/queue-message';
+import { usesGroupMms } from '../../use-cases/groups/uses-group-mms';
 import { updateThreads } from '../../use-cases/threads/update-threads';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';

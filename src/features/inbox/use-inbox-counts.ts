@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 
-import { countScheduledMessages, getUnreadCounts } from '../../database/threads/inbox-counts';
+import { countScheduledMessages } from '../../database/schedules';
+import { getUnreadCounts } from '../../database/threads/inbox-counts';
 import type { InboxTab } from '../../domain/threads/inbox-tabs';
 import { useServices } from '../data/services-context';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { SearchHit } from '../../database/search/list-search-hits';
+import type { MessageInThread } from '../../database/messages/messages-in-threads';
 import { highlightExcerpt, highlightTerms } from '../../domain/search/highlight-terms';
 import type { Thread } from '../../domain/threads/thread';
 import { formatRowTime } from '../../i18n/format-date';
@@ -38,7 +38,7 @@ export function MessageHitRow({
   message,
   thread,
   terms,
-}: SearchHit & { terms: string[] }): ReactNode {
+}: MessageInThread & { terms: string[] }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { body, senderContact, senderKey, subject } = message;

@@ -1,10 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import {
-  listSearchHits,
-  SEARCH_PAGE_SIZE,
-  type SearchHit,
-} from '../../database/search/list-search-hits';
+import type { MessageInThread } from '../../database/messages/messages-in-threads';
+import { listSearchHits, SEARCH_PAGE_SIZE } from '../../database/search/list-search-hits';
 import type { SearchFilter } from '../../database/search/search-messages';
 import { searchThreads } from '../../database/search/search-threads';
 import type { Database } from '../../database/schema';
@@ -17,7 +14,7 @@ export type SearchSummary = { threads: Thread[]; hitCount: number };
 
 /** A row has its own `filter`, because it stays on the screen while the next query runs. */
 export type SearchRow = { filter: SearchFilter } & (
-  ({ type: 'summary' } & SearchSummary) | ({ type: 'hit' } & SearchHit)
+  ({ type: 'summary' } & SearchSummary) | ({ type: 'hit' } & MessageInThread)
 );
 
 const MAX_THREAD_COUNT = 5;

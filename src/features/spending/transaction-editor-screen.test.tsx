@@ -3,7 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestPhone } from '../../../test/create-test-phone';
 import { BANK_ADDRESS, DEBIT_BODY, receiveSms } from '../../../test/messaging-steps';
 import { pressButton, renderApp } from '../../../test/render-app';
-import { listMerchantRules, saveCorrection } from '../../database/spending/ledger';
+import { saveCorrection } from '../../database/spending/corrections';
+import { listMerchantRules } from '../../database/spending/merchant-rules';
 
 async function saveForm(app) {
   await pressButton('Save');

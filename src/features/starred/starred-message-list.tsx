@@ -4,11 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  listStarredMessages,
-  STARRED_PAGE_SIZE,
-  type StarredMessage,
-} from '../../database/messages/starred-messages';
+import type { MessageInThread } from '../../database/messages/messages-in-threads';
+import { listStarredMessages, STARRED_PAGE_SIZE } from '../../database/messages/starred-messages';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
 import { LoadingState } from '../../ui/loading-state';
@@ -56,7 +53,7 @@ export function StarredMessageList(): ReactNode {
   );
 }
 
-function getRowKey({ message }: StarredMessage): string {
+function getRowKey({ message }: MessageInThread): string {
   return String(message.id);
 }
 

@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { StarredMessage } from '../../database/messages/starred-messages';
+import type { MessageInThread } from '../../database/messages/messages-in-threads';
 import { updateMessages } from '../../database/messages/update-messages';
 import { formatRowTime } from '../../i18n/format-date';
 import { getThreadTitle } from '../../i18n/thread-title';
@@ -21,7 +21,7 @@ import { getAuthorPrefix, getSnippetText } from '../thread-list/snippet-text';
 export const StarredMessageRow = memo(function StarredMessageRow({
   message,
   thread,
-}: StarredMessage): ReactNode {
+}: MessageInThread): ReactNode {
   const { t } = useTranslation();
   const { clock, database } = useServices();
   const showToast = useToast();

@@ -8,7 +8,7 @@ import {
 import {
   getMessagePage,
   type MessagePage,
-  type MessageRange,
+  type PageRange,
 } from '../../database/messages/get-message-page';
 import type { Database } from '../../database/schema';
 import { getMessageEntries } from '../../database/spending/ledger';
@@ -58,7 +58,7 @@ export function getMessagesQueryKey(threadId: number, anchorId: number | null): 
   return ['threadMessages', threadId, anchorId];
 }
 
-async function loadPage(database: Database, threadId: number, range: MessageRange): Promise<Page> {
+async function loadPage(database: Database, threadId: number, range: PageRange): Promise<Page> {
   const page = await getMessagePage(database, threadId, range);
   const entries = await getMessageEntries(
     database,

@@ -9,12 +9,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import {
-  deleteTrackerMark,
-  insertTrackerMark,
-  listArrivingParcels,
-  listDueBills,
-} from '../../database/spending/trackers';
+import { deleteTrackerMark, insertTrackerMark } from '../../database/spending/tracker-marks';
+import { listArrivingParcels, listDueBills } from '../../database/spending/trackers';
 import { DAY_MS } from '../../domain/time/durations';
 import type { OpenBill } from '../../domain/trackers/list-open-bills';
 import type { OpenParcel } from '../../domain/trackers/list-open-parcels';

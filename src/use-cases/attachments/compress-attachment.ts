@@ -8,10 +8,9 @@ import {
 } from '../../domain/attachments/media-encodings';
 import type { Attachment } from '../../domain/messages/attachment';
 import type { EncodingTask } from '../../services/media-services';
-import type { MediaFile } from '../../services/media-views';
 import type { Services } from '../../services/services';
 import { createAttachmentUri } from './attachment-files';
-import { importAttachment } from './import-attachment';
+import { importAttachment, importRecording } from './import-attachment';
 
 export type CompressionTask = EncodingTask & { maxSizeBytes: number };
 
@@ -70,13 +69,6 @@ export async function compressVideo(
     bitrate = requestedBitrate * (maxSizeBytes / result.sizeBytes) * RETRY_BITRATE_FRACTION;
   }
   return result;
-}
-
-/** Imports a small audio or video file from one of Android's muxers, without its padding. */
-export async function importRecording(services: Services, file: MediaFile): Promise<Attachment> {
-  const { files } = services;
-  await files.writeBytes(file.uri, compactMp4(await files.readBytes(file.uri)));
-  return importAttachment(services, file);
 }
 
 async function createCompactCopy(services: Services, video: Attachment): Promise<Attachment> {

@@ -1,3 +1,4 @@
+import { compactMp4 } from '../../domain/attachments/compact-mp4';
 import { getDefaultFileName } from '../../domain/attachments/file-names';
 import type { Attachment } from '../../domain/messages/attachment';
 import type { MediaFile } from '../../services/media-views';
@@ -25,4 +26,11 @@ export async function importAttachment(
   }
   const fileName = source.fileName ?? getDefaultFileName(contentType);
   return { uri, contentType, fileName, sizeBytes };
+}
+
+/** Imports a small audio or video file from one of Android's muxers, without its padding. */
+export async function importRecording(services: Services, file: MediaFile): Promise<Attachment> {
+  const { files } = services;
+  await files.writeBytes(file.uri, compactMp4(await files.readBytes(file.uri)));
+  return importAttachment(services, file);
 }

@@ -1,12 +1,12 @@
 import { updateBackupState } from '../../database/backup/backup-state';
-import { measureHistory } from '../../database/backup/stored-messages';
+import { measureHistory } from '../../database/backup/measure-history';
 import { createBackupFileName } from '../../domain/backup/backup-file-name';
 import type { LocalBackup } from '../../domain/backup/backup-state';
-import { checkBackupSize } from '../../domain/backup/check-entries';
+import { checkBackupSize } from '../../domain/backup/check-backup-size';
 import type { Services } from '../../services/services';
 import { syncMessages } from '../sync/sync-messages';
 import { requireFreeSpace, startTransfer, type BackupTask } from './backup-task';
-import { createMediaCollector } from './media-files';
+import { createMediaCollector } from './media-collector';
 import {
   deleteAbandonedBackupFiles,
   deleteWorkingDirectory,

@@ -40,8 +40,8 @@ export const dailyBackupJob: TimedJob = {
 };
 
 export function getNextBackupTimeMs(nowMs: number): number {
-  const today = setHours(startOfDay(nowMs), BACKUP_HOUR);
-  return (today.getTime() > nowMs ? today : addDays(today, 1)).getTime();
+  const todaysRun = setHours(startOfDay(nowMs), BACKUP_HOUR);
+  return (todaysRun.getTime() > nowMs ? todaysRun : addDays(todaysRun, 1)).getTime();
 }
 
 async function getNextRunAtMs({ clock, database }: Services): Promise<number | null> {

@@ -9,7 +9,9 @@ const CHUNK_BYTES = 96 * 1024;
 /** `fraction` is the part of the file that has been read. */
 type TextChunk = { text: string; fraction: number };
 
-export type AppendRecords<Record> = (records: Record[]) => Promise<void>;
+export type RecordBatch<Row> = { records: Row[]; fraction: number };
+
+export type AppendRecords<Row> = (records: Row[]) => Promise<void>;
 
 export async function* readTextChunks(files: Files, uri: string): AsyncGenerator<TextChunk> {
   const sizeBytes = await files.getSizeBytes(uri);
@@ -24,11 +26,11 @@ export async function* readTextChunks(files: Files, uri: string): AsyncGenerator
 }
 
 /** Yields the validated lines of a JSON Lines file, in batches. */
-export async function* readJsonLines<Record>(
+export async function* readJsonLines<Row>(
   files: Files,
   uri: string,
-  schema: z.ZodMiniType<Record>,
-): AsyncGenerator<{ records: Record[]; fraction: number }> {
+  schema: z.ZodMiniType<Row>,
+): AsyncGenerator<RecordBatch<Row>> {
   let partialLine = '';
   for await (const { text, fraction } of readTextChunks(files, uri)) {
     const lines = (partialLine + text).split('\n');
@@ -59,10 +61,10 @@ export function writeJson(files: Files, uri: string, value: unknown): Promise<vo
 }
 
 /** Keeps a JSON Lines file open while `produceRecords` appends to it. */
-export async function writeJsonLines<Record, Result>(
+export async function writeJsonLines<Row, Result>(
   files: Files,
   uri: string,
-  produceRecords: (appendRecords: AppendRecords<Record>) => Promise<Result>,
+  produceRecords: (appendRecords: AppendRecords<Row>) => Promise<Result>,
 ): Promise<Result> {
   const writer = await files.openWriter(uri);
   try {

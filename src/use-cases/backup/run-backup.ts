@@ -4,6 +4,7 @@ import {
   getBackupFailure,
   type BackupFailure,
 } from '../../domain/backup/backup-error';
+import { BACKUP_CONTENT_TYPE } from '../../domain/backup/backup-format';
 import type { LocalBackup } from '../../domain/backup/backup-state';
 import type { Services } from '../../services/services';
 import { reportProgress, runBackupOperation, type BackupTask } from './backup-task';
@@ -24,8 +25,6 @@ export type BackupResult = {
 };
 
 export const BACKUP_ALERT_KEY = 'backup';
-
-const CONTENT_TYPE = 'application/zip';
 
 /** Rejects only when no backup file could be made. */
 export function runBackup(
@@ -101,12 +100,16 @@ async function transferFile(
     case 'location':
       return uploadBackup(services, fileName, task);
     case 'share':
-      return documents.shareFile(uri, CONTENT_TYPE);
-    case 'document':
-      if (
-        (await documents.saveDocument({ uri, fileName, contentType: CONTENT_TYPE })) === 'cancelled'
-      ) {
+      return documents.shareFile(uri, BACKUP_CONTENT_TYPE);
+    case 'document': {
+      const result = await documents.saveDocument({
+        uri,
+        fileName,
+        contentType: BACKUP_CONTENT_TYPE,
+      });
+      if (result === 'cancelled') {
         throw new BackupError('cancelled');
       }
+    }
   }
 }

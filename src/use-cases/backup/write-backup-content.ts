@@ -1,12 +1,10 @@
-import { memoize, pick } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
 import { getPreferences } from '../../database/backup/get-preferences';
-import {
-  getCorrections,
-  listMessagesAfter,
-  type StoredMessage,
-} from '../../database/backup/stored-messages';
-import { listThreadsAfter, type StoredThread } from '../../database/backup/stored-threads';
+import { listMessagesAfter } from '../../database/backup/stored-messages';
+import { listThreadsAfter } from '../../database/backup/stored-threads';
+import type { Database } from '../../database/schema';
+import { getCorrections } from '../../database/spending/corrections';
 import {
   FORMAT_NAME,
   FORMAT_VERSION,
@@ -14,29 +12,25 @@ import {
   MESSAGES_PATH,
   PREFERENCES_PATH,
   THREADS_PATH,
-  type Annotations,
-  type AttachmentRecord,
   type Manifest,
   type MessageRecord,
   type ThreadRecord,
 } from '../../domain/backup/backup-format';
-import { toPortableAddresses } from '../../domain/backup/message-identity';
-import { toRecordStatus } from '../../domain/backup/message-record';
-import { toSenderKeys } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { reportProgress, type BackupTask } from './backup-task';
 import { writeJson, writeJsonLines, type AppendRecords } from './json-files';
-import type { MediaCollector } from './media-files';
+import type { MediaCollector } from './media-collector';
+import { toMessageRecord, toThreadRecord } from './to-records';
 
 const PAGE_SIZE = 200;
 
-/** Writes the files of a backup to `directoryUri`. `expectedCount` of messages only scales the progress. */
+/** Writes the files of a backup to `directoryUri`. `expectedMessageCount` scales the progress. */
 export async function writeBackupContent(
   services: Services,
   directoryUri: string,
   media: MediaCollector,
-  expectedCount: number,
+  expectedMessageCount: number,
   task: BackupTask,
 ): Promise<Manifest> {
   const { clock, database, deviceInfo, files } = services;
@@ -47,7 +41,7 @@ export async function writeBackupContent(
     appVersion: deviceInfo.appVersion,
     messageCount: await writeJsonLines(files, directoryUri + MESSAGES_PATH, (appendRecords) =>
       writeMessages(services, media, appendRecords, (count) =>
-        reportProgress(task, 'collecting', count / expectedCount),
+        reportProgress(task, 'collecting', count / expectedMessageCount),
       ),
     ),
     threadCount: await writeJsonLines(files, directoryUri + THREADS_PATH, (appendRecords) =>
@@ -110,7 +104,7 @@ async function writeThreads(
 /** Each page is its own transaction, so messages are sent and received during a backup. */
 async function* readPages<Row extends { id: number }>(
   services: Services,
-  listPage: (database: Services['database'], afterId: number, limit: number) => Promise<Row[]>,
+  listPage: (database: Database, afterId: number, limit: number) => Promise<Row[]>,
 ): AsyncGenerator<Row[]> {
   let cursor: number | undefined = -1;
   while (cursor !== undefined) {
@@ -123,62 +117,4 @@ async function* readPages<Row extends { id: number }>(
       yield rows;
     }
   }
-}
-
-function toMessageRecord(
-  message: StoredMessage,
-  attachments: AttachmentRecord[],
-  { countryCode, correction }: Pick<Annotations, 'countryCode' | 'correction'>,
-): MessageRecord {
-  const { body, subject, dateMs, isMms, isRead, isStarred, isBlocked, tab, download } = message;
-  return {
-    ...toPortableAddresses(message),
-    dateMs,
-    body,
-    subject,
-    attachments,
-    status: toRecordStatus(message.status),
-    isMms,
-    isRead,
-    pendingDownload:
-      download && pick(download, ['contentLocation', 'transactionId', 'expiresAtMs', 'sizeBytes']),
-    annotations: {
-      isStarred,
-      isBlocked,
-      hasBlockedPhrase: message.reasons.includes('blockedPhrase'),
-      countryCode,
-      contentCategory: message.category,
-      tab,
-      correction,
-    },
-  };
-}
-
-async function toThreadRecord(thread: StoredThread, media: MediaCollector): Promise<ThreadRecord> {
-  const { draft } = thread;
-  const schedules: ThreadRecord['schedules'] = [];
-  for (const { body, attachments, sendAtMs, createdAtMs } of thread.schedules) {
-    schedules.push({
-      body,
-      attachments: await media.copyAttachments(attachments),
-      sendAtMs,
-      createdAtMs,
-    });
-  }
-  return {
-    participants: toSenderKeys(thread.participantsKey),
-    tab: { category: thread.category, source: thread.categorySource },
-    lastActivityAtMs: thread.lastActivityAtMs ?? 0,
-    name: thread.name,
-    isPinned: thread.isPinned === 1,
-    isStarred: thread.isStarred === 1,
-    isMuted: thread.isMuted === 1,
-    isArchived: thread.isArchived === 1,
-    draft: draft && {
-      body: draft.body,
-      attachments: await media.copyAttachments(draft.attachments),
-      updatedAtMs: draft.updatedAtMs,
-    },
-    schedules,
-  };
 }

@@ -2,9 +2,8 @@ import { saveDraft } from '../../database/drafts';
 import type { SpamReport } from '../../domain/blocking/spam-report';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
-import { flushOutbox } from '../sending/flush-outbox';
+import { tryFlushOutbox } from '../sending/flush-outbox';
 import { queueMessage } from '../sending/queue-message';
-import { syncStatusAtom } from '../sync/sync-status';
 import { applySenderRule, type RuleExtent } from '../threads/apply-sender-rule';
 import { openThread } from '../threads/open-thread';
 import { markThreadsRead } from '../threads/set-read-state';
@@ -33,7 +32,7 @@ export async function blockThread(
       extent,
     );
   });
-  await flushOutbox(services).catch(() => services.store.set(syncStatusAtom, { state: 'failed' }));
+  await tryFlushOutbox(services);
   return blockedThreadId;
 }
 

@@ -6,8 +6,7 @@ import type { SenderRule } from '../../domain/threads/sender-rule';
 import type { Thread } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
-import { removeSenderRule } from '../threads/apply-sender-rule';
-import { restoreSenderRules } from '../threads/undo-move';
+import { removeSenderRule, restoreSenderRules } from '../threads/apply-sender-rule';
 
 /** A sender's rules, and the threads that they had filed under Spam, before an unblock. */
 export type BlockSnapshot = { rules: SenderRule[]; threadIds: number[] };

@@ -11,8 +11,8 @@ import { queueRetry } from '../sending/retry-message';
 import { markThreadsRead } from '../threads/set-read-state';
 
 /**
- * Runs inside the transaction that records `event` as processed. A handler only queues what it wants
- * sent, so that a rollback and replay cannot send twice.
+ * Runs inside the transaction that records `event` as processed. A handler queues messages and
+ * never sends them, so that a rollback and replay cannot send twice.
  */
 export async function handleEvent(services: Services, event: TelephonyEvent): Promise<void> {
   switch (event.type) {

@@ -1,9 +1,8 @@
 import { compact } from 'es-toolkit';
 
 import type { Services } from '../../services/services';
-import { flushOutbox } from '../sending/flush-outbox';
+import { tryFlushOutbox } from '../sending/flush-outbox';
 import { queueMessage } from '../sending/queue-message';
-import { syncStatusAtom } from '../sync/sync-status';
 import { openThread } from '../threads/open-thread';
 import { findLocationUrl } from './find-location-url';
 
@@ -18,6 +17,6 @@ export async function sendCheckIn(
   const body = compact([text.trim(), locationUrl]).join('\n');
   const threadId = await openThread(services, [senderKey]);
   await queueMessage(services, { threadId, body, attachments: [], chosenSubId: null });
-  await flushOutbox(services).catch(() => services.store.set(syncStatusAtom, { state: 'failed' }));
+  await tryFlushOutbox(services);
   return { threadId, hasLocation: locationUrl !== null };
 }

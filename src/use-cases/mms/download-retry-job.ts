@@ -2,6 +2,7 @@ import { listDownloads, updateDownload, type DownloadRow } from '../../database/
 import { getDownloadDeadlineMs } from '../../domain/mms/download-policy';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
+import { findEarliestTimeMs } from '../timed-jobs/find-earliest-time';
 import type { TimedJob } from '../timed-jobs/timed-job';
 import { failDownload } from './fail-download';
 import { shouldDownloadAutomatically } from './should-download-automatically';
@@ -11,7 +12,7 @@ export const downloadRetryJob: TimedJob = {
   async getNextRunAtMs({ database }) {
     const downloads = await listDownloads(database, ['downloading', 'failed']);
     const deadlinesMs = downloads.flatMap((download) => getDownloadDeadlineMs(download) ?? []);
-    return deadlinesMs.length === 0 ? null : Math.min(...deadlinesMs);
+    return findEarliestTimeMs(deadlinesMs);
   },
 
   runJob: (services) =>

@@ -3,7 +3,7 @@ import { updateDownload } from '../../database/mms/downloads';
 import type { DownloadFailure } from '../../domain/messages/download';
 import type { Services } from '../../services/services';
 import { postPendingNotifications } from '../notifications/post-notifications';
-import { announceMessage } from '../receiving/receive-message';
+import { recordMessageArrival } from '../receiving/receive-message';
 
 /** Keeps the placeholder. Only its first failure notifies, because retries are automatic. */
 export async function failDownload(
@@ -14,7 +14,7 @@ export async function failDownload(
   const placeholder = await findMessage(services.database, messageId);
   await updateDownload(services.database, messageId, { state: 'failed', failure });
   if (placeholder?.download?.failure === null) {
-    await announceMessage(services, messageId);
+    await recordMessageArrival(services, messageId);
     await postPendingNotifications(services);
   }
 }

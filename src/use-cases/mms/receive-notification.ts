@@ -13,7 +13,7 @@ import { DAY_MS } from '../../domain/time/durations';
 import type { TelephonyEventOf } from '../../services/event-queue';
 import type { Services } from '../../services/services';
 import { ingestMessages } from '../ingest/ingest-messages';
-import { announceMessage } from '../receiving/receive-message';
+import { recordMessageArrival } from '../receiving/receive-message';
 import { syncContact } from '../sync/sync-contacts';
 import { getDownloadUrl } from './get-download-url';
 import { shouldDownloadAutomatically } from './should-download-automatically';
@@ -50,7 +50,7 @@ export async function receiveNotification(
   if (isAutomatic) {
     await updateDownload(database, messageId, { state: 'queued' });
   } else if (messageId !== null) {
-    await announceMessage(services, messageId);
+    await recordMessageArrival(services, messageId);
   }
   const { transactionId, expiresAtMs } = pendingDownload;
   const response = isAutomatic ? null : 'deferred';

@@ -13,7 +13,7 @@ export function getFailureAlertKey(messageId: number): string {
   return `sendFailure:${messageId}`;
 }
 
-/** Posts an alert with Retry for each failed send that the user is not looking at. */
+/** Posts an alert with Retry for each failed send whose thread is not visible. */
 export function notifySendFailures(services: Services): Promise<void> {
   return runInTransaction(services, async (transactionServices) => {
     const { database } = transactionServices;

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import {
   listNotifications,
   listUnpostedThreadIds,
@@ -33,7 +35,7 @@ function notifyThread(services: Services, threadId: number): Promise<void> {
 /** Silently posts every notification again, after a reboot or a change of App Lock. */
 export async function repostNotifications(services: Services): Promise<void> {
   const rows = await listNotifications(services.database);
-  await refreshThreadNotifications(services, [...new Set(rows.map(({ threadId }) => threadId))]);
+  await refreshThreadNotifications(services, uniq(rows.map(({ threadId }) => threadId)));
 }
 
 /** Silently updates or clears the notifications of `threadIds`. */

@@ -3,6 +3,7 @@ import { getSettings } from '../../database/settings';
 import { findThread } from '../../database/threads/get-threads';
 import { findFreshCode } from '../../domain/messages/find-fresh-code';
 import type { Message } from '../../domain/messages/message';
+import { isSilentCategory } from '../../domain/threads/inbox-tabs';
 import { canReceiveReplies, type Thread } from '../../domain/threads/thread';
 import { i18n } from '../../i18n/i18n';
 import { getMessagePreview } from '../../i18n/message-preview';
@@ -27,8 +28,7 @@ export async function showThreadNotification(
     messages.length === 0 ||
     thread === null ||
     thread.isMuted ||
-    thread.category === 'promotions' ||
-    thread.category === 'spam'
+    isSilentCategory(thread.category)
   ) {
     return notifier.cancelThreadNotification(threadId);
   }

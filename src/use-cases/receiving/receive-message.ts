@@ -34,12 +34,12 @@ export async function receiveMessage(services: Services, source: MessageSource):
   // Catch-up may have imported the row before its event was processed.
   const messageId = newMessageId ?? (await findMessageId(database, source.systemId ?? ''));
   if (messageId !== null) {
-    await announceMessage(services, messageId);
+    await recordMessageArrival(services, messageId);
   }
 }
 
 /** Unarchives the thread of an incoming message, and records its notification. */
-export async function announceMessage(
+export async function recordMessageArrival(
   { database }: Pick<Services, 'database'>,
   messageId: number,
 ): Promise<void> {

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 
-import { listUnclaimedMessages, type StoredMessage } from '../../database/backup/stored-messages';
+import { listUnclaimedMessages } from '../../database/backup/claimed-messages';
+import type { StoredMessage } from '../../database/backup/stored-messages';
 import type { MessageRecord } from '../../domain/backup/backup-format';
 import {
   findAttachmentMatch,

@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
 
+import { locateArchiveContent, toUriPath } from '../../domain/backup/archive-entries';
 import { BackupError, rethrowAs } from '../../domain/backup/backup-error';
-import { checkBackupSize, checkEntries, toUriPath } from '../../domain/backup/check-entries';
+import { checkBackupSize } from '../../domain/backup/check-backup-size';
 import type { Services } from '../../services/services';
 import { openBackupStore } from '../backup/backup-location';
 import {
@@ -22,7 +23,7 @@ export type BackupSource =
 export type PasswordReason = 'encrypted' | 'wrongPassword';
 
 export type OpenTask = BackupTask & {
-  /** Resolves to null when the user gives up. */
+  /** Resolves to null when the user cancels. */
   requestPassword(reason: PasswordReason): Promise<string | null>;
 };
 
@@ -99,7 +100,7 @@ async function unpackFile(
   }
 
   const entries = await archives.listEntries(fileUri).catch(rethrowAs('damaged'));
-  const content = checkEntries(entries);
+  const content = locateArchiveContent(entries);
   await requireFreeSpace(
     files,
     sumBy(entries, ({ sizeBytes }) => sizeBytes),
@@ -139,13 +140,8 @@ async function extractArchive(
     .extractArchive(archiveUri, outputUri, password, startTransfer(task, 'opening'))
     .catch(rethrowAs('damaged'));
   if (result === 'wrongPassword') {
-    await extractArchive(
-      services,
-      archiveUri,
-      outputUri,
-      await requirePassword(task, result),
-      task,
-    );
+    const nextPassword = await requirePassword(task, result);
+    await extractArchive(services, archiveUri, outputUri, nextPassword, task);
   }
 }
 

@@ -1,4 +1,4 @@
-import { listUnclaimedMessages } from '../../database/backup/stored-messages';
+import { listUnclaimedMessages } from '../../database/backup/claimed-messages';
 import type { MessageRecord } from '../../domain/backup/backup-format';
 import { getEnvelopeKey, parseSender } from '../../domain/backup/message-identity';
 import { toStoredDateMs } from '../../domain/messages/system-message';

@@ -1,14 +1,10 @@
 import { isEqual, memoize, partition } from 'es-toolkit';
 import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/min';
 
-import {
-  getCorrections,
-  listMessagesById,
-  type StoredMessage,
-} from '../../database/backup/stored-messages';
+import { listMessagesById, type StoredMessage } from '../../database/backup/stored-messages';
 import { updateMessages } from '../../database/messages/update-messages';
 import type { Database } from '../../database/schema';
-import { saveCorrection } from '../../database/spending/ledger';
+import { getCorrections, saveCorrection } from '../../database/spending/corrections';
 import { refreshThreads, setThreadCategory } from '../../database/threads/refresh-threads';
 import { getOrCreateThreadId } from '../../database/threads/route-messages';
 import type { Annotations, MessageRecord } from '../../domain/backup/backup-format';
@@ -38,15 +34,16 @@ export async function restoreAnnotations(
   await updateMessages(database, listIds(starredMessages), { isStarred: 1 });
   await restoreCorrections(database, messages);
 
-  const sortedMessages = messages.filter(
+  // The remaining annotations follow from a sender's rules, so they need the backup's rules.
+  const eligibleMessages = messages.filter(
     ({ participantsKey }) => !overriddenSenderKeys.has(participantsKey),
   );
-  await restoreUnreadMarks(database, sortedMessages);
-  await restoreBlocks(database, sortedMessages);
-  const reanalyzedMessages = await restoreAnalyses(services, sortedMessages);
+  await restoreUnreadMarks(database, eligibleMessages);
+  await restoreBlocks(database, eligibleMessages);
+  const reanalyzedMessages = await restoreAnalyses(services, eligibleMessages);
   await restoreTabs(
     database,
-    sortedMessages.map((message) => ({ ...message, ...reanalyzedMessages.get(message.id) })),
+    eligibleMessages.map((message) => ({ ...message, ...reanalyzedMessages.get(message.id) })),
   );
 }
 

@@ -1,17 +1,9 @@
-import { clearClaims } from '../../database/backup/stored-messages';
+import { clearClaims } from '../../database/backup/claimed-messages';
 import {
   BackupError,
   getBackupFailure,
   type BackupFailure,
 } from '../../domain/backup/backup-error';
-import {
-  messageRecordSchema,
-  MESSAGES_PATH,
-  PREFERENCES_PATH,
-  preferencesSchema,
-  threadRecordSchema,
-  THREADS_PATH,
-} from '../../domain/backup/backup-format';
 import { splitIntoBatches } from '../../domain/backup/split-into-batches';
 import type { Services } from '../../services/services';
 import {
@@ -20,11 +12,11 @@ import {
   runBackupOperation,
   type BackupTask,
 } from '../backup/backup-task';
-import { readJson, readJsonLines } from '../backup/json-files';
 import { configureNotifier } from '../notifications/configure-notifier';
 import { syncMessages } from '../sync/sync-messages';
 import { registerNextAlarm } from '../timed-jobs/register-next-alarm';
 import type { OpenedBackup } from './open-backup';
+import { readMessageRecords, readPreferences, readThreadRecords } from './read-backup-content';
 import { restoreMessages } from './restore-messages';
 import { restoreBlockedPhrases, restorePreferences } from './restore-preferences';
 import { restoreThread } from './restore-thread';
@@ -84,36 +76,25 @@ async function mergeBackup(
   const { database, files } = services;
   await syncMessages(services);
   reportProgress(task, 'restoring', 0);
-  const preferences = await readJson(files, contentUri + PREFERENCES_PATH, preferencesSchema);
+  const preferences = await readPreferences(files, contentUri);
   const context = {
     contentUri,
     overriddenSenderKeys: await restorePreferences(services, preferences),
   };
 
   await clearClaims(database);
-  for await (const { records } of readJsonLines(
-    files,
-    contentUri + MESSAGES_PATH,
-    messageRecordSchema,
-  )) {
+  for await (const { records } of readMessageRecords(files, contentUri)) {
     for (const batch of splitIntoBatches(records)) {
       const addedCount = await restoreMessages(services, batch, context);
       counts.addedCount += addedCount;
       counts.skippedCount += batch.length - addedCount;
-      reportProgress(
-        task,
-        'restoring',
-        (counts.addedCount + counts.skippedCount) / summary.messageCount,
-      );
+      const processedCount = counts.addedCount + counts.skippedCount;
+      reportProgress(task, 'restoring', processedCount / summary.messageCount);
     }
   }
   await clearClaims(database);
 
-  for await (const { records } of readJsonLines(
-    files,
-    contentUri + THREADS_PATH,
-    threadRecordSchema,
-  )) {
+  for await (const { records } of readThreadRecords(files, contentUri)) {
     for (const record of records) {
       counts.pausedScheduleCount += await restoreThread(services, record, context);
     }

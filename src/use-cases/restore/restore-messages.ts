@@ -1,19 +1,16 @@
 import { zip } from 'es-toolkit';
 
-import {
-  claimMessages,
-  listMessagesBySystemId,
-  type StoredMessage,
-} from '../../database/backup/stored-messages';
+import { claimMessages } from '../../database/backup/claimed-messages';
+import { listMessagesBySystemId, type StoredMessage } from '../../database/backup/stored-messages';
 import { updateMessages } from '../../database/messages/update-messages';
 import type { Database } from '../../database/schema';
 import type { MessageRecord } from '../../domain/backup/backup-format';
 import { toSystemMessage } from '../../domain/backup/message-record';
 import type { Services } from '../../services/services';
-import { locateAttachments } from '../backup/media-files';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { ingestMessages } from '../ingest/ingest-messages';
 import { learnOwnSenderKeys } from '../ingest/learn-own-sender-keys';
+import { locateAttachments } from './locate-attachments';
 import { matchMessages } from './match-messages';
 import {
   isFromOtherApp,

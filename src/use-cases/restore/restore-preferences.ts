@@ -5,10 +5,10 @@ import { insertBlockedPhrase } from '../../database/blocked-phrases';
 import { listRejectedOwnNumbers } from '../../database/groups/own-number-evidence';
 import { markThreadOutdated } from '../../database/messages/outdated-messages';
 import type { Database } from '../../database/schema';
-import { listSenderRules, saveSenderRule } from '../../database/sender-rules';
+import { listSenderRules, saveSenderRules } from '../../database/sender-rules';
 import { getSettings, updateSettings } from '../../database/settings';
-import { listMerchantRules, saveMerchantRule } from '../../database/spending/ledger';
-import { insertTrackerMark } from '../../database/spending/trackers';
+import { listMerchantRules, saveMerchantRule } from '../../database/spending/merchant-rules';
+import { insertTrackerMark } from '../../database/spending/tracker-marks';
 import { rerouteThread } from '../../database/threads/reroute-thread';
 import type { Preferences } from '../../domain/backup/backup-format';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
@@ -64,9 +64,7 @@ async function restoreSettings(
   const changes = pickBy(settings, (_value, key) =>
     isEqual(phoneSettings[key], DEFAULT_SETTINGS[key]),
   );
-  if (Object.keys(changes).length > 0) {
-    await updateSettings(services.database, changes);
-  }
+  await updateSettings(services.database, changes);
 }
 
 async function restoreOwnNumbers(
@@ -93,7 +91,7 @@ async function restoreSpendingRules(
   }
 }
 
-/** The scope 'all' sorts first, as it must: saving it replaces the sender's other rules. */
+/** Each sender's rules are sorted, so that two results can be compared. */
 function groupBySender(rules: SenderRule[]): Map<string, SenderRule[]> {
   return Map.groupBy(sortBy(rules, ['scope']), ({ senderKey }) => senderKey);
 }
@@ -103,9 +101,7 @@ async function addSenderRules(
   senderKey: string,
   rules: SenderRule[],
 ): Promise<void> {
-  for (const rule of rules) {
-    await saveSenderRule(database, rule);
-  }
+  await saveSenderRules(database, rules);
   const isMovedToTransactions = rules.some(({ category }) => category === 'transactions');
   for (const { id: threadId } of await listParticipantThreads(database, senderKey)) {
     if (isMovedToTransactions) {

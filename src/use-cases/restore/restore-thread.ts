@@ -1,22 +1,18 @@
 import { differenceBy } from 'es-toolkit';
 
-import { hasSentText } from '../../database/backup/stored-messages';
-import {
-  listParticipantThreads,
-  listScheduleCreationTimes,
-  mergeThreadFlags,
-} from '../../database/backup/stored-threads';
+import { listParticipantThreads, mergeThreadFlags } from '../../database/backup/stored-threads';
 import { appendToDraft, getDraft } from '../../database/drafts';
-import { insertSchedule } from '../../database/schedules';
+import { hasSentText } from '../../database/messages/has-sent-text';
+import { insertSchedule, listScheduleCreationTimes } from '../../database/schedules';
 import { getOrCreateThreadId } from '../../database/threads/route-messages';
 import type { ThreadRecord } from '../../domain/backup/backup-format';
 import type { Attachment } from '../../domain/messages/attachment';
 import { hasThreadPerCategory, toParticipantsKey } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { createAttachmentUri } from '../attachments/attachment-files';
-import { locateAttachments } from '../backup/media-files';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { openThread } from '../threads/open-thread';
+import { locateAttachments } from './locate-attachments';
 import type { RestoreContext } from './restore-context';
 
 /** Restores the name, flags, draft and schedules of a thread. Resolves to the number of new schedules. */
@@ -82,7 +78,7 @@ async function restoreDraft(
     ({ fileName, sizeBytes }) => `${fileName}:${sizeBytes}`,
   );
   if (body !== '' || newAttachments.length > 0) {
-    const attachments = await keepAttachments(services, newAttachments);
+    const attachments = await copyAttachments(services, newAttachments);
     await appendToDraft(database, threadId, { body, attachments }, draft.updatedAtMs);
   }
 }
@@ -97,7 +93,7 @@ async function restoreSchedules(
   const knownTimesMs = await listScheduleCreationTimes(services.database, threadId);
   const newSchedules = schedules.filter(({ createdAtMs }) => !knownTimesMs.includes(createdAtMs));
   for (const { body, sendAtMs, createdAtMs, attachments: records } of newSchedules) {
-    const attachments = await keepAttachments(
+    const attachments = await copyAttachments(
       services,
       await locateAttachments(services.files, contentUri, records),
     );
@@ -108,7 +104,7 @@ async function restoreSchedules(
 }
 
 /** Copies attachments out of the extracted backup, which is deleted after the restore. */
-function keepAttachments(
+function copyAttachments(
   { clock, files }: Services,
   attachments: Attachment[],
 ): Promise<Attachment[]> {

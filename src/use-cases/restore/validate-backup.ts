@@ -7,18 +7,13 @@ import {
   MANIFEST_PATH,
   manifestHeaderSchema,
   manifestSchema,
-  messageRecordSchema,
-  MESSAGES_PATH,
-  PREFERENCES_PATH,
-  preferencesSchema,
-  threadRecordSchema,
-  THREADS_PATH,
   type Manifest,
 } from '../../domain/backup/backup-format';
 import type { Files } from '../../services/files';
 import { reportProgress, type BackupTask } from '../backup/backup-task';
-import { readJson, readJsonLines } from '../backup/json-files';
-import { locateAttachments } from '../backup/media-files';
+import { readJson } from '../backup/json-files';
+import { locateAttachments } from './locate-attachments';
+import { readMessageRecords, readPreferences, readThreadRecords } from './read-backup-content';
 
 type RecordTotals = {
   messageCount: number;
@@ -62,11 +57,7 @@ export async function validateRecords(
   contentUri: string,
   task: BackupTask,
 ): Promise<RecordTotals> {
-  const { senderRules, blockedPhrases } = await readJson(
-    files,
-    contentUri + PREFERENCES_PATH,
-    preferencesSchema,
-  );
+  const { senderRules, blockedPhrases } = await readPreferences(files, contentUri);
   const totals: RecordTotals = {
     messageCount: 0,
     oldestDateMs: Infinity,
@@ -78,19 +69,11 @@ export async function validateRecords(
     scheduleCount: 0,
     ruleCount: senderRules.length + blockedPhrases.length,
   };
-  for await (const { records } of readJsonLines(
-    files,
-    contentUri + THREADS_PATH,
-    threadRecordSchema,
-  )) {
+  for await (const { records } of readThreadRecords(files, contentUri)) {
     totals.threadCount += records.length;
     totals.scheduleCount += sumBy(records, ({ schedules }) => schedules.length);
   }
-  for await (const { records, fraction } of readJsonLines(
-    files,
-    contentUri + MESSAGES_PATH,
-    messageRecordSchema,
-  )) {
+  for await (const { records, fraction } of readMessageRecords(files, contentUri)) {
     const datesMs = records.map(({ dateMs }) => dateMs);
     const attachmentRecords = records.flatMap((record) => record.attachments);
     const attachments = await locateAttachments(files, contentUri, attachmentRecords);

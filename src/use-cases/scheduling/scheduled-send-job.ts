@@ -4,6 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '../../domain/time/durations';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { resolveSim } from '../sending/resolve-sim';
+import { findEarliestTimeMs } from '../timed-jobs/find-earliest-time';
 import type { TimedJob } from '../timed-jobs/timed-job';
 import { isBeingEdited, pauseEditedSchedule } from './edited-schedule';
 import { queueSchedule } from './queue-schedule';
@@ -17,7 +18,7 @@ export const scheduledSendJob: TimedJob = {
     const timesMs = await Promise.all(
       schedules.map((schedule) => getQueueTimeMs(services, schedule)),
     );
-    return timesMs.length === 0 ? null : Math.min(...timesMs);
+    return findEarliestTimeMs(timesMs);
   },
 
   runJob: (services) =>

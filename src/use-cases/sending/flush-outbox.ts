@@ -6,6 +6,7 @@ import { sendQueuedResponses } from '../mms/send-responses';
 import { startQueuedDownloads } from '../mms/start-downloads';
 import { deleteOrphanedPdus } from '../mms/undecodable-pdus';
 import { notifySendFailures } from '../notifications/notify-send-failures';
+import { syncStatusAtom } from '../sync/sync-status';
 import { registerNextAlarm } from '../timed-jobs/register-next-alarm';
 import { dispatchMessage } from './dispatch-message';
 
@@ -24,4 +25,13 @@ export function flushOutbox(services: Services): Promise<void> {
       () => registerNextAlarm(services),
     ]);
   });
+}
+
+/** Reports a failure in the sync status instead of rejecting, so that no caller queues a message twice. */
+export async function tryFlushOutbox(services: Services): Promise<void> {
+  try {
+    await flushOutbox(services);
+  } catch {
+    services.store.set(syncStatusAtom, { state: 'failed' });
+  }
 }

@@ -1,6 +1,5 @@
 import { insertMessages } from '../../database/messages/insert-messages';
 import { resetSend } from '../../database/sends';
-import { getSettings } from '../../database/settings';
 import { findThread } from '../../database/threads/get-threads';
 import { setThreadFlags } from '../../database/threads/set-thread-flags';
 import type { MessageContent } from '../../domain/messages/message';
@@ -8,6 +7,7 @@ import { createSystemMessage } from '../../domain/messages/system-message';
 import type { Thread } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
+import { usesGroupMms } from '../groups/uses-group-mms';
 import { openThread } from '../threads/open-thread';
 import { resolveSim } from './resolve-sim';
 
@@ -43,14 +43,6 @@ export function queueMessage(services: Services, request: SendRequest): Promise<
     }
     return messageIds;
   });
-}
-
-export async function usesGroupMms(
-  { database, mmsTransport }: Pick<Services, 'database' | 'mmsTransport'>,
-  subId: number | null,
-): Promise<boolean> {
-  const { isGroupMmsPreferred } = await getSettings(database);
-  return isGroupMmsPreferred && (await mmsTransport.getCarrierConfig(subId)).isGroupMmsEnabled;
 }
 
 async function insertQueuedMessage(

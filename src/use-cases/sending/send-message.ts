@@ -1,8 +1,7 @@
 import { deleteDraft } from '../../database/drafts';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
-import { syncStatusAtom } from '../sync/sync-status';
-import { flushOutbox } from './flush-outbox';
+import { tryFlushOutbox } from './flush-outbox';
 import { queueMessage, type SendRequest } from './queue-message';
 
 /**
@@ -14,6 +13,6 @@ export async function sendMessage(services: Services, request: SendRequest): Pro
     await deleteDraft(transactionServices.database, request.threadId);
     return queueMessage(transactionServices, request);
   });
-  await flushOutbox(services).catch(() => services.store.set(syncStatusAtom, { state: 'failed' }));
+  await tryFlushOutbox(services);
   return messageIds;
 }

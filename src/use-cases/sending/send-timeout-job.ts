@@ -1,6 +1,7 @@
 import { listUnfinishedSends } from '../../database/sends';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { runInTransaction } from '../concurrency/run-in-transaction';
+import { findEarliestTimeMs } from '../timed-jobs/find-earliest-time';
 import type { TimedJob } from '../timed-jobs/timed-job';
 import { recordSendResult } from './record-send-result';
 
@@ -10,9 +11,9 @@ const SEND_TIMEOUT_MS = 10 * MINUTE_MS;
 export const sendTimeoutJob: TimedJob = {
   async getNextRunAtMs({ clock, database }) {
     const sends = await listUnfinishedSends(database, 'sending');
-    return sends.length === 0
-      ? null
-      : Math.min(...sends.map(({ startedAtMs }) => getDeadlineMs(startedAtMs, clock.getTimeMs())));
+    return findEarliestTimeMs(
+      sends.map(({ startedAtMs }) => getDeadlineMs(startedAtMs, clock.getTimeMs())),
+    );
   },
 
   runJob: (services) =>

@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 
-import { excludeMarked, insertTrackerMark, listDueBills } from '../../database/spending/trackers';
+import { excludeMarkedTrackers, insertTrackerMark } from '../../database/spending/tracker-marks';
+import { listDueBills } from '../../database/spending/trackers';
 import { getThreads } from '../../database/threads/get-threads';
 import type { OpenBill } from '../../domain/trackers/list-open-bills';
 import { formatMoney } from '../../i18n/format-money';
@@ -10,6 +11,7 @@ import { getBillTitle, getDueLabel } from '../../i18n/ledger-labels';
 import type { Services } from '../../services/services';
 import { isAppLockEnabled } from '../app-lock/is-app-lock-enabled';
 import { runInTransaction } from '../concurrency/run-in-transaction';
+import { findEarliestTimeMs } from '../timed-jobs/find-earliest-time';
 import type { TimedJob } from '../timed-jobs/timed-job';
 
 const REMINDER_HOUR = 9;
@@ -18,7 +20,7 @@ const REMINDER_HOUR = 9;
 export const billReminderJob: TimedJob = {
   async getNextRunAtMs(services) {
     const bills = await listUnremindedBills(services);
-    return bills.length === 0 ? null : Math.min(...bills.map(getReminderAtMs));
+    return findEarliestTimeMs(bills.map(getReminderAtMs));
   },
 
   runJob: (services) =>
@@ -39,7 +41,11 @@ function getReminderAtMs({ dueAtMs }: OpenBill): number {
 /** A bill whose message arrived after its reminder time has just notified by itself. */
 async function listUnremindedBills({ clock, database }: Services): Promise<OpenBill[]> {
   const nowMs = clock.getTimeMs();
-  const bills = await excludeMarked(database, await listDueBills(database, nowMs), 'reminded');
+  const bills = await excludeMarkedTrackers(
+    database,
+    await listDueBills(database, nowMs),
+    'reminded',
+  );
   const threads = await getThreads(
     database,
     bills.map(({ threadId }) => threadId),

@@ -1,4 +1,5 @@
-import { saveCorrection, saveMerchantRule } from '../../database/spending/ledger';
+import { saveCorrection } from '../../database/spending/corrections';
+import { saveMerchantRule } from '../../database/spending/merchant-rules';
 import type { TransactionCorrection } from '../../domain/ledger/ledger-entry';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';

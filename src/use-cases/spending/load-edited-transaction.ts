@@ -5,7 +5,7 @@ import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
 import type { Message } from '../../domain/messages/message';
 import type { Currency } from '../../domain/spending/parsed-transaction';
 import type { Services } from '../../services/services';
-import { getMainCurrency } from './load-month-spending';
+import { getMainCurrency } from './get-main-currency';
 
 export type EditedTransaction = {
   message: Message;

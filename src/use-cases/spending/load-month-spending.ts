@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { partition } from 'es-toolkit';
 
-import { findMainCurrency, listLedgerEntries } from '../../database/spending/ledger';
+import { listLedgerEntries } from '../../database/spending/ledger';
 import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
 import {
   compareWithPreviousMonth,
@@ -12,6 +12,7 @@ import {
 } from '../../domain/ledger/summarize-spending';
 import type { Currency } from '../../domain/spending/parsed-transaction';
 import type { Services } from '../../services/services';
+import { getMainCurrency } from './get-main-currency';
 
 export type MonthSpending = {
   monthStartMs: number;
@@ -55,14 +56,4 @@ export async function loadMonthSpending(
     dailySpentMinor: sumSpentByDay(entries, monthStartMs),
     changeFraction: compareWithPreviousMonth(entries, previousEntries, lastComparedDay),
   };
-}
-
-/** The currency that the user pays in most, or else that of the SIM's country. */
-export async function getMainCurrency({
-  database,
-  telephony,
-}: Pick<Services, 'database' | 'telephony'>): Promise<Currency> {
-  return (
-    (await findMainCurrency(database)) ?? (telephony.getCountryCode(null) === 'IN' ? 'INR' : 'USD')
-  );
 }

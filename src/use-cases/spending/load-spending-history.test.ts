@@ -1,6 +1,6 @@
 import { createTestPhone } from '../../../test/create-test-phone';
 import { BANK_ADDRESS, DEBIT_BODY, receiveSms } from '../../../test/messaging-steps';
-import { saveMerchantRule } from '../../database/spending/ledger';
+import { saveMerchantRule } from '../../database/spending/merchant-rules';
 import { loadSpendingHistory } from './load-spending-history';
 
 const JANUARY_MS = new Date(2027, 0, 1).getTime();

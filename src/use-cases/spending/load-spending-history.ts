@@ -7,7 +7,7 @@ import { isSpending, type LedgerEntry } from '../../domain/ledger/ledger-entry';
 import { sumSpent } from '../../domain/ledger/summarize-spending';
 import type { Currency } from '../../domain/spending/parsed-transaction';
 import type { Services } from '../../services/services';
-import { getMainCurrency } from './load-month-spending';
+import { getMainCurrency } from './get-main-currency';
 
 const MONTH_COUNT = 6;
 

@@ -1,6 +1,6 @@
 import { markThreadOutdated } from '../../database/messages/outdated-messages';
 import { unblockMessages } from '../../database/messages/update-messages';
-import { deleteSenderRule, saveSenderRule } from '../../database/sender-rules';
+import { deleteSenderRule, saveSenderRule, saveSenderRules } from '../../database/sender-rules';
 import { findThread, listRuleThreadIds } from '../../database/threads/get-threads';
 import { listContentCategories, rerouteThread } from '../../database/threads/reroute-thread';
 import type { Category } from '../../domain/classification/category';
@@ -69,4 +69,9 @@ export function removeSenderRule(services: Services, rule: SenderRule): Promise<
     }
     await configureNotifier(transactionServices);
   });
+}
+
+export async function restoreSenderRules(services: Services, rules: SenderRule[]): Promise<void> {
+  await saveSenderRules(services.database, rules);
+  await configureNotifier(services);
 }

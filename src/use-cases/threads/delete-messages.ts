@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 
 import { deleteEmptyThreads, deleteMessageRows } from '../../database/messages/delete-message-rows';
 import {
@@ -34,8 +34,8 @@ export async function deleteMessages(
       const systemIds = toSystemIds(references);
       await skipReceiveEvents(transactionServices, systemIds);
       await services.messageStore.deleteMessages(systemIds);
-      const threadIds = new Set(references.map(({ threadId }) => threadId));
-      await refreshThreadNotifications(transactionServices, [...threadIds]);
+      const threadIds = uniq(references.map(({ threadId }) => threadId));
+      await refreshThreadNotifications(transactionServices, threadIds);
     });
   }
   return 'deleted';
@@ -61,7 +61,7 @@ export async function deleteThreads(
   return result;
 }
 
-/** First links any row that an interrupted send left in the system store, or it would return. */
+/** First links any row that an interrupted send left in the system store, so that it is deleted too. */
 async function listLinkedReferences(
   services: Services,
   messageIds: number[],

@@ -1,7 +1,5 @@
-import { partition } from 'es-toolkit';
-
 import { markThreadOutdated } from '../../database/messages/outdated-messages';
-import { deleteSenderRule, listSenderRules, saveSenderRule } from '../../database/sender-rules';
+import { deleteSenderRule, listSenderRules } from '../../database/sender-rules';
 import {
   createThreadSnapshot,
   restoreThreadSnapshot,
@@ -11,8 +9,8 @@ import type { SenderRule } from '../../domain/threads/sender-rule';
 import type { Thread } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
-import { configureNotifier } from '../notifications/configure-notifier';
 import { reanalyzeMarkedMessages } from '../sync/reanalyze-messages';
+import { restoreSenderRules } from './apply-sender-rule';
 
 type MoveSnapshot = ThreadSnapshot & { rules: SenderRule[] };
 
@@ -42,12 +40,4 @@ export async function undoMove(services: Services, snapshot: MoveSnapshot): Prom
     }
   });
   await reanalyzeMarkedMessages(services);
-}
-
-export async function restoreSenderRules(services: Services, rules: SenderRule[]): Promise<void> {
-  // Saving a rule with the scope 'all' deletes the sender's other rules, so it goes first.
-  for (const rule of partition(rules, ({ scope }) => scope === 'all').flat()) {
-    await saveSenderRule(services.database, rule);
-  }
-  await configureNotifier(services);
 }

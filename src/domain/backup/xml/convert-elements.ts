@@ -5,6 +5,7 @@ import {
   type DeliveryStatus,
   type MessageBox,
 } from '../../messages/system-message';
+import { BINARY_CONTENT_TYPE, SMIL_CONTENT_TYPE, TEXT_CONTENT_TYPE } from '../../mms/content-types';
 import { MESSAGE_TYPES } from '../../mms/pdu';
 import { OWN_ADDRESS_TOKEN } from '../../threads/resolve-participants';
 import { SECOND_MS } from '../../time/durations';
@@ -155,7 +156,7 @@ function getBox({ isMms, attributes, addrs }: XmlMessage): MessageBox {
     return box;
   }
   // `address` lists the other people, so an author who is not among them is the user.
-  const [author] = listAddresses(addrs.filter(isFrom));
+  const [author] = listAddresses(addrs.filter(isSenderAddress));
   return author === undefined || listMembers(attributes).includes(author) ? 'inbox' : 'sent';
 }
 
@@ -163,7 +164,7 @@ function listMembers(attributes: XmlAttributes): string[] {
   return (getValue(attributes, 'address') ?? '').split(/[~;]/).filter((member) => member !== '');
 }
 
-function isFrom(addr: XmlAttributes): boolean {
+function isSenderAddress(addr: XmlAttributes): boolean {
   return getValue(addr, 'type') === FROM_ADDRESS_TYPE;
 }
 
@@ -175,11 +176,11 @@ function getAddresses(
     return { sender: getValue(attributes, 'address'), recipients: [] };
   }
   const members = listMembers(attributes);
-  const recipients = listAddresses(addrs.filter((addr) => !isFrom(addr)));
+  const recipients = listAddresses(addrs.filter((addr) => !isSenderAddress(addr)));
   if (box !== 'inbox') {
     return { sender: null, recipients: recipients.length > 0 ? recipients : members };
   }
-  const sender = listAddresses(addrs.filter(isFrom))[0] ?? members[0] ?? null;
+  const sender = listAddresses(addrs.filter(isSenderAddress))[0] ?? members[0] ?? null;
   const otherMembers = members.filter((member) => member !== sender);
   return {
     sender,
@@ -202,10 +203,10 @@ function getContent({
   const texts: string[] = [];
   const attachments: AttachmentRecord[] = [];
   for (const { attributes: part, path } of parts) {
-    const contentType = getValue(part, 'ct')?.toLowerCase() ?? 'application/octet-stream';
-    if (contentType.startsWith('text/plain') && path === null) {
+    const contentType = getValue(part, 'ct')?.toLowerCase() ?? BINARY_CONTENT_TYPE;
+    if (contentType.startsWith(TEXT_CONTENT_TYPE) && path === null) {
       texts.push(part.get('text') ?? '');
-    } else if (contentType !== 'application/smil') {
+    } else if (contentType !== SMIL_CONTENT_TYPE) {
       const fileName = getValue(part, 'fn') ?? getValue(part, 'name') ?? getValue(part, 'cl');
       attachments.push({ path, contentType, fileName });
     }

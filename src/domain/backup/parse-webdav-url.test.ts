@@ -1,4 +1,4 @@
-import { parseWebDavUrl } from './validate-inputs';
+import { parseWebDavUrl } from './parse-webdav-url';
 
 test.each([
   [' cloud.example.com/dav/My files ', { url: 'https://cloud.example.com/dav/My%20files/' }],
@@ -6,8 +6,8 @@ test.each([
     'https://user:secret@cloud.example.com:8443/dav/?a=1',
     { url: 'https://cloud.example.com:8443/dav/' },
   ],
-  ['http://cloud.example.com/dav/', { problem: 'notHttps' }],
-  ['', { problem: 'invalidUrl' }],
+  ['http://cloud.example.com/dav/', { error: 'notHttps' }],
+  ['', { error: 'invalidUrl' }],
 ])('parseWebDavUrl(%j) returns %j', (text, expected) => {
   expect(parseWebDavUrl(text)).toEqual(expected);
 });

@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
 
 import { BackupError, type BackupFailure } from './backup-error';
-import { MANIFEST_PATH, MAX_BACKUP_BYTES } from './backup-format';
+import { MANIFEST_PATH } from './backup-format';
+import { checkBackupSize } from './check-backup-size';
 
 /** An absolute path, a drive letter or a `..` segment. */
 const UNSAFE_PATH_PATTERN = /^[/\\]|^[a-z]:|(?:^|[/\\])\.\.(?:[/\\]|$)/i;
@@ -22,7 +23,9 @@ type ArchiveContent = { type: 'backup'; directoryPath: string } | { type: 'xml';
  * Locates the backup in an archive, also below a wrapping directory. Throws for an archive that must
  * not be extracted.
  */
-export function checkEntries(entries: { path: string; sizeBytes: number }[]): ArchiveContent {
+export function locateArchiveContent(
+  entries: { path: string; sizeBytes: number }[],
+): ArchiveContent {
   const paths = entries.map(({ path }) => path);
   if (paths.some((path) => UNSAFE_PATH_PATTERN.test(path))) {
     throw new BackupError('unsafeEntry');
@@ -67,10 +70,4 @@ function hasFileName(path: string, fileName: string): boolean {
 /** Percent-encodes the path of an entry, so that it can follow the URI of a directory. */
 export function toUriPath(path: string): string {
   return path.split('/').map(encodeURIComponent).join('/');
-}
-
-export function checkBackupSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_BACKUP_BYTES) {
-    throw new BackupError('tooLarge');
-  }
 }

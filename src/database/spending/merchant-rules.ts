@@ -1,0 +1,10 @@
+import type { MerchantRule } from '../../domain/ledger/ledger-entry';
+import type { Database } from '../schema';
+
+export function listMerchantRules(database: Database): Promise<MerchantRule[]> {
+  return database.selectFrom('merchantRules').selectAll().execute();
+}
+
+export async function saveMerchantRule(database: Database, rule: MerchantRule): Promise<void> {
+  await database.insertInto('merchantRules').orReplace().values(rule).execute();
+}

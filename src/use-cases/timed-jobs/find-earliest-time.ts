@@ -1,0 +1,3 @@
+export function findEarliestTimeMs(timesMs: number[]): number | null {
+  return timesMs.length === 0 ? null : Math.min(...timesMs);
+}
