@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation, TimePicker } from 'react-native-paper-dates';
 
 import { formatDate, formatTime } from '../../i18n/format-date';
+import { getHourCycle } from '../../i18n/i18n';
 import { BottomSheet } from '../../ui/bottom-sheet';
 import { Button } from '../../ui/button';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -18,6 +19,7 @@ type Props = { initialTime: Date; onSelect: (timeMs: number) => void; onDismiss:
 export function DateTimeSheet({ initialTime, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
   const locale = usePickerLocale();
+  const hourCycle = getHourCycle();
   const nowMs = useCurrentMinuteMs();
   const [panel, setPanel] = useState<'date' | 'time'>('date');
   const [day, setDay] = useState(initialTime);
@@ -55,18 +57,22 @@ export function DateTimeSheet({ initialTime, onSelect, onDismiss }: Props): Reac
             }}
           />
         ) : (
-          <TimePicker
-            {...timeOfDay}
-            locale={locale}
-            inputType="picker"
-            focused={focusedUnit}
-            onFocusInput={setFocusedUnit}
-            onChange={({ hours, minutes, focused }) => {
-              // The picker reports midnight as hour 24.
-              setTimeOfDay({ hours: hours % 24, minutes });
-              setFocusedUnit(focused ?? focusedUnit);
-            }}
-          />
+          // Hours precede minutes, and the dial runs clockwise, in every language.
+          <View style={{ direction: 'ltr' }}>
+            <TimePicker
+              {...timeOfDay}
+              locale={locale}
+              use24HourClock={hourCycle && hourCycle === 'h23'}
+              inputType="picker"
+              focused={focusedUnit}
+              onFocusInput={setFocusedUnit}
+              onChange={({ hours, minutes, focused }) => {
+                // The picker reports midnight as hour 24.
+                setTimeOfDay({ hours: hours % 24, minutes });
+                setFocusedUnit(focused ?? focusedUnit);
+              }}
+            />
+          </View>
         )}
       </View>
       <View style={styles.section}>
