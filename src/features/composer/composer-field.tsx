@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { PlainTextInput } from '../../ui/text-field';
 import { RADIUS, SIZE } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { createThemedStyles } from '../../ui/use-theme';
 
 type Props = {
@@ -21,7 +22,7 @@ export function ComposerField({ body, onChangeBody, leading, trailing }: Props):
   const { t } = useTranslation();
   const styles = useStyles();
   const [hasTwoRows, setHasTwoRows] = useState(false);
-  const isExpanded = hasTwoRows && body !== '';
+  const isExpanded = useIsLargeText() || (hasTwoRows && body !== '');
   return (
     <View
       onLayout={({ nativeEvent }) =>
@@ -63,6 +64,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingEnd: 4,
     paddingVertical: 13,
   },
-  expandedInput: { width: '100%' },
+  expandedInput: { paddingEnd: 14, width: '100%' },
   trailing: { alignSelf: 'flex-end', flexDirection: 'row' },
 }));

@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { ThreadSubset } from '../../database/threads/list-threads';
 import type { Category } from '../../domain/classification/category';
 import { listInboxTabs } from '../../domain/threads/inbox-tabs';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
+import { DURATION_MS } from '../../ui/theme';
 import { AdSlot } from '../ads/ad-slot';
 import { useDeviceAccess } from '../data/use-device-access';
 import { ThreadList } from '../thread-list/thread-list';
@@ -75,20 +77,25 @@ export function InboxScreen(): ReactNode {
         <FilterChips subset={subset} isTabEmpty={isTabEmpty} onChange={selectSubset} />
       )}
       <View style={styles.listArea}>
-        <ThreadList
+        <Animated.View
           key={listKey}
-          state={listState}
-          header={renderListHeader(tab.name)}
-          emptyState={
-            <InboxEmptyState
-              category={tab.name}
-              subset={subset}
-              onShowAll={() => selectSubset('all')}
-            />
-          }
-          paddingBottom={NEW_MESSAGE_BUTTON_INSET}
-          {...scrollProps}
-        />
+          entering={FadeIn.duration(DURATION_MS.short)}
+          style={styles.listArea}
+        >
+          <ThreadList
+            state={listState}
+            header={renderListHeader(tab.name)}
+            emptyState={
+              <InboxEmptyState
+                category={tab.name}
+                subset={subset}
+                onShowAll={() => selectSubset('all')}
+              />
+            }
+            paddingBottom={NEW_MESSAGE_BUTTON_INSET}
+            {...scrollProps}
+          />
+        </Animated.View>
         {listState.selectedThreads.length === 0 && (
           <NewMessageButton hasLabel={tab.name === 'people'} />
         )}

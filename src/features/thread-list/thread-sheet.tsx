@@ -50,9 +50,14 @@ export function ThreadSheet({ thread, actions, onSelect, onDismiss }: Props): Re
     <BottomSheet accessibilityLabel={getThreadTitle(thread)} onDismiss={onDismiss}>
       <SheetHeader thread={thread} />
       <View style={styles.tiles}>
-        {[commands.pin, commands.star, commands.mute, commands.archive].map((command) => (
-          <CommandTile key={command.label} {...prependCallback(command, onDismiss)} />
-        ))}
+        <View style={styles.tilePair}>
+          <CommandTile {...prependCallback(commands.pin, onDismiss)} />
+          <CommandTile {...prependCallback(commands.star, onDismiss)} />
+        </View>
+        <View style={styles.tilePair}>
+          <CommandTile {...prependCallback(commands.mute, onDismiss)} />
+          <CommandTile {...prependCallback(commands.archive, onDismiss)} />
+        </View>
       </View>
       <Text variant="label" color="onSurfaceVariant" style={styles.caption}>
         {t('inbox.actions.moveTo')}
@@ -121,11 +126,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   headerLines: { alignItems: 'flex-start', flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16 },
+  // Tiles wrap in pairs, so that long labels make two even rows.
+  tilePair: { flexDirection: 'row', flexGrow: 1, gap: 8, maxWidth: '100%' },
   tile: {
     alignItems: 'center',
     backgroundColor: colors.surfaceContainer,
     borderRadius: 20,
     flexGrow: 1,
+    flexShrink: 1,
     gap: 4,
     paddingHorizontal: 8,
     paddingVertical: 12,

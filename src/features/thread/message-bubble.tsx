@@ -1,8 +1,11 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatTime } from '../../i18n/format-date';
 import { getMessagePreview } from '../../i18n/message-preview';
+import { getSenderName } from '../../i18n/thread-title';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -21,6 +24,9 @@ type Props = {
   onPress: () => void;
   onLongPress: () => void;
 };
+
+/** Extends a bubble of one short line to the minimum touch target. */
+const HIT_SLOP = { bottom: 3, left: 6, right: 6, top: 3 };
 
 export function MessageBubble(props: Props): ReactNode {
   const { message, linkMode, isHighlighted, onLongPress } = props;
@@ -56,8 +62,10 @@ function TextBubble({ message, linkMode, isHighlighted, onPress, onLongPress }: 
     <Touchable
       role="article"
       aria-current={isHighlighted}
+      accessibilityHint={describeOrigin(message, t)}
       accessibilityActions={[{ name: 'longpress', label: t('thread.sheet.title') }]}
       onAccessibilityAction={onLongPress}
+      hitSlop={HIT_SLOP}
       onPress={onPress}
       onLongPress={onLongPress}
       style={[
@@ -88,6 +96,18 @@ function TextBubble({ message, linkMode, isHighlighted, onPress, onLongPress }: 
       )}
     </Touchable>
   );
+}
+
+/** Tells TalkBack what the side and the colour of a bubble show. */
+function describeOrigin(
+  { dateMs, senderContact, senderKey, status }: ThreadMessage,
+  t: TFunction,
+): string {
+  const origin =
+    status === 'received'
+      ? getSenderName(senderKey ?? '', senderContact)
+      : t(`thread.status.${status}`);
+  return `${origin}, ${formatTime(dateMs)}`;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

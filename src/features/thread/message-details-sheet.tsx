@@ -112,7 +112,7 @@ function formatAddress(address: string, contact: Contact | null): string {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: 24, paddingVertical: 7 },
   label: { flex: 1 },
-  value: { flex: 2.6 },
+  value: { flex: 2.1 },
   card: { gap: 8, marginHorizontal: 16, marginTop: 12 },
   heading: { alignItems: 'center', flexDirection: 'row', gap: 12 },
 });

@@ -8,6 +8,7 @@ import { Card } from '../../ui/card';
 import { Icon, type IconSource } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import type { StatusTone } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useTheme } from '../../ui/use-theme';
 
 type Props = {
@@ -29,13 +30,15 @@ export function ThreadBanner({
   children,
 }: Props): ReactNode {
   const color = useTheme().tones[tone].content;
+  // Large text needs more of the screen for the messages.
+  const maxHeight = useIsLargeText() ? '44%' : '56%';
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   if (isKeyboardVisible) {
     return null;
   }
   return (
-    <Card tone={tone} style={styles.card}>
-      <ScrollView contentContainerStyle={styles.content}>
+    <Card tone={tone} style={[styles.card, { maxHeight }]}>
+      <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           <Icon source={icon} tint={color} />
           <Text
@@ -61,7 +64,6 @@ const styles = StyleSheet.create({
   card: {
     margin: 16,
     marginBottom: 4,
-    maxHeight: '50%',
     paddingBottom: 14,
     paddingHorizontal: 20,
     paddingTop: 20,

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatMonth } from '../../i18n/format-date';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { useServices } from '../data/services-context';
 import { BarChart } from '../spending/bar-chart';
@@ -17,14 +18,11 @@ import { monthOffsetAtom, useMonthSpending } from '../spending/use-month-spendin
 
 const CHART_DAY_COUNT = 8;
 
-/** Larger text needs the room of the chart and of the link's label. */
-const MAX_FONT_SCALE_WITH_CHART = 1.4;
-
 export function MonthSummaryCard(): ReactNode {
   const { t } = useTranslation();
   const nowMs = useServices().clock.getTimeMs();
   const monthQuery = useMonthSpending(0);
-  const hasChart = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_CHART;
+  const hasChart = !useIsLargeText();
   const setMonthOffset = useSetAtom(monthOffsetAtom);
 
   function openSpending(): void {
