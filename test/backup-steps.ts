@@ -25,7 +25,7 @@ export async function createBackupBytes(phone: TestPhone, password: string | nul
   return phone.documents.savedDocuments.at(-1)!.bytes;
 }
 
-/** The user types each of `passwords` in turn, and then gives up. */
+/** The user types each of `passwords` in turn, and then cancels. */
 export async function openBytes(
   phone: TestPhone,
   content: Uint8Array | string,

@@ -8,8 +8,8 @@ import { openThread } from '../src/use-cases/threads/open-thread';
 import type { TestPhone } from './create-test-phone';
 import { getNewestMessage } from './messaging-steps';
 
-export const MAYA = '+14155550101';
-export const OMAR = '+14155550102';
+export const MAYA_ADDRESS = '+14155550101';
+export const OMAR_ADDRESS = '+14155550102';
 export const PHOTO = {
   contentType: 'image/jpeg',
   fileName: 'beach.jpg',
@@ -26,7 +26,7 @@ export async function processAllEvents(phone: TestPhone) {
 /** Receives an MMS through the carrier, and resolves to the newest message and its thread. */
 export async function receiveMms(phone: TestPhone, mms: Partial<IncomingMms> = {}) {
   phone.clock.advanceTime(SECOND_MS);
-  await phone.mmsTransport.receiveMms({ from: MAYA, body: 'Look', ...mms });
+  await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS, body: 'Look', ...mms });
   await processAllEvents(phone);
   return getNewestMessage(phone);
 }

@@ -15,7 +15,7 @@ import { markThreadsRead } from '../../src/use-cases/threads/set-read-state';
 import { restoreBytes } from '../backup-steps';
 import { ADDRESSES, PEOPLE_ADDRESSES, type InboxModel } from './inbox-model';
 
-/** `phone` is the outside world, which faults do not affect. `services` is the app's process. */
+/** `phone` is the simulated device, which faults do not affect. `services` is the app's process. */
 type Context = {
   phone: FakePhone;
   services: Services;

@@ -9,7 +9,7 @@ import type { TestPhone } from '../create-test-phone';
 import { listAllMessages } from '../messaging-steps';
 import type { InboxModel, ModelMessage } from './inbox-model';
 
-/** Lists what is wrong with `phone` after it has recovered from all faults. */
+/** Lists the invariants that `phone` violates after it has recovered from all faults. */
 export async function listViolations(phone: TestPhone, model: InboxModel) {
   const messages = await listAllMessages(phone);
   const violations = listFailedChecks({

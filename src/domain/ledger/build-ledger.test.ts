@@ -82,14 +82,14 @@ test.each([
   ['the suffix in the debit', { counterpartySuffix: '702' }, {}],
   ['the suffix in the credit', {}, { counterpartySuffix: '4821' }],
   ["the card's confirmation", { counterpartySuffix: '7702' }, { type: 'transfer' }],
-])('leaves out a transfer tied by %s', (_description, debit, credit) => {
+])('excludes a transfer matched by %s', (_description, debit, credit) => {
   const entries = buildEntries([debit, { ...OTHER_ACCOUNT_CREDIT, ...credit }]);
 
   expect([sumSpent(entries), sumReceived(entries)]).toEqual([0, 0]);
 });
 
 test.each([null, 'BILLDESK', 'ICICI Bank', 'PhonePe'])(
-  "leaves out a debit to %s that a card's receipt confirms",
+  "excludes a debit to %s that a card's receipt confirms",
   (merchant) => {
     expect(sumSpent(buildEntries([{ merchant }, CARD_RECEIPT]))).toBe(0);
   },
@@ -119,11 +119,11 @@ test.each([
   expect(sumReceived(buildEntries([{ referenceNumber: 'A' }, credit]))).toBe(50_000);
 });
 
-test('leaves out a transaction that the user excluded, and its duplicate', () => {
+test('counts neither an excluded transaction nor its duplicate', () => {
   expect(sumSpent(buildEntries([{ correction: { ...CORRECTION, isExcluded: true } }, {}]))).toBe(0);
 });
 
-test('adds up merchants that the user renamed alike', () => {
+test('sums merchants that the user renamed to the same name', () => {
   const records = [{ merchant: 'Ravi Kumar' }, { merchant: 'Corner Shop', amountMinor: 100 }];
   const { sourceMerchantKey } = buildEntries(records).at(-1);
 

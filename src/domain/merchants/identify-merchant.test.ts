@@ -42,7 +42,7 @@ test('identifies a name that the bank truncated', () => {
 });
 
 test.each(['ZARA KHAN', 'Olaf Svensson', 'Sarah Baker'])(
-  'does not take the person %s for a shop',
+  'does not classify the person %s as a shop',
   (rawMerchant) => {
     expect(identifyMerchant(rawMerchant).category).toBe('other');
   },

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 
 import { encodeNotification, encodeRetrieveConfirmation } from '../../../dev/fakes/carrier-pdus';
@@ -132,7 +133,7 @@ test('the parts of an altered PDU are never larger than the PDU', async () => {
   const property = fc.property(alteredPdu, (bytes) => {
     const parts = tryDecodePdu(bytes)?.parts ?? [];
 
-    expect(parts.reduce((sum, part) => sum + part.bytes.length, 0)).toBeLessThan(bytes.length);
+    expect(sumBy(parts, (part) => part.bytes.length)).toBeLessThan(bytes.length);
   });
   await fc.assert(property, { ...PARAMETERS, numRuns: 1000 });
 });

@@ -1,7 +1,7 @@
 import { applyReactions } from './apply-reactions';
 
-const MAYA = '+14155550101';
-const OMAR = '+14155550102';
+const MAYA_ADDRESS = '+14155550101';
+const OMAR_ADDRESS = '+14155550102';
 const PHOTO = {
   uri: 'content://mms/part/1',
   contentType: 'image/jpeg',
@@ -10,7 +10,7 @@ const PHOTO = {
 };
 
 function buildMessage(body, overrides = {}) {
-  return { body, senderKey: MAYA, status: 'received', attachments: [], ...overrides };
+  return { body, senderKey: MAYA_ADDRESS, status: 'received', attachments: [], ...overrides };
 }
 
 function applyToBodies(...bodies) {
@@ -40,7 +40,7 @@ test.each([
   ['😮 to "See you ..."', '😮'],
 ])('moves %j onto the quoted message', (reactionText, emoji) => {
   expect(applyToBodies('See you at 7', reactionText)).toMatchObject([
-    { body: 'See you at 7', reactions: [{ emoji, senderKey: MAYA }] },
+    { body: 'See you at 7', reactions: [{ emoji, senderKey: MAYA_ADDRESS }] },
   ]);
 });
 
@@ -71,20 +71,20 @@ test.each([
 test('keeps a new reaction when the removal of the old one arrives after it', () => {
   const [message] = applyToBodies('Hi', 'Liked “Hi”', 'Loved “Hi”', 'Removed a like from “Hi”');
 
-  expect(message.reactions).toEqual([{ emoji: '❤️', senderKey: MAYA }]);
+  expect(message.reactions).toEqual([{ emoji: '❤️', senderKey: MAYA_ADDRESS }]);
 });
 
 test('keeps one reaction for each sender', () => {
   const [message] = applyReactions([
     buildMessage('Hi'),
     buildMessage('Liked “Hi”'),
-    buildMessage('Liked “Hi”', { senderKey: OMAR }),
+    buildMessage('Liked “Hi”', { senderKey: OMAR_ADDRESS }),
     buildMessage('Loved “Hi”'),
   ]);
 
   expect(message.reactions).toEqual([
-    { emoji: '👍', senderKey: OMAR },
-    { emoji: '❤️', senderKey: MAYA },
+    { emoji: '👍', senderKey: OMAR_ADDRESS },
+    { emoji: '❤️', senderKey: MAYA_ADDRESS },
   ]);
 });
 

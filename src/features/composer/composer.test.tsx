@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import { INDIAN_SIM, US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone } from '../../../test/create-test-phone';
-import { MAYA, OMAR } from '../../../test/mms-steps';
+import { MAYA_ADDRESS, OMAR_ADDRESS } from '../../../test/mms-steps';
 import { renderApp } from '../../../test/render-app';
 import { pressButton, pressRole } from '../../../test/screen-steps';
 import { findComposer, flushTimers, renderThread, typeMessage } from '../../../test/thread-steps';
@@ -83,7 +83,7 @@ describe('sending', () => {
   test('a group message that goes out as separate texts shows a toast', async () => {
     const phone = await createTestPhone();
     await updateSettings(phone.database, { isGroupMmsPreferred: false });
-    await renderApp(phone, `/thread/${await openThread(phone, [MAYA, OMAR])}`);
+    await renderApp(phone, `/thread/${await openThread(phone, [MAYA_ADDRESS, OMAR_ADDRESS])}`);
 
     await sendText('On my way');
 

@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestPhone } from '../../../test/create-test-phone';
-import { MAYA, OMAR } from '../../../test/mms-steps';
+import { MAYA_ADDRESS, OMAR_ADDRESS } from '../../../test/mms-steps';
 import { renderApp } from '../../../test/render-app';
 import { openThread } from '../../use-cases/threads/open-thread';
 
 async function openGroupInfo() {
   const phone = await createTestPhone();
-  phone.contacts.addContact({ name: 'Maya', address: MAYA });
-  const threadId = await openThread(phone, [MAYA, OMAR]);
+  phone.contacts.addContact({ name: 'Maya', address: MAYA_ADDRESS });
+  const threadId = await openThread(phone, [MAYA_ADDRESS, OMAR_ADDRESS]);
   await renderApp(phone, `/group/${threadId}`);
   return phone;
 }
@@ -47,7 +47,7 @@ test('calls a member', async () => {
 
   await fireEvent.press(await screen.findByRole('button', { name: 'Call Maya' }));
 
-  await waitFor(() => expect(openUrl).toHaveBeenCalledWith(`tel:${MAYA}`));
+  await waitFor(() => expect(openUrl).toHaveBeenCalledWith(`tel:${MAYA_ADDRESS}`));
 });
 
 test('selects separate texts', async () => {

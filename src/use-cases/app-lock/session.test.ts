@@ -68,7 +68,7 @@ test('locks after the timeout when the PIN was accepted in the background', asyn
   expect(phone.store.get(lockStatusAtom)).toBe('locked');
 });
 
-test('locks when the activity is destroyed and the process lives on', async () => {
+test('locks when the activity is destroyed and the process keeps running', async () => {
   const { phone, stopAutoLock } = await launchUnlockedApp();
 
   stopAutoLock();

@@ -1,6 +1,6 @@
 import { writeCacheFile } from '../../../dev/fakes/write-cache-file';
 import { createTestPhone, TEST_TIME_MS } from '../../../test/create-test-phone';
-import { MAYA, PHOTO, receiveMms, sendMms } from '../../../test/mms-steps';
+import { MAYA_ADDRESS, PHOTO, receiveMms, sendMms } from '../../../test/mms-steps';
 import { getDraft } from '../../database/drafts';
 import { DAY_MS } from '../../domain/time/durations';
 import { storeDraft } from '../drafts/store-draft';
@@ -14,7 +14,7 @@ import { shareAttachment } from './export-attachment';
 async function createDraft() {
   const phone = await createTestPhone();
   const sharedFile = await writeCacheFile(phone.files, PHOTO);
-  const threadId = await startDraft(phone, [MAYA], { body: '', attachments: [sharedFile] });
+  const threadId = await startDraft(phone, [MAYA_ADDRESS], { body: '', attachments: [sharedFile] });
   const { attachments } = await getDraft(phone.database, threadId);
   return { phone, threadId, attachments };
 }
@@ -47,7 +47,7 @@ test('keeps the file of a message that the system store refused', async () => {
   const draft = await createDraft();
   draft.phone.smsRole.setHeld(false);
 
-  await sendMms(draft.phone, [MAYA], { attachments: draft.attachments });
+  await sendMms(draft.phone, [MAYA_ADDRESS], { attachments: draft.attachments });
 
   expect(await isKeptAfterCleanup(draft)).toBe(true);
 });
@@ -55,7 +55,7 @@ test('keeps the file of a message that the system store refused', async () => {
 test('deletes the file of a sent message', async () => {
   const draft = await createDraft();
 
-  await sendMms(draft.phone, [MAYA], { attachments: draft.attachments });
+  await sendMms(draft.phone, [MAYA_ADDRESS], { attachments: draft.attachments });
 
   expect(await isKeptAfterCleanup(draft)).toBe(false);
 });
@@ -63,12 +63,12 @@ test('deletes the file of a sent message', async () => {
 test.each([
   ['keeps a new', 0, true],
   ['deletes an old', DAY_MS, false],
-])('%s unreferenced file', async (_description, elapsedMs, isExpectedToBeKept) => {
+])('%s unreferenced file', async (_description, elapsedMs, isKeptExpected) => {
   const draft = await createDraft();
 
   await storeDraft(draft.phone, draft.threadId, { body: '', attachments: [] });
 
-  expect(await isKeptAfterCleanup(draft, elapsedMs)).toBe(isExpectedToBeKept);
+  expect(await isKeptAfterCleanup(draft, elapsedMs)).toBe(isKeptExpected);
 });
 
 test('a forwarded file outlives its message', async () => {
@@ -88,7 +88,7 @@ test('the name of a received file is in no path', async () => {
   const { message } = await receiveMms(phone, { attachments });
 
   await shareAttachment(phone, message.attachments[0]);
-  await startDraft(phone, [MAYA], message);
+  await startDraft(phone, [MAYA_ADDRESS], message);
 
   expect([...phone.files.bytesByUri.keys()].join()).not.toContain('holiday');
 });

@@ -1,5 +1,5 @@
 import { createTestPhone } from '../../../test/create-test-phone';
-import { MAYA, sendMms, writeAttachment } from '../../../test/mms-steps';
+import { MAYA_ADDRESS, sendMms, writeAttachment } from '../../../test/mms-steps';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { openThread } from '../threads/open-thread';
 import { fitAttachments } from './fit-attachments';
@@ -17,7 +17,7 @@ async function createDraft(...files) {
       writeAttachment(phone, { contentType, fileName: 'a', bytes: new Uint8Array(sizeBytes) }),
     ),
   );
-  const threadId = await openThread(phone, [MAYA]);
+  const threadId = await openThread(phone, [MAYA_ADDRESS]);
   const request = { threadId, body: 'Hello', attachments, chosenSubId: null };
   const fitDraft = (task = {}) =>
     fitAttachments(phone, request, {
@@ -36,7 +36,7 @@ test.each([
 ])('compresses %s until the PDU fits', async (_description, files) => {
   const { phone, fitDraft } = await createDraft(...files);
 
-  await sendMms(phone, [MAYA], { attachments: (await fitDraft()).attachments });
+  await sendMms(phone, [MAYA_ADDRESS], { attachments: (await fitDraft()).attachments });
 
   expect(phone.mmsTransport.sentMessages[0].pdu.length).toBeLessThanOrEqual(LIMIT_BYTES);
 });
@@ -80,12 +80,20 @@ test('refuses a document with its size and the limit', async () => {
   });
 });
 
-test('refuses a long video without encoding it', async () => {
+test('refuses a long video', async () => {
+  const { phone, fitDraft } = await createDraft(LARGE_VIDEO);
+  phone.media.durationMs = 5 * MINUTE_MS;
+
+  expect((await fitDraft()).type).toBe('tooLarge');
+});
+
+test('does not encode a video that is too long to fit', async () => {
   const { phone, fitDraft } = await createDraft(LARGE_VIDEO);
   phone.media.durationMs = 5 * MINUTE_MS;
   const encodeVideo = jest.spyOn(phone.mediaEncoder, 'encodeVideo');
 
-  expect((await fitDraft()).type).toBe('tooLarge');
+  await fitDraft();
+
   expect(encodeVideo).not.toHaveBeenCalled();
 });
 
@@ -106,7 +114,10 @@ test('stops when the signal aborts', async () => {
   const { fitDraft } = await createDraft(LARGE_VIDEO);
   const controller = new AbortController();
 
-  const result = await fitDraft({ signal: controller.signal, onProgress: () => controller.abort() });
+  const result = await fitDraft({
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
 
   expect(result).toEqual({ type: 'cancelled' });
 });

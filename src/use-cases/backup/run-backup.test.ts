@@ -29,11 +29,24 @@ test('a backup holds no account, credential or SIM id', async () => {
   expect(Object.values(texts).join()).not.toMatch(/cloud\.example|asha|secret|subId/i);
 });
 
-test('a verified upload leaves no file in the app', async () => {
+test('a verified upload is listed', async () => {
   await runBackup(phone, REQUEST, createUnattendedTask());
 
   expect(await listStoredBackups(phone)).toHaveLength(1);
+});
+
+test('a verified upload leaves no file in the app', async () => {
+  await runBackup(phone, REQUEST, createUnattendedTask());
+
   expect(listPrivateFiles(phone)).toEqual([]);
+});
+
+test.each(['noNetwork', 'timeout', 'unauthorized'])('reports the failure %s', async (failure) => {
+  phone.backupStores.conditions.failure = failure;
+
+  const result = await runBackup(phone, REQUEST, createUnattendedTask());
+
+  expect(result.failure).toBe(failure);
 });
 
 test.each(['noNetwork', 'timeout', 'unauthorized'])(
@@ -43,7 +56,6 @@ test.each(['noNetwork', 'timeout', 'unauthorized'])(
 
     const result = await runBackup(phone, REQUEST, createUnattendedTask());
 
-    expect(result.failure).toBe(failure);
     expect(listPrivateFiles(phone)).toEqual([expect.stringContaining(result.backup.fileName)]);
   },
 );

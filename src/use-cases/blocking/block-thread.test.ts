@@ -21,13 +21,22 @@ async function blockAndReport(phone, thread) {
   await blockThread(phone, thread.id, { extent: 'allMessages', report });
 }
 
-test('moves the thread to Spam and marks it read', async () => {
+test('moves the thread to Spam', async () => {
   const phone = await createTestPhone();
   const { thread } = await receiveSms(phone, PERSON_ADDRESS, 'Hello');
 
   await blockThread(phone, thread.id, { extent: 'allMessages', report: null });
 
-  expect(await listAllThreads(phone)).toMatchObject([{ category: 'spam', unreadCount: 0 }]);
+  expect(await listAllThreads(phone)).toMatchObject([{ category: 'spam' }]);
+});
+
+test('marks the thread read', async () => {
+  const phone = await createTestPhone();
+  const { thread } = await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+
+  await blockThread(phone, thread.id, { extent: 'allMessages', report: null });
+
+  expect(await listAllThreads(phone)).toMatchObject([{ unreadCount: 0 }]);
 });
 
 test.each([

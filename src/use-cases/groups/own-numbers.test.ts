@@ -2,7 +2,13 @@ import { UNREPORTED_OWN_NUMBER as OWN_NUMBER } from '../../../dev/fakes/fake-mms
 import { INDIAN_SIM, US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone, TEST_TIME_MS } from '../../../test/create-test-phone';
 import { addSystemMessage, listAllMessages, listAllThreads } from '../../../test/messaging-steps';
-import { listSentPdus, MAYA, OMAR, receiveMms, sendMms } from '../../../test/mms-steps';
+import {
+  listSentPdus,
+  MAYA_ADDRESS,
+  OMAR_ADDRESS,
+  receiveMms,
+  sendMms,
+} from '../../../test/mms-steps';
 import { setGroupName } from '../../database/groups/group-threads';
 import { getSettings } from '../../database/settings';
 import { toSenderKeys } from '../../domain/threads/thread';
@@ -14,14 +20,19 @@ import { addOwnNumbers } from './add-own-numbers';
 import { removeOwnNumber } from './remove-own-number';
 
 const MESSAGES = {
-  fromMaya: { sender: MAYA, recipients: ['(415) 555-0100', OMAR], body: 'Dinner?' },
-  fromOmar: { sender: OMAR, recipients: [OWN_NUMBER, MAYA], body: 'Yes' },
-  toGroup: { box: 'sent', sender: null, recipients: [MAYA, OMAR], body: 'Me too' },
-  toGroupAndSelf: { box: 'sent', sender: null, recipients: [MAYA, OMAR, OWN_NUMBER], body: 'At 7' },
-  echo: { sender: OWN_NUMBER, recipients: [MAYA, OMAR, OWN_NUMBER], body: 'At 7' },
-  photoFromMaya: { sender: MAYA, recipients: [OWN_NUMBER], body: 'Look' },
-  smsFromOmar: { isMms: false, sender: OMAR, body: 'Hi' },
-  withoutUser: { sender: MAYA, recipients: [OMAR], body: 'Lunch?' },
+  fromMaya: { sender: MAYA_ADDRESS, recipients: ['(415) 555-0100', OMAR_ADDRESS], body: 'Dinner?' },
+  fromOmar: { sender: OMAR_ADDRESS, recipients: [OWN_NUMBER, MAYA_ADDRESS], body: 'Yes' },
+  toGroup: { box: 'sent', sender: null, recipients: [MAYA_ADDRESS, OMAR_ADDRESS], body: 'Me too' },
+  toGroupAndSelf: {
+    box: 'sent',
+    sender: null,
+    recipients: [MAYA_ADDRESS, OMAR_ADDRESS, OWN_NUMBER],
+    body: 'At 7',
+  },
+  echo: { sender: OWN_NUMBER, recipients: [MAYA_ADDRESS, OMAR_ADDRESS, OWN_NUMBER], body: 'At 7' },
+  photoFromMaya: { sender: MAYA_ADDRESS, recipients: [OWN_NUMBER], body: 'Look' },
+  smsFromOmar: { isMms: false, sender: OMAR_ADDRESS, body: 'Hi' },
+  withoutUser: { sender: MAYA_ADDRESS, recipients: [OMAR_ADDRESS], body: 'Lunch?' },
 };
 
 /** Imports each of `names` in a separate batch. */
@@ -65,7 +76,7 @@ test.each(HISTORIES.map((names) => [names]))(
 
     await importMessages(phone, names);
 
-    expect(await listGroupMembers(phone)).toEqual([[MAYA, OMAR]]);
+    expect(await listGroupMembers(phone)).toEqual([[MAYA_ADDRESS, OMAR_ADDRESS]]);
   },
 );
 
@@ -87,45 +98,53 @@ test('learns the number from an echo when the SIM reports an outdated one', asyn
 
   await importMessages(phone, ['toGroupAndSelf', 'echo'], INDIAN_SIM.subId);
 
-  expect(await listGroupMembers(phone)).toEqual([[MAYA, OMAR]]);
+  expect(await listGroupMembers(phone)).toEqual([[MAYA_ADDRESS, OMAR_ADDRESS]]);
 });
 
 test('hides the echo of a reply that was sent before the number was known', async () => {
   const phone = await createTestPhone();
-  const { thread } = await receiveMms(phone, { otherRecipients: [OMAR], subId: US_SIM.subId });
+  const { thread } = await receiveMms(phone, {
+    otherRecipients: [OMAR_ADDRESS],
+    subId: US_SIM.subId,
+  });
   await sendMms(phone, toSenderKeys(thread.participantsKey), { body: 'Nice' });
 
   await receiveMms(phone, {
     from: OWN_NUMBER,
-    otherRecipients: [MAYA, OMAR],
+    otherRecipients: [MAYA_ADDRESS, OMAR_ADDRESS],
     body: 'Nice',
     subId: US_SIM.subId,
   });
   await syncMessages(phone);
 
-  expect(await listAllMessages(phone)).toMatchObject([{ senderKey: MAYA }, { senderKey: null }]);
+  expect(await listAllMessages(phone)).toMatchObject([
+    { senderKey: MAYA_ADDRESS },
+    { senderKey: null },
+  ]);
 });
 
 test("omits the user's number from a reply", async () => {
   const phone = await createTestPhone();
   await importMessages(phone, ['fromMaya', 'fromOmar']);
 
-  await sendMms(phone, [MAYA, OMAR, OWN_NUMBER]);
+  await sendMms(phone, [MAYA_ADDRESS, OMAR_ADDRESS, OWN_NUMBER]);
 
-  expect(listSentPdus(phone)).toMatchObject([{ to: [`${MAYA}/TYPE=PLMN`, `${OMAR}/TYPE=PLMN`] }]);
+  expect(listSentPdus(phone)).toMatchObject([
+    { to: [`${MAYA_ADDRESS}/TYPE=PLMN`, `${OMAR_ADDRESS}/TYPE=PLMN`] },
+  ]);
 });
 
 test("ignores the system store's insert-address-token", async () => {
   const phone = await createTestPhone();
   addSystemMessage(phone, {
     isMms: true,
-    sender: MAYA,
-    recipients: ['insert-address-token', OMAR],
+    sender: MAYA_ADDRESS,
+    recipients: ['insert-address-token', OMAR_ADDRESS],
   });
 
   await syncMessages(phone);
 
-  expect(await listGroupMembers(phone)).toEqual([[MAYA, OMAR]]);
+  expect(await listGroupMembers(phone)).toEqual([[MAYA_ADDRESS, OMAR_ADDRESS]]);
 });
 
 test('keeps the name, mute and category of a group that is merged', async () => {
@@ -145,20 +164,20 @@ test('keeps the name, mute and category of a group that is merged', async () => 
 
 test('restores a member when their number is removed from the own numbers', async () => {
   const phone = await createTestPhone();
-  await addOwnNumbers(phone, [OWN_NUMBER, OMAR]);
+  await addOwnNumbers(phone, [OWN_NUMBER, OMAR_ADDRESS]);
   await importMessages(phone, ['fromMaya']);
 
-  await removeOwnNumber(phone, OMAR);
+  await removeOwnNumber(phone, OMAR_ADDRESS);
 
-  expect(await listGroupMembers(phone)).toEqual([[MAYA, OMAR]]);
+  expect(await listGroupMembers(phone)).toEqual([[MAYA_ADDRESS, OMAR_ADDRESS]]);
 });
 
 test('does not infer a removed number again', async () => {
   const phone = await createTestPhone();
   await importMessages(phone, ['withoutUser']);
-  await removeOwnNumber(phone, OMAR);
+  await removeOwnNumber(phone, OMAR_ADDRESS);
 
   await importMessages(phone, ['withoutUser']);
 
-  expect((await getSettings(phone.database)).ownSenderKeys).not.toContain(OMAR);
+  expect((await getSettings(phone.database)).ownSenderKeys).not.toContain(OMAR_ADDRESS);
 });

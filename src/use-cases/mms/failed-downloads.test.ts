@@ -1,7 +1,7 @@
 import { encodeRetrieveError } from '../../../dev/fakes/carrier-pdus';
 import { createTestPhone } from '../../../test/create-test-phone';
 import { getNewestMessage, listAllMessages } from '../../../test/messaging-steps';
-import { MAYA, OMAR, processAllEvents, receiveMms } from '../../../test/mms-steps';
+import { MAYA_ADDRESS, OMAR_ADDRESS, processAllEvents, receiveMms } from '../../../test/mms-steps';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import { moveThread } from '../threads/apply-sender-rule';
 import { deleteMessages } from '../threads/delete-messages';
@@ -24,19 +24,26 @@ async function receiveWithMobileDataOff(phone, mms) {
 }
 
 async function receiveWithServerResponse(phone, pdu) {
-  const waitingMms = await phone.mmsTransport.receiveMms({ from: MAYA });
+  const waitingMms = await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS });
   waitingMms.pdu = pdu;
   await processAllEvents(phone);
   return getNewestMessage(phone);
 }
 
 describe('a download that fails', () => {
-  test('leaves a placeholder that notifies', async () => {
+  test('leaves a placeholder with the failure', async () => {
     const phone = await createTestPhone();
 
-    const { message, thread } = await receiveWithMobileDataOff(phone);
+    const { message } = await receiveWithMobileDataOff(phone);
 
     expect(message.download).toMatchObject({ state: 'failed', failure: 'mobileDataOff' });
+  });
+
+  test('notifies for the placeholder', async () => {
+    const phone = await createTestPhone();
+
+    const { thread } = await receiveWithMobileDataOff(phone);
+
     expect(phone.notifier.postedNotifications).toMatchObject([{ threadId: thread.id }]);
   });
 
@@ -52,7 +59,7 @@ describe('a download that fails', () => {
 
   test("moves the placeholder's notification to the group on a retry", async () => {
     const phone = await createTestPhone();
-    await receiveWithMobileDataOff(phone, { otherRecipients: [OMAR] });
+    await receiveWithMobileDataOff(phone, { otherRecipients: [OMAR_ADDRESS] });
 
     await advanceTime(phone, MINUTE_MS);
 
@@ -117,12 +124,19 @@ describe('a download that fails', () => {
 });
 
 describe('an undecodable PDU', () => {
-  test('is kept beside its placeholder', async () => {
+  test('fails the download as malformed', async () => {
     const phone = await createTestPhone();
 
     const { message } = await receiveWithServerResponse(phone, INVALID_PDU);
 
     expect(message.download).toMatchObject({ failure: 'malformed' });
+  });
+
+  test('is saved to a file', async () => {
+    const phone = await createTestPhone();
+
+    const { message } = await receiveWithServerResponse(phone, INVALID_PDU);
+
     expect(await phone.files.readBytes(getUndecodablePduUri(phone.files, message.id))).toEqual(
       INVALID_PDU,
     );

@@ -4,8 +4,8 @@ import { createTestPhone, startProcess } from '../../../test/create-test-phone';
 import { listAllMessages } from '../../../test/messaging-steps';
 import {
   listResponsePdus,
-  MAYA,
-  OMAR,
+  MAYA_ADDRESS,
+  OMAR_ADDRESS,
   PHOTO,
   processAllEvents,
   writeAttachment,
@@ -66,8 +66,8 @@ test.each([
     expect.hasAssertions();
     const queueWork = (phone) =>
       phone.mmsTransport.receiveMms({
-        from: MAYA,
-        otherRecipients: [OMAR],
+        from: MAYA_ADDRESS,
+        otherRecipients: [OMAR_ADDRESS],
         body: 'Look',
         attachments: [PHOTO],
       });
@@ -89,7 +89,7 @@ test.each([
 test('sends an MMS once, or reports an unknown result, after a kill at any call', async () => {
   const outcomes = new Set();
   const queueWork = async (phone) => {
-    const threadId = await openThread(phone, [MAYA, OMAR]);
+    const threadId = await openThread(phone, [MAYA_ADDRESS, OMAR_ADDRESS]);
     await queueMessage(phone, {
       threadId,
       body: '',

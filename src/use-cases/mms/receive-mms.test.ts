@@ -8,8 +8,8 @@ import {
 } from '../../../test/messaging-steps';
 import {
   listResponsePdus,
-  MAYA,
-  OMAR,
+  MAYA_ADDRESS,
+  OMAR_ADDRESS,
   PHOTO,
   processAllEvents,
   receiveMms,
@@ -29,24 +29,44 @@ async function blockSender(phone, address) {
   await applySenderRule(phone, thread.id, BLOCK, 'allMessages');
 }
 
-/** Puts MAYA's own thread in People, and her group with OMAR in Spam. */
+/** Puts MAYA_ADDRESS's own thread in People, and her group with OMAR_ADDRESS in Spam. */
 async function createSpamGroupWithPerson(phone) {
-  const { thread: group } = await receiveMms(phone, { otherRecipients: [OMAR] });
+  const { thread: group } = await receiveMms(phone, { otherRecipients: [OMAR_ADDRESS] });
   await moveThread(phone, group.id, 'spam');
-  const { thread } = await receiveSms(phone, MAYA, 'Hi');
+  const { thread } = await receiveSms(phone, MAYA_ADDRESS, 'Hi');
   await moveThread(phone, thread.id, 'people');
 }
 
 describe('a download that succeeds', () => {
-  test('delivers a group photo message', async () => {
+  test("files a group message in the group's thread", async () => {
     const phone = await createTestPhone();
 
-    const { message } = await receiveMms(phone, { otherRecipients: [OMAR], attachments: [PHOTO] });
+    await receiveMms(phone, { otherRecipients: [OMAR_ADDRESS], attachments: [PHOTO] });
 
     expect(await listAllThreads(phone)).toMatchObject([
-      { participantsKey: toParticipantsKey([MAYA, OMAR]), unreadCount: 1 },
+      { participantsKey: toParticipantsKey([MAYA_ADDRESS, OMAR_ADDRESS]), unreadCount: 1 },
     ]);
-    expect(message).toMatchObject({ senderKey: MAYA, body: 'Look', download: null });
+  });
+
+  test('stores the sender and the text', async () => {
+    const phone = await createTestPhone();
+
+    const { message } = await receiveMms(phone, {
+      otherRecipients: [OMAR_ADDRESS],
+      attachments: [PHOTO],
+    });
+
+    expect(message).toMatchObject({ senderKey: MAYA_ADDRESS, body: 'Look', download: null });
+  });
+
+  test('stores the bytes of a photo', async () => {
+    const phone = await createTestPhone();
+
+    const { message } = await receiveMms(phone, {
+      otherRecipients: [OMAR_ADDRESS],
+      attachments: [PHOTO],
+    });
+
     expect(await phone.files.readBytes(message.attachments[0].uri)).toEqual(PHOTO.bytes);
   });
 
@@ -86,6 +106,13 @@ describe('a download that succeeds', () => {
     const { message } = await receiveMms(phone, { subId: US_SIM.subId });
 
     expect(message).toMatchObject({ body: 'Look', subId: US_SIM.subId });
+  });
+
+  test('is answered on the receiving SIM', async () => {
+    const phone = await createTestPhone();
+
+    await receiveMms(phone, { subId: US_SIM.subId });
+
     expect(phone.mmsTransport.acknowledgements).toMatchObject([{ subId: US_SIM.subId }]);
   });
 
@@ -100,12 +127,12 @@ describe('a download that succeeds', () => {
     ]);
   });
 
-  test('tells apart messages that share a content location', async () => {
+  test('distinguishes messages that share a content location', async () => {
     const phone = await createTestPhone();
     phone.mmsTransport.carrier.shouldAppendTransactionId = true;
 
-    await phone.mmsTransport.receiveMms({ from: MAYA, body: 'First' });
-    await phone.mmsTransport.receiveMms({ from: MAYA, body: 'Second' });
+    await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS, body: 'First' });
+    await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS, body: 'Second' });
     await processAllEvents(phone);
 
     expect(await listAllMessages(phone)).toMatchObject([{ body: 'First' }, { body: 'Second' }]);
@@ -124,7 +151,7 @@ describe('a download that succeeds', () => {
 describe('a repeated notification', () => {
   test('is ignored before the download', async () => {
     const phone = await createTestPhone();
-    const { notificationPdu, subId } = await phone.mmsTransport.receiveMms({ from: MAYA });
+    const { notificationPdu, subId } = await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS });
 
     phone.clock.advanceTime(MINUTE_MS);
     await phone.mmsTransport.pushPdu(notificationPdu, subId);
@@ -133,9 +160,9 @@ describe('a repeated notification', () => {
     expect(await listAllMessages(phone)).toHaveLength(1);
   });
 
-  test('is only answered again after the download', async () => {
+  test('adds no message after the download', async () => {
     const phone = await createTestPhone();
-    const { notificationPdu, subId } = await phone.mmsTransport.receiveMms({ from: MAYA });
+    const { notificationPdu, subId } = await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS });
     await processAllEvents(phone);
     phone.clock.advanceTime(MINUTE_MS);
 
@@ -143,6 +170,17 @@ describe('a repeated notification', () => {
     await processAllEvents(phone);
 
     expect(await listAllMessages(phone)).toHaveLength(1);
+  });
+
+  test('is answered again after the download', async () => {
+    const phone = await createTestPhone();
+    const { notificationPdu, subId } = await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS });
+    await processAllEvents(phone);
+    phone.clock.advanceTime(MINUTE_MS);
+
+    await phone.mmsTransport.pushPdu(notificationPdu, subId);
+    await processAllEvents(phone);
+
     expect(listResponsePdus(phone)).toHaveLength(2);
   });
 });
@@ -150,7 +188,7 @@ describe('a repeated notification', () => {
 describe('a download waits for the user', () => {
   test('when the sender is blocked', async () => {
     const phone = await createTestPhone();
-    await blockSender(phone, MAYA);
+    await blockSender(phone, MAYA_ADDRESS);
 
     const { message } = await receiveMms(phone);
 
@@ -159,7 +197,7 @@ describe('a download waits for the user', () => {
 
   test.each([
     ['thread', []],
-    ['group', [OMAR]],
+    ['group', [OMAR_ADDRESS]],
   ])("when the sender's %s is in Spam", async (_kind, otherRecipients) => {
     const phone = await createTestPhone();
     const { thread } = await receiveMms(phone, { otherRecipients });
@@ -172,11 +210,11 @@ describe('a download waits for the user', () => {
 
   test('when the group was deleted from Spam', async () => {
     const phone = await createTestPhone();
-    const { thread } = await receiveMms(phone, { otherRecipients: [OMAR] });
+    const { thread } = await receiveMms(phone, { otherRecipients: [OMAR_ADDRESS] });
     await moveThread(phone, thread.id, 'spam');
     await deleteThreads(phone, [thread.id]);
 
-    const { message } = await receiveMms(phone, { otherRecipients: [OMAR] });
+    const { message } = await receiveMms(phone, { otherRecipients: [OMAR_ADDRESS] });
 
     expect(message.download).toMatchObject({ state: 'deferred' });
   });
@@ -186,7 +224,7 @@ describe('a download waits for the user', () => {
     await createSpamGroupWithPerson(phone);
     const downloadMms = jest.spyOn(phone.mmsTransport, 'downloadMms');
 
-    const { message } = await receiveMms(phone, { otherRecipients: [OMAR] });
+    const { message } = await receiveMms(phone, { otherRecipients: [OMAR_ADDRESS] });
 
     expect(message.download).toMatchObject({ state: 'deferred' });
     expect(downloadMms).not.toHaveBeenCalled();
@@ -203,7 +241,7 @@ describe('a download waits for the user', () => {
 
   test('and does not notify when the sender is blocked', async () => {
     const phone = await createTestPhone();
-    await blockSender(phone, MAYA);
+    await blockSender(phone, MAYA_ADDRESS);
     const previousCount = phone.notifier.postedNotifications.length;
 
     await receiveMms(phone);
@@ -213,7 +251,7 @@ describe('a download waits for the user', () => {
 
   test('and is answered as deferred, then acknowledged', async () => {
     const phone = await createTestPhone();
-    await blockSender(phone, MAYA);
+    await blockSender(phone, MAYA_ADDRESS);
     const { message } = await receiveMms(phone);
 
     await downloadMessage(phone, message.id);

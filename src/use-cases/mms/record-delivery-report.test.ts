@@ -2,7 +2,7 @@ import { encodeDeliveryReport } from '../../../dev/fakes/carrier-pdus';
 import { US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone } from '../../../test/create-test-phone';
 import { getNewestMessage } from '../../../test/messaging-steps';
-import { MAYA, OMAR, processAllEvents, sendMms } from '../../../test/mms-steps';
+import { MAYA_ADDRESS, OMAR_ADDRESS, processAllEvents, sendMms } from '../../../test/mms-steps';
 import { findSend } from '../../database/sends';
 import { DELIVERY_STATUSES } from '../../domain/mms/pdu';
 import { retryMessage } from '../sending/retry-message';
@@ -12,7 +12,7 @@ const { expired, retrieved } = DELIVERY_STATUSES;
 async function createPhoneWithSentGroupMessage() {
   const phone = await createTestPhone();
   phone.mmsTransport.carrier.deliveryStatus = null;
-  await sendMms(phone, [MAYA, OMAR], { chosenSubId: US_SIM.subId });
+  await sendMms(phone, [MAYA_ADDRESS, OMAR_ADDRESS], { chosenSubId: US_SIM.subId });
   return phone;
 }
 
@@ -27,11 +27,16 @@ async function receiveReport(phone, recipient, status) {
 }
 
 test.each([
-  ['delivered', 'every member has it', [MAYA, retrieved], [OMAR, retrieved]],
-  ['delivered', 'a report has a national number', [MAYA, retrieved], ['4155550102', retrieved]],
-  ['sent', 'one member reports twice', [MAYA, retrieved], [MAYA, retrieved]],
-  ['sent', 'only one member has it', [MAYA, retrieved], [OMAR, expired]],
-  ['failed', 'no member has it', [MAYA, expired], [OMAR, expired]],
+  ['delivered', 'every member has it', [MAYA_ADDRESS, retrieved], [OMAR_ADDRESS, retrieved]],
+  [
+    'delivered',
+    'a report has a national number',
+    [MAYA_ADDRESS, retrieved],
+    ['4155550102', retrieved],
+  ],
+  ['sent', 'one member reports twice', [MAYA_ADDRESS, retrieved], [MAYA_ADDRESS, retrieved]],
+  ['sent', 'only one member has it', [MAYA_ADDRESS, retrieved], [OMAR_ADDRESS, expired]],
+  ['failed', 'no member has it', [MAYA_ADDRESS, expired], [OMAR_ADDRESS, expired]],
 ])('a group message is %s when %s', async (expected, _condition, firstReport, secondReport) => {
   const phone = await createPhoneWithSentGroupMessage();
 
@@ -43,12 +48,12 @@ test.each([
 
 test('a retry discards the reports of the previous attempt', async () => {
   const phone = await createPhoneWithSentGroupMessage();
-  await receiveReport(phone, MAYA, expired);
-  const { id } = await receiveReport(phone, OMAR, expired);
+  await receiveReport(phone, MAYA_ADDRESS, expired);
+  const { id } = await receiveReport(phone, OMAR_ADDRESS, expired);
 
   await retryMessage(phone, id, null);
   await processAllEvents(phone);
-  const message = await receiveReport(phone, MAYA, expired);
+  const message = await receiveReport(phone, MAYA_ADDRESS, expired);
 
   expect(message.status).toBe('sent');
 });

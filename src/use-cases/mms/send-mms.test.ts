@@ -2,8 +2,8 @@ import { createTestPhone } from '../../../test/create-test-phone';
 import { listAllMessages } from '../../../test/messaging-steps';
 import {
   listSentPdus,
-  MAYA,
-  OMAR,
+  MAYA_ADDRESS,
+  OMAR_ADDRESS,
   PHOTO,
   processAllEvents,
   sendMms,
@@ -16,17 +16,25 @@ import { retryMessage } from '../sending/retry-message';
 import { openThread } from '../threads/open-thread';
 import { getMmsLimitBytes, measureMms } from './measure-mms';
 
-async function sendPhoto(phone, recipients = [MAYA]) {
+async function sendPhoto(phone, recipients = [MAYA_ADDRESS]) {
   return sendMms(phone, recipients, { attachments: [await writeAttachment(phone)] });
 }
 
-test('sends a group photo message to the carrier', async () => {
+test('addresses a group message to every member', async () => {
   const phone = await createTestPhone();
 
-  await sendPhoto(phone, [MAYA, OMAR]);
+  await sendPhoto(phone, [MAYA_ADDRESS, OMAR_ADDRESS]);
 
   const [pdu] = listSentPdus(phone);
-  expect(pdu.to).toEqual([`${MAYA}/TYPE=PLMN`, `${OMAR}/TYPE=PLMN`]);
+  expect(pdu.to).toEqual([`${MAYA_ADDRESS}/TYPE=PLMN`, `${OMAR_ADDRESS}/TYPE=PLMN`]);
+});
+
+test('sends the text and the photo', async () => {
+  const phone = await createTestPhone();
+
+  await sendPhoto(phone, [MAYA_ADDRESS, OMAR_ADDRESS]);
+
+  const [pdu] = listSentPdus(phone);
   expect(getMessageContent(pdu)).toEqual({ subject: null, body: 'Hello', attachments: [PHOTO] });
 });
 
@@ -48,7 +56,7 @@ test('sends a text file as a file and not as the body', async () => {
     fileName: 'notes.txt',
   });
 
-  await sendMms(phone, [MAYA], { attachments: [attachment] });
+  await sendMms(phone, [MAYA_ADDRESS], { attachments: [attachment] });
 
   expect(getMessageContent(listSentPdus(phone)[0])).toMatchObject({
     body: 'Hello',
@@ -83,6 +91,17 @@ test('sends the attachment again on a retry', async () => {
   await processAllEvents(phone);
 
   expect(listSentPdus(phone).map(getMessageContent)).toMatchObject([{ attachments: [PHOTO] }]);
+});
+
+test('updates the status of the failed message on a retry', async () => {
+  const phone = await createTestPhone();
+  phone.mmsTransport.carrier.isMobileDataOn = false;
+  const { message } = await sendPhoto(phone);
+  phone.mmsTransport.carrier.isMobileDataOn = true;
+
+  await retryMessage(phone, message.id, null);
+  await processAllEvents(phone);
+
   expect(await listAllMessages(phone)).toMatchObject([{ status: 'delivered' }]);
 });
 
@@ -95,7 +114,7 @@ test('limits a message to 1 MB when the carrier allows more', async () => {
 
 test('measures a draft at the size that the carrier receives', async () => {
   const phone = await createTestPhone();
-  const threadId = await openThread(phone, [MAYA, OMAR]);
+  const threadId = await openThread(phone, [MAYA_ADDRESS, OMAR_ADDRESS]);
   const request = {
     threadId,
     body: 'नमस्ते',
@@ -104,7 +123,7 @@ test('measures a draft at the size that the carrier receives', async () => {
   };
 
   const { sizeBytes } = await measureMms(phone, request);
-  await sendMms(phone, [MAYA, OMAR], request);
+  await sendMms(phone, [MAYA_ADDRESS, OMAR_ADDRESS], request);
 
   expect(phone.mmsTransport.sentMessages[0].pdu).toHaveLength(sizeBytes);
 });
@@ -113,19 +132,22 @@ test('sends separate texts when the carrier has no group MMS', async () => {
   const phone = await createTestPhone();
   phone.mmsTransport.carrier.isGroupMmsEnabled = false;
 
-  await sendMms(phone, [MAYA, OMAR]);
+  await sendMms(phone, [MAYA_ADDRESS, OMAR_ADDRESS]);
 
-  expect(phone.telephony.sentMessages).toMatchObject([{ address: MAYA }, { address: OMAR }]);
+  expect(phone.telephony.sentMessages).toMatchObject([
+    { address: MAYA_ADDRESS },
+    { address: OMAR_ADDRESS },
+  ]);
 });
 
 test('sends a photo to each member when the user prefers separate texts', async () => {
   const phone = await createTestPhone();
   await updateSettings(phone.database, { isGroupMmsPreferred: false });
 
-  await sendPhoto(phone, [MAYA, OMAR]);
+  await sendPhoto(phone, [MAYA_ADDRESS, OMAR_ADDRESS]);
 
   expect(listSentPdus(phone)).toMatchObject([
-    { to: [`${MAYA}/TYPE=PLMN`] },
-    { to: [`${OMAR}/TYPE=PLMN`] },
+    { to: [`${MAYA_ADDRESS}/TYPE=PLMN`] },
+    { to: [`${OMAR_ADDRESS}/TYPE=PLMN`] },
   ]);
 });

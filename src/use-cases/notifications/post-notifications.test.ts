@@ -9,6 +9,7 @@ import {
   sendSms,
 } from '../../../test/messaging-steps';
 import { updateSettings } from '../../database/settings';
+import { HOUR_MS } from '../../domain/time/durations';
 import { runBackgroundTask } from '../events/run-background-task';
 import { syncMessages } from '../sync/sync-messages';
 import { markThreadsRead } from '../threads/set-read-state';
@@ -66,7 +67,7 @@ test('offers to copy a one-time code', async () => {
 test('does not offer to copy an old code with a later message', async () => {
   const phone = await createTestPhone();
   await receiveSms(phone, BANK_ADDRESS, '482916 is your OTP. Do not share it.');
-  phone.clock.advanceTime(3_600_000);
+  phone.clock.advanceTime(HOUR_MS);
 
   await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
 
@@ -85,19 +86,38 @@ test('notifies when catch-up imports the message before its event', async () => 
   expect(phone.notifier.postedNotifications).toHaveLength(1);
 });
 
-test.each([
-  ['marks a message read in the visible thread', true, 0],
-  ['notifies for the open thread while the screen is off', false, 1],
-])('%s', async (_description, isActive, expectedCount) => {
-  const phone = await createTestPhone();
-  const { message } = await sendSms(phone, PERSON_ADDRESS, 'Hello');
-  phone.store.set(focusedThreadIdAtom, message.threadId);
-  phone.appActivity.setActive(isActive);
+describe('a message for the focused thread', () => {
+  async function receiveInFocusedThread({ isActive }) {
+    const phone = await createTestPhone();
+    const { message } = await sendSms(phone, PERSON_ADDRESS, 'Hello');
+    phone.store.set(focusedThreadIdAtom, message.threadId);
+    phone.appActivity.setActive(isActive);
+    return { phone, ...(await receiveSms(phone, PERSON_ADDRESS, 'Hi')) };
+  }
 
-  const { thread } = await receiveSms(phone, PERSON_ADDRESS, 'Hi');
+  test.each([
+    { isActive: true, expectedCount: 0 },
+    { isActive: false, expectedCount: 1 },
+  ])(
+    'leaves unreadCount=$expectedCount when isActive=$isActive',
+    async ({ isActive, expectedCount }) => {
+      const { thread } = await receiveInFocusedThread({ isActive });
 
-  expect(thread.unreadCount).toBe(expectedCount);
-  expect(phone.notifier.postedNotifications).toHaveLength(expectedCount);
+      expect(thread.unreadCount).toBe(expectedCount);
+    },
+  );
+
+  test('does not notify while the app is active', async () => {
+    const { phone } = await receiveInFocusedThread({ isActive: true });
+
+    expect(phone.notifier.postedNotifications).toEqual([]);
+  });
+
+  test('notifies while the screen is off', async () => {
+    const { phone } = await receiveInFocusedThread({ isActive: false });
+
+    expect(phone.notifier.postedNotifications).toHaveLength(1);
+  });
 });
 
 test('clears the notification when its thread is read', async () => {
@@ -119,7 +139,7 @@ test('silently restores notifications after a reboot', async () => {
   expect(phone.notifier.getState().threadNotifications).toMatchObject([{ isSilent: true }]);
 });
 
-test('shows the pop-up while another app is in front', async () => {
+test('shows the pop-up while the app is in the background', async () => {
   const phone = await createTestPhone();
   phone.permissions.setStatus('overlay', 'granted');
   await updateSettings(phone.database, { isPopupEnabled: true });

@@ -32,7 +32,7 @@ async function editBackup(path, editText) {
   return zipTexts({ ...texts, [path]: editText(texts[path]) });
 }
 
-test.each([
+describe.each([
   ['a truncated zip', 'damaged', async () => (await createBackup()).slice(0, 500)],
   ['a missing message line', 'damaged', () => editBackup('messages.jsonl', () => '')],
   [
@@ -73,13 +73,19 @@ test.each([
   ['a call log', 'callLog', () => '<calls count="0"></calls>'],
   ['truncated XML', 'damaged', () => '<smses><sms address="1" date="1" body="Hel'],
   ['XML in UTF-16', 'notUtf8', () => Buffer.from('\ufeff<smses/>', 'utf16le')],
-])('refuses %s with the failure %s, and leaves no file', async (_name, failure, createContent) => {
-  await expect(openBytes(phone, await createContent())).rejects.toMatchObject({ failure });
+])('%s', (_name, failure, createContent) => {
+  test(`is refused with the failure ${failure}`, async () => {
+    await expect(openBytes(phone, await createContent())).rejects.toMatchObject({ failure });
+  });
 
-  expect(listPrivateFiles(phone)).toEqual([]);
+  test('leaves no file', async () => {
+    await openBytes(phone, await createContent()).catch(() => {});
+
+    expect(listPrivateFiles(phone)).toEqual([]);
+  });
 });
 
-test('refuses a file past the size limit without reading it', async () => {
+test('refuses a file that exceeds the size limit without reading it', async () => {
   const source = { type: 'document', uri: 'content://missing', sizeBytes: MAX_BACKUP_BYTES + 1 };
 
   await expect(openBackup(phone, source, createUnattendedTask())).rejects.toMatchObject({
@@ -87,7 +93,7 @@ test('refuses a file past the size limit without reading it', async () => {
   });
 });
 
-test('refuses an archive whose content is past the size limit', async () => {
+test('refuses an archive whose content exceeds the size limit', async () => {
   phone.archives.listEntries = async () => [
     { path: 'manifest.json', sizeBytes: MAX_BACKUP_BYTES + 1 },
   ];

@@ -100,7 +100,7 @@ test('keeps a message whose attachment is missing', async () => {
   expect(await listAllMessages(newPhone)).toMatchObject([{ body: 'Look', attachments: [] }]);
 });
 
-test('restores a queued message as failed, without sending it', async () => {
+test('restores a queued message as failed', async () => {
   const threadId = await openThread(oldPhone, [PERSON_ADDRESS]);
   await queueMessage(oldPhone, { threadId, body: 'Hi', attachments: [], chosenSubId: null });
 
@@ -108,6 +108,15 @@ test('restores a queued message as failed, without sending it', async () => {
   await runBackgroundTask(newPhone);
 
   expect(await listAllMessages(newPhone)).toMatchObject([{ status: 'failed' }]);
+});
+
+test('does not send a restored queued message', async () => {
+  const threadId = await openThread(oldPhone, [PERSON_ADDRESS]);
+  await queueMessage(oldPhone, { threadId, body: 'Hi', attachments: [], chosenSubId: null });
+
+  await transferBackup(oldPhone, newPhone);
+  await runBackgroundTask(newPhone);
+
   expect(newPhone.telephony.sentMessages).toEqual([]);
 });
 
@@ -190,16 +199,26 @@ test('stores a text file under a type that the system store keeps apart from the
   ]);
 });
 
-test('keeps the completed batches when the disk fills', async () => {
-  const { insertMessages } = newPhone.messageStore;
-  newPhone.messageStore.insertMessages = jest
+function fillDiskAfterFirstBatch({ messageStore }) {
+  messageStore.insertMessages = jest
     .fn()
-    .mockImplementationOnce(insertMessages)
+    .mockImplementationOnce(messageStore.insertMessages)
     .mockRejectedValue(new Error('database or disk is full'));
+}
 
-  const { addedCount, failure } = await restoreBytes(newPhone, await createLargeBackup());
+test('reports noSpace when the disk fills', async () => {
+  fillDiskAfterFirstBatch(newPhone);
+
+  const { failure } = await restoreBytes(newPhone, await createLargeBackup());
 
   expect(failure).toBe('noSpace');
+});
+
+test('keeps the completed batches when the disk fills', async () => {
+  fillDiskAfterFirstBatch(newPhone);
+
+  const { addedCount } = await restoreBytes(newPhone, await createLargeBackup());
+
   expect(addedCount).toBeGreaterThan(0);
   expect(await listAllMessages(newPhone)).toHaveLength(addedCount);
 });

@@ -1,11 +1,11 @@
 import { createPhoto, readUserData, transferBackup } from '../../../test/backup-steps';
-import { createTestPhone, TEST_TIME_MS } from '../../../test/create-test-phone';
+import { createTestPhone } from '../../../test/create-test-phone';
 import { listAllThreads, PERSON_ADDRESS, receiveSms, sendSms } from '../../../test/messaging-steps';
+import { SCHEDULED_BODY, scheduleSms } from '../../../test/scheduling-steps';
 import { listSchedules } from '../../database/schedules';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import { storeDraft } from '../drafts/store-draft';
 import { runBackgroundTask } from '../events/run-background-task';
-import { scheduleMessage } from '../scheduling/schedule-message';
 import { openThread } from '../threads/open-thread';
 import { updateThreads } from '../threads/update-threads';
 
@@ -21,21 +21,23 @@ async function typeDraft(phone, content) {
   await storeDraft(phone, await openThread(phone, [PERSON_ADDRESS]), content);
 }
 
-test('keeps a restored schedule paused after its time has passed', async () => {
-  const threadId = await openThread(oldPhone, [PERSON_ADDRESS]);
-  await scheduleMessage(oldPhone, {
-    threadId,
-    body: 'Hi',
-    attachments: [],
-    chosenSubId: null,
-    sendAtMs: TEST_TIME_MS + MINUTE_MS,
-  });
+test('restores a schedule as paused', async () => {
+  await scheduleSms(oldPhone);
 
   await transferBackup(oldPhone, newPhone);
+
+  expect(await listSchedules(newPhone.database)).toMatchObject([
+    { body: SCHEDULED_BODY, isPaused: true },
+  ]);
+});
+
+test('does not send a restored schedule after sendAtMs', async () => {
+  await scheduleSms(oldPhone);
+  await transferBackup(oldPhone, newPhone);
+
   newPhone.clock.advanceTime(DAY_MS);
   await runBackgroundTask(newPhone);
 
-  expect(await listSchedules(newPhone.database)).toMatchObject([{ body: 'Hi', isPaused: true }]);
   expect(newPhone.telephony.sentMessages).toEqual([]);
 });
 

@@ -14,7 +14,7 @@ async function createPhoneWithBill() {
   return phone;
 }
 
-async function reachReminderTime(phone) {
+async function advanceToReminderTime(phone) {
   phone.clock.setTime(REMINDER_AT_MS);
   await runBackgroundTask(phone);
 }
@@ -29,7 +29,7 @@ test('notifies once', async () => {
   const phone = await createPhoneWithBill();
   const postAlert = jest.spyOn(phone.notifier, 'postAlert');
 
-  await reachReminderTime(phone);
+  await advanceToReminderTime(phone);
   await runBackgroundTask(phone);
 
   expect(postAlert.mock.calls).toMatchObject([[{ channel: 'reminders', text: 'Due tomorrow' }]]);
@@ -39,7 +39,7 @@ test('does not notify for a bill that has been paid', async () => {
   const phone = await createPhoneWithBill();
   await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
 
-  await reachReminderTime(phone);
+  await advanceToReminderTime(phone);
 
   expect(phone.notifier.getState().alerts).toEqual([]);
 });

@@ -34,7 +34,7 @@ async function createPhoneWithDebits(datesMs) {
   return phone;
 }
 
-test('keeps currencies apart', async () => {
+test('totals only the selected currency', async () => {
   const phone = await createPhoneWithDebits([JANUARY_MS]);
 
   await receiveSms(phone, '24273', 'Chase: You made a $23.84 transaction with Target');
@@ -42,7 +42,7 @@ test('keeps currencies apart', async () => {
   expect((await loadMonthSpending(phone, JANUARY_MS, 'USD')).spentMinor).toBe(2384);
 });
 
-test('counts a duplicate that straddles midnight in the earlier month only', async () => {
+test('counts a duplicate across a month boundary in the earlier month only', async () => {
   const phone = await createPhoneWithDebits([JANUARY_MS - 1000, JANUARY_MS + 1000]);
 
   expect((await loadJanuary(phone)).spentMinor).toBe(0);
