@@ -6,7 +6,7 @@ import type { Database, MessagesTable, Schema } from '../schema';
 /** What is needed to change a message both here and in the system store. */
 export type MessageReference = Pick<
   Selectable<MessagesTable>,
-  'id' | 'dateMs' | 'systemId' | 'threadId'
+  'id' | 'dateMs' | 'status' | 'systemId' | 'threadId'
 >;
 
 export function listReferences(
@@ -51,5 +51,5 @@ export function toSystemIds(references: MessageReference[]): string[] {
 function selectReferences(
   database: Database,
 ): SelectQueryBuilder<Schema, 'messages', MessageReference> {
-  return database.selectFrom('messages').select(['id', 'dateMs', 'systemId', 'threadId']);
+  return database.selectFrom('messages').select(['id', 'dateMs', 'status', 'systemId', 'threadId']);
 }

@@ -4,6 +4,7 @@ import {
   listAllThreads,
   PERSON_ADDRESS,
   receiveSms,
+  sendSms,
 } from '../../../test/messaging-steps';
 import { syncMessages } from '../sync/sync-messages';
 import { deleteMessages, deleteThreads } from './delete-messages';
@@ -45,4 +46,14 @@ test("clears a deleted message's notification", async () => {
   await deleteMessages(phone, [message.id]);
 
   expect(phone.notifier.getState().threadNotifications).toEqual([]);
+});
+
+test("clears a deleted message's failure alert", async () => {
+  const phone = await createTestPhone();
+  phone.telephony.network.sendError = 'generic';
+  const { message } = await sendSms(phone, PERSON_ADDRESS, 'Hello');
+
+  await deleteMessages(phone, [message.id]);
+
+  expect(phone.notifier.getState().alerts).toEqual([]);
 });

@@ -11,6 +11,7 @@ import { recordProcessedEvent } from '../../database/processed-events';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { ingestMessages } from '../ingest/ingest-messages';
+import { getFailureAlertKey } from '../notifications/notify-send-failures';
 import { refreshThreadNotifications } from '../notifications/post-notifications';
 import { syncMessages } from '../sync/sync-messages';
 import { syncStatusAtom } from '../sync/sync-status';
@@ -34,8 +35,7 @@ export async function deleteMessages(
       const systemIds = toSystemIds(references);
       await skipReceiveEvents(transactionServices, systemIds);
       await services.messageStore.deleteMessages(systemIds);
-      const threadIds = uniq(references.map(({ threadId }) => threadId));
-      await refreshThreadNotifications(transactionServices, threadIds);
+      await clearNotifications(transactionServices, references);
     });
   }
   return 'deleted';
@@ -72,6 +72,16 @@ async function listLinkedReferences(
     }
   }
   return listReferences(services.database, messageIds);
+}
+
+async function clearNotifications(
+  services: Services,
+  deletedMessages: MessageReference[],
+): Promise<void> {
+  await refreshThreadNotifications(services, uniq(deletedMessages.map(({ threadId }) => threadId)));
+  for (const { id } of deletedMessages.filter(({ status }) => status === 'failed')) {
+    await services.notifier.cancelAlert(getFailureAlertKey(id));
+  }
 }
 
 /** Catch-up can import a message before its event is processed, which would store it again. */
