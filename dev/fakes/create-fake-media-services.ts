@@ -20,7 +20,6 @@ export type FakeMedia = {
   durationMs: number;
   /** The video encoder's actual bitrate divided by the requested one. */
   bitrateRatio: number;
-  openedFiles: MediaFile[];
 };
 
 export type FakeMediaServices = MediaServices & { media: FakeMedia };
@@ -46,7 +45,6 @@ export function createFakeMediaServices({
     recognizedText: '',
     durationMs: 12 * SECOND_MS,
     bitrateRatio: 1,
-    openedFiles: [],
   };
 
   async function requireDecodable(uri: string): Promise<void> {
@@ -63,10 +61,8 @@ export function createFakeMediaServices({
   return {
     media,
     fileOpener: {
-      openFile: async (file) => {
-        media.openedFiles.push(file);
-        return file.contentType === BINARY_CONTENT_TYPE ? 'noApp' : 'opened';
-      },
+      openFile: async ({ contentType }) =>
+        contentType === BINARY_CONTENT_TYPE ? 'noApp' : 'opened',
     },
     gallery: { pickMedia, pickImage: async () => (await pickMedia(1))[0] ?? null },
     locator: {

@@ -6,20 +6,15 @@ const MATCHED_DIGIT_COUNT = 9;
 const LETTER_PATTERN = /\p{L}/u;
 
 export type FakeContacts = Contacts & {
-  /** The addresses for which the app opened the contact editor. */
-  editedAddresses: string[];
   addContact(contact: Pick<ContactNumber, 'name' | 'address'> & Partial<ContactNumber>): void;
-  removeContact(name: string): void;
 };
 
 export function createFakeContacts(permissions: FakePermissions): FakeContacts {
-  const editedAddresses: string[] = [];
   let numbers: ContactNumber[] = [];
   const listReadableNumbers = (): ContactNumber[] =>
     permissions.isGranted('contacts') ? numbers : [];
 
   return {
-    editedAddresses,
     listContactNumbers: async () => listReadableNumbers(),
     findContactNumber: async (address) => {
       if (LETTER_PATTERN.test(address)) {
@@ -30,12 +25,9 @@ export function createFakeContacts(permissions: FakePermissions): FakeContacts {
         listReadableNumbers().find((number) => getTrailingDigits(number.address) === digits) ?? null
       );
     },
-    openContactEditor: async (address) => void editedAddresses.push(address),
+    openContactEditor: async () => {},
     addContact: (contact) => {
       numbers = [...numbers, { label: 'Mobile', photoUri: null, ...contact }];
-    },
-    removeContact: (name) => {
-      numbers = numbers.filter((number) => number.name !== name);
     },
   };
 }

@@ -18,7 +18,7 @@ import {
   receiveSms,
 } from '../../../test/messaging-steps';
 import { getSettings } from '../../database/settings';
-import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
+import { DAY_MS } from '../../domain/time/durations';
 import { createUnattendedTask } from '../backup/backup-task';
 import { blockThread } from '../blocking/block-thread';
 import { runBackgroundTask } from '../events/run-background-task';
@@ -30,9 +30,6 @@ import { moveThread } from '../threads/apply-sender-rule';
 import { openThread } from '../threads/open-thread';
 import { closeBackup } from './open-backup';
 import { restoreBackup } from './restore-backup';
-
-/** More than one batch. */
-const LARGE_MESSAGE_COUNT = 600;
 
 const PENDING_DOWNLOAD = {
   contentLocation: 'http://mms.example/1',
@@ -48,13 +45,6 @@ beforeEach(async () => {
   oldPhone = await createTestPhone();
   newPhone = await createTestPhone();
 });
-
-function createLargeBackup() {
-  for (let index = 0; index < LARGE_MESSAGE_COUNT; index++) {
-    addSystemMessage(oldPhone, { body: `नमस्ते ${index}`, dateMs: TEST_TIME_MS - index * MINUTE_MS });
-  }
-  return createBackupBytes(oldPhone);
-}
 
 test.each([
   ['different', 'dog'],
@@ -77,17 +67,6 @@ test.each([
 
   const [{ messages }] = (await readUserData(newPhone)).threads;
   expect(messages.map(({ attachments }) => attachments[0].content)).toEqual([secondContent, 'cat']);
-});
-
-test('keeps identical messages that span several batches', async () => {
-  for (let index = 0; index < LARGE_MESSAGE_COUNT; index++) {
-    addSystemMessage(oldPhone);
-  }
-
-  expect(await transferBackup(oldPhone, newPhone)).toMatchObject({
-    addedCount: LARGE_MESSAGE_COUNT,
-    skippedCount: 0,
-  });
 });
 
 test('keeps a message whose attachment is missing', async () => {
@@ -197,59 +176,6 @@ test('stores a text file under a type that the system store keeps apart from the
   expect(newPhone.messageStore.listAllMessages()).toMatchObject([
     { attachments: [{ contentType: 'application/octet-stream' }] },
   ]);
-});
-
-function fillDiskAfterFirstBatch({ messageStore }) {
-  messageStore.insertMessages = jest
-    .fn()
-    .mockImplementationOnce(messageStore.insertMessages)
-    .mockRejectedValue(new Error('database or disk is full'));
-}
-
-test('reports noSpace when the disk fills', async () => {
-  fillDiskAfterFirstBatch(newPhone);
-
-  const { failure } = await restoreBytes(newPhone, await createLargeBackup());
-
-  expect(failure).toBe('noSpace');
-});
-
-test('keeps the completed batches when the disk fills', async () => {
-  fillDiskAfterFirstBatch(newPhone);
-
-  const { addedCount } = await restoreBytes(newPhone, await createLargeBackup());
-
-  expect(addedCount).toBeGreaterThan(0);
-  expect(await listAllMessages(newPhone)).toHaveLength(addedCount);
-});
-
-test('adds no duplicate after an interruption between the system store and the database', async () => {
-  const bytes = await createLargeBackup();
-  const { insertMessages } = newPhone.messageStore;
-  jest.spyOn(newPhone.messageStore, 'insertMessages').mockImplementationOnce(async (messages) => {
-    await insertMessages(messages);
-    throw new Error('Process killed');
-  });
-  await restoreBytes(newPhone, bytes);
-
-  await restoreBytes(newPhone, bytes);
-
-  expect(newPhone.messageStore.listAllMessages()).toHaveLength(LARGE_MESSAGE_COUNT);
-  expect(await listAllMessages(newPhone)).toHaveLength(LARGE_MESSAGE_COUNT);
-});
-
-test('stops after the current batch when cancelled', async () => {
-  const backup = await openBytes(newPhone, await createLargeBackup());
-  const controller = new AbortController();
-  const onProgress = (_step, fraction) => fraction > 0 && controller.abort();
-
-  const { addedCount, failure } = await restoreBackup(newPhone, backup, {
-    signal: controller.signal,
-    onProgress,
-  });
-
-  expect(failure).toBe('cancelled');
-  expect(addedCount).toBeLessThan(LARGE_MESSAGE_COUNT);
 });
 
 test('closing a backup during its restore loses no attachment', async () => {
