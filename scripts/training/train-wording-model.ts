@@ -6,6 +6,7 @@ import { NUMBER_SHAPES } from '../../src/domain/classification/get-number-shape'
 import {
   parseWordingModel,
   scoreWording,
+  ZERO_WEIGHT_BYTE,
   type SerializedWordingModel,
 } from '../../src/domain/classification/linear-model';
 import { listWords } from '../../src/domain/classification/list-words';
@@ -37,7 +38,6 @@ const CHAT_TO_OTHER_RATIO = 2.5;
 /** The chat corpora predate link sharing, so any link would otherwise look like a scam. */
 const ADDED_CHAT_LINK_PERCENT = 1;
 const MIN_MESSAGES_PER_WORD = 3;
-const MAX_SIGNED_BYTE = 127;
 
 const CLASS_INDEXES = { personal: 0, transactions: 1, promotions: 2, spam: 3 };
 /** In the order of CLASS_INDEXES. People also report some real alerts and offers as scams. */
@@ -127,7 +127,7 @@ function selectVocabularyWords(messages: string[][]): string[] {
   return [...new Set([...words, ...NUMBER_SHAPES, ...TOPICS.flatMap(listTopicWords)])].sort();
 }
 
-/** Expresses each class relative to 'personal', with one signed byte per weight. */
+/** Expresses each class relative to 'personal', with one byte per weight. */
 function quantizeParameters(classes: ClassParameters[]): Omit<SerializedWordingModel, 'words'> {
   const { personal, ...others } = mapValues(
     CLASS_INDEXES,
@@ -139,13 +139,15 @@ function quantizeParameters(classes: ClassParameters[]): Omit<SerializedWordingM
   const maxMagnitude = Object.values(weights)
     .flatMap((values) => [...values])
     .reduce((maximum, weight) => Math.max(maximum, Math.abs(weight)), 0);
-  const weightScale = maxMagnitude / MAX_SIGNED_BYTE;
+  const weightScale = maxMagnitude / (ZERO_WEIGHT_BYTE - 1);
+  const bytes = [...personal.weights.keys()].flatMap((featureIndex) =>
+    [weights.transactions, weights.promotions, weights.spam].map(
+      (values) => ZERO_WEIGHT_BYTE + Math.round(values[featureIndex]! / weightScale),
+    ),
+  );
   return {
     biases: mapValues(others, ({ bias }) => bias - personal.bias),
     weightScale,
-    weights: mapValues(weights, (values) => {
-      const bytes = Int8Array.from(values, (weight) => Math.round(weight / weightScale));
-      return Buffer.from(bytes.buffer).toString('base64');
-    }),
+    weights: Buffer.from(bytes).toString('base64'),
   };
 }

@@ -6,20 +6,26 @@ export type SerializedWordingModel = {
   /** Separated by spaces. */
   words: string;
   biases: Scores;
-  /** The value of one unit in `weights`. */
   weightScale: number;
-  /** Base64 of one signed byte per feature. */
-  weights: Record<keyof Scores, string>;
+  /** Base64 of `WordingModel.weightBytes`. */
+  weights: string;
 };
 
 /** A multinomial logistic regression over the features of `extractWordingFeatures`. */
 export type WordingModel = {
   vocabulary: Vocabulary;
   biases: Scores;
+  /** A weight is `(byte - ZERO_WEIGHT_BYTE) * weightScale`. */
   weightScale: number;
-  /** One integer per feature, with the signed bytes of transactions, promotions and spam from the top. */
-  packedWeights: Int32Array;
+  /**
+   * For each feature, one byte for transactions, promotions and spam. It stays a binary string,
+   * because copying it to a typed array would delay the first message of every process.
+   */
+  weightBytes: string;
 };
+
+export const BYTES_PER_FEATURE = 3;
+export const ZERO_WEIGHT_BYTE = 128;
 
 /** Keeps one word from deciding a very short message. */
 const LENGTH_SMOOTHING = 60;
@@ -29,45 +35,31 @@ export function parseWordingModel(model: SerializedWordingModel): WordingModel {
     vocabulary: createVocabulary(model.words.split(' ')),
     biases: model.biases,
     weightScale: model.weightScale,
-    packedWeights: packWeights(model.weights),
+    weightBytes: atob(model.weights),
   };
 }
 
 export function scoreWording(model: WordingModel, featureIndexes: number[]): Scores {
-  const { packedWeights } = model;
+  const { biases, weightBytes, weightScale } = model;
   let transactionsSum = 0;
   let promotionsSum = 0;
   let spamSum = 0;
   for (let position = 0; position < featureIndexes.length; position += 1) {
-    const weights = packedWeights[featureIndexes[position] ?? 0] ?? 0;
-    transactionsSum += weights >> 24;
-    promotionsSum += (weights << 8) >> 24;
-    spamSum += (weights << 16) >> 24;
+    const offset = featureIndexes[position]! * BYTES_PER_FEATURE;
+    transactionsSum += weightBytes.charCodeAt(offset);
+    promotionsSum += weightBytes.charCodeAt(offset + 1);
+    spamSum += weightBytes.charCodeAt(offset + 2);
   }
-  const scale = model.weightScale * getFeatureValue(featureIndexes.length);
+  const zeroSum = ZERO_WEIGHT_BYTE * featureIndexes.length;
+  const scale = weightScale * getFeatureValue(featureIndexes.length);
   return {
-    transactions: model.biases.transactions + transactionsSum * scale,
-    promotions: model.biases.promotions + promotionsSum * scale,
-    spam: model.biases.spam + spamSum * scale,
+    transactions: biases.transactions + (transactionsSum - zeroSum) * scale,
+    promotions: biases.promotions + (promotionsSum - zeroSum) * scale,
+    spam: biases.spam + (spamSum - zeroSum) * scale,
   };
 }
 
 /** Scales the feature vector to unit length, so that a long message is not more certain. */
 export function getFeatureValue(featureCount: number): number {
   return 1 / Math.sqrt(featureCount + LENGTH_SMOOTHING);
-}
-
-/** Scoring then reads memory once per feature instead of three times. */
-function packWeights(weights: SerializedWordingModel['weights']): Int32Array {
-  const transactions = atob(weights.transactions);
-  const promotions = atob(weights.promotions);
-  const spam = atob(weights.spam);
-  const packedWeights = new Int32Array(spam.length);
-  for (let index = 0; index < packedWeights.length; index += 1) {
-    packedWeights[index] =
-      (transactions.charCodeAt(index) << 24) |
-      (promotions.charCodeAt(index) << 16) |
-      (spam.charCodeAt(index) << 8);
-  }
-  return packedWeights;
 }

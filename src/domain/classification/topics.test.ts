@@ -1,4 +1,4 @@
-import { parseWordingModel } from './linear-model';
+import { BYTES_PER_FEATURE, parseWordingModel } from './linear-model';
 import { listTopicWords, TOPICS } from './topics';
 import { countFeatures } from './wording-features';
 import serializedModel from './wording-model.json';
@@ -14,8 +14,8 @@ test('the shipped model was trained with every topic word', () => {
   expect(topicWords.filter((word) => !model.vocabulary.has(word))).toEqual([]);
 });
 
-test('the shipped model has one weight per feature', () => {
-  expect(model.packedWeights).toHaveLength(countFeatures(model.vocabulary));
+test('the shipped model has weights for every feature', () => {
+  expect(model.weightBytes.length).toBe(BYTES_PER_FEATURE * countFeatures(model.vocabulary));
 });
 
 test('the shipped model is under 1 MB', () => {

@@ -3,8 +3,8 @@ import { chunk } from 'es-toolkit';
 import type { Database } from '../../database/schema';
 import { yieldToEventLoop } from '../../database/wait-until-idle';
 
-/** Analyzing this many messages, or parsing this many numbers, takes about one frame. */
-const STEP_SIZE = 100;
+/** Analyzing this many messages, or parsing this many numbers, fits in one frame. */
+const STEP_SIZE = 50;
 
 /** `items.map(mapItem)` for slow callbacks: it frees the JavaScript thread between steps. */
 export async function mapInSteps<Item, Result>(
