@@ -8,6 +8,8 @@ import { isIncome, isSpending, type LedgerEntry } from './ledger-entry';
 
 export type MerchantTotal = {
   merchantKey: string;
+  /** The first of the merchant's payments in `entries`. */
+  messageId: number;
   name: string;
   category: SpendingCategory;
   spentMinor: number;
@@ -35,9 +37,15 @@ export function sumSpentByDay(entries: LedgerEntry[], monthStartMs: number): num
 export function listMerchantTotals(entries: LedgerEntry[]): MerchantTotal[] {
   const totals = new Map<string, MerchantTotal>();
   const payments = entries.filter(isSpending);
-  for (const { merchantKey, merchantName: name, category, amountMinor } of payments) {
+  for (const { merchantKey, messageId, merchantName: name, category, amountMinor } of payments) {
     if (merchantKey !== null && name !== null) {
-      const total = totals.get(merchantKey) ?? { merchantKey, name, category, spentMinor: 0 };
+      const total = totals.get(merchantKey) ?? {
+        merchantKey,
+        messageId,
+        name,
+        category,
+        spentMinor: 0,
+      };
       totals.set(merchantKey, { ...total, spentMinor: total.spentMinor + amountMinor });
     }
   }

@@ -12,10 +12,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { IconTile } from '../../ui/icon-tile';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import type {
-  HistoryFilter,
-  SpendingHistory,
-} from '../../use-cases/spending/load-spending-history';
+import type { SpendingHistory } from '../../use-cases/spending/load-spending-history';
 import { BarChart } from './bar-chart';
 import { CATEGORY_TILES } from './entry-appearance';
 import { EntryList } from './entry-list';
@@ -24,14 +21,19 @@ import { SpendingSkeleton } from './spending-skeleton';
 import { SpentTotal } from './spent-total';
 import { useSpendingHistory } from './use-spending-history';
 
+type RouteParameters = { category?: string; merchantKey: string; messageId: string };
+
 /** The screen of one merchant or one spending category. */
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
-  const { merchantKey, category } = useLocalSearchParams<HistoryFilter>();
-  const historyQuery = useSpendingHistory({ merchantKey, category });
+  const { category, merchantKey, messageId } = useLocalSearchParams<RouteParameters>();
+  const isMerchant = category === undefined;
+  const historyQuery = useSpendingHistory(
+    isMerchant ? { merchantKey, messageId: Number(messageId) } : { category },
+  );
   const newestEntry = historyQuery.data?.entries[0];
   const categoryName = newestEntry && t(`spending.categories.${newestEntry.category}`);
-  const isMerchant = merchantKey !== undefined;
+
   return (
     <Screen
       title={(isMerchant ? newestEntry?.merchantName : categoryName) ?? t('spending.title')}

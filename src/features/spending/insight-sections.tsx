@@ -48,7 +48,7 @@ export function InsightSections({ month }: { month: MonthSpending }): ReactNode 
             t('spending.nextOnDate', { date: formatDate(nextAtMs, nextAtMs) }),
           ].join(' · ')}
           amount={formatEntryAmount(lastEntry)}
-          onPress={() => openMerchant(lastEntry.merchantKey)}
+          onPress={() => openMerchant(lastEntry)}
         />
       ))}
     </>

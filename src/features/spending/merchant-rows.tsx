@@ -12,13 +12,13 @@ type Props = { totals: MerchantTotal[]; currency: Currency };
 /** Each bar is scaled to the largest total. */
 export function MerchantRows({ totals, currency }: Props): ReactNode {
   const largestMinor = Math.max(...totals.map(({ spentMinor }) => spentMinor));
-  return totals.map(({ merchantKey, name, category, spentMinor }) => (
+  return totals.map(({ merchantKey, messageId, name, category, spentMinor }) => (
     <AmountRow
       key={merchantKey}
       tile={CATEGORY_TILES[category]}
       title={name}
       amount={formatTotal(spentMinor, currency)}
-      onPress={() => openMerchant(merchantKey)}
+      onPress={() => openMerchant({ merchantKey, messageId })}
     >
       <ProgressBar fraction={spentMinor / largestMinor} trackColor="surfaceContainer" />
     </AmountRow>

@@ -1,5 +1,10 @@
 import { createTestPhone } from '../../../test/create-test-phone';
-import { BANK_ADDRESS, DEBIT_BODY, receiveSms } from '../../../test/messaging-steps';
+import {
+  BANK_ADDRESS,
+  DEBIT_BODY,
+  listAllMessages,
+  receiveSms,
+} from '../../../test/messaging-steps';
 import { saveMerchantRule } from '../../database/spending/merchant-rules';
 import { loadSpendingHistory } from './load-spending-history';
 
@@ -23,12 +28,19 @@ test.each([{ merchantKey: 'freshmart' }, { category: 'groceries' }])(
   },
 );
 
-test('finds a renamed merchant by its original key', async () => {
+test('finds a renamed merchant by messageId', async () => {
   const phone = await createPhoneWithTwoMerchants();
-  const merchantKey = 'freshmart';
-  await saveMerchantRule(phone.database, { merchantKey, name: 'Corner Shop', category: 'food' });
+  const [message] = await listAllMessages(phone);
+  await saveMerchantRule(phone.database, {
+    merchantKey: 'freshmart',
+    name: 'Corner Shop',
+    category: 'food',
+  });
 
-  const { entries } = await loadSpendingHistory(phone, JANUARY_MS, 'INR', { merchantKey });
+  const { entries } = await loadSpendingHistory(phone, JANUARY_MS, 'INR', {
+    merchantKey: 'previousname',
+    messageId: message.id,
+  });
 
   expect(entries).toMatchObject([{ merchantName: 'Corner Shop' }]);
 });

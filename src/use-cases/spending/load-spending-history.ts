@@ -11,8 +11,10 @@ import { getMainCurrency } from './get-main-currency';
 
 const MONTH_COUNT = 6;
 
-/** One of the two is set. */
-export type HistoryFilter = { merchantKey?: string; category?: string };
+export type HistoryFilter = { category: string } | MerchantFilter;
+
+/** `messageId` is one of the merchant's payments. It finds the merchant after a rename changes its key. */
+export type MerchantFilter = Pick<LedgerEntry, 'merchantKey' | 'messageId'>;
 
 export type SpendingHistory = {
   currency: Currency;
@@ -27,7 +29,7 @@ export async function loadSpendingHistory(
   services: Pick<Services, 'database' | 'telephony'>,
   lastMonthStartMs: number,
   selectedCurrency: Currency | null,
-  { merchantKey, category }: HistoryFilter,
+  filter: HistoryFilter,
 ): Promise<SpendingHistory> {
   const currency = selectedCurrency ?? (await getMainCurrency(services));
   const getStartMs = (offset: number): number => addMonths(lastMonthStartMs, offset).getTime();
@@ -38,9 +40,9 @@ export async function loadSpendingHistory(
   );
   const currencyEntries = allEntries.filter((entry) => entry.currency === currency);
   const entries =
-    merchantKey === undefined
-      ? currencyEntries.filter((entry) => isSpending(entry) && entry.category === category)
-      : listMerchantEntries(currencyEntries, merchantKey);
+    'category' in filter
+      ? currencyEntries.filter((entry) => isSpending(entry) && entry.category === filter.category)
+      : listMerchantEntries(currencyEntries, filter);
   const months = range(1 - MONTH_COUNT, 1)
     .map(getStartMs)
     .map((monthStartMs) => ({
@@ -52,10 +54,12 @@ export async function loadSpendingHistory(
   return { currency, entries, months };
 }
 
-/** Follows a merchant that was renamed, and so got a new key, while its screen was open. */
-function listMerchantEntries(entries: LedgerEntry[], merchantKey: string): LedgerEntry[] {
-  const newestEntry =
+function listMerchantEntries(
+  entries: LedgerEntry[],
+  { merchantKey, messageId }: MerchantFilter,
+): LedgerEntry[] {
+  const merchantEntry =
     entries.find((entry) => entry.merchantKey === merchantKey) ??
-    entries.find((entry) => entry.sourceMerchantKey === merchantKey);
-  return entries.filter((entry) => entry.merchantKey === newestEntry?.merchantKey);
+    entries.find((entry) => entry.messageId === messageId && entry.merchantKey !== null);
+  return entries.filter((entry) => entry.merchantKey === merchantEntry?.merchantKey);
 }
