@@ -75,6 +75,22 @@ test('a long thread stays at its end when a keyboard takes part of the window', 
   await expect(getBubble(page, 'Note 1999.')).toBeInViewport({ ratio: 1 });
 });
 
+test('a thread stays at its end when a long draft is replaced by a longer one', async ({
+  app,
+  page,
+}) => {
+  await openLongHistory(app);
+  await openThreadWith(app, 'Note 0.');
+  await getComposer(page).fill('A long draft. '.repeat(15));
+  await page.getByText('2 texts').waitFor();
+  await expect(getBubble(page, 'Note 1999.')).toBeInViewport({ ratio: 1 });
+
+  await getComposer(page).fill('Far too long. '.repeat(200));
+  await page.getByRole('alert').waitFor();
+
+  await expect(getBubble(page, 'Note 1999.')).toBeInViewport({ ratio: 1 });
+});
+
 test('a thread opens at an old message and pages in both directions', async ({ app, page }) => {
   await openLongHistory(app);
 
