@@ -42,6 +42,9 @@
       [dir='rtl'] [dir='auto']:not(input, textarea, [class*='textAlign']) {
         text-align: right;
       }
+      [dir='auto'][style*='direction:'] {
+        text-align: start !important;
+      }
       [dir='rtl'] textarea:placeholder-shown {
         text-align: right;
       }

@@ -135,3 +135,12 @@ test('200% text on a narrow phone', async ({ app, page }) => {
   await openThreadWith(app, 'redelivery fee');
   await app.captureScreenshots('thread-spam-large-text');
 });
+
+test('an English message and a phone number in Urdu', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await app.open({ settings: { language: 'ur' } });
+  await openThreadWith(app, 'redelivery fee');
+  await app.captureScreenshots('thread-spam-urdu');
+  await clickButton(page, 'بلاک اور رپورٹ کریں');
+  await app.captureScreenshots('block-scam-urdu');
+});

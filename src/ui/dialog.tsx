@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Overlay } from './overlay';
+import { preventPhoneNumberWrap } from './prevent-phone-number-wrap';
 import { Text } from './text';
 import { RADIUS } from './theme';
 import { createThemedStyles } from './use-theme';
@@ -27,9 +28,11 @@ export function Dialog({ title, message, children, actions, onDismiss }: Props):
           contentContainerStyle={styles.content}
         >
           <Text role="heading" variant="titleLarge">
-            {title}
+            {preventPhoneNumberWrap(title)}
           </Text>
-          {message !== undefined && <Text color="onSurfaceVariant">{message}</Text>}
+          {message !== undefined && (
+            <Text color="onSurfaceVariant">{preventPhoneNumberWrap(message)}</Text>
+          )}
           {children}
         </ScrollView>
         <View style={styles.actions}>{actions}</View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAttachmentKind } from '../../domain/messages/attachment';
 import type { Schedule } from '../../domain/scheduling/schedule';
+import { getDirectionStyle } from '../../ui/get-direction-style';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 
@@ -20,7 +21,9 @@ export function ScheduleContent({ schedule }: { schedule: Schedule }): ReactNode
           </Text>
         </View>
       ))}
-      {schedule.body !== '' && <Text>{schedule.body}</Text>}
+      {schedule.body !== '' && (
+        <Text style={getDirectionStyle(schedule.body)}>{schedule.body}</Text>
+      )}
     </View>
   );
 }

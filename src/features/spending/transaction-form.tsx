@@ -8,6 +8,7 @@ import { CURRENCIES, type TransactionType } from '../../domain/spending/parsed-t
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { CheckboxRow } from '../../ui/choice-rows';
+import { getDirectionStyle } from '../../ui/get-direction-style';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
@@ -69,7 +70,12 @@ export function TransactionForm({
   return (
     <View style={styles.form}>
       <Card>
-        <Text variant="bodySmall" color="onSurfaceVariant" selectable>
+        <Text
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          selectable
+          style={getDirectionStyle(message.body)}
+        >
           {message.body}
         </Text>
       </Card>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { formatTime } from '../../i18n/format-date';
 import { getMessagePreview } from '../../i18n/message-preview';
 import { getSenderName } from '../../i18n/thread-title';
+import { getDirectionStyle } from '../../ui/get-direction-style';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -77,7 +78,7 @@ function TextBubble({ message, linkMode, isHighlighted, onPress, onLongPress }: 
     >
       {hasFactCard && <MessageFactCard entry={entry} oneTimeCode={oneTimeCode} />}
       {subject ? (
-        <Text weight="semibold" color={color}>
+        <Text weight="semibold" color={color} style={getDirectionStyle(subject)}>
           {subject}
         </Text>
       ) : null}

@@ -20,6 +20,7 @@ import { BottomSheet } from '../../ui/bottom-sheet';
 import { Button } from '../../ui/button';
 import { CATEGORY_ICONS } from '../../ui/category-icons';
 import { Dialog } from '../../ui/dialog';
+import { getDirectionStyle } from '../../ui/get-direction-style';
 import { Text } from '../../ui/text';
 import { useToast } from '../../ui/toast';
 import { deleteMessages } from '../../use-cases/threads/delete-messages';
@@ -55,7 +56,9 @@ export function MessageSheet(props: Props): ReactNode {
           actions={<Button variant="text" label={t('common.done')} onPress={onDismiss} />}
           onDismiss={onDismiss}
         >
-          <Text selectable>{message.body}</Text>
+          <Text selectable style={getDirectionStyle(message.body)}>
+            {message.body}
+          </Text>
         </Dialog>
       );
     case 'delete':

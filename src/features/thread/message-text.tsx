@@ -6,6 +6,7 @@ import type { Message } from '../../domain/messages/message';
 import { splitAtLinks } from '../../domain/messages/split-at-links';
 import { isolateLeftToRight } from '../../i18n/bidi';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { getDirectionStyle } from '../../ui/get-direction-style';
 import { Span, Text } from '../../ui/text';
 import type { ColorName } from '../../ui/theme';
 import { useServices } from '../data/services-context';
@@ -31,7 +32,7 @@ export function MessageText({ message, linkMode, variant, color, onLongPress }: 
 
   if (linkMode === 'disabled') {
     return (
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} style={getDirectionStyle(message.body)}>
         {message.body}
       </Text>
     );
@@ -49,7 +50,7 @@ export function MessageText({ message, linkMode, variant, color, onLongPress }: 
 
   return (
     <>
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} style={getDirectionStyle(message.body)}>
         {splitAtLinks(message.body, countryCode).map(({ text, url }, index) =>
           url === null ? (
             text
