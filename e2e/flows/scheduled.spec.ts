@@ -1,4 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { listAccessibilityViolations } from '../support/list-accessibility-violations';
+import { listSmallControls } from '../support/list-small-controls';
 import { clickButton, getBubble, getComposer, openThreadWith } from '../support/thread-steps';
 
 test.beforeEach(async ({ app, page }) => {
@@ -20,11 +22,38 @@ test('a scheduled message goes out at its time', async ({ app, page }) => {
 
 test('a time in the past cannot be scheduled', async ({ page }) => {
   await clickButton(page, 'Pick date and time');
-  await page.getByRole('radio', { name: '10:00' }).click();
 
-  await page.getByRole('dialog').getByText('8', { exact: true }).click({ force: true });
+  await page.getByLabel('Hour').fill('8');
 
   await expect(page.getByRole('button', { name: 'Schedule', exact: true })).toBeDisabled();
+});
+
+test('a message is scheduled for the selected day and the typed time', async ({ page }) => {
+  await clickButton(page, 'Pick date and time');
+
+  await clickButton(page, 'Next month');
+  await page.getByRole('radio', { name: 'Sunday, February 14' }).click();
+  await page.getByLabel('Hour').fill('7');
+  await page.getByLabel('Minute').fill('32');
+  await page.getByRole('radio', { name: 'PM' }).click();
+  await clickButton(page, 'Schedule');
+
+  await expect(page.getByText('Sends Feb 14 at 7:32 PM')).toBeVisible();
+});
+
+test('the date and time sheet has no accessibility violation', async ({ page }) => {
+  await clickButton(page, 'Pick date and time');
+  await page.getByLabel('Hour').waitFor();
+
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+});
+
+test('the date and time sheet has 48 dp controls on a narrow phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await clickButton(page, 'Pick date and time');
+  await page.getByLabel('Hour').waitFor();
+
+  expect(await listSmallControls(page)).toEqual([]);
 });
 
 test('an edited message can be sent at once from the list', async ({ app, page }) => {

@@ -12,8 +12,9 @@ test('scheduling a message', async ({ app, page }) => {
 
   await clickButton(page, 'Pick date and time');
   await app.captureScreenshots('scheduled-date');
-  await page.getByRole('radio', { name: '10:00' }).click();
-  await app.captureScreenshots('scheduled-time');
+  await page.getByLabel('Minute').fill('75');
+  await app.captureScreenshots('scheduled-time-invalid');
+  await page.getByLabel('Minute').fill('00');
   await clickButton(page, 'Schedule');
   await app.captureScreenshots('scheduled-bubble');
 
@@ -58,3 +59,21 @@ test('the list', async ({ app, page }) => {
   });
   await app.captureScreenshots('scheduled-error');
 });
+
+for (const { name, options, scheduleLabel } of [
+  { name: 'large-text', options: { fontScale: 2 }, scheduleLabel: 'Schedule send' },
+  { name: 'arabic', options: { settings: { language: 'ar' } }, scheduleLabel: 'جدولة الإرسال' },
+]) {
+  test(`the date and time sheet on a narrow phone: ${name}`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 360, height: 740 });
+    await app.open({
+      ...options,
+      preparePhone: ({ permissions }) => permissions.setStatus('exactAlarms', 'granted'),
+    });
+    await openThreadWith(app, 'I booked the terrace');
+    await page.getByRole('textbox').fill('Leaving now');
+    await clickButton(page, scheduleLabel);
+    await page.getByRole('dialog').getByRole('button').last().click();
+    await app.captureScreenshots(`scheduled-date-${name}`);
+  });
+}

@@ -5,7 +5,7 @@ import type { Action } from './action';
 import { CompactTouchable } from './compact-touchable';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
-import { RADIUS, type Theme, type Tone, type ToneColors } from './theme';
+import { DISABLED_OPACITY, RADIUS, type Theme, type Tone, type ToneColors } from './theme';
 import { useTheme } from './use-theme';
 
 type Variant = 'filled' | 'tonal' | 'text' | 'danger';
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
   medium: { marginVertical: 4, minHeight: 40, paddingHorizontal: 18 },
   large: { minHeight: 56, paddingHorizontal: 24 },
   text: { paddingHorizontal: 12 },
-  disabled: { opacity: 0.38 },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Action } from './action';
 import { Icon, type IconSource } from './icon';
-import { RADIUS, SIZE, type ColorName } from './theme';
+import { DISABLED_OPACITY, RADIUS, SIZE, type ColorName } from './theme';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
 
@@ -53,5 +53,5 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', borderRadius: RADIUS.full, justifyContent: 'center' },
-  disabled: { opacity: 0.38 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconSource } from './icon';
 import { RowText } from './row-text';
 import { SwitchIndicator } from './switch-indicator';
-import { RADIUS } from './theme';
+import { DISABLED_OPACITY, RADIUS } from './theme';
 import { Touchable } from './touchable';
 import { createThemedStyles } from './use-theme';
 
@@ -115,5 +115,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'flex-end',
   },
   text: { flexBasis: 150, flexGrow: 1 },
-  disabled: { opacity: 0.38 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

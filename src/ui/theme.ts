@@ -140,6 +140,8 @@ export const SIZE = {
   icon: 24,
 } as const;
 
+export const DISABLED_OPACITY = 0.38;
+
 export const DURATION_MS = { short: 150, medium: 250 } as const;
 
 export type Theme = { isDark: boolean; colors: Colors; tones: Record<Tone, ToneColors> };

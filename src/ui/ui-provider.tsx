@@ -1,24 +1,18 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { i18n } from '../i18n/i18n';
 import type { Direction } from '../i18n/languages';
-import { renderPaperIcon } from './paper-icon';
-import { createPaperTheme } from './paper-theme';
 import type { Theme } from './theme';
 import { DirectionContext } from './use-direction';
 import { ThemeContext } from './use-theme';
 
 type Props = { theme: Theme; direction: Direction; children: ReactNode };
 
-const PAPER_SETTINGS = { icon: renderPaperIcon };
-
 export function UiProvider({ theme, direction, children }: Props): ReactNode {
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   return (
     <GestureHandlerRootView
       style={{ backgroundColor: theme.colors.background, direction, flex: 1 }}
@@ -27,11 +21,7 @@ export function UiProvider({ theme, direction, children }: Props): ReactNode {
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <DirectionContext value={direction}>
-              <ThemeContext value={theme}>
-                <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                  {children}
-                </PaperProvider>
-              </ThemeContext>
+              <ThemeContext value={theme}>{children}</ThemeContext>
             </DirectionContext>
           </I18nextProvider>
         </KeyboardProvider>

@@ -8,7 +8,7 @@ import { playHaptic } from '../../ui/haptics';
 import type { IconSource } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
-import { RADIUS, SIZE } from '../../ui/theme';
+import { DISABLED_OPACITY, RADIUS, SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useDirection } from '../../ui/use-direction';
 import { createThemedStyles } from '../../ui/use-theme';
@@ -105,5 +105,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   digit: { fontSize: 30, lineHeight: 38 },
-  disabled: { opacity: 0.38 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

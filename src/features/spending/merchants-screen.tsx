@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { MerchantRows } from './merchant-rows';
-import { MonthSwitcher } from './month-switcher';
+import { SpendingMonthSwitcher } from './spending-month-switcher';
 import { SpendingQueryState } from './spending-query-state';
 import { useSelectedMonthSpending } from './use-month-spending';
 
@@ -28,7 +28,7 @@ function MonthMerchants({ month }: { month: MonthSpending }): ReactNode {
   const totals = listMerchantTotals(month.entries);
   return (
     <>
-      <MonthSwitcher monthStartMs={month.monthStartMs} />
+      <SpendingMonthSwitcher monthStartMs={month.monthStartMs} />
       <MerchantRows totals={totals} currency={month.currency} />
       {totals.length === 0 && <EmptyState icon={emptyIcon} title={t('spending.noPayments')} />}
     </>

@@ -16,7 +16,7 @@ import { BudgetDialog } from './budget-dialog';
 import { CurrencySwitcher } from './currency-switcher';
 import { EntryList } from './entry-list';
 import { MonthOverview } from './month-overview';
-import { MonthSwitcher } from './month-switcher';
+import { SpendingMonthSwitcher } from './spending-month-switcher';
 import { SpendingQueryState } from './spending-query-state';
 import { SpendingSkeleton } from './spending-skeleton';
 import { useSelectedMonthSpending } from './use-month-spending';
@@ -57,7 +57,7 @@ export function SpendingScreen(): ReactNode {
       <SpendingQueryState query={monthQuery} skeleton={<SpendingSkeleton />}>
         {(month) => (
           <>
-            <MonthSwitcher monthStartMs={month.monthStartMs} />
+            <SpendingMonthSwitcher monthStartMs={month.monthStartMs} />
             {month.entries.length === 0 ? (
               <EmptyState
                 icon={emptyIcon}

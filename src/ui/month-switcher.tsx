@@ -1,25 +1,35 @@
 import previousIcon from '@iconify-icons/material-symbols/chevron-left-rounded';
 import nextIcon from '@iconify-icons/material-symbols/chevron-right-rounded';
-import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatMonthAndYear } from '../../i18n/format-date';
-import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
-import { monthOffsetAtom } from './use-month-spending';
+import { formatMonthAndYear } from '../i18n/format-date';
+import { IconButton } from './icon-button';
+import { Text } from './text';
 
-export function MonthSwitcher({ monthStartMs }: { monthStartMs: number }): ReactNode {
+type Props = {
+  monthStartMs: number;
+  hasPrevious?: boolean;
+  hasNext?: boolean;
+  onStep: (monthCount: -1 | 1) => void;
+};
+
+export function MonthSwitcher({
+  monthStartMs,
+  hasPrevious = true,
+  hasNext = true,
+  onStep,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const [monthOffset, setMonthOffset] = useAtom(monthOffsetAtom);
   return (
     <View style={styles.row}>
       <IconButton
         icon={previousIcon}
         isDirectional
-        label={t('spending.previousMonth')}
-        onPress={() => setMonthOffset(monthOffset - 1)}
+        isDisabled={!hasPrevious}
+        label={t('common.previousMonth')}
+        onPress={() => onStep(-1)}
       />
       <Text
         maxFontSizeMultiplier={1.5}
@@ -34,9 +44,9 @@ export function MonthSwitcher({ monthStartMs }: { monthStartMs: number }): React
       <IconButton
         icon={nextIcon}
         isDirectional
-        isDisabled={monthOffset === 0}
-        label={t('spending.nextMonth')}
-        onPress={() => setMonthOffset(monthOffset + 1)}
+        isDisabled={!hasNext}
+        label={t('common.nextMonth')}
+        onPress={() => onStep(1)}
       />
     </View>
   );
