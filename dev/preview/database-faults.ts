@@ -14,7 +14,7 @@ export type DatabaseFaults = {
 export function addDatabaseFaults(file: DatabaseFile): DatabaseFile & DatabaseFaults {
   let heldPattern: RegExp | null = null;
   let failingPattern: RegExp | null = null;
-  let release = Promise.withResolvers<void>();
+  let resumeSignal = Promise.withResolvers<void>();
 
   return {
     ...file,
@@ -22,7 +22,7 @@ export function addDatabaseFaults(file: DatabaseFile): DatabaseFile & DatabaseFa
       const executeSql = await file.openConnection();
       return async (sql, parameters) => {
         if (heldPattern?.test(sql)) {
-          await release.promise;
+          await resumeSignal.promise;
         }
         if (failingPattern?.test(sql)) {
           throw new Error('SQLITE_IOERR: disk I/O error');
@@ -39,8 +39,8 @@ export function addDatabaseFaults(file: DatabaseFile): DatabaseFile & DatabaseFa
     clearFaults: () => {
       heldPattern = null;
       failingPattern = null;
-      release.resolve();
-      release = Promise.withResolvers();
+      resumeSignal.resolve();
+      resumeSignal = Promise.withResolvers();
     },
   };
 }

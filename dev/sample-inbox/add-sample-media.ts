@@ -3,10 +3,10 @@ import type { MmsAttachment } from '../../src/domain/mms/message-content';
 import { SECOND_MS } from '../../src/domain/time/durations';
 import type { FakePhone } from '../fakes/create-fake-phone';
 import { US_SIM } from '../fakes/fake-telephony';
-import { drawLandscape } from '../simulator/draw-landscape';
-import { synthesizeMelody } from '../simulator/synthesize-melody';
+import { drawLandscape } from './draw-landscape';
 import { SAMPLE_CONTACTS } from './sample-contacts';
 import { resolveSampleTime, type SampleTime } from './sample-time';
+import { synthesizeMelody } from './synthesize-melody';
 
 /** Separate from `addSampleInbox`, because drawing the photo needs a browser. */
 export async function addSampleMedia(phone: FakePhone): Promise<void> {

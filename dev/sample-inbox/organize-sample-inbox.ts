@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 
 import { saveDraft } from '../../src/database/drafts';
+import { setGroupName } from '../../src/database/groups/group-threads';
 import { countMessages } from '../../src/database/messages/count-messages';
 import type { Services } from '../../src/services/services';
 import { syncStatusAtom } from '../../src/use-cases/sync/sync-status';
@@ -35,11 +36,7 @@ async function organizeThreads(services: Services): Promise<void> {
   await updateThreads(services, [mumThreadId], { isPinned: true });
   await updateThreads(services, [ananyaThreadId], { isStarred: true });
   await updateThreads(services, [groupThreadId], { isPinned: true, isMuted: true });
-  await database
-    .updateTable('threads')
-    .set({ name: 'Weekend trek' })
-    .where('id', '=', groupThreadId)
-    .execute();
+  await setGroupName(database, groupThreadId, 'Weekend trek');
   await saveDraft(
     database,
     danielThreadId,

@@ -7,10 +7,11 @@ import { IconButton } from '../../src/ui/icon-button';
 import { Text } from '../../src/ui/text';
 import { RADIUS } from '../../src/ui/theme';
 import { createThemedStyles } from '../../src/ui/use-theme';
-import { usePolledValue, type SectionProps } from './controls';
+import { type PhoneProps } from './controls';
+import { usePolledValue } from './use-polled-value';
 
 /** Stands in for Android's biometric prompt. */
-export function BiometricPrompt({ phone: { biometrics } }: SectionProps): ReactNode {
+export function BiometricPrompt({ phone: { biometrics } }: PhoneProps): ReactNode {
   const styles = useStyles();
   const isOpen = usePolledValue(biometrics.isPromptOpen);
   if (!isOpen) {

@@ -1,4 +1,4 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Action } from '../../src/ui/action';
@@ -7,19 +7,7 @@ import { RADIUS } from '../../src/ui/theme';
 import { createThemedStyles } from '../../src/ui/use-theme';
 import type { FakePhone } from '../fakes/create-fake-phone';
 
-export type SectionProps = { phone: FakePhone };
-
-const POLL_INTERVAL_MS = 150;
-
-/** Follows mutable state of a fake that emits no event. `getValue` must return a primitive. */
-export function usePolledValue<Value>(getValue: () => Value): Value {
-  return useSyncExternalStore(subscribeToInterval, getValue);
-}
-
-function subscribeToInterval(listener: () => void): () => void {
-  const timer = setInterval(listener, POLL_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
+export type PhoneProps = { phone: FakePhone };
 
 /** A padded row of a section's SettingsGroup, for fields and buttons. */
 export function ControlBlock({ children }: { children: ReactNode }): ReactNode {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { CATEGORY_ICONS } from '../../src/ui/category-icons';
 import { EmptyState } from '../../src/ui/empty-state';
 import { useTheme } from '../../src/ui/use-theme';
-import type { SectionProps } from './controls';
+import type { PhoneProps } from './controls';
 
-export function HomeScreen({ phone: { appActivity } }: SectionProps): ReactNode {
+export function HomeScreen({ phone: { appActivity } }: PhoneProps): ReactNode {
   const { colors } = useTheme();
   const isAppActive = useSyncExternalStore(appActivity.subscribe, appActivity.isActive);
   if (isAppActive) {

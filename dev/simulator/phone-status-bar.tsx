@@ -10,9 +10,10 @@ import { Text } from '../../src/ui/text';
 import { RADIUS } from '../../src/ui/theme';
 import { Touchable } from '../../src/ui/touchable';
 import { createThemedStyles } from '../../src/ui/use-theme';
-import { usePolledValue, type SectionProps } from './controls';
+import { type PhoneProps } from './controls';
+import { usePolledValue } from './use-polled-value';
 
-type Props = SectionProps & { isPanelOpen: boolean; onTogglePanel: (() => void) | null };
+type Props = PhoneProps & { isPanelOpen: boolean; onTogglePanel: (() => void) | null };
 
 export const STATUS_BAR_HEIGHT = 36;
 

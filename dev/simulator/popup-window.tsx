@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { RowText } from '../../src/ui/row-text';
 import { RADIUS } from '../../src/ui/theme';
 import { createThemedStyles } from '../../src/ui/use-theme';
-import { ActionChips, type SectionProps } from './controls';
+import { ActionChips, type PhoneProps } from './controls';
 import { openDeepLink } from './open-deep-link';
 import { ReplyField } from './reply-field';
 
-export function PopupWindow({ phone }: SectionProps): ReactNode {
+export function PopupWindow({ phone }: PhoneProps): ReactNode {
   const { eventQueue, notifier, popup } = phone;
   const styles = useStyles();
   const message = useSyncExternalStore(popup.subscribe, popup.getMessage);

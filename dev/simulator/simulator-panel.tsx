@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { Text } from '../../src/ui/text';
 import { createThemedStyles } from '../../src/ui/use-theme';
-import type { SectionProps } from './controls';
+import type { PhoneProps } from './controls';
 import { BackupSection } from './sections/backup-section';
 import { DeviceSection } from './sections/device-section';
 import { MediaSection } from './sections/media-section';
@@ -16,7 +16,7 @@ import { PermissionsSection } from './sections/permissions-section';
 import { PrivacySection } from './sections/privacy-section';
 import { ReceiveSection } from './sections/receive-section';
 
-export function SimulatorPanel({ phone }: SectionProps): ReactNode {
+export function SimulatorPanel({ phone }: PhoneProps): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView

@@ -4,13 +4,13 @@ import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-nat
 import { DARK_THEME, LIGHT_THEME } from '../../src/ui/theme';
 import { ThemeContext } from '../../src/ui/use-theme';
 import { BiometricPrompt } from './biometric-prompt';
-import type { SectionProps } from './controls';
+import type { PhoneProps } from './controls';
 import { HomeScreen } from './home-screen';
 import { PhoneStatusBar, STATUS_BAR_HEIGHT } from './phone-status-bar';
 import { PopupWindow } from './popup-window';
 import { SimulatorPanel } from './simulator-panel';
 
-type Props = SectionProps & { children: ReactNode };
+type Props = PhoneProps & { children: ReactNode };
 
 const MIN_WIDE_WINDOW_WIDTH = 860;
 const BEZEL_WIDTH = 8;

@@ -1,10 +1,10 @@
 import backIcon from '@iconify-icons/material-symbols/arrow-back-rounded';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './icon-button';
+import { navigateBack } from './navigate-back';
 import { Text } from './text';
 import { SIZE } from './theme';
 
@@ -69,15 +69,6 @@ export function AppBar({
 export function BackButton({ onPress = navigateBack }: { onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
   return <IconButton icon={backIcon} isDirectional label={t('common.back')} onPress={onPress} />;
-}
-
-/** A screen that a deep link opened has no history, and returns to the inbox. */
-export function navigateBack(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace('/');
-  }
 }
 
 const styles = StyleSheet.create({

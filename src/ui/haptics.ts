@@ -5,7 +5,6 @@ const HAPTICS = {
   keyPress: AndroidHaptics.Virtual_Key,
   longPress: AndroidHaptics.Long_Press,
   threshold: AndroidHaptics.Context_Click,
-  tick: AndroidHaptics.Clock_Tick,
 };
 
 export function playHaptic(name: keyof typeof HAPTICS): void {

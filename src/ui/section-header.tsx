@@ -19,15 +19,6 @@ export function SectionHeader({ title, action }: Props): ReactNode {
   );
 }
 
-/** A small caption above a run of rows, such as a day or a result count. */
-export function ListCaption({ title }: { title: string }): ReactNode {
-  return (
-    <Text role="heading" variant="label" color="onSurfaceVariant" style={styles.caption}>
-      {title}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
@@ -38,5 +29,4 @@ const styles = StyleSheet.create({
     paddingStart: 16,
   },
   title: { flex: 1 },
-  caption: { paddingBottom: 4, paddingHorizontal: 16, paddingTop: 12 },
 });

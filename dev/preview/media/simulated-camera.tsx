@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode 
 
 import type { CameraPreviewProps } from '../../../src/services/media-views';
 import { writeCacheFile } from '../../fakes/write-cache-file';
-import { drawLandscape } from '../../simulator/draw-landscape';
+import { drawLandscape } from '../../sample-inbox/draw-landscape';
 import { encodeCanvas, recordWebm } from './browser-media';
 import { FILL_STYLE } from './playback-views';
 

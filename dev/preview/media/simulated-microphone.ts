@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 
 import type { AudioInputProps } from '../../../src/services/media-views';
 import { writeCacheFile } from '../../fakes/write-cache-file';
-import { getMelodyAmplitude, synthesizeMelody } from '../../simulator/synthesize-melody';
+import { getMelodyAmplitude, synthesizeMelody } from '../../sample-inbox/synthesize-melody';
 
 const PROGRESS_INTERVAL_MS = 100;
 

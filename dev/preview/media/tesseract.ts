@@ -11,14 +11,19 @@ const WORKER_OPTIONS = {
   workerPath: '/vendor/tesseract/worker.min.js',
 };
 /** The Hindi data names parameters of the legacy engine, which this build logs as warnings. */
-const QUIET_CONFIG = 'debug_file /dev/null';
+const NO_LOGGING_CONFIG = 'debug_file /dev/null';
 /** A local threshold, which suits unevenly lit photos. */
 const SAUVOLA_THRESHOLDING = '2';
 /** Tesseract finds a few characters in any texture. A misread line is kept for editing. */
 const MIN_LINE_CONFIDENCE = 40;
 
 export const loadTesseract = once(async () => {
-  const worker = await createWorker(['eng', 'hin'], OEM.LSTM_ONLY, WORKER_OPTIONS, QUIET_CONFIG);
+  const worker = await createWorker(
+    ['eng', 'hin'],
+    OEM.LSTM_ONLY,
+    WORKER_OPTIONS,
+    NO_LOGGING_CONFIG,
+  );
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.AUTO,
     thresholding_method: SAUVOLA_THRESHOLDING,

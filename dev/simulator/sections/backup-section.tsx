@@ -4,7 +4,8 @@ import type { StoreFailure } from '../../../src/domain/backup/backup-error';
 import { SettingsGroup } from '../../../src/ui/settings-group';
 import { SwitchRow } from '../../../src/ui/settings-rows';
 import type { FakePhone } from '../../fakes/create-fake-phone';
-import { usePolledValue, type SectionProps } from '../controls';
+import { type PhoneProps } from '../controls';
+import { usePolledValue } from '../use-polled-value';
 
 const FAILURE_OPTIONS: { label: string; failure: StoreFailure }[] = [
   { label: 'No network', failure: 'noNetwork' },
@@ -12,7 +13,7 @@ const FAILURE_OPTIONS: { label: string; failure: StoreFailure }[] = [
   { label: 'Refuse credentials', failure: 'unauthorized' },
 ];
 
-export function BackupSection({ phone }: SectionProps): ReactNode {
+export function BackupSection({ phone }: PhoneProps): ReactNode {
   const currentFailure = usePolledValue(() => phone.backupStores.conditions.failure);
   return (
     <SettingsGroup title="Backup store">

@@ -7,7 +7,8 @@ import { formatDateTime } from '../../../src/i18n/format-date';
 import { RowText } from '../../../src/ui/row-text';
 import { SettingsGroup } from '../../../src/ui/settings-group';
 import { SettingsRow } from '../../../src/ui/settings-rows';
-import { ActionChips, ControlBlock, usePolledValue, type SectionProps } from '../controls';
+import { ActionChips, ControlBlock, type PhoneProps } from '../controls';
+import { usePolledValue } from '../use-polled-value';
 
 const CLOCK_STEPS_MS = {
   '+31 s': 31 * SECOND_MS,
@@ -16,7 +17,7 @@ const CLOCK_STEPS_MS = {
   '+1 day': DAY_MS,
 };
 
-export function DeviceSection({ phone }: SectionProps): ReactNode {
+export function DeviceSection({ phone }: PhoneProps): ReactNode {
   const { appActivity, clock } = phone;
   const dateTime = usePolledValue(() => formatDateTime(clock.getTimeMs()));
 

@@ -8,8 +8,9 @@ import { SettingsGroup } from '../../../src/ui/settings-group';
 import { SwitchRow } from '../../../src/ui/settings-rows';
 import { SAMPLE_COORDINATES, type FakeMedia } from '../../fakes/create-fake-media-services';
 import { SAMPLE_CONTACTS } from '../../sample-inbox/sample-contacts';
-import { ActionChips, ControlBlock, usePolledValue, type SectionProps } from '../controls';
-import { synthesizeMelody } from '../synthesize-melody';
+import { synthesizeMelody } from '../../sample-inbox/synthesize-melody';
+import { ActionChips, ControlBlock, type PhoneProps } from '../controls';
+import { usePolledValue } from '../use-polled-value';
 
 const CONTACT_CARD: MmsAttachment = {
   contentType: VCARD_CONTENT_TYPE,
@@ -23,7 +24,7 @@ const SPREADSHEET: MmsAttachment = {
   bytes: new TextEncoder().encode('Item,Cost\nPermit,600\nBus,450\n'),
 };
 
-export function MediaSection({ phone }: SectionProps): ReactNode {
+export function MediaSection({ phone }: PhoneProps): ReactNode {
   const { media, mmsTransport } = phone;
   const location = usePolledValue(() => media.location);
   const isCameraAvailable = usePolledValue(() => media.isCameraAvailable);

@@ -4,12 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { SettingsGroup } from '../../../src/ui/settings-group';
 import { SettingsRow } from '../../../src/ui/settings-rows';
 import { pickBrowserFile } from '../../preview/browser-files';
-import type { SectionProps } from '../controls';
+import type { PhoneProps } from '../controls';
 import { parseMessageFile } from '../parse-message-file';
 
 const LINE_FORMAT = '{"sender": "…", "body": "…"}';
 
-export function MessageFileSection({ phone }: SectionProps): ReactNode {
+export function MessageFileSection({ phone }: PhoneProps): ReactNode {
   const [status, setStatus] = useState(`One ${LINE_FORMAT} per line`);
 
   async function loadFile(): Promise<void> {

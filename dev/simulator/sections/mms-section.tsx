@@ -5,9 +5,10 @@ import { SettingsGroup } from '../../../src/ui/settings-group';
 import { SwitchRow } from '../../../src/ui/settings-rows';
 import { Text } from '../../../src/ui/text';
 import type { FakePhone } from '../../fakes/create-fake-phone';
+import { drawLandscape } from '../../sample-inbox/draw-landscape';
 import { GROUP_ADDRESSES, SAMPLE_CONTACTS } from '../../sample-inbox/sample-contacts';
-import { ActionChips, ControlBlock, usePolledValue, type SectionProps } from '../controls';
-import { drawLandscape } from '../draw-landscape';
+import { ActionChips, ControlBlock, type PhoneProps } from '../controls';
+import { usePolledValue } from '../use-polled-value';
 
 const PHOTO_CAPTION = 'The view from the top';
 const SIZE_LIMITS = [
@@ -16,7 +17,7 @@ const SIZE_LIMITS = [
   { value: 2048 * 1024, label: '2 MB' },
 ];
 
-export function MmsSection({ phone }: SectionProps): ReactNode {
+export function MmsSection({ phone }: PhoneProps): ReactNode {
   const { carrier } = phone.mmsTransport;
   const isMobileDataOn = usePolledValue(() => carrier.isMobileDataOn);
   const isGroupMmsEnabled = usePolledValue(() => carrier.isGroupMmsEnabled);

@@ -4,11 +4,12 @@ import { SettingsGroup } from '../../../src/ui/settings-group';
 import { SwitchRow } from '../../../src/ui/settings-rows';
 import type { FakePhone } from '../../fakes/create-fake-phone';
 import { INDIAN_SIM, US_SIM, type FakeNetwork, type FakeSim } from '../../fakes/fake-telephony';
-import { usePolledValue, type SectionProps } from '../controls';
+import { type PhoneProps } from '../controls';
+import { usePolledValue } from '../use-polled-value';
 
 const SIMS = [INDIAN_SIM, US_SIM];
 
-export function NetworkSection({ phone }: SectionProps): ReactNode {
+export function NetworkSection({ phone }: PhoneProps): ReactNode {
   const { network } = phone.telephony;
   const hasService = usePolledValue(() => network.hasService);
   const isFailing = usePolledValue(() => network.sendError !== null);
@@ -38,7 +39,7 @@ export function NetworkSection({ phone }: SectionProps): ReactNode {
   );
 }
 
-function SimRow({ phone, sim }: SectionProps & { sim: FakeSim }): ReactNode {
+function SimRow({ phone, sim }: PhoneProps & { sim: FakeSim }): ReactNode {
   const { network } = phone.telephony;
   const isInserted = usePolledValue(() => network.sims.includes(sim));
 

@@ -10,16 +10,16 @@ import { RowText } from '../../../src/ui/row-text';
 import { SettingsGroup } from '../../../src/ui/settings-group';
 import { Text } from '../../../src/ui/text';
 import { Touchable } from '../../../src/ui/touchable';
-import { ActionChips, ControlBlock, type SectionProps } from '../controls';
+import { ActionChips, ControlBlock, type PhoneProps } from '../controls';
 import { openDeepLink } from '../open-deep-link';
 import { ReplyField } from '../reply-field';
 
-type CardProps<Notification> = SectionProps & {
+type CardProps<Notification> = PhoneProps & {
   notification: Notification;
   labels: NotificationLabels;
 };
 
-export function NotificationsSection({ phone }: SectionProps): ReactNode {
+export function NotificationsSection({ phone }: PhoneProps): ReactNode {
   const { labels, alerts, threadNotifications } = useSyncExternalStore(
     phone.notifier.subscribe,
     phone.notifier.getState,
@@ -79,16 +79,12 @@ function ThreadCard({ phone, labels, notification }: CardProps<ThreadNotificatio
 
   return (
     <ControlBlock>
-      <Touchable onPress={openThread}>
-        <Text variant="label" color="primary">
-          {labels.channelNames[channel]}
-        </Text>
-        <RowText
-          label={content?.title ?? labels.newMessage}
-          description={lines?.join('\n')}
-          weight="medium"
-        />
-      </Touchable>
+      <NotificationSummary
+        channelName={labels.channelNames[channel]}
+        title={content?.title ?? labels.newMessage}
+        text={lines?.join('\n')}
+        onPress={openThread}
+      />
       {content?.canReply && (
         <ReplyField
           labels={labels}
@@ -124,13 +120,26 @@ function AlertCard({ phone, labels, notification }: CardProps<AlertNotification>
 
   return (
     <ControlBlock>
-      <Touchable onPress={openAlert}>
-        <Text variant="label" color="primary">
-          {labels.channelNames[channel]}
-        </Text>
-        <RowText label={title} description={text} weight="medium" />
-      </Touchable>
+      <NotificationSummary
+        channelName={labels.channelNames[channel]}
+        title={title}
+        text={text}
+        onPress={openAlert}
+      />
       <ActionChips actions={actions} />
     </ControlBlock>
+  );
+}
+
+type SummaryProps = { channelName: string; title: string; text?: string; onPress: () => void };
+
+function NotificationSummary({ channelName, title, text, onPress }: SummaryProps): ReactNode {
+  return (
+    <Touchable onPress={onPress}>
+      <Text variant="label" color="primary">
+        {channelName}
+      </Text>
+      <RowText label={title} description={text} weight="medium" />
+    </Touchable>
   );
 }

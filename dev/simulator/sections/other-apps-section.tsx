@@ -5,9 +5,10 @@ import { SettingsRow } from '../../../src/ui/settings-rows';
 import { TextField } from '../../../src/ui/text-field';
 import { pickBrowserFile } from '../../preview/browser-files';
 import type { ComposeIntent } from '../../../src/services/intents';
-import { ActionChips, ControlBlock, usePolledValue, type SectionProps } from '../controls';
+import { ActionChips, ControlBlock, type PhoneProps } from '../controls';
+import { usePolledValue } from '../use-polled-value';
 
-export function OtherAppsSection({ phone }: SectionProps): ReactNode {
+export function OtherAppsSection({ phone }: PhoneProps): ReactNode {
   const { appActivity, clipboard, files, intents } = phone;
   const [text, setText] = useState('sms:+14155550132?body=See%20you%20at%207');
   const copiedText = usePolledValue(clipboard.getText);

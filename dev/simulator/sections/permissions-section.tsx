@@ -10,7 +10,8 @@ import { SegmentedControl } from '../../../src/ui/segmented-control';
 import { SettingsGroup } from '../../../src/ui/settings-group';
 import { SettingsRow, SwitchRow } from '../../../src/ui/settings-rows';
 import { Text } from '../../../src/ui/text';
-import { ControlBlock, usePolledValue, type SectionProps } from '../controls';
+import { ControlBlock, type PhoneProps } from '../controls';
+import { usePolledValue } from '../use-polled-value';
 
 const STATUS_OPTIONS: { value: PermissionStatus; label: string }[] = [
   { value: 'granted', label: 'Granted' },
@@ -19,7 +20,7 @@ const STATUS_OPTIONS: { value: PermissionStatus; label: string }[] = [
 ];
 
 /** Each change is followed by a return to the app, as after a visit to Android's settings. */
-export function PermissionsSection({ phone }: SectionProps): ReactNode {
+export function PermissionsSection({ phone }: PhoneProps): ReactNode {
   const { appActivity, permissions, smsRole } = phone;
   const [isRefusing, setIsRefusing] = useState(false);
 
@@ -54,7 +55,7 @@ export function PermissionsSection({ phone }: SectionProps): ReactNode {
   );
 }
 
-function PermissionRow({ phone, name }: SectionProps & { name: PermissionName }): ReactNode {
+function PermissionRow({ phone, name }: PhoneProps & { name: PermissionName }): ReactNode {
   const label = name === 'sms' ? 'SMS' : startCase(name);
   const isGranted = usePolledValue(() => phone.permissions.isGranted(name));
   const [chosenStatus, setChosenStatus] = useState<PermissionStatus>('denied');

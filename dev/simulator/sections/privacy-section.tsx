@@ -5,11 +5,10 @@ import { SettingsGroup } from '../../../src/ui/settings-group';
 import { SwitchRow } from '../../../src/ui/settings-rows';
 import { Text } from '../../../src/ui/text';
 import { createThemedStyles } from '../../../src/ui/use-theme';
-import { usePolledValue, type SectionProps } from '../controls';
+import { type PhoneProps } from '../controls';
+import { usePolledValue } from '../use-polled-value';
 
-export function PrivacySection({
-  phone: { ads, appActivity, biometrics },
-}: SectionProps): ReactNode {
+export function PrivacySection({ phone: { ads, appActivity, biometrics } }: PhoneProps): ReactNode {
   const isEnrolled = usePolledValue(() => biometrics.sensor.isEnrolled);
   const isServingAds = usePolledValue(() => ads.getCreative() !== null);
 

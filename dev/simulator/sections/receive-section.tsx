@@ -6,7 +6,7 @@ import { SettingsGroup } from '../../../src/ui/settings-group';
 import { TextField } from '../../../src/ui/text-field';
 import { INDIAN_SIM, US_SIM } from '../../fakes/fake-telephony';
 import { SAMPLE_CONTACTS } from '../../sample-inbox/sample-contacts';
-import { ActionChips, ControlBlock, type SectionProps } from '../controls';
+import { ActionChips, ControlBlock, type PhoneProps } from '../controls';
 
 const EXAMPLES = {
   Bank: { sender: 'VM-HDFCBK', body: 'Your A/c debited INR 1,250.00 at FreshMart' },
@@ -24,7 +24,7 @@ const SIM_OPTIONS = [INDIAN_SIM, US_SIM].map(({ subId, slotIndex, carrierName })
   label: `SIM ${slotIndex + 1} · ${carrierName}`,
 }));
 
-export function ReceiveSection({ phone }: SectionProps): ReactNode {
+export function ReceiveSection({ phone }: PhoneProps): ReactNode {
   const [message, setMessage] = useState(EXAMPLES.Bank);
   const [subId, setSubId] = useState(INDIAN_SIM.subId);
 

@@ -16,7 +16,7 @@ export function AdPrivacyRow(): ReactNode {
   const consentQuery = createAdConsentQuery(ads);
   // Reads the ad slot's result, so that no consent form opens over Settings.
   const { data: consent } = useQuery({ ...consentQuery, enabled: false });
-  const optionsAction = useAction(async () =>
+  const optionsMutation = useAction(async () =>
     queryClient.setQueryData(consentQuery.queryKey, await ads.showPrivacyOptions()),
   );
 
@@ -28,7 +28,7 @@ export function AdPrivacyRow(): ReactNode {
       icon={adIcon}
       label={t('settings.ads.title')}
       description={t('settings.ads.description')}
-      onPress={optionsAction.mutate}
+      onPress={optionsMutation.mutate}
     />
   );
 }

@@ -20,7 +20,7 @@ export function AppLockRows(): ReactNode {
   const biometricUnlock = useBiometricUnlock();
   const methods = t(biometricUnlock.isEnabled ? 'lock.methods.biometric' : 'lock.methods.pin');
 
-  const biometricAction = useAction(async (shouldEnable: boolean) => {
+  const biometricMutation = useAction(async (shouldEnable: boolean) => {
     const labels = { title: t('lock.biometric.confirm'), cancel: t('common.cancel') };
     const isEnabled = shouldEnable && (await services.biometrics.authenticateUser(labels));
     await setBiometricEnabled(services, isEnabled);
@@ -45,7 +45,7 @@ export function AppLockRows(): ReactNode {
             }
             isDisabled={biometricUnlock.isUnavailable}
             isOn={biometricUnlock.isEnabled}
-            onChange={biometricAction.mutate}
+            onChange={biometricMutation.mutate}
           />
           <SettingsRow
             icon={pinIcon}

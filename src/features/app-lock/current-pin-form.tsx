@@ -27,7 +27,7 @@ export function CurrentPinForm({ onAccepted, ...entryProps }: Props): ReactNode 
     refetchInterval: ({ state }) => (state.data ? SECOND_MS : false),
     gcTime: 0,
   });
-  const attempt = useMutation({
+  const pinMutation = useMutation({
     mutationFn: (enteredPin: string) => authenticateWithPin(services, enteredPin),
     onSettled: async (result) => {
       await refetchLockout();
@@ -39,7 +39,7 @@ export function CurrentPinForm({ onAccepted, ...entryProps }: Props): ReactNode 
     gcTime: 0, // The mutation cache would otherwise keep the PIN.
   });
   const isLockedOut = lockoutMs > 0;
-  const wasRejected = attempt.data === 'rejected';
+  const wasRejected = pinMutation.data === 'rejected';
 
   function changePin(newPin: string): void {
     const isChecking = pin.length === pinLength;
@@ -48,7 +48,7 @@ export function CurrentPinForm({ onAccepted, ...entryProps }: Props): ReactNode 
     }
     setPin(newPin);
     if (newPin.length === pinLength) {
-      attempt.mutate(newPin);
+      pinMutation.mutate(newPin);
     }
   }
 
@@ -56,7 +56,7 @@ export function CurrentPinForm({ onAccepted, ...entryProps }: Props): ReactNode 
     if (isLockedOut) {
       return t('lock.lockedOut', { count: Math.ceil(lockoutMs / SECOND_MS) });
     }
-    if (attempt.isError) {
+    if (pinMutation.isError) {
       return t('common.actionFailed');
     }
     return wasRejected && pin === '' ? t('lock.wrongPin') : null;

@@ -14,7 +14,7 @@ export function NewPinForm({ onSave }: Props): ReactNode {
   const [pin, setPin] = useState('');
   const [confirmation, setConfirmation] = useState<string | null>(null);
   const [hasMismatch, setHasMismatch] = useState(false);
-  const saveAction = useAction(onSave);
+  const saveMutation = useAction(onSave);
 
   function changePin(newPin: string): void {
     setHasMismatch(false);
@@ -28,7 +28,7 @@ export function NewPinForm({ onSave }: Props): ReactNode {
     }
     setConfirmation(newConfirmation);
     if (newConfirmation === pin) {
-      saveAction.mutate(pin, { onError: () => setConfirmation('') });
+      saveMutation.mutate(pin, { onError: () => setConfirmation('') });
     } else if (newConfirmation.length === pin.length) {
       setHasMismatch(true);
       setConfirmation(null);

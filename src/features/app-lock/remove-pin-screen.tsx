@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '../../ui/app-bar';
+import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { removePin } from '../../use-cases/app-lock/configure-app-lock';
@@ -13,7 +13,7 @@ export function RemovePinScreen(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useToast();
-  const removeAction = useAction(async () => {
+  const removeMutation = useAction(async () => {
     await removePin(services);
     showToast(t('lock.turnedOff'));
     navigateBack();
@@ -24,7 +24,7 @@ export function RemovePinScreen(): ReactNode {
       <CurrentPinForm
         title={t('lock.enterPin')}
         message={t('lock.beforeRemoval')}
-        onAccepted={removeAction.mutate}
+        onAccepted={removeMutation.mutate}
       />
     </Screen>
   );

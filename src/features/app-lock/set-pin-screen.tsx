@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '../../ui/app-bar';
+import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { useToast } from '../../ui/toast';
 import { setPin } from '../../use-cases/app-lock/configure-app-lock';
@@ -17,18 +17,22 @@ export function SetPinScreen(): ReactNode {
   const services = useServices();
   const showToast = useToast();
   const appLock = useAtomValue(appLockAtom);
-  const [isChange] = useState(appLock !== null);
+  const [isChangingPin] = useState(appLock !== null);
   const [isVerified, setIsVerified] = useState(false);
 
   async function savePin(pin: string): Promise<void> {
     await setPin(services, pin);
-    showToast(t(isChange ? 'lock.changed' : 'lock.turnedOn'));
+    showToast(t(isChangingPin ? 'lock.changed' : 'lock.turnedOn'));
     navigateBack();
   }
 
   return (
-    <Screen title={t(isChange ? 'lock.changePin' : 'lock.title')} hasSurface={false} isScrollable>
-      {isChange && !isVerified ? (
+    <Screen
+      title={t(isChangingPin ? 'lock.changePin' : 'lock.title')}
+      hasSurface={false}
+      isScrollable
+    >
+      {isChangingPin && !isVerified ? (
         <CurrentPinForm
           title={t('lock.enterPin')}
           message={t('lock.beforeChange')}

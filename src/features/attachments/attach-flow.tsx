@@ -45,7 +45,7 @@ export function AttachFlow({ initialStep, threadId, subId, onAdd, onDismiss }: P
   const showToast = useToast();
   const ensurePermission = usePermissionPrompt();
   const [step, setStep] = useState(initialStep);
-  const locationLookup = useMutation({ mutationFn: () => findLocationUrl(services) });
+  const locationMutation = useMutation({ mutationFn: () => findLocationUrl(services) });
 
   function addAttachment(attachment: Attachment): void {
     onAdd({ body: '', attachments: [attachment] });
@@ -78,7 +78,7 @@ export function AttachFlow({ initialStep, threadId, subId, onAdd, onDismiss }: P
 
   async function attachLocation(): Promise<void> {
     // onSuccess is skipped after unmounting, so dismissing the sheet cancels the request.
-    await locationLookup.mutateAsync(undefined, {
+    await locationMutation.mutateAsync(undefined, {
       onSuccess: (url) => (url ? addText(url) : showToast(t('attachments.locationUnavailable'))),
     });
   }
@@ -103,7 +103,7 @@ export function AttachFlow({ initialStep, threadId, subId, onAdd, onDismiss }: P
     }
   }
 
-  const selection = useMutation({
+  const sourceMutation = useMutation({
     mutationFn: selectSource,
     onError: () => showToast(t('attachments.attachFailed')),
   });
@@ -112,8 +112,8 @@ export function AttachFlow({ initialStep, threadId, subId, onAdd, onDismiss }: P
     case 'sources':
       return (
         <AttachSheet
-          pendingSource={selection.isPending ? selection.variables : null}
-          onSelect={selection.mutate}
+          pendingSource={sourceMutation.isPending ? sourceMutation.variables : null}
+          onSelect={sourceMutation.mutate}
           onDismiss={onDismiss}
         />
       );

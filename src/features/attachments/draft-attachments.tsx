@@ -18,7 +18,7 @@ type Props = {
 
 const PREVIEW_HEIGHT = 88;
 /** How far the remove button's touch target extends past the preview. */
-const REMOVE_OVERHANG = 18;
+const REMOVE_BUTTON_OFFSET = 18;
 
 export function DraftAttachments({ attachments, canRemove, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ export function DraftAttachments({ attachments, canRemove, onRemove }: Props): R
 
 const useStyles = createThemedStyles(({ colors }) => ({
   list: { alignItems: 'flex-end', paddingBottom: 2, paddingStart: 14 },
-  item: { paddingEnd: REMOVE_OVERHANG, paddingTop: REMOVE_OVERHANG },
+  item: { paddingEnd: REMOVE_BUTTON_OFFSET, paddingTop: REMOVE_BUTTON_OFFSET },
   preview: {
     backgroundColor: colors.surfaceContainer,
     borderRadius: RADIUS.field,

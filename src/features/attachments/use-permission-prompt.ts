@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../ui/toast';
 import { useServices } from '../data/services-context';
-import { useAccessRequests } from '../data/use-device-access';
+import { useAccessRequests } from '../data/use-access-requests';
 
 export type AttachmentPermission = 'camera' | 'microphone' | 'location' | 'contacts';
 

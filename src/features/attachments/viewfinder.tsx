@@ -53,18 +53,18 @@ export function Viewfinder({ video, onCapture, onError }: Props): ReactNode {
       setMode(nextMode);
     }
   });
-  const capture = useAction(async (camera: CameraHandle) =>
+  const captureMutation = useAction(async (camera: CameraHandle) =>
     onCapture(await (mode === 'video' ? camera.recordVideo(maxDurationMs) : camera.takePhoto())),
   );
-  const isRecording = mode === 'video' && capture.isPending;
+  const isRecording = mode === 'video' && captureMutation.isPending;
   const idleShutterAction = mode === 'video' ? 'startRecording' : 'takePhoto';
   const shutterAction = isRecording ? 'stopRecording' : idleShutterAction;
 
   function pressShutter(): void {
     if (isRecording) {
       cameraRef.current?.stopRecording();
-    } else if (cameraRef.current !== null && !capture.isPending) {
-      capture.mutate(cameraRef.current);
+    } else if (cameraRef.current !== null && !captureMutation.isPending) {
+      captureMutation.mutate(cameraRef.current);
     }
   }
 
@@ -122,7 +122,7 @@ export function Viewfinder({ video, onCapture, onError }: Props): ReactNode {
           label={t('attachments.camera.switchCamera')}
           size={56}
           containerColor="surfaceContainerHigh"
-          isDisabled={capture.isPending}
+          isDisabled={captureMutation.isPending}
           onPress={() => setIsFrontFacing(!isFrontFacing)}
         />
       </View>

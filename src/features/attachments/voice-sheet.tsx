@@ -44,15 +44,15 @@ export function VoiceSheet({ subId, onRecorded, onDismiss }: Props): ReactNode {
     onDismiss();
   }
 
-  const completion = useMutation({
+  const stopMutation = useMutation({
     mutationFn: async (input: AudioInputHandle) =>
       onRecorded(await importRecording(services, await input.stopRecording())),
     onError: reportFailure,
   });
 
   function finishRecording(): void {
-    if (completion.isIdle && inputRef.current !== null) {
-      completion.mutate(inputRef.current);
+    if (stopMutation.isIdle && inputRef.current !== null) {
+      stopMutation.mutate(inputRef.current);
     }
   }
 
@@ -86,7 +86,7 @@ export function VoiceSheet({ subId, onRecorded, onDismiss }: Props): ReactNode {
           <Button
             variant="text"
             size="large"
-            label={t('attachments.discard')}
+            label={t('common.discard')}
             onPress={onDismiss}
             style={styles.action}
           />
@@ -94,7 +94,7 @@ export function VoiceSheet({ subId, onRecorded, onDismiss }: Props): ReactNode {
             size="large"
             icon={stopIcon}
             label={t('common.done')}
-            isBusy={completion.isPending}
+            isBusy={stopMutation.isPending}
             onPress={closeSheet}
             style={styles.action}
           />

@@ -6,8 +6,8 @@ import { formatDateTime, formatMonthAndYear } from '../../i18n/format-date';
 import { i18n } from '../../i18n/i18n';
 import { Banner } from '../../ui/banner';
 import type { BackupSummary } from '../../use-cases/restore/validate-backup';
-import { useActionRunner } from '../data/use-action-runner';
-import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { useAccessActions } from '../data/use-access-actions';
+import { useDeviceAccess } from '../data/use-device-access';
 import { FactCard } from './fact-card';
 import { RESTORE_ICONS, type RestoreKind } from './restore-kind';
 import { StatusView } from './status-view';
@@ -21,9 +21,8 @@ type Props = {
 
 export function BackupPreview({ kind, summary, onConfirm, onChooseAnother }: Props): ReactNode {
   const { t } = useTranslation();
-  const runAction = useActionRunner();
   const { isDefaultSmsApp } = useDeviceAccess();
-  const { requestRole } = useAccessRequests();
+  const { requestRole } = useAccessActions();
   const chooseAnotherAction = {
     label: t('backup.restore.chooseAnother'),
     onPress: onChooseAnother,
@@ -48,7 +47,7 @@ export function BackupPreview({ kind, summary, onConfirm, onChooseAnother }: Pro
       action={
         isDefaultSmsApp
           ? { label: t(`backup.${kind}.start`), onPress: onConfirm }
-          : { label: t('backup.restore.setDefault'), onPress: () => runAction(requestRole) }
+          : { label: t('backup.restore.setDefault'), onPress: requestRole }
       }
       secondaryAction={chooseAnotherAction}
     >

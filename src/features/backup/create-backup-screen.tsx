@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getLocationName } from '../../domain/backup/backup-state';
-import { navigateBack } from '../../ui/app-bar';
 import { Card } from '../../ui/card';
 import { RadioRow } from '../../ui/choice-rows';
+import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import {

@@ -4,20 +4,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLocationName } from '../../domain/backup/backup-state';
-import { navigateBack } from '../../ui/app-bar';
+import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { enableDailyBackup } from '../../use-cases/backup/configure-daily-backup';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
+import { FormIntro } from './form-intro';
 import { PasswordForm } from './password-form';
-import { FormIntro } from './status-view';
 import { useBackupState } from './use-backup-state';
 
 export function DailyBackupScreen(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const location = useBackupState().data?.location;
-  const enableAction = useAction(async (password: string | null) => {
+  const enableMutation = useAction(async (password: string | null) => {
     await enableDailyBackup(services, password);
     navigateBack();
   });
@@ -29,8 +29,8 @@ export function DailyBackupScreen(): ReactNode {
     <Screen title={t('backup.daily.title')} isScrollable>
       <PasswordForm
         submitLabel={t('backup.daily.turnOn')}
-        isBusy={enableAction.isPending}
-        onSubmit={enableAction.mutate}
+        isBusy={enableMutation.isPending}
+        onSubmit={enableMutation.mutate}
       >
         {location && (
           <FormIntro

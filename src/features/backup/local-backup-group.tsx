@@ -32,7 +32,7 @@ export function LocalBackupGroup({ backup, location, onDeliver }: Props): ReactN
   const { t } = useTranslation();
   const services = useServices();
   const [overlay, setOverlay] = useState<'actions' | 'delete' | null>(null);
-  const deleteAction = useAction(() => deleteLocalBackup(services, backup));
+  const deleteMutation = useAction(() => deleteLocalBackup(services, backup));
 
   return (
     <SettingsGroup>
@@ -78,8 +78,8 @@ export function LocalBackupGroup({ backup, location, onDeliver }: Props): ReactN
           message={t('backup.localCopy.deleteMessage')}
           confirmLabel={t('common.delete')}
           isDanger
-          isBusy={deleteAction.isPending}
-          onConfirm={() => deleteAction.mutate()}
+          isBusy={deleteMutation.isPending}
+          onConfirm={() => deleteMutation.mutate()}
           onDismiss={() => setOverlay(null)}
         />
       )}

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getFailureMessage } from '../../i18n/backup-labels';
-import { navigateBack } from '../../ui/app-bar';
 import { Banner } from '../../ui/banner';
+import { navigateBack } from '../../ui/navigate-back';
 import { Text } from '../../ui/text';
 import { closeBackup, type OpenedBackup } from '../../use-cases/restore/open-backup';
 import { restoreBackup, type RestoreResult } from '../../use-cases/restore/restore-backup';

@@ -7,8 +7,8 @@ import { MIN_PASSWORD_LENGTH, validatePassword } from '../../domain/backup/valid
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { CheckboxRow } from '../../ui/choice-rows';
+import { ActionPage } from './action-page';
 import { PasswordField } from './password-field';
-import { ActionPage } from './status-view';
 
 type Props = {
   /** Shown above the password step. */

@@ -16,8 +16,8 @@ type Props = { icon: IconSource; progress: TaskProgress; onCancel: () => void };
 /** Back asks before it cancels the operation. */
 export function ProgressView({ icon, progress, onCancel }: Props): ReactNode {
   const { t } = useTranslation();
-  const [state, setState] = useState<'running' | 'asking' | 'cancelling'>('running');
-  usePreventRemove(state !== 'cancelling', () => setState('asking'));
+  const [state, setState] = useState<'running' | 'confirming' | 'cancelling'>('running');
+  usePreventRemove(state !== 'cancelling', () => setState('confirming'));
   // Android suspends the CPU after the screen timeout, which would stall the operation.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const title = t(`backup.steps.${progress.step}`);
@@ -42,7 +42,7 @@ export function ProgressView({ icon, progress, onCancel }: Props): ReactNode {
       <Text weight="medium" color="onSurfaceVariant" isCentered>
         {formatPercent(progress.fraction)}
       </Text>
-      {state === 'asking' && (
+      {state === 'confirming' && (
         <ConfirmDialog
           title={t('backup.progress.stopTitle')}
           confirmLabel={t('backup.progress.stop')}

@@ -47,7 +47,12 @@ function RestoreFlow({ kind }: { kind: RestoreKind }): ReactNode {
   const runner = useBackupTask<OpenedBackup>();
   const { passwordDialog, requestPassword } = usePasswordPrompt();
   const backup = runner.result;
-  useEffect(() => backup && (() => void closeBackup(services, backup)), [services, backup]);
+  useEffect(() => {
+    if (backup === undefined) {
+      return undefined;
+    }
+    return () => void closeBackup(services, backup);
+  }, [services, backup]);
 
   function openSource(source: BackupSource): void {
     runner.startTask((task) =>

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../ui/confirm-dialog';
 import type { PasswordReason } from '../../use-cases/restore/open-backup';
 import { PasswordField } from './password-field';
 
-type PasswordRequest = { reason: PasswordReason; onAnswer: (password: string | null) => void };
+type PasswordRequest = { reason: PasswordReason; onResult: (password: string | null) => void };
 
 type PasswordPrompt = {
   passwordDialog: ReactNode;
@@ -23,7 +23,7 @@ export function usePasswordPrompt(): PasswordPrompt {
       }
       const password = await new Promise<string | null>((resolve) => {
         signal.addEventListener('abort', () => resolve(null));
-        setRequest({ reason, onAnswer: resolve });
+        setRequest({ reason, onResult: resolve });
       });
       setRequest(null);
       return password;
@@ -31,13 +31,13 @@ export function usePasswordPrompt(): PasswordPrompt {
   };
 }
 
-function PasswordDialog({ reason, onAnswer }: PasswordRequest): ReactNode {
+function PasswordDialog({ reason, onResult }: PasswordRequest): ReactNode {
   const { t } = useTranslation();
   const [password, setPassword] = useState('');
 
   function submitPassword(): void {
     if (password !== '') {
-      onAnswer(password);
+      onResult(password);
     }
   }
 
@@ -48,7 +48,7 @@ function PasswordDialog({ reason, onAnswer }: PasswordRequest): ReactNode {
       confirmLabel={t('backup.password.open')}
       isConfirmDisabled={password === ''}
       onConfirm={submitPassword}
-      onDismiss={() => onAnswer(null)}
+      onDismiss={() => onResult(null)}
     >
       <PasswordField
         label={t('backup.password.label')}

@@ -12,11 +12,12 @@ import type { WebDavAccount } from '../../services/backup-services';
 import { Banner } from '../../ui/banner';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
+import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { connectWebDavLocation } from '../../use-cases/backup/backup-location';
 import { useServices } from '../data/services-context';
-import { useDiscardGuard } from '../spending/use-discard-guard';
+import { ActionPage } from './action-page';
+import { FormIntro } from './form-intro';
 import { PasswordField } from './password-field';
-import { ActionPage, FormIntro } from './status-view';
 import { useBackupState } from './use-backup-state';
 
 export function WebDavScreen(): ReactNode {
@@ -33,7 +34,7 @@ export function WebDavScreen(): ReactNode {
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const fields = { ...initialFields, ...edits };
   const { discardDialog, leaveScreen } = useDiscardGuard(!isEqual(fields, initialFields));
-  const connection = useMutation({
+  const connectMutation = useMutation({
     mutationFn: (account: WebDavAccount) => connectWebDavLocation(services, account),
     onSuccess: leaveScreen,
   });
@@ -44,7 +45,7 @@ export function WebDavScreen(): ReactNode {
   function submitForm(): void {
     setWasSubmitted(true);
     if ('url' in parsedUrl && username !== '' && fields.password !== '') {
-      connection.mutate({ url: parsedUrl.url, username, password: fields.password });
+      connectMutation.mutate({ url: parsedUrl.url, username, password: fields.password });
     }
   }
 
@@ -53,7 +54,7 @@ export function WebDavScreen(): ReactNode {
       <ActionPage
         action={{
           label: t('backup.webDav.connect'),
-          isBusy: connection.isPending,
+          isBusy: connectMutation.isPending,
           onPress: submitForm,
         }}
       >
@@ -88,12 +89,12 @@ export function WebDavScreen(): ReactNode {
           onChangeText={(password) => setEdits((previous) => ({ ...previous, password }))}
           onSubmitEditing={submitForm}
         />
-        {connection.isError && (
+        {connectMutation.isError && (
           <Banner
             icon={offlineIcon}
             tone="error"
             title={t('backup.webDav.notConnected')}
-            message={getFailureMessage(getBackupFailure(connection.error))}
+            message={getFailureMessage(getBackupFailure(connectMutation.error))}
           />
         )}
       </ActionPage>

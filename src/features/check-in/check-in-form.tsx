@@ -16,15 +16,15 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useToast } from '../../ui/toast';
+import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { sendCheckIn } from '../../use-cases/location/send-check-in';
 import { FullScreenOverlay } from '../attachments/full-screen-overlay';
 import { usePermissionPrompt } from '../attachments/use-permission-prompt';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
 import { RecipientPicker } from '../new-message/recipient-picker';
-import { useDiscardGuard } from '../spending/use-discard-guard';
 
-type Props = { originThreadId: number; initialRecipient: Participant | undefined };
+type Props = { originThreadId: number | null; initialRecipient: Participant | undefined };
 
 const MAX_TEXT_LENGTH = 500;
 
@@ -44,7 +44,7 @@ export function CheckInForm({ originThreadId, initialRecipient }: Props): ReactN
   const { mutate: toggleLocation } = useAction(async () =>
     setShouldAddLocation(!shouldAddLocation && (await ensurePermission('location'))),
   );
-  const submission = useAction(async ({ senderKey }: Participant) => {
+  const sendMutation = useAction(async ({ senderKey }: Participant) => {
     const checkIn = { senderKey, text, shouldAddLocation };
     const { threadId, hasLocation } = await sendCheckIn(services, checkIn);
     if (shouldAddLocation && !hasLocation) {
@@ -79,25 +79,25 @@ export function CheckInForm({ originThreadId, initialRecipient }: Props): ReactN
           label={t('attachments.checkIn.field')}
           value={text}
           maxLength={MAX_TEXT_LENGTH}
-          readOnly={submission.isPending}
+          readOnly={sendMutation.isPending}
           onChangeText={setText}
         />
         <CheckboxRow
           label={t('attachments.checkIn.addLocation')}
           description={t(
-            submission.isPending && shouldAddLocation
+            sendMutation.isPending && shouldAddLocation
               ? 'attachments.checkIn.locating'
               : 'attachments.checkIn.addLocationHint',
           )}
           isChecked={shouldAddLocation}
-          onPress={() => !submission.isPending && toggleLocation()}
+          onPress={() => !sendMutation.isPending && toggleLocation()}
         />
         <Button
           size="large"
           label={t('attachments.checkIn.send')}
-          isBusy={submission.isPending}
+          isBusy={sendMutation.isPending}
           isDisabled={text.trim() === ''}
-          onPress={() => recipient && submission.mutate(recipient)}
+          onPress={() => recipient && sendMutation.mutate(recipient)}
           style={styles.sendButton}
         />
       </View>

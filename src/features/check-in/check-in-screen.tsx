@@ -1,23 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findThread } from '../../database/threads/get-threads';
 import { LoadingState } from '../../ui/loading-state';
 import { Screen } from '../../ui/screen';
-import { useServices } from '../data/services-context';
+import { useIdParameter } from '../data/use-id-parameter';
+import { useThread } from '../data/use-thread';
 import { CheckInForm } from './check-in-form';
 
 /** The `threadId` parameter preselects the recipient, unless that thread is a group or unreadable. */
 export function CheckInScreen(): ReactNode {
   const { t } = useTranslation();
-  const { database } = useServices();
-  const threadId = Number(useLocalSearchParams<{ threadId?: string }>().threadId);
-  const { data: thread, isPending } = useQuery({
-    queryKey: ['checkInThread', threadId],
-    queryFn: () => findThread(database, threadId),
-  });
+  const threadId = useIdParameter('threadId');
+  const { data: thread, isPending } = useThread(threadId);
 
   if (isPending) {
     return (

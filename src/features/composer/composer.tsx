@@ -15,14 +15,14 @@ import { DraftAttachments } from '../attachments/draft-attachments';
 import { FitNotice } from '../attachments/fit-notice';
 import { useDeviceAccess } from '../data/use-device-access';
 import { SchedulePicker } from '../scheduled/schedule-picker';
+import { SimDialog } from '../sims/sim-dialog';
+import { SimPicker } from '../sims/sim-picker';
+import { useSimSelection } from '../sims/use-sim-selection';
 import { ComposerField } from './composer-field';
 import { LengthNote } from './length-note';
 import { ReadOnlyNotice } from './read-only-notice';
 import { SendButton } from './send-button';
-import { SimDialog } from './sim-dialog';
-import { SimPicker } from './sim-picker';
 import type { DraftEditor } from './use-draft';
-import { useSimSelection } from './use-sim-selection';
 import { useSubmitMessage, type Delivery } from './use-submit-message';
 
 type Props = {

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../ui/banner';
-import { useAccessRequests } from '../data/use-device-access';
+import { useAccessActions } from '../data/use-access-actions';
 
 export function ReadOnlyNotice(): ReactNode {
   const { t } = useTranslation();
-  const { requestRole } = useAccessRequests();
+  const { requestRole } = useAccessActions();
   return (
     <Banner
       icon={readOnlyIcon}

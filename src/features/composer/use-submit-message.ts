@@ -55,7 +55,7 @@ export function useSubmitMessage(
     onSubmitted();
   }
 
-  const { mutate } = useMutation({
+  const deliveryMutation = useMutation({
     mutationFn: deliverMessage,
     onError: (_error, message) => restoreContent(message, t('composer.submitFailed')),
   });
@@ -66,7 +66,7 @@ export function useSubmitMessage(
       content.attachments.length === 0 ? [] : await fitRequest({ ...message, threadId });
     if (attachments !== null) {
       updateContent((currentContent) => removeContent(currentContent, content));
-      mutate({ ...message, attachments });
+      deliveryMutation.mutate({ ...message, attachments });
     }
   }
 

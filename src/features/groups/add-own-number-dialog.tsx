@@ -13,7 +13,7 @@ export function AddOwnNumberDialog({ onDismiss }: { onDismiss: () => void }): Re
   const services = useServices();
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
-  const addition = useMutation({
+  const addMutation = useMutation({
     mutationFn: (senderKey: string) => addOwnNumbers(services, [senderKey]),
     onError: () => setError(t('common.actionFailed')),
     onSuccess: onDismiss,
@@ -22,7 +22,7 @@ export function AddOwnNumberDialog({ onDismiss }: { onDismiss: () => void }): Re
   function submitNumber(): void {
     const phoneNumber = parsePhoneNumberFromString(text, services.telephony.getCountryCode(null));
     if (phoneNumber?.isPossible()) {
-      addition.mutate(phoneNumber.number);
+      addMutation.mutate(phoneNumber.number);
     } else {
       setError(t('groups.settings.invalidNumber'));
     }
@@ -37,7 +37,7 @@ export function AddOwnNumberDialog({ onDismiss }: { onDismiss: () => void }): Re
     <ConfirmDialog
       title={t('groups.settings.addNumber')}
       confirmLabel={t('groups.settings.add')}
-      isBusy={addition.isPending}
+      isBusy={addMutation.isPending}
       onConfirm={submitNumber}
       onDismiss={onDismiss}
     >

@@ -29,7 +29,9 @@ export function GroupDetails({ group }: { group: Thread }): ReactNode {
     queryKey: ['groupSendMode', group.subId],
     queryFn: async () => ((await usesGroupMms(services, group.subId)) ? 'group' : 'separate'),
   });
-  const mute = useAction((isMuted: boolean) => updateThreads(services, [group.id], { isMuted }));
+  const muteMutation = useAction((isMuted: boolean) =>
+    updateThreads(services, [group.id], { isMuted }),
+  );
   const members = sortBy(group.participants, [
     ({ contact }) => contact === null,
     ({ contact }) => contact?.name,
@@ -58,7 +60,7 @@ export function GroupDetails({ group }: { group: Thread }): ReactNode {
           label={t('groups.info.mute')}
           description={t('groups.info.muteDescription')}
           isOn={group.isMuted}
-          onChange={mute.mutate}
+          onChange={muteMutation.mutate}
         />
         {sendMode !== undefined && (
           <SettingsRow

@@ -16,7 +16,7 @@ export function GroupNameDialog({ group, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
   const { database } = useServices();
   const [name, setName] = useState(group.name ?? '');
-  const rename = useMutation({
+  const renameMutation = useMutation({
     mutationFn: () => setGroupName(database, group.id, name),
     onSuccess: onDismiss,
   });
@@ -24,19 +24,19 @@ export function GroupNameDialog({ group, onDismiss }: Props): ReactNode {
     <ConfirmDialog
       title={t('groups.info.rename')}
       confirmLabel={t('common.save')}
-      isBusy={rename.isPending}
-      onConfirm={() => rename.mutate()}
+      isBusy={renameMutation.isPending}
+      onConfirm={() => renameMutation.mutate()}
       onDismiss={onDismiss}
     >
       <TextField
         autoFocus
         label={t('groups.info.name')}
         hint={t('groups.info.nameHint')}
-        error={rename.isError ? t('common.actionFailed') : null}
+        error={renameMutation.isError ? t('common.actionFailed') : null}
         maxLength={MAX_NAME_LENGTH}
         value={name}
         onChangeText={setName}
-        onSubmitEditing={() => rename.mutate()}
+        onSubmitEditing={() => renameMutation.mutate()}
       />
     </ConfirmDialog>
   );

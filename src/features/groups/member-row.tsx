@@ -17,13 +17,13 @@ import { Touchable } from '../../ui/touchable';
 import { createThemedStyles } from '../../ui/use-theme';
 import { openThread } from '../../use-cases/threads/open-thread';
 import { useServices } from '../data/services-context';
-import { useAction } from '../data/use-action';
+import { useActionRunner } from '../data/use-action-runner';
 
 export function MemberRow({ member: { senderKey, contact } }: { member: Participant }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const services = useServices();
-  const { mutate: runAction } = useAction((action: () => Promise<void>) => action());
+  const runAction = useActionRunner();
   const name = getSenderName(senderKey, contact);
   const { kind } = parseAddress(senderKey, services.telephony.getCountryCode(null));
 

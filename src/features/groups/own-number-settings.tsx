@@ -45,7 +45,7 @@ function OwnNumberRow({ senderKey }: { senderKey: string }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useAction(() => removeOwnNumber(services, senderKey));
+  const removeMutation = useAction(() => removeOwnNumber(services, senderKey));
   const number = formatPhoneNumber(senderKey);
   return (
     <>
@@ -65,8 +65,10 @@ function OwnNumberRow({ senderKey }: { senderKey: string }): ReactNode {
           title={t('groups.settings.removeTitle', { number })}
           message={t('groups.settings.removeMessage')}
           confirmLabel={t('common.remove')}
-          isBusy={removal.isPending}
-          onConfirm={() => removal.mutate(undefined, { onSettled: () => setIsConfirming(false) })}
+          isBusy={removeMutation.isPending}
+          onConfirm={() =>
+            removeMutation.mutate(undefined, { onSettled: () => setIsConfirming(false) })
+          }
           onDismiss={() => setIsConfirming(false)}
         />
       )}

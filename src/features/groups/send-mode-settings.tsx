@@ -5,20 +5,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { updateSettings } from '../../database/settings';
 import { Banner } from '../../ui/banner';
 import { RadioRow } from '../../ui/choice-rows';
 import { SettingsGroup } from '../../ui/settings-group';
 import { createThemedStyles } from '../../ui/use-theme';
 import { DEVICE_QUERY_KEY } from '../data/refetch-on-changes';
 import { useServices } from '../data/services-context';
-import { useAction } from '../data/use-action';
 import { useSettings } from '../data/use-settings';
+import { useSettingsUpdate } from '../data/use-settings-update';
 
 export function SendModeSettings(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { database, mmsTransport, telephony } = useServices();
+  const { mmsTransport, telephony } = useServices();
   const { isGroupMmsPreferred } = useSettings();
   const { data: simsWithoutGroupMms = [] } = useQuery({
     queryKey: [DEVICE_QUERY_KEY, 'simsWithoutGroupMms'],
@@ -28,9 +27,7 @@ export function SendModeSettings(): ReactNode {
         async ({ subId }) => !(await mmsTransport.getCarrierConfig(subId)).isGroupMmsEnabled,
       ),
   });
-  const preference = useAction((isPreferred: boolean) =>
-    updateSettings(database, { isGroupMmsPreferred: isPreferred }),
-  );
+  const saveSettings = useSettingsUpdate();
 
   return (
     <>
@@ -40,13 +37,13 @@ export function SendModeSettings(): ReactNode {
             label={t('groups.modes.group')}
             description={t('groups.modes.groupDescription')}
             isChecked={isGroupMmsPreferred}
-            onPress={() => preference.mutate(true)}
+            onPress={() => saveSettings({ isGroupMmsPreferred: true })}
           />
           <RadioRow
             label={t('groups.modes.separate')}
             description={t('groups.modes.separateDescription')}
             isChecked={!isGroupMmsPreferred}
-            onPress={() => preference.mutate(false)}
+            onPress={() => saveSettings({ isGroupMmsPreferred: false })}
           />
         </View>
       </SettingsGroup>

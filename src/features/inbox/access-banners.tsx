@@ -5,22 +5,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { updateSettings } from '../../database/settings';
 import { Banner } from '../../ui/banner';
-import { useServices } from '../data/services-context';
-import { useActionRunner } from '../data/use-action-runner';
-import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { useAccessActions } from '../data/use-access-actions';
+import { useDeviceAccess } from '../data/use-device-access';
 import { useSettings } from '../data/use-settings';
+import { useSettingsUpdate } from '../data/use-settings-update';
 
 type Props = { style: StyleProp<ViewStyle> };
 
 /** Asks again for the SMS permission or, once that is granted, for the SMS role. */
 export function SmsAccessBanner({ style }: Props): ReactNode {
   const { t } = useTranslation();
-  const runAction = useActionRunner();
   const { isDefaultSmsApp, permissions } = useDeviceAccess();
-  const { requestPermission, requestRole } = useAccessRequests();
-  const roleAction = { label: t('inbox.readOnly.action'), onPress: () => runAction(requestRole) };
+  const { requestPermission, requestRole } = useAccessActions();
+  const roleAction = { label: t('inbox.readOnly.action'), onPress: requestRole };
 
   if (permissions.sms !== 'granted') {
     return (
@@ -33,7 +31,7 @@ export function SmsAccessBanner({ style }: Props): ReactNode {
           label: t(
             permissions.sms === 'blocked' ? 'common.openSettings' : 'inbox.smsPermission.action',
           ),
-          onPress: () => runAction(() => requestPermission('sms')),
+          onPress: () => requestPermission('sms'),
         }}
         secondaryAction={isDefaultSmsApp ? undefined : roleAction}
         style={style}
@@ -57,10 +55,9 @@ export function SmsAccessBanner({ style }: Props): ReactNode {
 /** After "Not now", the inbox menu still offers the permission. */
 export function ContactsBanner({ style }: Props): ReactNode {
   const { t } = useTranslation();
-  const { database } = useServices();
-  const runAction = useActionRunner();
+  const saveSettings = useSettingsUpdate();
   const { permissions } = useDeviceAccess();
-  const { requestPermission } = useAccessRequests();
+  const { requestPermission } = useAccessActions();
   const { isContactsPromptDismissed } = useSettings();
 
   if (
@@ -78,12 +75,11 @@ export function ContactsBanner({ style }: Props): ReactNode {
       message={t('inbox.contactsPermission.message')}
       action={{
         label: t('inbox.contactsPermission.action'),
-        onPress: () => runAction(() => requestPermission('contacts')),
+        onPress: () => requestPermission('contacts'),
       }}
       secondaryAction={{
         label: t('common.notNow'),
-        onPress: () =>
-          runAction(() => updateSettings(database, { isContactsPromptDismissed: true })),
+        onPress: () => saveSettings({ isContactsPromptDismissed: true }),
       }}
       style={style}
     />

@@ -15,8 +15,9 @@ import { OverflowMenu } from '../../ui/overflow-menu';
 import { useToast } from '../../ui/toast';
 import { markCategoriesRead } from '../../use-cases/threads/mark-categories-read';
 import { useServices } from '../data/services-context';
+import { useAccessActions } from '../data/use-access-actions';
 import { useAction } from '../data/use-action';
-import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { useDeviceAccess } from '../data/use-device-access';
 import { useUnreadCount } from './use-inbox-counts';
 
 export function InboxMenu({ tab }: { tab: InboxTab }): ReactNode {
@@ -25,8 +26,7 @@ export function InboxMenu({ tab }: { tab: InboxTab }): ReactNode {
   const showToast = useToast();
   const unreadCount = useUnreadCount(tab);
   const { permissions } = useDeviceAccess();
-  const { requestPermission } = useAccessRequests();
-  const contactsMutation = useAction(() => requestPermission('contacts'));
+  const { requestPermission } = useAccessActions();
   const markReadMutation = useAction(async () => {
     await markCategoriesRead(services, tab.categories);
     showToast(t('inbox.toasts.allRead', { category: t(`common.categories.${tab.name}`) }));
@@ -53,7 +53,7 @@ export function InboxMenu({ tab }: { tab: InboxTab }): ReactNode {
     permissions.contacts !== 'granted' && {
       icon: contactsIcon,
       label: t('inbox.contactsPermission.action'),
-      onPress: contactsMutation.mutate,
+      onPress: () => requestPermission('contacts'),
     },
     {
       icon: settingsIcon,

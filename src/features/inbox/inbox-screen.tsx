@@ -7,14 +7,13 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { ThreadSubset } from '../../database/threads/list-threads';
 import type { Category } from '../../domain/classification/category';
-import { listInboxTabs } from '../../domain/threads/inbox-tabs';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { DURATION_MS } from '../../ui/theme';
+import { useScreenBackPress } from '../../ui/use-screen-back-press';
 import { AdSlot } from '../ads/ad-slot';
-import { useDeviceAccess } from '../data/use-device-access';
+import { useInboxTabs } from '../data/use-inbox-tabs';
 import { ThreadList } from '../thread-list/thread-list';
-import { useScreenBackPress } from '../thread-list/use-screen-back-press';
 import { useThreadList } from '../thread-list/use-thread-list';
 import { TransactionsHeader } from '../transactions/transactions-header';
 import { ContactsBanner, SmsAccessBanner } from './access-banners';
@@ -28,21 +27,20 @@ import { useSavedScrollPosition } from './use-saved-scroll-position';
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
-  const { permissions } = useDeviceAccess();
   const [tabName, setTabName] = useState<Category>('people');
   const [subset, setSubset] = useState<ThreadSubset>('all');
-  const tabs = listInboxTabs({ canReadContacts: permissions.contacts === 'granted' });
+  const tabs = useInboxTabs();
   const tab = tabs.find(({ name }) => name === tabName) ?? tabs[0];
   const listState = useThreadList({ categories: tab.categories, location: 'inbox', subset });
   const listKey = `${tab.name}:${subset}`;
   const scrollProps = useSavedScrollPosition(listKey);
   const isTabEmpty = subset === 'all' && listState.query.isSuccess && listState.rows.length === 0;
 
-  const showFirstTab = useCallback(() => {
+  const showPeopleTab = useCallback(() => {
     setTabName('people');
     setSubset('all');
   }, []);
-  useScreenBackPress(tab.name === 'people' ? null : showFirstTab);
+  useScreenBackPress(tab.name === 'people' ? null : showPeopleTab);
 
   function selectSubset(selectedSubset: ThreadSubset): void {
     listState.clearSelection();

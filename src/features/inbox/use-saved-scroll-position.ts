@@ -5,6 +5,7 @@ import type { ScrollProps } from '../thread-list/thread-list';
 
 /** Returns the props that make a list mount where it was when it last unmounted under `listKey`. */
 export function useSavedScrollPosition(listKey: string): ScrollProps {
+  // The memoized function holds one props object per `listKey` while the screen is mounted.
   const [getScrollProps] = useState(() => memoize((_listKey: string) => createScrollProps()));
   return getScrollProps(listKey);
 }

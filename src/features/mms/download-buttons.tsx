@@ -8,8 +8,8 @@ import { useToast } from '../../ui/toast';
 import { downloadMessage } from '../../use-cases/mms/download-message';
 import { getUndecodablePduUri } from '../../use-cases/mms/undecodable-pdus';
 import { useServices } from '../data/services-context';
+import { useAccessRequests } from '../data/use-access-requests';
 import { useAction } from '../data/use-action';
-import { useAccessRequests } from '../data/use-device-access';
 
 type Props = { messageId: number };
 
@@ -20,7 +20,7 @@ export function DownloadButton({
   const { t } = useTranslation();
   const services = useServices();
   const { requestRole } = useAccessRequests();
-  const download = useAction(async () => {
+  const downloadMutation = useAction(async () => {
     if ((await downloadMessage(services, messageId)) === 'notDefaultApp' && (await requestRole())) {
       await downloadMessage(services, messageId);
     }
@@ -30,8 +30,8 @@ export function DownloadButton({
       icon={downloadIcon}
       label={t(isDownloading ? 'groups.download.inProgress' : 'groups.download.action')}
       variant={isDownloading ? 'tonal' : 'filled'}
-      isBusy={isDownloading || download.isPending}
-      onPress={() => download.mutate()}
+      isBusy={isDownloading || downloadMutation.isPending}
+      onPress={() => downloadMutation.mutate()}
     />
   );
 }
@@ -41,7 +41,7 @@ export function SaveOriginalButton({ messageId }: Props): ReactNode {
   const { t } = useTranslation();
   const { documents, files } = useServices();
   const showToast = useToast();
-  const save = useAction(async () => {
+  const saveMutation = useAction(async () => {
     const uri = getUndecodablePduUri(files, messageId);
     if ((await documents.saveDocument({ ...PDU_FILE, uri })) === 'saved') {
       showToast(t('groups.download.saved'));
@@ -51,7 +51,7 @@ export function SaveOriginalButton({ messageId }: Props): ReactNode {
     <Button
       variant="text"
       label={t('groups.download.saveOriginal')}
-      onPress={() => save.mutate()}
+      onPress={() => saveMutation.mutate()}
     />
   );
 }

@@ -27,21 +27,28 @@ export function DownloadPlaceholder({ message: { id, download } }: Props): React
   const isDownloading = download.state === 'queued' || download.state === 'downloading';
   const isPastExpiry = !isDownloading && download.expiresAtMs <= nowMs;
   const failure = isPastExpiry ? 'expired' : download.failure;
-  const isGone = failure === 'expired';
+  const isExpired = failure === 'expired';
   const size = formatFileSize(download.sizeBytes);
   const date = formatDate(download.expiresAtMs, nowMs);
   return (
     <View style={styles.placeholder}>
       <View style={styles.summary}>
-        <IconTile icon={isGone ? expiredIcon : mediaIcon} tone={isGone ? 'warning' : 'primary'} />
+        <IconTile
+          icon={isExpired ? expiredIcon : mediaIcon}
+          tone={isExpired ? 'warning' : 'primary'}
+        />
         <RowText
           label={t('messages.multimediaMessage')}
-          description={isGone ? size : t('groups.download.details', { size, date })}
+          description={isExpired ? size : t('groups.download.details', { size, date })}
           weight="medium"
         />
       </View>
       {failure !== null && !isDownloading && (
-        <Text aria-live="polite" variant="bodySmall" color={isGone ? 'onSurfaceVariant' : 'error'}>
+        <Text
+          aria-live="polite"
+          variant="bodySmall"
+          color={isExpired ? 'onSurfaceVariant' : 'error'}
+        >
           {t(`groups.download.failures.${failure}`)}
         </Text>
       )}

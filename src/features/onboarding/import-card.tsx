@@ -15,14 +15,15 @@ import { useTheme } from '../../ui/use-theme';
 import { syncStatusAtom } from '../../use-cases/sync/sync-status';
 import { syncWithPhone } from '../../use-cases/sync/sync-with-phone';
 import { useServices } from '../data/services-context';
-import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { useAccessActions } from '../data/use-access-actions';
+import { useDeviceAccess } from '../data/use-device-access';
 import { CategoryCounts } from './category-counts';
 
 export function ImportCard(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const { permissions } = useDeviceAccess();
-  const { requestPermission } = useAccessRequests();
+  const { requestPermission } = useAccessActions();
   const status = useAtomValue(syncStatusAtom);
   const { data: messageCount } = useQuery({
     queryKey: ['messageCount'],
@@ -37,8 +38,8 @@ export function ImportCard(): ReactNode {
         title={t('onboarding.import.noAccess')}
         message={t('onboarding.import.noAccessMessage')}
         action={{
-          label: t('onboarding.permissions.allow'),
-          onPress: () => void requestPermission('sms'),
+          label: t('permissions.allow'),
+          onPress: () => requestPermission('sms'),
         }}
         style={styles.margins}
       />

@@ -14,7 +14,7 @@ import { OptionalPermissions } from './optional-permissions';
 export function SetupStep(): ReactNode {
   const { t } = useTranslation();
   const { database } = useServices();
-  const completion = useAction(() => updateSettings(database, { isOnboardingComplete: true }));
+  const finishMutation = useAction(() => updateSettings(database, { isOnboardingComplete: true }));
 
   return (
     <Screen title={t('onboarding.setup.title')} navigation={null} hasSurface={false}>
@@ -26,8 +26,8 @@ export function SetupStep(): ReactNode {
       <Button
         size="large"
         label={t('onboarding.setup.finish')}
-        isBusy={completion.isPending || completion.isSuccess}
-        onPress={completion.mutate}
+        isBusy={finishMutation.isPending || finishMutation.isSuccess}
+        onPress={finishMutation.mutate}
         style={styles.finishButton}
       />
     </Screen>

@@ -12,8 +12,9 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/use-theme';
+import { useAccessRequests } from '../data/use-access-requests';
 import { useAction } from '../data/use-action';
-import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { useDeviceAccess } from '../data/use-device-access';
 import { ExampleCards } from './example-cards';
 import { OPTIONAL_PERMISSIONS } from './optional-permissions';
 
@@ -42,7 +43,7 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
     }
   }
 
-  const accessRequest = useAction(async () => {
+  const accessMutation = useAction(async () => {
     await requestAccess();
     onContinue();
   });
@@ -71,8 +72,8 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
         <Button
           size="large"
           label={t('onboarding.welcome.setDefault')}
-          isBusy={accessRequest.isPending}
-          onPress={accessRequest.mutate}
+          isBusy={accessMutation.isPending}
+          onPress={accessMutation.mutate}
         />
         <Button variant="text" label={t('common.notNow')} onPress={onContinue} />
       </View>

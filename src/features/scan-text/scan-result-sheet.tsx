@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '../../ui/bottom-sheet';
 import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { DiscardDialog } from '../../ui/discard-dialog';
 import { TextField } from '../../ui/text-field';
 
 type Props = {
@@ -63,10 +63,7 @@ export function ScanResultSheet({
         </View>
       </BottomSheet>
       {discardRequest && (
-        <ConfirmDialog
-          title={t('attachments.scan.discardTitle')}
-          confirmLabel={t('attachments.discard')}
-          isDanger
+        <DiscardDialog
           onConfirm={discardRequest.onConfirm}
           onDismiss={() => setDiscardRequest(null)}
         />

@@ -31,20 +31,20 @@ export function ScanTextSheet({ onInsert, onDismiss }: Props): ReactNode {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const title = t('attachments.sources.scanText');
 
-  const scan = useMutation({ mutationFn: (image: MediaFile) => scanText(services, image) });
+  const scanMutation = useMutation({ mutationFn: (image: MediaFile) => scanText(services, image) });
   const { mutate: openCamera } = useAction(async () =>
     setIsCameraOpen(await ensurePermission('camera')),
   );
   const { mutate: scanFromGallery } = useAction(async () => {
     const image = await services.gallery.pickImage();
     if (image !== null) {
-      scan.mutate(image);
+      scanMutation.mutate(image);
     }
   });
 
   function scanPhoto(photo: MediaFile): void {
     setIsCameraOpen(false);
-    scan.mutate(photo);
+    scanMutation.mutate(photo);
   }
 
   if (isCameraOpen) {
@@ -52,23 +52,23 @@ export function ScanTextSheet({ onInsert, onDismiss }: Props): ReactNode {
       <CameraOverlay title={title} onCapture={scanPhoto} onDismiss={() => setIsCameraOpen(false)} />
     );
   }
-  if (scan.data) {
+  if (scanMutation.data) {
     return (
       <ScanResultSheet
-        recognizedText={scan.data}
+        recognizedText={scanMutation.data}
         onInsert={onInsert}
-        onScanAgain={scan.reset}
+        onScanAgain={scanMutation.reset}
         onDismiss={onDismiss}
       />
     );
   }
-  if (scan.isPending) {
+  if (scanMutation.isPending) {
     return (
       <BottomSheet title={title} onDismiss={onDismiss}>
         <View style={styles.progress}>
           <ActivityIndicator aria-hidden size="large" color={colors.primary} />
           <Text aria-live="polite">{t('attachments.scan.reading')}</Text>
-          <Button variant="text" label={t('common.cancel')} onPress={scan.reset} />
+          <Button variant="text" label={t('common.cancel')} onPress={scanMutation.reset} />
         </View>
       </BottomSheet>
     );
@@ -76,7 +76,7 @@ export function ScanTextSheet({ onInsert, onDismiss }: Props): ReactNode {
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
       <View aria-live="polite" style={styles.notice}>
-        <ScanNotice status={scan.status} />
+        <ScanNotice status={scanMutation.status} />
       </View>
       <ActionRow icon={cameraIcon} label={t('attachments.scan.takePhoto')} onPress={openCamera} />
       <ActionRow

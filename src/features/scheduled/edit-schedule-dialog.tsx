@@ -9,6 +9,7 @@ import type { Schedule } from '../../domain/scheduling/schedule';
 import { formatDateTime } from '../../i18n/format-date';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { DiscardDialog } from '../../ui/discard-dialog';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useToast } from '../../ui/toast';
@@ -32,7 +33,7 @@ export function EditScheduleDialog({ schedule, onDismiss }: Props): ReactNode {
   const isInFuture = sendAtMs > useCurrentMinuteMs();
   const hasChanges = body !== schedule.body || sendAtMs !== schedule.sendAtMs;
   const setEditedSchedule = useSetAtom(editedScheduleAtom);
-  const { sendNow, simDialog } = useSendNow(schedule, body.trim());
+  const { requestSend, simDialog } = useSendNow(schedule, body.trim());
   const { mutate: saveSchedule, isPending } = useMutation({
     mutationFn: () => editSchedule(services, { id: schedule.id, body: body.trim(), sendAtMs }),
     onSuccess: (result) =>
@@ -59,11 +60,8 @@ export function EditScheduleDialog({ schedule, onDismiss }: Props): ReactNode {
   }
   if (step === 'discard') {
     return (
-      <ConfirmDialog
-        title={t('scheduled.edit.discardTitle')}
-        confirmLabel={t('scheduled.edit.discard')}
+      <DiscardDialog
         cancelLabel={t('scheduled.edit.keepEditing')}
-        isDanger
         onConfirm={onDismiss}
         onDismiss={() => setStep('form')}
       />
@@ -76,7 +74,7 @@ export function EditScheduleDialog({ schedule, onDismiss }: Props): ReactNode {
       confirmLabel={isInFuture ? saveLabel : t('scheduled.sendNow')}
       isBusy={isPending}
       isConfirmDisabled={!isSendable({ ...schedule, body })}
-      onConfirm={isInFuture ? saveSchedule : sendNow}
+      onConfirm={isInFuture ? saveSchedule : requestSend}
       onDismiss={hasChanges ? () => setStep('discard') : onDismiss}
     >
       <TextField

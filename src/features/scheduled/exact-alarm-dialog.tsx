@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../ui/confirm-dialog';
-import { useAccessRequests } from '../data/use-device-access';
+import { useAccessRequests } from '../data/use-access-requests';
 
 /** Calls `onFinish` whatever the answer, because scheduling also works with inexact alarms. */
 export function ExactAlarmDialog({ onFinish }: { onFinish: () => void }): ReactNode {

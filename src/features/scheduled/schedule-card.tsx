@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
 import { ThreadAvatar } from '../../ui/thread-avatar';
 import { Touchable } from '../../ui/touchable';
-import { useSimSlotIndex } from '../composer/use-sim-slot-index';
+import { useSimSlotIndex } from '../sims/use-sim-slot-index';
 import { ScheduleContent } from './schedule-content';
 import { ScheduleStatus } from './schedule-status';
 import { useScheduleActions } from './use-schedule-actions';

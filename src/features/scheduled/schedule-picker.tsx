@@ -38,13 +38,15 @@ const PRESET_ICONS: Record<PresetName, IconSource> = {
 };
 
 /** The permission is asked for once per process. Afterwards the Scheduled screen offers it. */
-const hasAskedForExactAlarmsAtom = atom(false);
+const hasRequestedExactAlarmsAtom = atom(false);
 
 export function SchedulePicker({ initialTimeMs = 0, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
   const nowMs = useCurrentMinuteMs();
   const { permissions } = useDeviceAccess();
-  const [hasAsked, setHasAsked] = useAtom(hasAskedForExactAlarmsAtom);
+  const [hasRequestedExactAlarms, setHasRequestedExactAlarms] = useAtom(
+    hasRequestedExactAlarmsAtom,
+  );
   const [isCustom, setIsCustom] = useState(false);
 
   function selectTime(sendAtMs: number): void {
@@ -52,8 +54,8 @@ export function SchedulePicker({ initialTimeMs = 0, onSelect, onDismiss }: Props
     onDismiss();
   }
 
-  if (permissions.exactAlarms !== 'granted' && !hasAsked) {
-    return <ExactAlarmDialog onFinish={() => setHasAsked(true)} />;
+  if (permissions.exactAlarms !== 'granted' && !hasRequestedExactAlarms) {
+    return <ExactAlarmDialog onFinish={() => setHasRequestedExactAlarms(true)} />;
   }
   if (isCustom) {
     return (

@@ -22,7 +22,7 @@ export function useScheduleActions(schedule: Schedule): { actions: MenuItem[]; d
   const [openDialog, setOpenDialog] = useState<'edit' | 'cancel' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 
-  const { sendNow, simDialog } = useSendNow(schedule);
+  const { requestSend, simDialog } = useSendNow(schedule);
   const { mutate: confirmCancellation } = useAction(async () => {
     closeDialog();
     const result = await cancelSchedule(services, schedule.id);
@@ -38,7 +38,7 @@ export function useScheduleActions(schedule: Schedule): { actions: MenuItem[]; d
         label: schedule.isPaused ? t('scheduled.resume') : t('common.edit'),
         onPress: () => setOpenDialog('edit'),
       },
-      { icon: sendIcon, label: t('scheduled.sendNow'), onPress: sendNow },
+      { icon: sendIcon, label: t('scheduled.sendNow'), onPress: requestSend },
       {
         icon: cancelIcon,
         label: t('scheduled.cancel.action'),

@@ -9,8 +9,8 @@ import type { SearchFilter } from '../../database/search/search-messages';
 import type { Action } from '../../ui/action';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
+import { ListCaption } from '../../ui/list-caption';
 import { LoadingState } from '../../ui/loading-state';
-import { ListCaption } from '../../ui/section-header';
 import { MessageHitRow, ThreadHitRow } from './search-rows';
 import { useSearchRows, type SearchRow, type SearchSummary } from './use-search-rows';
 

@@ -1,27 +1,23 @@
 import searchIcon from '@iconify-icons/material-symbols/search-rounded';
 import starIcon from '@iconify-icons/material-symbols/star-outline-rounded';
-import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Category } from '../../domain/classification/category';
 import { toSearchTerms } from '../../domain/search/to-search-text';
-import { listInboxTabs } from '../../domain/threads/inbox-tabs';
 import { Chip, ChipRow } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { KeyboardSpacer } from '../../ui/keyboard-spacer';
-import { useDeviceAccess } from '../data/use-device-access';
+import { useIdParameter } from '../data/use-id-parameter';
+import { useInboxTabs } from '../data/use-inbox-tabs';
 import { SearchBar } from './search-bar';
 import { SearchResults } from './search-results';
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
-  const parameters = useLocalSearchParams<{ threadId?: string }>();
-  const threadId = Number(parameters.threadId) || null;
-  const tabs = listInboxTabs({
-    canReadContacts: useDeviceAccess().permissions.contacts === 'granted',
-  });
+  const threadId = useIdParameter('threadId');
+  const tabs = useInboxTabs();
   const [query, setQuery] = useState('');
   const [tabName, setTabName] = useState<Category | null>(null);
   const [isStarred, setIsStarred] = useState(false);

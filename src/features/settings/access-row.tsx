@@ -13,7 +13,7 @@ type Props = {
   label: string;
   description: string;
   isGranted: boolean;
-  action: Action;
+  action: Action & { accessibilityLabel?: string };
 };
 
 /** A permission or role, with a button that requests it until it is granted. */

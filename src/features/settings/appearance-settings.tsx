@@ -8,9 +8,9 @@ import { getLanguage } from '../../i18n/i18n';
 import { SettingsGroup } from '../../ui/settings-group';
 import { SettingsRow } from '../../ui/settings-rows';
 import { useSettings } from '../data/use-settings';
+import { useSettingsUpdate } from '../data/use-settings-update';
 import { ChoiceRow } from './choice-row';
 import { getLanguageName } from './get-language-name';
-import { useSettingsUpdate } from './use-settings-update';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 

@@ -3,19 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '../../ui/settings-rows';
-import { useActionRunner } from '../data/use-action-runner';
-import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { useAccessActions } from '../data/use-access-actions';
+import { useDeviceAccess } from '../data/use-device-access';
 import { useSettings } from '../data/use-settings';
+import { useSettingsUpdate } from '../data/use-settings-update';
 import { ChoiceRow } from './choice-row';
-import { useSettingsUpdate } from './use-settings-update';
 
 /** Renders nothing on a phone that is known to have fewer than two SIMs. */
 export function DefaultSimRow(): ReactNode {
   const { t } = useTranslation();
   const { defaultSubId } = useSettings();
   const { permissions, subscriptions } = useDeviceAccess();
-  const { requestPermission } = useAccessRequests();
-  const runAction = useActionRunner();
+  const { requestPermission } = useAccessActions();
   const saveSettings = useSettingsUpdate();
 
   if (permissions.phone !== 'granted') {
@@ -24,7 +23,7 @@ export function DefaultSimRow(): ReactNode {
         icon={simIcon}
         label={t('settings.sim.title')}
         description={t('settings.sim.needsPermission')}
-        onPress={() => runAction(() => requestPermission('phone'))}
+        onPress={() => requestPermission('phone')}
       />
     );
   }

@@ -13,8 +13,9 @@ import { Screen } from '../../ui/screen';
 import { SettingsGroup } from '../../ui/settings-group';
 import { ExternalLinkRow, SettingsRow } from '../../ui/settings-rows';
 import { useServices } from '../data/services-context';
+import { useAccessActions } from '../data/use-access-actions';
 import { useActionRunner } from '../data/use-action-runner';
-import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { useDeviceAccess } from '../data/use-device-access';
 
 const CHANNELS: { channel: NotificationChannel; icon: IconSource }[] = [
   { channel: 'people', icon: CATEGORY_ICONS.people.outlined },
@@ -30,7 +31,7 @@ export function NotificationsScreen(): ReactNode {
   const { notifier } = useServices();
   const runAction = useActionRunner();
   const status = useDeviceAccess().permissions.notifications;
-  const { requestPermission } = useAccessRequests();
+  const { requestPermission } = useAccessActions();
 
   return (
     <Screen title={t('settings.notifications.title')} hasSurface={false} isScrollable>
@@ -41,7 +42,7 @@ export function NotificationsScreen(): ReactNode {
           message={t('settings.notifications.offMessage')}
           action={{
             label: t(status === 'blocked' ? 'common.openSettings' : 'permissions.allow'),
-            onPress: () => runAction(() => requestPermission('notifications')),
+            onPress: () => requestPermission('notifications'),
           }}
           style={styles.banner}
         />

@@ -18,8 +18,9 @@ import { Screen } from '../../ui/screen';
 import { SettingsGroup } from '../../ui/settings-group';
 import { SettingsRow } from '../../ui/settings-rows';
 import { useServices } from '../data/services-context';
+import { useAccessActions } from '../data/use-access-actions';
 import { useActionRunner } from '../data/use-action-runner';
-import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { useDeviceAccess } from '../data/use-device-access';
 import { AccessRow } from './access-row';
 
 const PERMISSION_ICONS: Record<PermissionName, IconSource> = {
@@ -38,7 +39,7 @@ export function PermissionsScreen(): ReactNode {
   const { t } = useTranslation();
   const { permissions } = useServices();
   const { isDefaultSmsApp } = useDeviceAccess();
-  const { requestRole } = useAccessRequests();
+  const { requestRole } = useAccessActions();
   const runAction = useActionRunner();
 
   return (
@@ -49,7 +50,7 @@ export function PermissionsScreen(): ReactNode {
           label={t('permissions.role.label')}
           description={t('permissions.role.description')}
           isGranted={isDefaultSmsApp}
-          action={{ label: t('inbox.readOnly.action'), onPress: () => runAction(requestRole) }}
+          action={{ label: t('inbox.readOnly.action'), onPress: requestRole }}
         />
         <PermissionRow name="sms" />
         <PermissionRow name="contacts" />
@@ -78,8 +79,7 @@ export function PermissionsScreen(): ReactNode {
 function PermissionRow({ name }: { name: PermissionName }): ReactNode {
   const { t } = useTranslation();
   const status = useDeviceAccess().permissions[name];
-  const { requestPermission } = useAccessRequests();
-  const runAction = useActionRunner();
+  const { requestPermission } = useAccessActions();
   return (
     <AccessRow
       icon={PERMISSION_ICONS[name]}
@@ -88,7 +88,7 @@ function PermissionRow({ name }: { name: PermissionName }): ReactNode {
       isGranted={status === 'granted'}
       action={{
         label: t(status === 'blocked' ? 'common.openSettings' : 'permissions.allow'),
-        onPress: () => runAction(() => requestPermission(name)),
+        onPress: () => requestPermission(name),
       }}
     />
   );

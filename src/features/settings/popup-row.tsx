@@ -6,8 +6,9 @@ import { updateSettings } from '../../database/settings';
 import { SwitchRow } from '../../ui/settings-rows';
 import { useToast } from '../../ui/toast';
 import { useServices } from '../data/services-context';
+import { useAccessRequests } from '../data/use-access-requests';
 import { useAction } from '../data/use-action';
-import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { useDeviceAccess } from '../data/use-device-access';
 import { useSettings } from '../data/use-settings';
 
 /** Shows as off without the overlay permission, which can be revoked or missing after a restore. */
@@ -19,7 +20,7 @@ export function PopupRow(): ReactNode {
   const { permissions } = useDeviceAccess();
   const { requestPermission } = useAccessRequests();
 
-  const popupAction = useAction(async (shouldEnable: boolean) => {
+  const popupMutation = useAction(async (shouldEnable: boolean) => {
     if (shouldEnable && (await requestPermission('overlay')) !== 'granted') {
       return showToast(t('settings.popup.refused'));
     }
@@ -32,7 +33,7 @@ export function PopupRow(): ReactNode {
       label={t('settings.popup.title')}
       description={t('settings.popup.description')}
       isOn={isPopupEnabled && permissions.overlay === 'granted'}
-      onChange={popupAction.mutate}
+      onChange={popupMutation.mutate}
     />
   );
 }

@@ -8,14 +8,14 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { useSettings } from '../data/use-settings';
-import { formatTotal } from './entry-appearance';
+import { formatTotal } from './format-amounts';
 
 type Props = { month: MonthSpending; onPress: () => void };
 
 export function BudgetCard({ month: { currency, spentMinor }, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const budgetMinor = useSettings().monthlyBudgetsMinor[currency];
-  const isOver = budgetMinor !== undefined && spentMinor > budgetMinor;
+  const isOverBudget = budgetMinor !== undefined && spentMinor > budgetMinor;
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.line}>
@@ -25,8 +25,8 @@ export function BudgetCard({ month: { currency, spentMinor }, onPress }: Props):
             {t('spending.budget.set')}
           </Text>
         ) : (
-          <Text variant="bodySmall" color={isOver ? 'error' : 'onSurfaceVariant'}>
-            {t(isOver ? 'spending.budget.over' : 'spending.budget.left', {
+          <Text variant="bodySmall" color={isOverBudget ? 'error' : 'onSurfaceVariant'}>
+            {t(isOverBudget ? 'spending.budget.over' : 'spending.budget.left', {
               amount: formatTotal(Math.abs(budgetMinor - spentMinor), currency),
               budget: formatMoney(budgetMinor, currency, { decimals: 'auto' }),
             })}
@@ -34,7 +34,10 @@ export function BudgetCard({ month: { currency, spentMinor }, onPress }: Props):
         )}
       </View>
       {budgetMinor !== undefined && (
-        <ProgressBar fraction={spentMinor / budgetMinor} color={isOver ? 'error' : 'primary'} />
+        <ProgressBar
+          fraction={spentMinor / budgetMinor}
+          color={isOverBudget ? 'error' : 'primary'}
+        />
       )}
     </Card>
   );

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { listCategoryTotals } from '../../domain/ledger/summarize-spending';
 import { formatPercent } from '../../i18n/format-number';
 import { SectionHeader } from '../../ui/section-header';
-import { RADIUS , CHART_COLORS } from '../../ui/theme';
+import { RADIUS, CHART_COLORS } from '../../ui/theme';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { AmountRow } from './amount-row';
-import { CATEGORY_TILES, formatTotal } from './entry-appearance';
+import { CATEGORY_TILES } from './entry-appearance';
+import { formatTotal } from './format-amounts';
 
 export function CategorySection({ month }: { month: MonthSpending }): ReactNode {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { BarChart } from './bar-chart';
-import { formatTotal } from './entry-appearance';
+import { formatTotal } from './format-amounts';
 import { SpentTotal } from './spent-total';
 
 const LABELLED_DAYS = [1, 8, 16, 24];

@@ -16,8 +16,6 @@ import refundIcon from '@iconify-icons/material-symbols/undo-rounded';
 
 import { isIncome, isSpending, type LedgerEntry } from '../../domain/ledger/ledger-entry';
 import type { SpendingCategory } from '../../domain/merchants/spending-category';
-import type { Currency } from '../../domain/spending/parsed-transaction';
-import { formatMoney } from '../../i18n/format-money';
 import type { IconSource } from '../../ui/icon';
 import type { ColorName, Tone } from '../../ui/theme';
 
@@ -53,13 +51,4 @@ export function getAmountColor(entry: LedgerEntry): ColorName {
     return 'success';
   }
   return isSpending(entry) ? 'onSurface' : 'onSurfaceVariant';
-}
-
-export function formatEntryAmount({ amountMinor, currency, type }: LedgerEntry): string {
-  return formatMoney(amountMinor, currency, { hasPlusSign: type === 'credit' });
-}
-
-/** In a summary, cents are worth showing and paise are not. */
-export function formatTotal(amountMinor: number, currency: Currency): string {
-  return formatMoney(amountMinor, currency, { decimals: currency === 'INR' ? 'never' : 'always' });
 }

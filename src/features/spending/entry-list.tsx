@@ -9,10 +9,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
 import { formatDate, formatDay, formatMonthAndYear } from '../../i18n/format-date';
 import { getAccountName, getEntryStatus, getEntryTitle } from '../../i18n/ledger-labels';
-import { ListCaption } from '../../ui/section-header';
+import { ListCaption } from '../../ui/list-caption';
 import { useServices } from '../data/services-context';
 import { AmountRow } from './amount-row';
-import { formatEntryAmount, getAmountColor, getEntryTile } from './entry-appearance';
+import { getAmountColor, getEntryTile } from './entry-appearance';
+import { formatEntryAmount } from './format-amounts';
 import { openSourceMessage, openTransactionEditor } from './spending-routes';
 
 type Props = {

@@ -15,8 +15,8 @@ import type { MonthSpending } from '../../use-cases/spending/load-month-spending
 import { loadSpendingInsights } from '../../use-cases/spending/load-spending-insights';
 import { useServices } from '../data/services-context';
 import { AmountRow } from './amount-row';
-import { formatEntryAmount } from './entry-appearance';
 import { FigureCard, FigureCardGrid } from './figure-card';
+import { formatEntryAmount } from './format-amounts';
 import { openMerchant } from './spending-routes';
 
 /** Accounts and recurring payments. They read many months, so they load after the totals. */

@@ -4,7 +4,8 @@ import type { MerchantTotal } from '../../domain/ledger/summarize-spending';
 import type { Currency } from '../../domain/spending/parsed-transaction';
 import { ProgressBar } from '../../ui/progress-bar';
 import { AmountRow } from './amount-row';
-import { CATEGORY_TILES, formatTotal } from './entry-appearance';
+import { CATEGORY_TILES } from './entry-appearance';
+import { formatTotal } from './format-amounts';
 import { openMerchant } from './spending-routes';
 
 type Props = { totals: MerchantTotal[]; currency: Currency };

@@ -12,13 +12,13 @@ import { getDirectionStyle } from '../../ui/get-direction-style';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { correctTransaction } from '../../use-cases/spending/correct-transaction';
 import type { EditedTransaction } from '../../use-cases/spending/load-edited-transaction';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
 import { AmountField } from './amount-field';
 import { CategoryField } from './category-field';
-import { useDiscardGuard } from './use-discard-guard';
 
 const TRANSACTION_TYPES: TransactionType[] = ['debit', 'credit', 'transfer'];
 const MAX_MERCHANT_LENGTH = 60;
@@ -47,7 +47,7 @@ export function TransactionForm({
   const changeValues = (changes: Partial<typeof values>): void =>
     setValues({ ...values, ...changes });
 
-  const saveAction = useAction(async () => {
+  const saveMutation = useAction(async () => {
     setIsSubmitted(true);
     const { amountText, isRemembered, ...fields } = values;
     const amountMinor = parseAmountText(amountText);
@@ -134,8 +134,8 @@ export function TransactionForm({
       <Button
         size="large"
         label={t('common.save')}
-        isBusy={saveAction.isPending}
-        onPress={saveAction.mutate}
+        isBusy={saveMutation.isPending}
+        onPress={saveMutation.mutate}
       />
       {discardDialog}
     </View>

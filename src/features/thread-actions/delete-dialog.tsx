@@ -6,8 +6,9 @@ import { CATEGORY_ICONS } from '../../ui/category-icons';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { useToast } from '../../ui/toast';
 import type { DeleteResult } from '../../use-cases/threads/delete-messages';
+import { useAccessActions } from '../data/use-access-actions';
 import { useAction } from '../data/use-action';
-import { useAccessRequests, useDeviceAccess } from '../data/use-device-access';
+import { useDeviceAccess } from '../data/use-device-access';
 
 type Props = {
   title: string;
@@ -32,7 +33,7 @@ export function DeleteDialog({
   const { t } = useTranslation();
   const showToast = useToast();
   const { isDefaultSmsApp } = useDeviceAccess();
-  const roleMutation = useAction(useAccessRequests().requestRole);
+  const { requestRole } = useAccessActions();
   const deleteMutation = useAction(async () => {
     const result = await onDelete();
     onDismiss();
@@ -49,7 +50,7 @@ export function DeleteDialog({
         title={t('inbox.delete.needsRoleTitle')}
         message={t('inbox.delete.needsRoleMessage')}
         confirmLabel={t('inbox.readOnly.action')}
-        onConfirm={roleMutation.mutate}
+        onConfirm={requestRole}
         onDismiss={onDismiss}
       />
     );

@@ -10,13 +10,14 @@ type Props = { thread: Thread; extent: RuleExtent; onChange: (extent: RuleExtent
 
 export function ExtentChoice({ thread, extent, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const mayHoldAlerts = thread.category === 'transactions' || thread.categorySource !== 'content';
+  const mayContainAlerts =
+    thread.category === 'transactions' || thread.categorySource !== 'content';
   return (
     <View role="radiogroup">
       <RadioRow
         label={t('blocking.extent.similar')}
         description={t(
-          mayHoldAlerts ? 'blocking.extent.keepsOthers' : 'blocking.extent.keepsAlerts',
+          mayContainAlerts ? 'blocking.extent.keepsOthers' : 'blocking.extent.keepsAlerts',
         )}
         isChecked={extent === 'similarMessages'}
         onPress={() => onChange('similarMessages')}

@@ -1,12 +1,10 @@
 import type { Category } from '../../domain/classification/category';
-import { listInboxTabs } from '../../domain/threads/inbox-tabs';
 import type { Thread } from '../../domain/threads/thread';
-import { useDeviceAccess } from '../data/use-device-access';
+import { useInboxTabs } from '../data/use-inbox-tabs';
 
 /** Lists the tabs other than the one that shows `thread`. */
 export function useMoveTargets(thread: Thread): Category[] {
-  const { permissions } = useDeviceAccess();
-  return listInboxTabs({ canReadContacts: permissions.contacts === 'granted' })
+  return useInboxTabs()
     .filter(({ categories }) => !categories.includes(thread.category))
     .map(({ name }) => name);
 }

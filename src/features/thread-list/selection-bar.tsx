@@ -6,8 +6,8 @@ import type { Thread } from '../../domain/threads/thread';
 import { AppBar } from '../../ui/app-bar';
 import { IconButton } from '../../ui/icon-button';
 import { OverflowMenu } from '../../ui/overflow-menu';
+import { createThreadCommands, prependCallback } from '../thread-actions/thread-commands';
 import type { ThreadActions } from '../thread-actions/use-thread-actions';
-import { createThreadCommands, prependCallback } from './thread-commands';
 
 type Props = { threads: Thread[]; actions: ThreadActions; onClear: () => void };
 

@@ -16,7 +16,7 @@ import { Text } from '../../ui/text';
 import { DURATION_MS, RADIUS, type Tone } from '../../ui/theme';
 import { useDirection } from '../../ui/use-direction';
 import { createThemedStyles, useTheme } from '../../ui/use-theme';
-import type { ThreadCommand } from './thread-commands';
+import type { ThreadCommand } from '../thread-actions/thread-commands';
 
 type SwipeCommand = ThreadCommand & { tone: Tone };
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ThreadSummary } from '../../database/threads/list-threads';
-import type { Subscription } from '../../domain/sims/subscription';
 import { ErrorState } from '../../ui/error-state';
 import { LoadingState } from '../../ui/loading-state';
 import { SIZE } from '../../ui/theme';
 import { useCurrentMinuteMs } from '../data/use-current-minute';
 import { useDeviceAccess } from '../data/use-device-access';
-import type { ThreadCommandName } from './thread-commands';
+import { findSimSlotIndex } from '../sims/use-sim-slot-index';
+import type { ThreadCommandName } from '../thread-actions/thread-commands';
 import { ThreadRow } from './thread-row';
 import type { ThreadListState } from './use-thread-list';
 
@@ -66,7 +66,7 @@ export function ThreadList({
       <ThreadRow
         summary={summary}
         nowMs={nowMs}
-        simSlotIndex={findBadgeSlotIndex(subscriptions, summary.thread.subId)}
+        simSlotIndex={findSimSlotIndex(subscriptions, summary.thread.subId)}
         isSelecting={selectedThreads.length > 0}
         isSelected={selectedThreads.some(({ id }) => id === summary.thread.id)}
         trailingCommandName={trailingCommandName}
@@ -90,14 +90,6 @@ export function ThreadList({
       {...scrollProps}
     />
   );
-}
-
-/** Null on a phone with one SIM, without the phone permission, and for a removed SIM. */
-function findBadgeSlotIndex(subscriptions: Subscription[], subId: number | null): number | null {
-  if (subscriptions.length < 2) {
-    return null;
-  }
-  return subscriptions.find((subscription) => subscription.subId === subId)?.slotIndex ?? null;
 }
 
 const styles = StyleSheet.create({ list: { flex: 1 }, emptyContent: { flexGrow: 1 } });

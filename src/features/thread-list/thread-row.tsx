@@ -18,12 +18,12 @@ import { RADIUS, SIZE } from '../../ui/theme';
 import { ThreadAvatar } from '../../ui/thread-avatar';
 import { Touchable } from '../../ui/touchable';
 import { createThemedStyles } from '../../ui/use-theme';
+import { createThreadCommands, type ThreadCommandName } from '../thread-actions/thread-commands';
 import type { ThreadActions } from '../thread-actions/use-thread-actions';
 import { CopyCodeChip } from './copy-code-chip';
-import { RowMarks } from './row-marks';
+import { RowIndicators } from './row-indicators';
 import { RowSnippet } from './row-snippet';
 import { SwipeableRow } from './swipeable-row';
-import { createThreadCommands, type ThreadCommandName } from './thread-commands';
 
 export type RowActions = ThreadActions & {
   openSheet(thread: Thread): void;
@@ -112,7 +112,7 @@ export const ThreadRow = memo(function ThreadRow({
               </View>
               <View style={styles.line}>
                 <RowSnippet summary={summary} />
-                <RowMarks thread={thread} isStarHidden={trailingCommandName === 'star'} />
+                <RowIndicators thread={thread} isStarHidden={trailingCommandName === 'star'} />
               </View>
             </View>
           </Touchable>

@@ -16,9 +16,13 @@ import { Text } from '../../ui/text';
 import { ThreadAvatar } from '../../ui/thread-avatar';
 import { Touchable } from '../../ui/touchable';
 import { createThemedStyles } from '../../ui/use-theme';
+import {
+  createThreadCommands,
+  prependCallback,
+  type ThreadCommand,
+} from '../thread-actions/thread-commands';
 import { useMoveTargets } from '../thread-actions/use-move-targets';
 import type { ThreadActions } from '../thread-actions/use-thread-actions';
-import { createThreadCommands, prependCallback, type ThreadCommand } from './thread-commands';
 
 type Props = {
   thread: Thread;

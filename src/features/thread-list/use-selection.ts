@@ -2,7 +2,7 @@ import { xorBy } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 
 import type { Thread } from '../../domain/threads/thread';
-import { useScreenBackPress } from './use-screen-back-press';
+import { useScreenBackPress } from '../../ui/use-screen-back-press';
 
 type Selection = {
   /** Includes the selected threads whose page has been dropped by scrolling. */

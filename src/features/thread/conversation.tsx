@@ -2,7 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 
 import type { Thread } from '../../domain/threads/thread';
-import { navigateBack } from '../../ui/app-bar';
+import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { useThreadActions } from '../thread-actions/use-thread-actions';
 import { MessageHistory, type MessageHistoryHandle } from './message-history';

@@ -13,7 +13,7 @@ import { formatTime } from '../../i18n/format-date';
 import { SimBadge } from '../../ui/badges';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { useSimSlotIndex } from '../composer/use-sim-slot-index';
+import { useSimSlotIndex } from '../sims/use-sim-slot-index';
 import { SendFailureNote } from './send-failure-note';
 
 type Props = { message: Message; hasTime: boolean; areLinksDisabled: boolean };

@@ -51,17 +51,15 @@ export function MessageList({
     [kind, category, categorySource],
   );
 
-  // The anchor has no row when it was deleted or is shown as a reaction.
   const [initialIndex] = useState(() =>
-    anchorId === null
-      ? null
-      : Math.max(
-          0,
-          messages.findLastIndex(({ id }) => id <= anchorId),
-        ),
+    anchorId === null ? null : findAnchorIndex(messages, anchorId),
   );
 
-  function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+  function updateScrollDistance({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
     const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     setIsFarFromEnd(distanceFromEnd > layoutMeasurement.height / 2);
   }
@@ -93,7 +91,7 @@ export function MessageList({
         maintainVisibleContentPosition
         onStartReached={onOldestReached}
         onEndReached={onNewestReached}
-        onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
+        onScroll={({ nativeEvent }) => updateScrollDistance(nativeEvent)}
         keyboardShouldPersistTaps="handled"
         style={styles.container}
       />
@@ -116,6 +114,12 @@ export function MessageList({
       )}
     </View>
   );
+}
+
+/** An anchor that was deleted or is shown as a reaction has no row, and yields the preceding one. */
+function findAnchorIndex(messages: ThreadMessage[], anchorId: number): number {
+  const index = messages.findLastIndex(({ id }) => id <= anchorId);
+  return Math.max(0, index);
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

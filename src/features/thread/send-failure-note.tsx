@@ -1,5 +1,5 @@
 import errorIcon from '@iconify-icons/material-symbols/error-outline-rounded';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,19 +8,17 @@ import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { retryMessage } from '../../use-cases/sending/retry-message';
-import { SimDialog } from '../composer/sim-dialog';
-import { useSimSelection } from '../composer/use-sim-selection';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
+import { useSimGuard } from '../sims/use-sim-guard';
 
 export function SendFailureNote({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const simSelection = useSimSelection(message.subId, null);
-  const [isChoosingSim, setIsChoosingSim] = useState(false);
   const { mutate: retryFromSim } = useAction((subId: number | null) =>
     retryMessage(services, message.id, subId),
   );
+  const { requestSend, simDialog } = useSimGuard(message.subId, retryFromSim);
 
   return (
     <View style={styles.note}>
@@ -39,15 +37,9 @@ export function SendFailureNote({ message }: { message: Message }): ReactNode {
         variant="tonal"
         tone="error"
         label={t('notifications.labels.retry')}
-        onPress={() => (simSelection.isMissing ? setIsChoosingSim(true) : retryFromSim(null))}
+        onPress={requestSend}
       />
-      {isChoosingSim && (
-        <SimDialog
-          selection={simSelection}
-          onSelect={retryFromSim}
-          onDismiss={() => setIsChoosingSim(false)}
-        />
-      )}
+      {simDialog}
     </View>
   );
 }

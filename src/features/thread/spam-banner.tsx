@@ -42,7 +42,7 @@ export function SpamBanner({ thread, actions }: Props): ReactNode {
         tone="error"
         icon={CATEGORY_ICONS.spam.filled}
         title={t('thread.spam.blocked')}
-        action={{ label: t('thread.menu.unblock'), onPress: () => actions.unblockThread(thread) }}
+        action={{ label: t('blocking.unblock'), onPress: () => actions.unblockThread(thread) }}
       >
         <Text variant="bodySmall" color="onErrorContainer">
           {t('thread.spam.blockedEffect')}

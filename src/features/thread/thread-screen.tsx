@@ -1,31 +1,21 @@
 import missingIcon from '@iconify-icons/material-symbols/chat-error-outline-rounded';
-import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findThread } from '../../database/threads/get-threads';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
 import { Screen } from '../../ui/screen';
-import { useServices } from '../data/services-context';
+import { useIdParameter } from '../data/use-id-parameter';
+import { useThread } from '../data/use-thread';
 import { Conversation } from './conversation';
 import { MessagesSkeleton } from './messages-skeleton';
 
 export function ThreadScreen(): ReactNode {
   const { t } = useTranslation();
-  const { database } = useServices();
-  const parameters = useLocalSearchParams<{ threadId: string; messageId?: string }>();
-  const threadId = parseId(parameters.threadId);
-  const messageId = parseId(parameters.messageId);
-  const {
-    data: thread,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['thread', threadId],
-    queryFn: () => (threadId === null ? null : findThread(database, threadId)),
-  });
+  const threadId = useIdParameter('threadId');
+  const messageId = useIdParameter('messageId');
+  const { data: thread, isError, refetch } = useThread(threadId);
 
   if (thread) {
     return <Conversation key={`${threadId}:${messageId}`} thread={thread} messageId={messageId} />;
@@ -51,8 +41,4 @@ export function ThreadScreen(): ReactNode {
       )}
     </Screen>
   );
-}
-
-function parseId(parameter: string | undefined): number | null {
-  return parameter !== undefined && /^\d{1,16}$/.test(parameter) ? Number(parameter) : null;
 }

@@ -11,11 +11,10 @@ import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { IconTile } from '../../ui/icon-tile';
 import { Text } from '../../ui/text';
-import { useToast } from '../../ui/toast';
 import { createThemedStyles } from '../../ui/use-theme';
-import { useServices } from '../data/services-context';
-import { useAction } from '../data/use-action';
-import { formatEntryAmount, getAmountColor, getEntryTile } from '../spending/entry-appearance';
+import { useCopyText } from '../data/use-copy-text';
+import { getAmountColor, getEntryTile } from '../spending/entry-appearance';
+import { formatEntryAmount } from '../spending/format-amounts';
 import { openTransactionEditor } from '../spending/spending-routes';
 
 type Props = { entry: LedgerEntry | null; oneTimeCode: string | null };
@@ -70,12 +69,7 @@ function AmountCard({ entry }: { entry: LedgerEntry }): ReactNode {
 function CodeCard({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { clipboard } = useServices();
-  const showToast = useToast();
-  const copyAction = useAction(async () => {
-    await clipboard.copyText(code);
-    showToast(t('common.copied'));
-  });
+  const copyText = useCopyText();
   return (
     <View style={[styles.card, styles.codeCard]}>
       <View style={styles.codeTexts}>
@@ -86,7 +80,7 @@ function CodeCard({ code }: { code: string }): ReactNode {
           {isolateLeftToRight(code)}
         </Text>
       </View>
-      <Chip isTonal icon={copyIcon} label={t('common.copy')} onPress={copyAction.mutate} />
+      <Chip isTonal icon={copyIcon} label={t('common.copy')} onPress={() => copyText(code)} />
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { useIsLargeText } from '../../ui/use-is-large-text';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { useServices } from '../data/services-context';
 import { BarChart } from '../spending/bar-chart';
-import { formatTotal } from '../spending/entry-appearance';
+import { formatTotal } from '../spending/format-amounts';
 import { monthOffsetAtom, useMonthSpending } from '../spending/use-month-spending';
 
 const CHART_DAY_COUNT = 8;

@@ -41,14 +41,14 @@ const DUE_SOON_MS = 5 * DAY_MS;
 /** The bills that are due and the parcels on their way, most urgent first. */
 export function TrackerCards(): ReactNode {
   const { clock, database } = useServices();
-  const { data: [bills, parcels] = [[], []] } = useQuery({
+  const { data } = useQuery({
     queryKey: ['trackers'],
-    queryFn: () =>
-      Promise.all([
-        listDueBills(database, clock.getTimeMs()),
-        listArrivingParcels(database, clock.getTimeMs()),
-      ]),
+    queryFn: async () => ({
+      bills: await listDueBills(database, clock.getTimeMs()),
+      parcels: await listArrivingParcels(database, clock.getTimeMs()),
+    }),
   });
+  const { bills = [], parcels = [] } = data ?? {};
   if (bills.length + parcels.length === 0) {
     return null;
   }
@@ -112,14 +112,14 @@ function TrackerCard({ tracker, icon, color, status, title, detail }: CardProps)
   const { t } = useTranslation();
   const { database } = useServices();
   const showToast = useToast();
-  const restoreAction = useAction(() =>
+  const restoreMutation = useAction(() =>
     deleteTrackerMark(database, tracker.trackerKey, 'dismissed'),
   );
-  const dismissAction = useAction(async () => {
+  const dismissMutation = useAction(async () => {
     await insertTrackerMark(database, tracker.trackerKey, 'dismissed');
     showToast(t('spending.cardDismissed'), {
       label: t('common.undo'),
-      onPress: restoreAction.mutate,
+      onPress: restoreMutation.mutate,
     });
   });
   return (
@@ -140,7 +140,7 @@ function TrackerCard({ tracker, icon, color, status, title, detail }: CardProps)
         icon={dismissIcon}
         color="onSurfaceVariant"
         label={t('spending.dismissCard', { title })}
-        onPress={dismissAction.mutate}
+        onPress={dismissMutation.mutate}
         style={styles.dismiss}
       />
     </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
 import { Span } from '../../ui/text';
-import { formatEntryAmount } from '../spending/entry-appearance';
+import { formatEntryAmount } from '../spending/format-amounts';
 
 /** A row's snippet that leads with the amount. Use it inside a Text. */
 export function TransactionSnippet({ entry }: { entry: LedgerEntry }): ReactNode {

@@ -12,18 +12,18 @@ import { Icon, type IconSource } from '../../ui/icon';
 
 type Props = { thread: Thread; isStarHidden: boolean };
 
-export function RowMarks({ thread, isStarHidden }: Props): ReactNode {
+export function RowIndicators({ thread, isStarHidden }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       {thread.categorySource === 'blocked' && (
-        <Mark icon={blockedIcon} label={t('inbox.row.blocked')} />
+        <StatusIcon icon={blockedIcon} label={t('inbox.row.blocked')} />
       )}
-      {thread.isMuted && <Mark icon={mutedIcon} label={t('inbox.row.muted')} />}
+      {thread.isMuted && <StatusIcon icon={mutedIcon} label={t('inbox.row.muted')} />}
       {thread.isStarred && !isStarHidden && (
-        <Mark icon={starredIcon} label={t('inbox.row.starred')} />
+        <StatusIcon icon={starredIcon} label={t('inbox.row.starred')} />
       )}
-      {thread.isPinned && <Mark icon={pinnedIcon} label={t('inbox.row.pinned')} />}
+      {thread.isPinned && <StatusIcon icon={pinnedIcon} label={t('inbox.row.pinned')} />}
       {thread.unreadCount > 0 && (
         <View role="img" aria-label={t('inbox.row.unread', { count: thread.unreadCount })}>
           <CountBadge count={thread.unreadCount} />
@@ -33,7 +33,7 @@ export function RowMarks({ thread, isStarHidden }: Props): ReactNode {
   );
 }
 
-function Mark({ icon, label }: { icon: IconSource; label: string }): ReactNode {
+function StatusIcon({ icon, label }: { icon: IconSource; label: string }): ReactNode {
   return (
     <View role="img" aria-label={label}>
       <Icon source={icon} size={18} color="onSurfaceVariant" />

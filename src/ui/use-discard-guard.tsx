@@ -1,9 +1,8 @@
 import { router, usePreventRemove } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '../../ui/app-bar';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { DiscardDialog } from './discard-dialog';
+import { navigateBack } from './navigate-back';
 
 type DiscardGuard = {
   discardDialog: ReactNode;
@@ -15,12 +14,11 @@ type DiscardGuard = {
 
 /** Asks before the user leaves a form with unsaved changes. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
-  const { t } = useTranslation();
-  const [state, setState] = useState<'editing' | 'asking' | 'leaving'>('editing');
+  const [state, setState] = useState<'editing' | 'confirming' | 'leaving'>('editing');
   const [replacementPath, setReplacementPath] = useState<string | null>(null);
   const leaveScreen = (): void => setState('leaving');
   usePreventRemove(hasChanges && state !== 'leaving' && replacementPath === null, () =>
-    setState('asking'),
+    setState('confirming'),
   );
   useEffect(() => {
     if (state === 'leaving') {
@@ -30,14 +28,8 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     }
   }, [replacementPath, state]);
 
-  const discardDialog = state === 'asking' && (
-    <ConfirmDialog
-      title={t('spending.editor.discardTitle')}
-      confirmLabel={t('spending.editor.discard')}
-      isDanger
-      onConfirm={leaveScreen}
-      onDismiss={() => setState('editing')}
-    />
+  const discardDialog = state === 'confirming' && (
+    <DiscardDialog onConfirm={leaveScreen} onDismiss={() => setState('editing')} />
   );
   return { discardDialog, leaveScreen, replaceScreen: setReplacementPath };
 }

@@ -1,7 +1,7 @@
 import { updateSettings } from '../../database/settings';
 import type { Settings } from '../../domain/settings/settings';
-import { useServices } from '../data/services-context';
-import { useAction } from '../data/use-action';
+import { useServices } from './services-context';
+import { useAction } from './use-action';
 
 /** Returns `saveSettings`, which tells the user when it fails. */
 export function useSettingsUpdate(): (changes: Partial<Settings>) => void {

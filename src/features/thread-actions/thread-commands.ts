@@ -14,7 +14,7 @@ import type { TFunction } from 'i18next';
 import type { Thread } from '../../domain/threads/thread';
 import type { Action } from '../../ui/action';
 import type { IconSource } from '../../ui/icon';
-import type { ThreadActions } from '../thread-actions/use-thread-actions';
+import type { ThreadActions } from './use-thread-actions';
 
 export type ThreadCommand = Action & { icon: IconSource };
 

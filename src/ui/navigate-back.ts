@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+/** A screen that a deep link opened has no history, and returns to the inbox. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}
