@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit';
 
 import { createTestPhone } from './create-test-phone';
@@ -29,13 +29,4 @@ export async function runSheetCommand(rowText: string, commandName: string) {
 /** Runs what a swipe runs, as TalkBack does. */
 export async function runRowAction(rowText: string, actionName: 'archive' | 'delete') {
   await fireEvent(await findRow(rowText), 'accessibilityAction', { nativeEvent: { actionName } });
-}
-
-export async function pressMenuItem(name: string) {
-  await pressButton('More options');
-  await pressRole('menuitem', name);
-}
-
-export function waitUntilTextIsAbsent(text: string) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }

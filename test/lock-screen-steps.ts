@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { PIN } from './app-lock-steps';
-import { waitUntilTextIsAbsent } from './inbox-steps';
-import { pressButton } from './screen-steps';
+import { pressButton, waitUntilTextIsAbsent } from './screen-steps';
 
 export const LOCK_SCREEN_TEXT = 'Your messages are locked';
 

@@ -1,4 +1,4 @@
-import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { configure, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { DataProvider } from '../src/features/data/data-provider';
@@ -20,8 +20,4 @@ export async function renderApp(phone: TestPhone, url = '/') {
     await waitFor(() => expect(phone.store.get(syncStatusAtom).state).not.toBe('starting'));
   }
   return app;
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }

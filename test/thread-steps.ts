@@ -1,6 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { SECOND_MS } from '../src/domain/time/durations';
 import { createTestPhone, type TestPhone } from './create-test-phone';
 import { PERSON_ADDRESS, receiveSms } from './messaging-steps';
 import { renderApp } from './render-app';
@@ -34,16 +33,4 @@ export function findComposer() {
 
 export async function typeMessage(body: string) {
   await fireEvent.changeText(await findComposer(), body);
-}
-
-/**
- * Lets debounced saves and refetches finish. Each timer has its own `act`, because React commits only
- * when one ends, and a list abandons its initial scroll after eight frames without a commit.
- */
-export async function flushTimers() {
-  let isFinished = false;
-  setTimeout(() => (isFinished = true), 2 * SECOND_MS);
-  while (!isFinished) {
-    await act(() => jest.advanceTimersToNextTimerAsync());
-  }
 }

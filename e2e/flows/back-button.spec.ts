@@ -1,8 +1,9 @@
 import { expect, test } from '../support/fixtures';
+import { clickButton, waitForHeading } from '../support/page-steps';
 
 test('Back closes a menu and stays on its screen', async ({ app, page }) => {
   await app.open({ path: '/thread/1' });
-  await page.getByRole('button', { name: 'More options' }).click();
+  await clickButton(page, 'More options');
   await page.getByRole('menu').waitFor();
 
   await page.keyboard.press('Escape');
@@ -22,7 +23,7 @@ test('Back returns from a deep link to the inbox', async ({ app, page }) => {
 test('Back returns from another tab to People', async ({ app, page }) => {
   await app.open({ hasSampleInbox: false });
   await page.getByRole('tab', { name: 'Spam' }).click();
-  await page.getByRole('heading', { name: 'Spam' }).waitFor();
+  await waitForHeading(page, 'Spam');
 
   await page.keyboard.press('Escape');
 

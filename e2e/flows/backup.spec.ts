@@ -1,12 +1,11 @@
 import {
   BACKUP_PASSWORD,
   chooseSavedBackup,
-  clickButton,
   fillNewPassword,
   submitPassword,
-  waitForHeading,
 } from '../support/backup-steps';
 import { expect, test } from '../support/fixtures';
+import { clickButton, waitForHeading } from '../support/page-steps';
 
 test('restoring a backup of the same phone adds no message', async ({ app, page }) => {
   const countMessages = () =>

@@ -1,25 +1,25 @@
 import { attachFromGallery, TEXT_IMAGE_PATH, waitForSentPdu } from '../support/attachment-steps';
 import { expect, test } from '../support/fixtures';
-import { clickButton, getComposer } from '../support/thread-steps';
+import { getRow } from '../support/inbox-steps';
+import { clickButton, getButton } from '../support/page-steps';
+import { getComposer } from '../support/thread-steps';
+import { SIMULATOR_VIEWPORT } from '../support/viewports';
 
 const PHOTO_CAPTION = 'The view from the top';
 
-test.use({ viewport: { width: 1200, height: 960 } });
+test.use({ viewport: SIMULATOR_VIEWPORT });
 
 test('a photo that arrived without mobile data downloads on request', async ({ app, page }) => {
   await app.open({ hasSimulator: true });
   const phone = page.getByRole('main');
   const simulator = page.getByRole('complementary');
-  await phone
-    .getByRole('button', { name: /Ananya Rao/ })
-    .first()
-    .click();
+  await getRow(page, 'Ananya Rao').click();
   await simulator.getByRole('switch', { name: 'Mobile data' }).click();
-  await simulator.getByRole('button', { name: 'Photo', exact: true }).click();
+  await clickButton(simulator, 'Photo');
   await expect(phone.getByText('Turn on mobile data to download it.')).toBeVisible();
 
   await simulator.getByRole('switch', { name: 'Mobile data' }).click();
-  await phone.getByRole('button', { name: 'Download', exact: true }).click();
+  await clickButton(phone, 'Download');
 
   await expect(phone.getByText(PHOTO_CAPTION).last()).toBeVisible();
 });
@@ -28,14 +28,11 @@ test('a reaction appears on the group photo that it quotes', async ({ app, page 
   await app.open({ hasSimulator: true });
   const phone = page.getByRole('main');
   const simulator = page.getByRole('complementary');
-  await phone
-    .getByRole('button', { name: /Weekend trek/ })
-    .first()
-    .click();
+  await getRow(page, 'Weekend trek').click();
 
-  await simulator.getByRole('button', { name: 'Group photo', exact: true }).click();
+  await clickButton(simulator, 'Group photo');
   await expect(phone.getByText(PHOTO_CAPTION).last()).toBeVisible();
-  await simulator.getByRole('button', { name: 'Reaction to group photo' }).click();
+  await clickButton(simulator, 'Reaction to group photo');
 
   await expect(phone.getByText('😍').last()).toBeVisible();
   await expect(phone.getByText('Reacted').filter({ visible: true })).toHaveCount(0);
@@ -43,12 +40,9 @@ test('a reaction appears on the group photo that it quotes', async ({ app, page 
 
 test('a photo goes to a group as one PDU, and is delivered', async ({ app, page }) => {
   await app.open();
-  await page
-    .getByRole('button', { name: /Weekend trek/ })
-    .first()
-    .click();
+  await getRow(page, 'Weekend trek').click();
   await attachFromGallery(page, TEXT_IMAGE_PATH);
-  await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
+  await expect(getButton(page, 'Remove Photo')).toBeVisible();
   await getComposer(page).fill('Our train');
 
   await clickButton(page, 'Send');

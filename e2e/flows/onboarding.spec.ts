@@ -1,11 +1,12 @@
 import { listAccessibilityViolations } from '../support/list-accessibility-violations';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/page-steps';
 
 test('a new user reaches the imported inbox', async ({ app, page }) => {
   await app.open({ isOnboarded: false });
 
-  await page.getByRole('button', { name: 'Set as default SMS app' }).click();
-  await page.getByRole('button', { name: 'Open my messages' }).click();
+  await clickButton(page, 'Set as default SMS app');
+  await clickButton(page, 'Open my messages');
 
   await expect(page.getByText('Call me when you land, beta')).toBeVisible();
 });
@@ -19,7 +20,7 @@ test('the first step has no accessibility violation', async ({ app, page }) => {
 test('the second step has no accessibility violation', async ({ app, page }) => {
   await app.open({ isOnboarded: false });
 
-  await page.getByRole('button', { name: 'Set as default SMS app' }).click();
+  await clickButton(page, 'Set as default SMS app');
   await page.getByText('Your messages are sorted').waitFor();
 
   expect(await listAccessibilityViolations(page)).toEqual([]);

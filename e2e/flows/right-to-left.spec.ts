@@ -1,7 +1,9 @@
 import type { Locator } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
-import { clickButton, getBubble, openThreadWith } from '../support/thread-steps';
+import { clickButton } from '../support/page-steps';
+import { getBubble, openThreadWith } from '../support/thread-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 const BLOCK_AND_REPORT_LABEL = 'حظر وإبلاغ';
 
@@ -17,7 +19,7 @@ function listLineBoxes(element: Locator, pattern: RegExp) {
   }, pattern);
 }
 
-test.use({ viewport: { width: 360, height: 740 } });
+test.use({ viewport: NARROW_VIEWPORT });
 
 test.beforeEach(async ({ app }) => {
   await app.open({ fontScale: 1.15, settings: { language: 'ar' } });

@@ -1,7 +1,9 @@
 import { expect, test } from '../support/fixtures';
 import { listAccessibilityViolations } from '../support/list-accessibility-violations';
 import { listSmallControls } from '../support/list-small-controls';
-import { clickButton, getBubble, getComposer, openThreadWith } from '../support/thread-steps';
+import { clickButton, getButton } from '../support/page-steps';
+import { getBubble, getComposer, openThreadWith } from '../support/thread-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open();
@@ -25,7 +27,7 @@ test('a time in the past cannot be scheduled', async ({ page }) => {
 
   await page.getByLabel('Hour').fill('8');
 
-  await expect(page.getByRole('button', { name: 'Schedule', exact: true })).toBeDisabled();
+  await expect(getButton(page, 'Schedule')).toBeDisabled();
 });
 
 test('a message is scheduled for the selected day and the typed time', async ({ page }) => {
@@ -49,7 +51,7 @@ test('the date and time sheet has no accessibility violation', async ({ page }) 
 });
 
 test('the date and time sheet has 48 dp controls on a narrow phone', async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await clickButton(page, 'Pick date and time');
   await page.getByLabel('Hour').waitFor();
 
@@ -75,7 +77,7 @@ test('a cancelled message leaves the list', async ({ app, page }) => {
   await app.openRoute('/scheduled');
 
   await clickButton(page, 'Cancel send');
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel send' }).click();
+  await clickButton(page.getByRole('dialog'), 'Cancel send');
 
   await expect(page.getByText('Nothing scheduled')).toBeVisible();
 });

@@ -1,11 +1,13 @@
 import { enableAppLock, enterPin, lockApp, PIN } from '../support/app-lock-steps';
 import { expect, test } from '../support/fixtures';
 import { listAccessibilityViolations } from '../support/list-accessibility-violations';
+import { clickButton, getButton, waitForHeading } from '../support/page-steps';
+import { SIMULATOR_VIEWPORT } from '../support/viewports';
 
 test('the PIN returns to the dialog that was open before the lock', async ({ app, page }) => {
   await app.open({ path: '/settings', hasSampleInbox: false });
   await enableAppLock(page);
-  await page.getByRole('button', { name: /Theme/ }).click();
+  await clickButton(page, /Theme/);
   await lockApp(app);
   await expect(page.getByRole('dialog')).toBeHidden();
 
@@ -29,18 +31,18 @@ test('the settings screens have no accessibility violation', async ({ app, page 
   expect(await listAccessibilityViolations(page)).toEqual([]);
 
   for (const title of ['Language', 'Notifications and sounds', 'Permissions', 'About']) {
-    await page.getByRole('button', { name: title }).click();
-    await page.getByRole('heading', { name: title }).waitFor();
+    await clickButton(page, new RegExp(`^${title}`));
+    await waitForHeading(page, title);
     expect(await listAccessibilityViolations(page)).toEqual([]);
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await clickButton(page, 'Back');
   }
 });
 
 test.describe('with the simulator', () => {
-  test.use({ viewport: { width: 1280, height: 940 } });
+  test.use({ viewport: SIMULATOR_VIEWPORT });
 
   test('a fingerprint unlocks the app', async ({ app, page }) => {
-    const sensor = page.getByRole('button', { name: 'Fingerprint sensor' });
+    const sensor = getButton(page, 'Fingerprint sensor');
     await app.open({ path: '/settings', hasSampleInbox: false, hasSimulator: true });
     await enableAppLock(page);
     await page.getByRole('switch', { name: 'Use fingerprint or face' }).click();
@@ -55,7 +57,8 @@ test.describe('with the simulator', () => {
 
   test('a loaded ad moves no row', async ({ app, page }) => {
     await app.open({ hasSimulator: true });
-    const row = page.getByRole('main').getByRole('button', { name: /Ananya Rao/ });
+    const row = getButton(page.getByRole('main'), /Ananya Rao/);
+    await row.hover(); // Waits until the position of `row` is stable.
     const expectedBox = await row.boundingBox();
 
     await page.getByRole('switch', { name: /Serve ads/ }).click();

@@ -1,16 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
+import { chooseFile, clickButton } from '../support/page-steps';
+import { SIMULATOR_VIEWPORT } from '../support/viewports';
 
-test.use({ viewport: { width: 1280, height: 940 } });
+test.use({ viewport: SIMULATOR_VIEWPORT });
 
 function getPanel(page: Page) {
   return page.getByRole('complementary', { name: 'Simulator' });
 }
 
 async function receiveExample(page: Page, name: string) {
-  await getPanel(page).getByRole('button', { name, exact: true }).click();
-  await getPanel(page).getByRole('button', { name: 'Receive text' }).click();
+  await clickButton(getPanel(page), name);
+  await clickButton(getPanel(page), 'Receive text');
 }
 
 test('a reply from a notification is sent', async ({ app, page }) => {
@@ -18,7 +20,7 @@ test('a reply from a notification is sent', async ({ app, page }) => {
   await receiveExample(page, 'Friend');
 
   await getPanel(page).getByRole('textbox', { name: 'Reply' }).fill('See you');
-  await getPanel(page).getByRole('button', { name: 'Send', exact: true }).click();
+  await clickButton(getPanel(page), 'Send');
 
   await expect
     .poll(() => app.runOnPhone(({ telephony }) => telephony.sentMessages))
@@ -29,7 +31,7 @@ test('the notification of a code copies it', async ({ app, page }) => {
   await app.open({ hasSimulator: true, hasSampleInbox: false });
   await receiveExample(page, 'Code');
 
-  await getPanel(page).getByRole('button', { name: /^Copy/ }).click();
+  await clickButton(getPanel(page), /^Copy/);
 
   expect(await app.runOnPhone(({ clipboard }) => clipboard.getText())).toBe('915274');
 });
@@ -41,10 +43,10 @@ test('the pop-up opens its thread', async ({ app, page }) => {
     settings: { isPopupEnabled: true },
     preparePhone: ({ permissions }) => permissions.setStatus('overlay', 'granted'),
   });
-  await getPanel(page).getByRole('button', { name: 'Leave the app' }).click();
+  await clickButton(getPanel(page), /Leave the app/);
   await receiveExample(page, 'Friend');
 
-  await page.getByRole('dialog', { name: 'Pop-up' }).getByRole('button', { name: 'Open' }).click();
+  await clickButton(page.getByRole('dialog', { name: 'Pop-up' }), 'Open');
 
   await expect(page).toHaveURL(/\/thread\/\d+$/);
 });
@@ -52,12 +54,11 @@ test('the pop-up opens its thread', async ({ app, page }) => {
 test('a JSON Lines file is imported', async ({ app, page }) => {
   await app.open({ hasSimulator: true });
   const line = JSON.stringify({ sender: '+919000010002', body: 'Loaded from a file' });
-  const fileChooser = page.waitForEvent('filechooser');
-
-  await getPanel(page).getByRole('button', { name: 'Load a JSON Lines file' }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'messages.jsonl', mimeType: 'text/plain', buffer: Buffer.from(line) });
+  await chooseFile(page, /Load a JSON Lines file/, {
+    name: 'messages.jsonl',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(line),
+  });
 
   await expect(page.getByRole('main').getByText('Loaded from a file')).toBeVisible();
 });
@@ -66,7 +67,7 @@ test('the status bar opens the panel in a narrow window', async ({ app, page }) 
   await page.setViewportSize({ width: 412, height: 892 });
   await app.open({ hasSimulator: true, hasSampleInbox: false });
 
-  await page.getByRole('button', { name: 'Simulator' }).click();
+  await clickButton(page, 'Simulator');
 
   await expect(getPanel(page)).toBeVisible();
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
+import { clickButton, getButton, longPressUntilVisible } from '../support/page-steps';
 
 const DEBIT_BODY = 'Your A/c debited INR 1,250.00 at FreshMart';
 
@@ -12,9 +13,9 @@ async function openSpendingWithDebit(app: AppDriver, page: Page) {
     DEBIT_BODY,
   );
   await page.getByRole('tab', { name: /Transactions/ }).click();
-  await page.getByRole('button', { name: /Spent in January/ }).click();
+  await clickButton(page, /Spent in January/);
   await page.getByRole('heading', { name: 'All transactions' }).scrollIntoViewIfNeeded();
-  return page.getByRole('button', { name: /FreshMart.*HDFC/ });
+  return getButton(page, /FreshMart.*HDFC/);
 }
 
 test('a transaction opens its source message', async ({ app, page }) => {
@@ -28,9 +29,9 @@ test('a transaction opens its source message', async ({ app, page }) => {
 test('a corrected amount changes the totals', async ({ app, page }) => {
   const row = await openSpendingWithDebit(app, page);
 
-  await row.click({ delay: 700 });
+  await longPressUntilVisible(row, page.getByLabel('Amount'));
   await page.getByLabel('Amount').fill('990');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
 
   await expect(page.getByText('−₹990.00')).toBeVisible();
 });
@@ -38,9 +39,9 @@ test('a corrected amount changes the totals', async ({ app, page }) => {
 test('a budget shows what is left', async ({ app, page }) => {
   await openSpendingWithDebit(app, page);
 
-  await page.getByRole('button', { name: /Set a budget/ }).click();
+  await clickButton(page, /Set a budget/);
   await page.getByLabel('Amount').fill('5,000');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
 
   await expect(page.getByText('₹3,750 left of ₹5,000')).toBeVisible();
 });

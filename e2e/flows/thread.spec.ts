@@ -2,14 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/page-steps';
 import { scrollUntilVisible } from '../support/scroll-until-visible';
-import {
-  clickButton,
-  findMessageIds,
-  getBubble,
-  getComposer,
-  openThreadWith,
-} from '../support/thread-steps';
+import { getBubble, getComposer, openThreadAt, openThreadWith } from '../support/thread-steps';
 
 /** Opens an inbox with one thread, of the messages "Note 0." to "Note 1999.". */
 function openLongHistory(app: AppDriver) {
@@ -29,11 +24,6 @@ function openLongHistory(app: AppDriver) {
   });
 }
 
-async function openAtMessage(app: AppDriver, bodyPart: string) {
-  const { id, threadId } = await findMessageIds(app, bodyPart);
-  await app.openRoute(`/thread/${threadId}?messageId=${id}`);
-}
-
 async function scrollToBubble(page: Page, bodyPart: string, stepPixels: number) {
   await page.mouse.move(200, 500);
   await scrollUntilVisible(getBubble(page, bodyPart), stepPixels);
@@ -41,7 +31,7 @@ async function scrollToBubble(page: Page, bodyPart: string, stepPixels: number) 
 
 test('a reply appears as delivered', async ({ app, page }) => {
   await app.open();
-  await page.getByRole('button', { name: /Ananya Rao/ }).click();
+  await clickButton(page, /Ananya Rao/);
 
   await getComposer(page).fill('See you there');
   await clickButton(page, 'Send');
@@ -94,7 +84,7 @@ test('a thread stays at its end when a long draft is replaced by a longer one', 
 test('a thread opens at an old message and pages in both directions', async ({ app, page }) => {
   await openLongHistory(app);
 
-  await openAtMessage(app, 'Note 500.');
+  await openThreadAt(app, 'Note 500.');
 
   await expect(getBubble(page, 'Note 500.')).toBeInViewport();
   await scrollToBubble(page, 'Note 390.', -400);
@@ -103,7 +93,7 @@ test('a thread opens at an old message and pages in both directions', async ({ a
 
 test('"Jump to latest" leaves an old message for the newest', async ({ app, page }) => {
   await openLongHistory(app);
-  await openAtMessage(app, 'Note 500.');
+  await openThreadAt(app, 'Note 500.');
 
   await clickButton(page, 'Jump to latest');
 

@@ -1,5 +1,7 @@
 import { enableAppLock, enterPin, lockApp, PIN } from '../support/app-lock-steps';
 import { test } from '../support/fixtures';
+import { clickButton, getButton } from '../support/page-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 const WRONG_PIN = '1111';
 
@@ -10,7 +12,7 @@ test('PIN set-up', async ({ app, page }) => {
   await enterPin(page, PIN);
   await app.captureScreenshots('lock-choose');
 
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
   await app.captureScreenshots('lock-confirm');
 
   await enterPin(page, WRONG_PIN);
@@ -22,10 +24,10 @@ test('lock screen', async ({ app, page }) => {
   await enableAppLock(page);
   await page.getByRole('switch', { name: 'Use fingerprint or face' }).click();
   await app.runOnPhone(({ biometrics }) => biometrics.answerPrompt(true));
-  await page.getByRole('button', { name: /About/ }).scrollIntoViewIfNeeded();
+  await getButton(page, /About/).scrollIntoViewIfNeeded();
   await app.captureScreenshots('settings-lock-on');
 
-  await page.getByRole('button', { name: 'Change PIN' }).click();
+  await clickButton(page, 'Change PIN');
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await app.captureScreenshots('lock-change');
 
@@ -36,7 +38,7 @@ test('lock screen', async ({ app, page }) => {
   await enterPin(page, '11');
   await app.captureScreenshots('lock-content');
 
-  await page.getByRole('button', { name: '1', exact: true }).dblclick();
+  await getButton(page, '1').dblclick();
   await app.captureScreenshots('lock-wrong-pin');
 
   for (let attemptCount = 1; attemptCount < 5; attemptCount += 1) {
@@ -44,12 +46,12 @@ test('lock screen', async ({ app, page }) => {
   }
   await app.captureScreenshots('lock-lockout');
 
-  await page.getByRole('button', { name: 'Forgot your PIN?' }).click();
+  await clickButton(page, 'Forgot your PIN?');
   await app.captureScreenshots('lock-forgot-pin');
 });
 
 test('lock screen with large text', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ path: '/settings', hasSampleInbox: false, fontScale: 2 });
   await enableAppLock(page);
   await lockApp(app);
@@ -65,9 +67,9 @@ test('a small phone without a fingerprint', async ({ app, page }) => {
   });
   await enableAppLock(page);
   await page.getByRole('alert').waitFor({ state: 'hidden' });
-  await page.getByRole('button', { name: /About/ }).scrollIntoViewIfNeeded();
+  await getButton(page, /About/).scrollIntoViewIfNeeded();
   await app.captureScreenshots('settings-lock-no-biometrics');
 
-  await page.getByRole('button', { name: 'Change PIN' }).click();
+  await clickButton(page, 'Change PIN');
   await app.captureScreenshots('lock-change-small');
 });

@@ -1,7 +1,6 @@
 import type { AppDriver } from '../support/app-driver';
 import {
   attachFromGallery,
-  chooseFile,
   openSampleThread,
   selectSource,
   setMmsLimit,
@@ -10,9 +9,11 @@ import {
   waitForTwoRecordedSeconds,
 } from '../support/attachment-steps';
 import { expect, test } from '../support/fixtures';
-import { clickButton, openThreadWith } from '../support/thread-steps';
+import { chooseFile, clickButton, getButton } from '../support/page-steps';
+import { openThreadWith } from '../support/thread-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
-const ANANYA = '+919000010003';
+const ANANYA_ADDRESS = '+919000010003';
 const VCARD =
   'BEGIN:VCARD\nFN:Tenzin Dorje\nTEL:+14155550177\nTEL:+919000010099\nEMAIL:tenzin@example.com\nEND:VCARD';
 const PDF_FILE = {
@@ -61,7 +62,7 @@ test('received attachments', async ({ app, page }) => {
   await app.captureScreenshots('attachments-viewer');
   await clickButton(page, 'Close');
 
-  await receiveFiles(app, ANANYA, 'Our guide and the permit', [
+  await receiveFiles(app, ANANYA_ADDRESS, 'Our guide and the permit', [
     ['video/mp4', 'damaged.mp4', 'not a video'],
     ['text/x-vcard', 'tenzin.vcf', VCARD],
     ['application/pdf', 'Skandagiri trek permit, January 2027.pdf', ' '.repeat(84_000)],
@@ -98,10 +99,10 @@ test('attaching and sending', async ({ app, page }) => {
   await app.captureScreenshots('attach-voice');
   await clickButton(page, 'Done');
   await selectSource(page, 'Camera');
-  await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  await expect(getButton(page, 'Take photo')).toBeEnabled();
   await app.captureScreenshots('attach-camera');
   await clickButton(page, 'Take photo');
-  await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
+  await expect(getButton(page, 'Remove Photo')).toBeVisible();
   await app.captureScreenshots('attach-previews');
   await clickButton(page, 'Remove Audio');
   await startVideoRecording(page);
@@ -114,11 +115,11 @@ test('attaching and sending', async ({ app, page }) => {
   await app.captureScreenshots('attach-too-large');
   await selectSource(page, 'Contact');
   await app.captureScreenshots('attach-contact');
-  await page.getByRole('dialog').getByRole('button', { name: /Dad/ }).click();
+  await clickButton(page.getByRole('dialog'), /Dad/);
   await setMmsLimit(app, 150 * 1024);
   await clickButton(page, 'Send');
   await expect(page.getByText('Getting it ready')).toBeHidden({ timeout: 60_000 });
-  await expect(page.getByRole('button', { name: 'Video' }).locator('img')).toBeVisible();
+  await expect(getButton(page, 'Video').locator('img')).toBeVisible();
   await app.captureScreenshots('attachments-sent');
   await clickButton(page, 'Video');
   await app.captureScreenshots('attachments-video');
@@ -188,7 +189,7 @@ test('Scan text and Check-in', async ({ app, page }) => {
 
 for (const fontScale of [1, 2]) {
   test(`360 dp at font scale ${fontScale}`, async ({ app, page }) => {
-    await page.setViewportSize({ width: 360, height: 740 });
+    await page.setViewportSize(NARROW_VIEWPORT);
     await app.open({ fontScale });
     await openSampleThread(app);
     await app.runOnPhone(
@@ -206,7 +207,7 @@ for (const fontScale of [1, 2]) {
     await clickButton(page, 'Attach');
     await app.captureScreenshots(`attach-sheet-narrow-${fontScale}x`);
     await clickButton(page, 'Check-in');
-    await expect(page.getByRole('button', { name: 'Change' })).toBeVisible();
+    await expect(getButton(page, 'Change')).toBeVisible();
     await app.captureScreenshots(`check-in-narrow-${fontScale}x`);
   });
 }

@@ -1,12 +1,8 @@
-import {
-  BACKUP_PASSWORD,
-  clickButton,
-  fillNewPassword,
-  submitPassword,
-  waitForHeading,
-} from '../support/backup-steps';
+import { BACKUP_PASSWORD, fillNewPassword, submitPassword } from '../support/backup-steps';
 import { expect, test } from '../support/fixtures';
 import { listAccessibilityViolations } from '../support/list-accessibility-violations';
+import { clickButton, waitForHeading } from '../support/page-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 test.slow();
 
@@ -129,7 +125,7 @@ test('importing XML', async ({ app, page }) => {
 });
 
 test('large text on a small phone', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ path: '/backup', fontScale: 2, hasSampleInbox: false });
   await app.captureScreenshots('backup-large-text');
   await clickButton(page, 'Back up now');

@@ -1,7 +1,9 @@
 import type { AppDriver } from '../support/app-driver';
 import { selectSource } from '../support/attachment-steps';
 import { expect, test } from '../support/fixtures';
-import { clickButton, getComposer } from '../support/thread-steps';
+import { clickButton, getButton } from '../support/page-steps';
+import { getComposer } from '../support/thread-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 const MEMBERS = ['+919000010003', '+919000010005', '+919000010008', '+919000020001'];
 
@@ -32,7 +34,7 @@ test('group thread with authors, a photo and reactions', async ({ app, page }) =
   await receiveFromMember(app, MEMBERS[3], 'Can we meet outdoors?');
   await selectSource(page, 'Camera');
   await clickButton(page, 'Take photo');
-  await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
+  await expect(getButton(page, 'Remove Photo')).toBeVisible();
   await getComposer(page).fill('How about here?');
   await clickButton(page, 'Send');
   await expect(page.getByText(/· Delivered/)).toBeVisible();
@@ -54,18 +56,18 @@ test('group info', async ({ app, page }) => {
   await page.getByRole('textbox', { name: 'Group name' }).fill('Book club');
   await app.captureScreenshots('group-rename');
 
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('button', { name: 'Group name Book club' })).toBeVisible();
+  await clickButton(page, 'Save');
+  await expect(getButton(page, 'Group name Book club')).toBeVisible();
   await app.captureScreenshots('group-content');
 });
 
 test('group info with 200% text on a narrow phone', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ path: '/settings/groups', fontScale: 2 });
   await app.captureScreenshots('group-settings-large-text');
 
   await app.openRoute(`/group/${await receiveGroupMessage(app)}`);
-  await page.getByRole('button', { name: /to contacts$/ }).scrollIntoViewIfNeeded();
+  await getButton(page, /to contacts$/).scrollIntoViewIfNeeded();
   await app.captureScreenshots('group-large-text');
 });
 
@@ -95,12 +97,11 @@ test('group messaging settings', async ({ app, page }) => {
 
   await page.getByText('Add your number').click();
   await page.getByRole('textbox', { name: 'Phone number' }).fill('415');
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await clickButton(page, 'Add');
   await app.captureScreenshots('group-settings-invalid-number');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await page
-    .getByRole('button', { name: /^Remove/ })
+  await clickButton(page, 'Cancel');
+  await getButton(page, /^Remove/)
     .first()
     .click();
   await app.captureScreenshots('group-settings-remove-number');

@@ -1,12 +1,7 @@
 import { expect, test } from '../support/fixtures';
-import {
-  dragRow,
-  getRow,
-  openRowSheet,
-  pressButton,
-  runSheetCommand,
-  selectTab,
-} from '../support/inbox-steps';
+import { dragRow, getRow, openRowSheet, runSheetCommand, selectTab } from '../support/inbox-steps';
+import { clickButton } from '../support/page-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 const TAB_NAMES = ['People', 'Transactions', 'Promotions', 'Spam', 'Unknown'];
 
@@ -33,12 +28,12 @@ test('sheet, selection and menu', async ({ app, page }) => {
   await openRowSheet(page, 'Daniel Ortiz');
   await app.captureScreenshots('inbox-sheet');
 
-  await pressButton(page, 'Select');
+  await clickButton(page, 'Select');
   await page.getByRole('checkbox', { name: 'Ananya Rao' }).click();
   await app.captureScreenshots('inbox-selection');
 
-  await pressButton(page, 'Archive');
-  await pressButton(page, 'More options');
+  await clickButton(page, 'Archive');
+  await clickButton(page, 'More options');
   await app.captureScreenshots('inbox-menu');
 });
 
@@ -63,7 +58,7 @@ test('confirmations', async ({ app, page }) => {
     await selectTab(page, tabName);
     await runSheetCommand(page, title, commandName);
     await app.captureScreenshots(screenshotName);
-    await pressButton(page, 'Cancel');
+    await clickButton(page, 'Cancel');
   }
 });
 
@@ -121,7 +116,7 @@ test('failed import', async ({ app, page }) => {
 });
 
 test('360 dp', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open();
   await app.captureScreenshots('inbox-narrow');
   await openRowSheet(page, 'Mum');
@@ -129,7 +124,7 @@ test('360 dp', async ({ app, page }) => {
 });
 
 test('200% text', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ fontScale: 2 });
   await app.captureScreenshots('inbox-large-text');
   await openRowSheet(page, 'Mum');

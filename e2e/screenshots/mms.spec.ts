@@ -1,6 +1,8 @@
 import { SAMPLE_CONTACTS } from '../../dev/sample-inbox/sample-contacts';
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
+import { clickButton, getButton } from '../support/page-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 /** Opens a thread with one placeholder for each of `downloads`, which override its stored state. */
 async function openPlaceholders(app: AppDriver, downloads: object[]) {
@@ -64,7 +66,7 @@ test('placeholder from a contact whose group is in Spam', async ({ app, page }) 
     await mmsTransport.receiveMms({ from, attachments: [photo] });
   }, SAMPLE_CONTACTS.kabir.address);
 
-  await page.getByRole('button', { name: /Kabir.*Multimedia message/ }).click();
+  await clickButton(page, /Kabir.*Multimedia message/);
 
   await expect(page.getByText(/^Not downloaded, because/)).toBeVisible();
   await app.captureScreenshots('mms-download-deferred');
@@ -75,12 +77,12 @@ test('placeholders that are expired or undecodable', async ({ app, page }) => {
 
   await openPlaceholders(app, [{ expiresAtMs: 0 }, { failure: 'malformed' }]);
 
-  await expect(page.getByRole('button', { name: 'Save original' })).toBeVisible();
+  await expect(getButton(page, 'Save original')).toBeVisible();
   await app.captureScreenshots('mms-download-error');
 });
 
 test('placeholder with 200% text on a narrow phone', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ fontScale: 2 });
 
   await openPlaceholders(app, [{ failure: 'mobileDataOff' }]);

@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { clickButton } from '../support/page-steps';
 
 test('contacts, a number and a group', async ({ app, page }) => {
   await app.open({ path: '/new' });
@@ -11,7 +12,7 @@ test('contacts, a number and a group', async ({ app, page }) => {
   await app.captureScreenshots('new-message-number');
 
   await field.clear();
-  await page.getByRole('button', { name: 'Start a group' }).click();
+  await clickButton(page, 'Start a group');
   await page.getByRole('checkbox', { name: /Ananya Rao/ }).click();
   await page.getByRole('checkbox', { name: /Kabir Singh/ }).click();
   await app.captureScreenshots('new-message-group');

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/page-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 function acceptRole(page: Page) {
-  return page.getByRole('button', { name: 'Set as default SMS app' }).click();
+  return clickButton(page, 'Set as default SMS app');
 }
 
 test('both steps', async ({ app, page }) => {
@@ -45,15 +47,15 @@ test('failed import', async ({ app, page }) => {
 test('role declined', async ({ app, page }) => {
   await app.open({ isOnboarded: false });
 
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await clickButton(page, 'Not now');
   await app.captureScreenshots('onboarding-permission-refused');
 });
 
 test('200% text on a narrow phone', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ isOnboarded: false, fontScale: 2 });
   await app.captureScreenshots('onboarding-welcome-large-text');
 
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await clickButton(page, 'Not now');
   await app.captureScreenshots('onboarding-setup-large-text');
 });

@@ -1,5 +1,7 @@
 import { test } from '../support/fixtures';
-import { clickButton, getComposer, openThreadWith } from '../support/thread-steps';
+import { clickButton, getButton } from '../support/page-steps';
+import { getComposer, openThreadWith } from '../support/thread-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 test('scheduling a message', async ({ app, page }) => {
   await app.open();
@@ -49,7 +51,7 @@ test('the list', async ({ app, page }) => {
     await database.updateTable('scheduledMessages').set({ state: 'paused' }).execute();
   });
   await app.captureScreenshots('scheduled-paused');
-  await page.getByRole('button', { name: 'Cancel send' }).first().click();
+  await getButton(page, 'Cancel send').first().click();
   await app.captureScreenshots('scheduled-cancel');
   await clickButton(page, 'Keep');
 
@@ -65,7 +67,7 @@ for (const { name, options, scheduleLabel } of [
   { name: 'arabic', options: { settings: { language: 'ar' } }, scheduleLabel: 'جدولة الإرسال' },
 ]) {
   test(`the date and time sheet on a narrow phone: ${name}`, async ({ app, page }) => {
-    await page.setViewportSize({ width: 360, height: 740 });
+    await page.setViewportSize(NARROW_VIEWPORT);
     await app.open({
       ...options,
       preparePhone: ({ permissions }) => permissions.setStatus('exactAlarms', 'granted'),

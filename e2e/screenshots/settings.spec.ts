@@ -1,10 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { test } from '../support/fixtures';
-
-function clickButton(page: Page, name: RegExp) {
-  return page.getByRole('button', { name }).click();
-}
+import { clickButton, getButton, waitForHeading } from '../support/page-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 test('settings', async ({ app, page }) => {
   await app.open({ path: '/settings', hasSampleInbox: false });
@@ -20,15 +16,15 @@ test('settings', async ({ app, page }) => {
 
   for (const name of ['language', 'notifications', 'permissions', 'about']) {
     await app.openRoute(`/settings/${name}`);
-    await page.getByRole('heading', { name }).waitFor();
+    await waitForHeading(page, name);
     await app.captureScreenshots(`settings-${name}`);
   }
-  await page.getByRole('button', { name: /Material Symbols/ }).scrollIntoViewIfNeeded();
+  await getButton(page, /Material Symbols/).scrollIntoViewIfNeeded();
   await app.captureScreenshots('settings-about-credits');
 });
 
 test('settings with refused permissions', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({
     path: '/settings',
     hasSampleInbox: false,
@@ -50,7 +46,7 @@ test('settings with refused permissions', async ({ app, page }) => {
 });
 
 test('settings with large text', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ path: '/settings', hasSampleInbox: false, fontScale: 2 });
   await app.captureScreenshots('settings-large-text');
 
@@ -78,6 +74,6 @@ test('ads', async ({ app, page }) => {
   await app.captureScreenshots('inbox-ad');
 
   await app.openRoute('/settings');
-  await page.getByRole('button', { name: /About/ }).scrollIntoViewIfNeeded();
+  await getButton(page, /About/).scrollIntoViewIfNeeded();
   await app.captureScreenshots('settings-ad-privacy');
 });

@@ -1,4 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { clickButton, getButton } from '../support/page-steps';
+import { SIMULATOR_VIEWPORT } from '../support/viewports';
 
 test('unknown route', async ({ app, page }) => {
   await app.open({ path: '/missing', hasSampleInbox: false });
@@ -14,19 +16,19 @@ test('recovery', async ({ app, page }) => {
   });
   await app.captureScreenshots('recovery-content');
 
-  await page.getByRole('button', { name: 'Rebuild from the phone’s messages' }).click();
+  await clickButton(page, 'Rebuild from the phone’s messages');
   await app.captureScreenshots('recovery-confirm');
 
-  await page.getByRole('button', { name: 'Rebuild', exact: true }).click();
+  await clickButton(page, 'Rebuild');
   await expect(page.getByText('Rebuilding didn’t work')).toBeVisible();
   await app.captureScreenshots('recovery-error');
 });
 
 test('simulator', async ({ app, page }) => {
-  await page.setViewportSize({ width: 1280, height: 940 });
+  await page.setViewportSize(SIMULATOR_VIEWPORT);
   await app.open({ hasSimulator: true });
 
-  await page.getByRole('button', { name: 'Receive text' }).click();
-  await expect(page.getByRole('button', { name: 'Mark read' })).toBeVisible();
+  await clickButton(page, 'Receive text');
+  await expect(getButton(page, 'Mark read')).toBeVisible();
   await app.captureScreenshots('simulator-notification');
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
+import { clickButton, getButton, longPressUntilVisible } from '../support/page-steps';
 
 function scrollToHeading(page: Page, name: string) {
   return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
@@ -8,7 +9,7 @@ function scrollToHeading(page: Page, name: string) {
 
 test('a month from top to bottom', async ({ app, page }) => {
   await app.open({ path: '/spending', settings: { monthlyBudgetsMinor: { INR: 7_000_000 } } });
-  await page.getByRole('button', { name: 'Previous month' }).click();
+  await clickButton(page, 'Previous month');
   await expect(page.getByText('December 2026')).toBeVisible();
   await app.captureScreenshots('spending-content');
 
@@ -19,16 +20,13 @@ test('a month from top to bottom', async ({ app, page }) => {
   await scrollToHeading(page, 'All transactions');
   await app.captureScreenshots('spending-transactions');
 
-  await page
-    .getByRole('button', { name: /Food · ICICI/ })
-    .first()
-    .click({ delay: 700 });
+  await longPressUntilVisible(getButton(page, /Food · ICICI/).first(), page.getByLabel('Amount'));
   await page.getByLabel('Amount').fill('abc');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await app.captureScreenshots('transaction-editor-error');
   await page.getByLabel('Amount').fill('420');
   await app.captureScreenshots('transaction-editor-content');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await clickButton(page, 'Back');
   await app.captureScreenshots('transaction-editor-discard');
 });
 
@@ -36,14 +34,14 @@ test('merchants, dollars and the budget', async ({ app, page }) => {
   await app.open({ path: '/spending' });
   await page.getByRole('radio', { name: '$ USD' }).click();
   await app.captureScreenshots('spending-dollars');
-  await page.getByRole('button', { name: /Monthly budget/ }).click();
+  await clickButton(page, /Monthly budget/);
   await app.captureScreenshots('spending-budget-dialog');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await clickButton(page, 'Cancel');
 
   await page.getByRole('radio', { name: '₹ INR' }).click();
-  await page.getByRole('button', { name: 'See all' }).click();
+  await clickButton(page, 'See all');
   await app.captureScreenshots('merchants-content');
-  await page.getByRole('button', { name: /Swiggy/ }).click();
+  await clickButton(page, /Swiggy/);
   await app.captureScreenshots('merchant-content');
 });
 

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { pressButton, pressMenuItem, runSheetCommand, selectTab } from '../support/inbox-steps';
+import { runSheetCommand, selectTab } from '../support/inbox-steps';
+import { clickButton, clickMenuItem } from '../support/page-steps';
 
 const PATHS = { inbox: '/', archived: '/archived', starred: '/starred', blocked: '/blocked' };
 
@@ -45,7 +46,7 @@ test('archived', async ({ app, page }) => {
   for (const title of ['Sofia Lind', 'Daniel Ortiz', 'Weekend trek']) {
     await runSheetCommand(page, title, 'Archive');
   }
-  await pressMenuItem(page, 'Archived');
+  await clickMenuItem(page, 'Archived');
   await app.captureScreenshots('archived-content');
 });
 
@@ -68,22 +69,22 @@ test('blocked', async ({ app, page }) => {
   await app.open();
   await selectTab(page, 'Spam');
   await runSheetCommand(page, '+1 (202) 555-0147', 'Block and report spam');
-  await pressButton(page, 'Block and report');
+  await clickButton(page, 'Block and report');
   await selectTab(page, 'Promotions');
   await runSheetCommand(page, 'HDFC Bank', 'Block and report spam');
   await page.getByRole('checkbox', { name: 'Report spam' }).click();
-  await pressButton(page, 'Block');
-  await pressMenuItem(page, 'Blocked');
+  await clickButton(page, 'Block');
+  await clickMenuItem(page, 'Blocked');
   await app.captureScreenshots('blocked-senders');
 
   await page.getByRole('radio', { name: 'Phrases' }).click();
   for (const phrase of ['instant loan', 'rummy', 'Rummy']) {
-    await pressButton(page, 'Add phrase');
+    await clickButton(page, 'Add phrase');
     await page.getByRole('textbox').fill(phrase);
-    await pressButton(page, 'Block');
+    await clickButton(page, 'Block');
   }
   await expect(page.getByText('This phrase is already blocked.')).toBeVisible();
   await app.captureScreenshots('blocked-phrase-dialog');
-  await pressButton(page, 'Cancel');
+  await clickButton(page, 'Cancel');
   await app.captureScreenshots('blocked-phrases');
 });

@@ -1,12 +1,13 @@
 import { expect, test } from '../support/fixtures';
+import { clickButton, getButton } from '../support/page-steps';
 import {
-  clickButton,
-  findMessageIds,
   getBubble,
   getComposer,
   openMessageSheet,
+  openThreadAt,
   openThreadWith,
 } from '../support/thread-steps';
+import { NARROW_VIEWPORT } from '../support/viewports';
 
 const ANANYA_BODY = 'I booked the terrace';
 
@@ -38,7 +39,7 @@ test('composing', async ({ app, page }) => {
     network.sims = network.sims.slice(0, 1);
     appActivity.setActive(true);
   });
-  await expect(page.getByRole('button', { name: 'SIM removed' })).toBeVisible();
+  await expect(getButton(page, /SIM removed/)).toBeVisible();
   await clickButton(page, 'Send');
   await app.captureScreenshots('thread-sim-removed');
   await clickButton(page, 'Cancel');
@@ -90,8 +91,7 @@ test('kinds of thread', async ({ app, page }) => {
 
 test('menus and sheets', async ({ app, page }) => {
   await app.open();
-  const { id, threadId } = await findMessageIds(app, 'Popcorn');
-  await app.openRoute(`/thread/${threadId}?messageId=${id}`);
+  await openThreadAt(app, 'Popcorn');
   await app.captureScreenshots('thread-highlight');
   await clickButton(page, 'More options');
   await app.captureScreenshots('thread-menu');
@@ -128,7 +128,7 @@ test('missing, failing and loading', async ({ app }) => {
 });
 
 test('200% text on a narrow phone', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ fontScale: 2 });
   await openThreadWith(app, 'bring the shuttles');
   await app.captureScreenshots('thread-failed-large-text');
@@ -137,7 +137,7 @@ test('200% text on a narrow phone', async ({ app, page }) => {
 });
 
 test('an English message and a phone number in Urdu', async ({ app, page }) => {
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ settings: { language: 'ur' } });
   await openThreadWith(app, 'redelivery fee');
   await app.captureScreenshots('thread-spam-urdu');

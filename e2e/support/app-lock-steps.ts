@@ -1,13 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { AppDriver } from './app-driver';
+import { clickButton } from './page-steps';
 
 export const PIN = '2580';
 
 export async function enterPin(page: Page, pin: string) {
   await page.getByRole('img', { name: '0 digits entered' }).waitFor();
   for (const digit of pin) {
-    await page.getByRole('button', { name: digit, exact: true }).click();
+    await clickButton(page, digit);
   }
 }
 
@@ -15,7 +16,7 @@ export async function enterPin(page: Page, pin: string) {
 export async function enableAppLock(page: Page) {
   await page.getByRole('switch', { name: /App Lock/ }).click();
   await enterPin(page, PIN);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
   await enterPin(page, PIN);
   await expect(page.getByRole('switch', { name: /App Lock/ })).toBeChecked();
 }

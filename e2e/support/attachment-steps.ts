@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { AppDriver } from './app-driver';
-import { clickButton, openThreadWith } from './thread-steps';
+import { chooseFile, clickButton } from './page-steps';
+import { openThreadWith } from './thread-steps';
 
 export const TEXT_IMAGE_PATH = 'test/fixtures/station-note.jpg';
 
@@ -11,14 +12,7 @@ export function openSampleThread(app: AppDriver) {
 
 export async function selectSource(page: Page, name: string) {
   await clickButton(page, 'Attach');
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
-
-/** Answers the file chooser that the button named `buttonName` opens. */
-export async function chooseFile(page: Page, buttonName: string, file) {
-  const pendingChooser = page.waitForEvent('filechooser');
-  await clickButton(page, buttonName);
-  await (await pendingChooser).setFiles(file);
+  await clickButton(page.getByRole('dialog'), name);
 }
 
 export async function attachFromGallery(page: Page, file) {

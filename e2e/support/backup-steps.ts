@@ -1,16 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './app-driver';
+import { clickButton } from './page-steps';
 
 export const BACKUP_PASSWORD = 'correct horse';
-
-export function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function waitForHeading(page: Page, name: string | RegExp) {
-  return page.getByRole('heading', { name }).waitFor();
-}
 
 export async function fillNewPassword(page: Page) {
   await page.getByLabel('Password', { exact: true }).fill(BACKUP_PASSWORD);

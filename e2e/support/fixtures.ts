@@ -8,18 +8,18 @@ const EXPECTED_WARNING = 'Reduced motion setting is enabled';
 /** A test that uses `app` fails on any console error, console warning or uncaught exception. */
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page }, runTest) => {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    const loggedErrors: string[] = [];
+    page.on('pageerror', (error) => loggedErrors.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      const isProblem = message.type() === 'error' || message.type() === 'warning';
-      if (isProblem && !message.text().includes(EXPECTED_WARNING)) {
-        problems.push(message.text());
+      const isErrorOrWarning = message.type() === 'error' || message.type() === 'warning';
+      if (isErrorOrWarning && !message.text().includes(EXPECTED_WARNING)) {
+        loggedErrors.push(message.text());
       }
     });
 
     await runTest(new AppDriver(page));
 
-    expect(problems).toEqual([]);
+    expect(loggedErrors).toEqual([]);
   },
 });
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const LONG_PRESS_MS = 700;
+import { clickButton, longPressUntilVisible } from './page-steps';
 
 export function getRow(page: Page, title: string) {
   return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
@@ -10,22 +10,13 @@ export function selectTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function pressMenuItem(page: Page, name: string) {
-  await pressButton(page, 'More options');
-  await page.getByRole('menuitem', { name }).click();
-}
-
 export function openRowSheet(page: Page, title: string) {
-  return getRow(page, title).click({ delay: LONG_PRESS_MS });
+  return longPressUntilVisible(getRow(page, title), page.getByRole('dialog'));
 }
 
 export async function runSheetCommand(page: Page, title: string, commandName: string) {
   await openRowSheet(page, title);
-  await pressButton(page, commandName);
+  await clickButton(page, commandName);
 }
 
 /** Leaves the pointer down. A positive `distance` drags to the right. */

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './app-driver';
+import { longPressUntilVisible } from './page-steps';
 
-export const LONG_PRESS_DURATION_MS = 700;
-
-export function findMessageIds(app: AppDriver, bodyPart: string) {
+function findMessageIds(app: AppDriver, bodyPart: string) {
   return app.runOnPhone(
     ({ database }, text) =>
       database
@@ -23,6 +22,11 @@ export async function openThreadWith(app: AppDriver, bodyPart: string) {
   await app.openRoute(`/thread/${threadId}`);
 }
 
+export async function openThreadAt(app: AppDriver, bodyPart: string) {
+  const { id, threadId } = await findMessageIds(app, bodyPart);
+  await app.openRoute(`/thread/${threadId}?messageId=${id}`);
+}
+
 export function getBubble(page: Page, bodyPart: string) {
   return page.getByRole('article').filter({ hasText: bodyPart });
 }
@@ -31,10 +35,6 @@ export function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Text message' });
 }
 
-export function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export function openMessageSheet(page: Page, bodyPart: string) {
-  return getBubble(page, bodyPart).click({ delay: LONG_PRESS_DURATION_MS });
+  return longPressUntilVisible(getBubble(page, bodyPart), page.getByRole('dialog'));
 }

@@ -1,8 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Provider as StoreProvider } from 'jotai';
-import { BackHandler } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { pressButton, pressRole, spyOnBackHandler } from '../../test/screen-steps';
 import { BottomSheet } from './bottom-sheet';
 import { Button } from './button';
 import { ChoiceDialog } from './choice-dialog';
@@ -34,12 +34,11 @@ function ArchiveButton({ action }) {
 }
 
 test('Back dismisses a sheet', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = spyOnBackHandler();
   const onDismiss = jest.fn();
   await renderWithHosts(<BottomSheet title="Sheet" onDismiss={onDismiss} />);
-  const [, pressBack] = addEventListener.mock.lastCall;
 
-  pressBack();
+  await pressBack();
 
   expect(onDismiss).toHaveBeenCalledTimes(1);
 });
@@ -52,7 +51,7 @@ test('a sheet hides the screen behind it from TalkBack', async () => {
     </>,
   );
 
-  expect(screen.queryByText('Inbox')).toBeNull();
+  expect(screen.queryByText('Inbox')).not.toBeOnTheScreen();
   expect(screen.getByText('Sheet')).toBeOnTheScreen();
 });
 
@@ -72,23 +71,23 @@ test('a choice dialog reports the pressed option', async () => {
     />,
   );
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressRole('radio', 'Dark');
 
   expect(onSelect).toHaveBeenCalledWith('dark');
 });
 
 test('a menu closes when an item is selected', async () => {
   await renderWithHosts(<OverflowMenu items={[{ label: 'Settings', onPress: jest.fn() }]} />);
-  await fireEvent.press(screen.getByRole('button', { name: 'More options' }));
+  await pressButton('More options');
 
-  await fireEvent.press(screen.getByRole('menuitem', { name: 'Settings' }));
+  await pressRole('menuitem', 'Settings');
 
-  expect(screen.queryByRole('menuitem')).toBeNull();
+  expect(screen.queryByRole('menuitem')).not.toBeOnTheScreen();
 });
 
 test('a toast disappears after its timeout', async () => {
   await renderWithHosts(<ArchiveButton />);
-  await fireEvent.press(screen.getByRole('button', { name: 'Archive' }));
+  await pressButton('Archive');
   const toast = screen.getByText('Archived');
 
   await act(() => jest.advanceTimersByTime(4000));
@@ -99,9 +98,9 @@ test('a toast disappears after its timeout', async () => {
 test('a toast runs its action', async () => {
   const onPress = jest.fn();
   await renderWithHosts(<ArchiveButton action={{ label: 'Undo', onPress }} />);
-  await fireEvent.press(screen.getByRole('button', { name: 'Archive' }));
+  await pressButton('Archive');
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });

@@ -16,10 +16,12 @@ import { createTestPhone } from '../create-test-phone';
 import { enterPin, LOCK_SCREEN_TEXT, unlockApp } from '../lock-screen-steps';
 import { getNewestMessage, PERSON_ADDRESS, receiveSms } from '../messaging-steps';
 import { renderApp } from '../render-app';
-import { pressButton, pressRole } from '../screen-steps';
-import { findComposer, flushTimers, typeMessage } from '../thread-steps';
+import { flushTimers, pressButton, pressRole, spyOnBackHandler } from '../screen-steps';
+import { findComposer, typeMessage } from '../thread-steps';
 
 const BODY = 'The spare key is under the mat';
+
+afterEach(() => jest.restoreAllMocks());
 
 /** Starts the app as a tap on a notification does. */
 async function renderLockedThread() {
@@ -148,12 +150,11 @@ describe('the lock screen', () => {
   });
 
   test('leaves the app on Back', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBack = spyOnBackHandler();
     const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
     await renderLockedThread();
-    const [, pressBack] = addEventListener.mock.lastCall;
 
-    await act(() => pressBack());
+    await pressBack();
 
     expect(exitApp).toHaveBeenCalledTimes(1);
   });

@@ -1,6 +1,6 @@
 import { setTimeout as waitRealTime } from 'node:timers/promises';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { chooseDirectoryLocation } from '../../src/use-cases/backup/backup-location';
 import { updateThreads } from '../../src/use-cases/threads/update-threads';
@@ -8,12 +8,13 @@ import { createBackupBytes, openBytes, readUserData, reinstallApp } from '../bac
 import { createTestPhone } from '../create-test-phone';
 import { BANK_ADDRESS, DEBIT_BODY, PERSON_ADDRESS, receiveSms } from '../messaging-steps';
 import { renderApp } from '../render-app';
-import { pressButton, pressRole } from '../screen-steps';
+import { pressButton, pressRole, typeText } from '../screen-steps';
 
 const PASSWORD = 'correct horse';
 
 const POLL_INTERVAL_MS = 50;
-const MAX_POLL_COUNT = 200;
+const TIMEOUT_MS = 60_000;
+const MAX_POLL_COUNT = TIMEOUT_MS / POLL_INTERVAL_MS;
 
 /** Zipping takes real time, whereas the `findBy` queries only advance the fake timers. */
 async function waitForText(text) {
@@ -35,7 +36,7 @@ async function restoreThroughScreens(phone, bytes) {
   await pressButton(/Restore a backup/);
   await pressButton('Choose a file');
   await waitForText('Enter the backup’s password');
-  await fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+  await typeText('Password', PASSWORD);
   await pressButton('Open');
   await waitForText('Restore this backup?');
   await pressButton('Restore');
@@ -66,8 +67,8 @@ test('a backup with the default choices needs its password', async () => {
   await renderApp(phone, '/backup');
 
   await pressButton('Back up now');
-  await fireEvent.changeText(await screen.findByLabelText('Password'), PASSWORD);
-  await fireEvent.changeText(screen.getByLabelText('Confirm password'), PASSWORD);
+  await typeText('Password', PASSWORD);
+  await typeText('Confirm password', PASSWORD);
   await pressButton('Back up');
   await waitForText('Backup saved');
 

@@ -29,7 +29,7 @@ test('check 7: without the contacts permission, People shows numbers and include
   await renderApp(phone);
 
   expect(await screen.findByText('+91 98123 45678')).toBeOnTheScreen();
-  expect(screen.queryByRole('tab', { name: /Unknown/ })).toBeNull();
+  expect(screen.queryByRole('tab', { name: /Unknown/ })).not.toBeOnTheScreen();
 });
 
 test('check 9: a blocked sender’s next message goes to Spam with no notification', async () => {

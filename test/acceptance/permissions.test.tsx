@@ -1,14 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { updateSettings } from '../../src/database/settings';
-import { DAY_MS } from '../../src/domain/time/durations';
-import { scheduleMessage } from '../../src/use-cases/scheduling/schedule-message';
-import { createTestPhone, TEST_TIME_MS } from '../create-test-phone';
+import { createTestPhone } from '../create-test-phone';
 import { createPhoneWithThread } from '../inbox-steps';
 import { PERSON_ADDRESS, receiveSms } from '../messaging-steps';
 import { renderApp } from '../render-app';
-import { pressButton, pressRole } from '../screen-steps';
-import { flushTimers, renderThread } from '../thread-steps';
+import { SCHEDULED_BODY, scheduleSms } from '../scheduling-steps';
+import { flushTimers, pressButton, pressRole } from '../screen-steps';
+import { renderThread } from '../thread-steps';
 
 /** Runs `applyChange` while the app is in the background, as a visit to Android's settings does. */
 async function changeAndroidSettings({ appActivity }, applyChange) {
@@ -23,17 +22,11 @@ function revokePermission(phone, name) {
 }
 
 async function renderScheduledScreen(exactAlarmsStatus) {
-  const { phone, thread } = await createPhoneWithThread();
+  const phone = await createTestPhone();
   phone.permissions.setStatus('exactAlarms', exactAlarmsStatus);
-  await scheduleMessage(phone, {
-    threadId: thread.id,
-    body: 'Happy birthday',
-    attachments: [],
-    chosenSubId: null,
-    sendAtMs: TEST_TIME_MS + DAY_MS,
-  });
+  await scheduleSms(phone);
   await renderApp(phone, '/scheduled');
-  await screen.findByText('Happy birthday');
+  await screen.findByText(SCHEDULED_BODY);
   return phone;
 }
 
@@ -78,6 +71,7 @@ describe('a refused permission', () => {
     await renderApp(phone);
 
     await act(() => receiveSms(phone, PERSON_ADDRESS, 'Are you there?'));
+    await screen.findByRole('tab', { name: 'Unknown, 1 unread' });
 
     expect(phone.notifier.postedNotifications).toEqual([]);
   });

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/domain/time/durations';
 import { syncMessages } from '../../src/use-cases/sync/sync-messages';
 import { createTestPhone, TEST_TIME_MS } from '../create-test-phone';
 import { addSystemMessage } from '../messaging-steps';
 import { renderApp } from '../render-app';
+import { pressButton, typeText } from '../screen-steps';
 
 test('check 12: a search hit opens an old message in its thread', async () => {
   const phone = await createTestPhone();
@@ -21,8 +22,8 @@ test('check 12: a search hit opens an old message in its thread', async () => {
   await syncMessages(phone);
   await renderApp(phone, '/search');
 
-  await fireEvent.changeText(await screen.findByLabelText('Search messages'), 'heron');
-  await fireEvent.press(await screen.findByRole('button', { name: /locker code/ }));
+  await typeText('Search messages', 'heron');
+  await pressButton(/locker code/);
 
   expect(await screen.findByText('Later text 1')).toBeOnTheScreen();
   expect(screen.getByText('The locker code is heron')).toBeOnTheScreen();

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestPhone } from '../create-test-phone';
 import { BANK_ADDRESS, DEBIT_BODY } from '../messaging-steps';
 import { renderApp } from '../render-app';
+import { pressButton, pressRole } from '../screen-steps';
 
 async function openTransactionsTab(bodies) {
   const phone = await createTestPhone();
@@ -10,11 +11,7 @@ async function openTransactionsTab(bodies) {
   for (const body of bodies) {
     await act(() => phone.receiveSms({ address: BANK_ADDRESS, body }));
   }
-  await fireEvent.press(await screen.findByRole('tab', { name: /Transactions/ }));
-}
-
-async function openSpending() {
-  await fireEvent.press(await screen.findByRole('button', { name: /Spending/ }));
+  await pressRole('tab', /Transactions/);
 }
 
 test('a debit alert appears under Transactions', async () => {
@@ -26,7 +23,7 @@ test('a debit alert appears under Transactions', async () => {
 test('Spending shows a debit with its merchant on top', async () => {
   await openTransactionsTab([DEBIT_BODY]);
 
-  await openSpending();
+  await pressButton(/Spent in January/);
 
   expect(await screen.findByText('Top merchants')).toBeOnTheScreen();
   expect(screen.getByText('Spent').parent).toHaveTextContent('Spent₹1,250.00');
@@ -36,7 +33,7 @@ test('Spending shows a debit with its merchant on top', async () => {
 test('Spending is empty without bank messages', async () => {
   await openTransactionsTab([]);
 
-  await openSpending();
+  await pressButton(/Spent in January/);
 
   expect(await screen.findByText('No bank messages this month')).toBeOnTheScreen();
 });

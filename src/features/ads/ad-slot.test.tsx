@@ -7,8 +7,7 @@ import { createTestPhone } from '../../../test/create-test-phone';
 import { selectTab } from '../../../test/inbox-steps';
 import { PERSON_ADDRESS, receiveSms } from '../../../test/messaging-steps';
 import { renderApp } from '../../../test/render-app';
-import { pressButton } from '../../../test/screen-steps';
-import { flushTimers } from '../../../test/thread-steps';
+import { flushTimers, pressButton } from '../../../test/screen-steps';
 
 const AD_TEXT = 'Sample ad';
 

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { PERSON_ADDRESS, SCAM_BODY } from '../../../test/messaging-steps';
 import { listSentPdus, PHOTO, receiveMms } from '../../../test/mms-steps';
-import { pressButton } from '../../../test/screen-steps';
-import { findComposer, flushTimers, renderThread, typeMessage } from '../../../test/thread-steps';
+import { flushTimers, pressButton } from '../../../test/screen-steps';
+import { findComposer, renderThread, typeMessage } from '../../../test/thread-steps';
 import { getDraft } from '../../database/drafts';
 import { listThreadSchedules } from '../../database/schedules';
 import { HOUR_MS } from '../../domain/time/durations';
@@ -39,6 +39,18 @@ function pauseImageEncoder({ mediaEncoder }) {
 
 function receiveFile(phone, file = PHOTO) {
   return receiveMms(phone, { from: PERSON_ADDRESS, attachments: [file] });
+}
+
+/** Resolves to the mock of the view that decodes the photo. */
+async function renderScamPhoto() {
+  const ImageView = jest.fn(() => null);
+  await renderThread({
+    beforeRender: (phone) => {
+      phone.mediaViews.ImageView = ImageView;
+      return receiveMms(phone, { from: PERSON_ADDRESS, body: SCAM_BODY, attachments: [PHOTO] });
+    },
+  });
+  return ImageView;
 }
 
 describe('attaching', () => {
@@ -118,7 +130,7 @@ describe('sending', () => {
     await attachFromGallery(phone, LARGE_PHOTO);
 
     await pressButton(/^Schedule/);
-    await fireEvent.press((await screen.findAllByRole('button', { name: /Tomorrow/ }))[0]);
+    await pressButton(/Tomorrow morning/);
     await flushTimers();
 
     const [schedule] = await listThreadSchedules(phone.database, thread.id);
@@ -176,17 +188,18 @@ describe('received attachments', () => {
     },
   );
 
-  test('a photo in a scam is decoded only after a confirmation', async () => {
-    const ImageView = jest.fn(() => null);
-    await renderThread({
-      beforeRender: (phone) => {
-        phone.mediaViews.ImageView = ImageView;
-        return receiveMms(phone, { from: PERSON_ADDRESS, body: SCAM_BODY, attachments: [PHOTO] });
-      },
-    });
+  test('a photo in a scam is not decoded before a confirmation', async () => {
+    const ImageView = await renderScamPhoto();
 
     await pressButton(/Hidden for your safety/);
+
     expect(ImageView).not.toHaveBeenCalled();
+  });
+
+  test('a photo in a scam is decoded after a confirmation', async () => {
+    const ImageView = await renderScamPhoto();
+    await pressButton(/Hidden for your safety/);
+
     await pressButton('Show');
 
     expect(ImageView).toHaveBeenCalled();

@@ -6,8 +6,8 @@ import { INDIAN_SIM, US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone } from '../../../test/create-test-phone';
 import { MAYA_ADDRESS, OMAR_ADDRESS } from '../../../test/mms-steps';
 import { renderApp } from '../../../test/render-app';
-import { pressButton, pressRole } from '../../../test/screen-steps';
-import { findComposer, flushTimers, renderThread, typeMessage } from '../../../test/thread-steps';
+import { flushTimers, pressButton, pressRole } from '../../../test/screen-steps';
+import { findComposer, renderThread, typeMessage } from '../../../test/thread-steps';
 import { getDraft } from '../../database/drafts';
 import { updateSettings } from '../../database/settings';
 import { openThread } from '../../use-cases/threads/open-thread';
@@ -97,6 +97,15 @@ describe('sending', () => {
 
     expect(await findComposer()).toBeOnTheScreen();
   });
+
+  test('a role request that Android fails shows a toast', async () => {
+    const { phone } = await renderThread({ beforeRender: ({ smsRole }) => smsRole.setHeld(false) });
+    jest.spyOn(phone.smsRole, 'requestRole').mockRejectedValue(new Error('No activity'));
+
+    await pressButton('Set as default');
+
+    expect(await screen.findByText('That didn’t work. Please try again.')).toBeOnTheScreen();
+  });
 });
 
 describe('SIMs', () => {
@@ -104,7 +113,7 @@ describe('SIMs', () => {
     await renderThread({ beforeRender: removeSecondSim });
     await flushTimers();
 
-    expect(screen.queryByRole('button', { name: /SIM/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /SIM/ })).not.toBeOnTheScreen();
   });
 
   test('a message goes out from the picked SIM', async () => {

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestPhone } from '../../../test/create-test-phone';
 import { MAYA_ADDRESS, OMAR_ADDRESS } from '../../../test/mms-steps';
 import { renderApp } from '../../../test/render-app';
+import { pressButton, typeText } from '../../../test/screen-steps';
 import { openThread } from '../../use-cases/threads/open-thread';
 
 async function openGroupInfo() {
@@ -19,16 +20,16 @@ async function openGroupSettings() {
 
 async function submitOwnNumber(text) {
   await fireEvent.press(await screen.findByText('Add your number'));
-  await fireEvent.changeText(await screen.findByLabelText('Phone number'), text);
-  await fireEvent.press(screen.getByRole('button', { name: 'Add' }));
+  await typeText('Phone number', text);
+  await pressButton('Add');
 }
 
 test('names a group', async () => {
   await openGroupInfo();
 
   await fireEvent.press(await screen.findByText('Add a name'));
-  await fireEvent.changeText(await screen.findByLabelText('Group name'), ' Dinner club ');
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await typeText('Group name', ' Dinner club ');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: /Dinner club/ })).toBeOnTheScreen();
 });
@@ -45,7 +46,7 @@ test('calls a member', async () => {
   const phone = await openGroupInfo();
   const openUrl = jest.spyOn(phone.intents, 'openUrl');
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Call Maya' }));
+  await pressButton('Call Maya');
 
   await waitFor(() => expect(openUrl).toHaveBeenCalledWith(`tel:${MAYA_ADDRESS}`));
 });

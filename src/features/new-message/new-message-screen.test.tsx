@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestPhone } from '../../../test/create-test-phone';
 import { PERSON_ADDRESS } from '../../../test/messaging-steps';
 import { renderApp } from '../../../test/render-app';
-import { findScrollView, pressButton, pressRole } from '../../../test/screen-steps';
+import { findScrollView, flushTimers, pressButton, pressRole } from '../../../test/screen-steps';
 
 async function renderWithContacts(path) {
   const phone = await createTestPhone();
@@ -20,7 +20,7 @@ test.each([
   await renderWithContacts('/new');
 
   await fireEvent.changeText(await screen.findByPlaceholderText('Name or number'), query);
-  await fireEvent.press(await screen.findByRole('button', { name: optionName }));
+  await pressButton(optionName);
 
   expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
@@ -28,10 +28,10 @@ test.each([
 test('opens a group for several recipients', async () => {
   await renderWithContacts('/new');
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Start a group' }));
-  await fireEvent.press(await screen.findByRole('checkbox', { name: /Zoë Rao/ }));
-  await fireEvent.press(await screen.findByRole('checkbox', { name: /Kabir/ }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+  await pressButton('Start a group');
+  await pressRole('checkbox', /Zoë Rao/);
+  await pressRole('checkbox', /Kabir/);
+  await pressButton('Next');
 
   expect(await screen.findByRole('heading', { name: 'Kabir, Zoë Rao' })).toBeOnTheScreen();
 });
@@ -55,12 +55,21 @@ test('the list passes a tap to a contact while the keyboard is open', async () =
   expect(list).toHaveProp('keyboardShouldPersistTaps', 'handled');
 });
 
-test('fills the composer from an sms: link without sending', async () => {
+test('an sms: link fills the composer', async () => {
   const phone = await renderWithContacts('/');
 
   await act(() => phone.intents.deliverComposeIntent({ uri: 'sms:55123?body=JOIN' }));
 
   expect(await screen.findByDisplayValue('JOIN')).toBeOnTheScreen();
+});
+
+test('an sms: link sends nothing', async () => {
+  const phone = await renderWithContacts('/');
+
+  await act(() => phone.intents.deliverComposeIntent({ uri: 'sms:55123?body=JOIN' }));
+  await screen.findByDisplayValue('JOIN');
+  await flushTimers();
+
   expect(phone.telephony.sentMessages).toEqual([]);
 });
 
@@ -68,7 +77,7 @@ test('carries shared text to the chosen recipient', async () => {
   const phone = await renderWithContacts('/');
 
   await act(() => phone.intents.deliverComposeIntent({ text: 'Look at this' }));
-  await fireEvent.press(await screen.findByRole('button', { name: /Kabir/ }));
+  await pressButton(/Kabir/);
 
   expect(await screen.findByDisplayValue('Look at this')).toBeOnTheScreen();
 });

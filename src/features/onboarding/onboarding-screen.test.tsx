@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFreshTestPhone, createTestPhone } from '../../../test/create-test-phone';
 import { addSystemMessage } from '../../../test/messaging-steps';
-import { pressButton, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/screen-steps';
 
 test('a fresh installation opens onboarding', async () => {
   const app = await renderApp(await createFreshTestPhone());

@@ -1,12 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone } from '../../../test/create-test-phone';
 import { processAllEvents } from '../../../test/mms-steps';
 import { renderApp } from '../../../test/render-app';
 import { SCHEDULE_DELAY_MS, scheduleSms } from '../../../test/scheduling-steps';
-import { pressButton, pressRole } from '../../../test/screen-steps';
-import { flushTimers } from '../../../test/thread-steps';
+import { flushTimers, pressButton, pressRole, typeText } from '../../../test/screen-steps';
 import { updateSchedule } from '../../database/schedules';
 
 let phone;
@@ -27,7 +26,7 @@ async function advanceToSendTime() {
 test('a schedule that comes due during an edit goes out only with the edited body', async () => {
   await renderApp(phone, '/scheduled');
   await pressButton('Edit');
-  await fireEvent.changeText(await screen.findByLabelText('Message'), 'Leaving in ten');
+  await typeText('Message', 'Leaving in ten');
 
   await advanceToSendTime();
   await pressButton('Send now');

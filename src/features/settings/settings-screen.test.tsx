@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { INDIAN_SIM, US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone } from '../../../test/create-test-phone';
-import { pressMenuItem, runSheetCommand, selectTab } from '../../../test/inbox-steps';
+import { runSheetCommand, selectTab } from '../../../test/inbox-steps';
 import { PERSON_ADDRESS, receiveSms, sendSms } from '../../../test/messaging-steps';
 import { renderApp } from '../../../test/render-app';
-import { pressButton, pressRole } from '../../../test/screen-steps';
+import { pressButton, pressMenuItem, pressRole } from '../../../test/screen-steps';
 import { getSettings } from '../../database/settings';
 import { DARK_THEME } from '../../ui/theme';
 

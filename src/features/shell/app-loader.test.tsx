@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createTestPhone } from '../../../test/create-test-phone';
 import { addSystemMessage, PERSON_ADDRESS } from '../../../test/messaging-steps';
-import { pressButton } from '../../../test/render-app';
+import { pressButton } from '../../../test/screen-steps';
 import { createServicesLoader } from '../../services/services';
 import { AppLoader } from './app-loader';
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { createTestPhone } from '../../../test/create-test-phone';
 import { BANK_ADDRESS, DEBIT_BODY, receiveSms } from '../../../test/messaging-steps';
-import { pressButton, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
+import { pressButton, pressRole } from '../../../test/screen-steps';
 import { saveCorrection } from '../../database/spending/corrections';
 import { listMerchantRules } from '../../database/spending/merchant-rules';
 
@@ -26,7 +27,7 @@ test('a changed category applies to the merchant by default', async () => {
   const { message } = await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
   const app = await renderApp(phone, `/spending/transaction/${message.id}`);
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Health' }));
+  await pressRole('checkbox', 'Health');
   await saveForm(app);
 
   expect(await listMerchantRules(phone.database)).toMatchObject([{ category: 'health' }]);

@@ -1,10 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestPhone } from '../../../test/create-test-phone';
 import {
   createPhoneWithThread,
-  pressMenuItem,
   runRowAction,
   runSheetCommand,
   selectTab,
@@ -13,16 +11,16 @@ import {
   BANK_ADDRESS,
   DEBIT_BODY,
   OFFER_BODY,
-  PERSON_ADDRESS,
   receiveSms,
   sendSms,
 } from '../../../test/messaging-steps';
 import { renderApp } from '../../../test/render-app';
-import { pressButton, pressRole } from '../../../test/screen-steps';
-import { insertBlockedPhrase } from '../../database/blocked-phrases';
-import { updateMessages } from '../../database/messages/update-messages';
-import { blockThread } from '../../use-cases/blocking/block-thread';
-import { updateThreads } from '../../use-cases/threads/update-threads';
+import {
+  pressButton,
+  pressMenuItem,
+  pressRole,
+  spyOnBackHandler,
+} from '../../../test/screen-steps';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -95,7 +93,7 @@ describe('organizing', () => {
     await pressButton('Delete');
     await screen.findByText('No messages yet');
 
-    expect(screen.queryByText('1 selected')).toBeNull();
+    expect(screen.queryByText('1 selected')).not.toBeOnTheScreen();
   });
 
   test('changing the tab clears the selection', async () => {
@@ -105,20 +103,19 @@ describe('organizing', () => {
 
     await selectTab('Spam');
 
-    expect(screen.queryByText('1 selected')).toBeNull();
+    expect(screen.queryByText('1 selected')).not.toBeOnTheScreen();
   });
 
   test('Back clears the selection', async () => {
     const { phone } = await createPhoneWithThread();
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBack = spyOnBackHandler();
     await renderApp(phone);
     await runSheetCommand('Hello', 'Select');
     await screen.findByText('1 selected');
-    const [, pressBack] = addEventListener.mock.lastCall;
 
-    await act(pressBack);
+    await pressBack();
 
-    expect(screen.queryByText('1 selected')).toBeNull();
+    expect(screen.queryByText('1 selected')).not.toBeOnTheScreen();
   });
 
   test('"Mark all as read" empties the Unread filter', async () => {
@@ -170,67 +167,5 @@ describe('the block confirmation', () => {
     await runSheetCommand('Hello', 'Block and report spam');
 
     expect(await screen.findByRole('checkbox', { name: /Report spam/ })).not.toBeChecked();
-  });
-});
-
-describe('the lists in the menu', () => {
-  test('Archived unarchives a thread', async () => {
-    const { phone, thread } = await createPhoneWithThread();
-    await updateThreads(phone, [thread.id], { isArchived: true });
-    await renderApp(phone, '/archived');
-
-    await pressButton('Unarchive');
-
-    expect(await screen.findByText('Nothing archived')).toBeOnTheScreen();
-  });
-
-  test('Starred restores a message’s star with Undo', async () => {
-    const { phone, message } = await createPhoneWithThread();
-    await updateMessages(phone.database, [message.id], { isStarred: 1 });
-    await renderApp(phone, '/starred');
-    await pressRole('radio', 'Messages');
-    await pressButton('Unstar');
-    await screen.findByText('No starred messages');
-
-    await pressButton('Undo');
-
-    expect(await screen.findByText('Hello')).toBeOnTheScreen();
-  });
-
-  test('Blocked restores a block with Undo', async () => {
-    const { phone, thread } = await createPhoneWithThread();
-    await blockThread(phone, thread.id, { extent: 'allMessages', report: null });
-    await renderApp(phone, '/blocked');
-    await pressButton('Unblock Asha');
-    await screen.findByText('No blocked senders');
-
-    await pressButton('Undo');
-
-    expect(await screen.findByRole('button', { name: 'Unblock Asha' })).toBeOnTheScreen();
-  });
-
-  test('Blocked adds a phrase that blocks later messages', async () => {
-    const phone = await createTestPhone();
-    await renderApp(phone, '/blocked');
-    await pressRole('radio', 'Phrases');
-    await pressButton('Add phrase');
-    await fireEvent.changeText(await screen.findByLabelText('Word or phrase'), ' rummy ');
-    await pressButton('Block');
-    await screen.findByRole('button', { name: 'Remove rummy' });
-
-    const { message } = await act(() => receiveSms(phone, PERSON_ADDRESS, 'Rummy tonight?'));
-
-    expect(message.isBlocked).toBe(true);
-  });
-
-  test('Blocked removes a phrase', async () => {
-    const phone = await createTestPhone();
-    await insertBlockedPhrase(phone.database, 'rummy');
-    await renderApp(phone, '/blocked');
-    await pressRole('radio', 'Phrases');
-
-    await pressButton('Remove rummy');
-
-    expect(await screen.findByText('No blocked phrases')).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createRenderCounter } from '../../../test/create-render-counter';
 import { createTestPhone } from '../../../test/create-test-phone';
-import { pressMenuItem } from '../../../test/inbox-steps';
 import {
   BANK_ADDRESS,
   DEBIT_BODY,
@@ -15,8 +14,13 @@ import {
   sendSms,
 } from '../../../test/messaging-steps';
 import { renderApp } from '../../../test/render-app';
-import { findScrollView, pressButton } from '../../../test/screen-steps';
-import { findComposer, flushTimers, renderThread, typeMessage } from '../../../test/thread-steps';
+import {
+  findScrollView,
+  flushTimers,
+  pressButton,
+  pressMenuItem,
+} from '../../../test/screen-steps';
+import { findComposer, renderThread, typeMessage } from '../../../test/thread-steps';
 
 const LINK_URL = 'https://example.com/photos';
 const LINK_BODY = `Hi, it was nice to meet you yesterday. Here are the photos ${LINK_URL}`;
@@ -34,10 +38,12 @@ test.each(['404', 'abc'])('threadId=%s shows the missing state', async (threadId
   expect(await screen.findByText('Conversation not found')).toBeOnTheScreen();
 });
 
-test('a header has no composer', async () => {
+test('the thread of an alphanumeric sender has no composer', async () => {
   await renderThread({ address: BANK_ADDRESS, body: DEBIT_BODY });
 
-  expect(screen.queryByLabelText('Text message')).toBeNull();
+  await flushTimers();
+
+  expect(screen.queryByLabelText('Text message')).not.toBeOnTheScreen();
 });
 
 test('Call opens the dialer', async () => {
@@ -153,7 +159,7 @@ describe('links', () => {
     expect(await screen.findByRole('link')).toBeOnTheScreen();
   });
 
-  test('a scam in a thread of another tab has a warning and no link', async () => {
+  test('a scam in a thread of another tab has a warning', async () => {
     const { phone } = await renderThread({
       beforeRender: (testPhone) => sendSms(testPhone, PERSON_ADDRESS, 'Who is this?'),
     });
@@ -161,7 +167,17 @@ describe('links', () => {
     await act(() => receiveSms(phone, PERSON_ADDRESS, SCAM_BODY));
 
     expect(await screen.findByText('This message looks like a scam')).toBeOnTheScreen();
-    expect(screen.queryByRole('link')).toBeNull();
+  });
+
+  test('a scam in a thread of another tab has no link', async () => {
+    const { phone } = await renderThread({
+      beforeRender: (testPhone) => sendSms(testPhone, PERSON_ADDRESS, 'Who is this?'),
+    });
+
+    await act(() => receiveSms(phone, PERSON_ADDRESS, SCAM_BODY));
+    await screen.findByText('This message looks like a scam');
+
+    expect(screen.queryByRole('link')).not.toBeOnTheScreen();
   });
 });
 
@@ -177,13 +193,20 @@ describe('read state', () => {
   test('opening the thread marks it read', async () => {
     const { phone } = await renderThread();
 
+    await flushTimers();
+
     expect((await getNewestMessage(phone)).thread.unreadCount).toBe(0);
   });
 
-  test('a message that arrives with the screen off stays unread and notifies', async () => {
+  test('a message that arrives with the screen off stays unread', async () => {
     const phone = await receiveWithScreenOff();
 
     expect((await getNewestMessage(phone)).message.isRead).toBe(false);
+  });
+
+  test('a message that arrives with the screen off notifies', async () => {
+    const phone = await receiveWithScreenOff();
+
     expect(phone.notifier.getState().threadNotifications).toHaveLength(1);
   });
 
