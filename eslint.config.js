@@ -99,6 +99,14 @@ module.exports = defineConfig([
           ],
         },
       ],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          allowTypeImports: true,
+          message: 'Import date-fns/<function>; the index adds 300 modules to the phone bundle.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...MISSING_HERMES_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),

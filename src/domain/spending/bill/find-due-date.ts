@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, lightFormat } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
 import { maxBy } from 'es-toolkit';
 
 import type { Currency } from '../parsed-transaction';

@@ -1,4 +1,8 @@
-import { addDays, addWeeks, differenceInCalendarDays, isExists, lastDayOfMonth } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isExists } from 'date-fns/isExists';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { minBy } from 'es-toolkit';
 
 import type { Currency } from '../parsed-transaction';
