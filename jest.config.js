@@ -4,7 +4,6 @@ const esmPackages = [
   '@formatjs',
   '@iconify-icons',
   '@kayahr',
-  'color',
   'fast-check',
   'jotai',
   'kysely',
