@@ -4,7 +4,17 @@ import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import { clickButton } from '../support/page-steps';
 import { scrollUntilVisible } from '../support/scroll-until-visible';
-import { getBubble, getComposer, openThreadAt, openThreadWith } from '../support/thread-steps';
+import {
+  getBubble,
+  getComposer,
+  openMessageSheet,
+  openThreadAt,
+  openThreadWith,
+} from '../support/thread-steps';
+import { waitUntilIdle } from '../support/wait-until-idle';
+
+/** LegendList holds its initial position for two seconds, which masks a scrolling fault. */
+const INITIAL_SCROLL_DURATION_MS = 2500;
 
 /** Opens an inbox with one thread, of the messages "Note 0." to "Note 1999.". */
 function openLongHistory(app: AppDriver) {
@@ -38,6 +48,21 @@ test('a reply appears as delivered', async ({ app, page }) => {
 
   await expect(getBubble(page, 'See you there')).toBeInViewport();
   await expect(page.getByText(/9:4\d AM · Delivered/)).toBeVisible();
+});
+
+test('a reply to a recent message is fully visible in a short thread', async ({ app, page }) => {
+  await app.open();
+  await openThreadWith(app, 'pottery class');
+  await app.runOnPhone(({ receiveSms }) => receiveSms({ address: '+14155550177', body: 'Hello?' }));
+  await getBubble(page, 'Hello?').waitFor();
+  await page.waitForTimeout(INITIAL_SCROLL_DURATION_MS);
+
+  await getComposer(page).fill('Come by any time');
+  await clickButton(page, 'Send');
+  await page.getByText(/· Delivered/).waitFor();
+  await waitUntilIdle(page);
+
+  await expect(getBubble(page, 'Come by any time')).toBeInViewport({ ratio: 1 });
 });
 
 test('a long thread opens at its end and follows new messages', async ({ app, page }) => {
@@ -109,4 +134,17 @@ test('sending returns to the end after the newest page was dropped', async ({ ap
   await clickButton(page, 'Send');
 
   await expect(getBubble(page, 'Found it')).toBeInViewport();
+});
+
+test('a toast does not cover a composer of several lines', async ({ app, page }) => {
+  await app.open();
+  await openThreadWith(app, 'I booked the terrace');
+  await getComposer(page).fill('One\nTwo\nThree\nFour');
+  await openMessageSheet(page, 'I booked the terrace');
+
+  await clickButton(page, 'Copy');
+
+  const toastBox = await page.getByRole('alert').boundingBox();
+  const composerBox = await getComposer(page).boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(composerBox.y);
 });

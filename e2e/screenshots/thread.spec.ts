@@ -113,13 +113,14 @@ test('menus and sheets', async ({ app, page }) => {
   await app.captureScreenshots('thread-message-details');
 });
 
-test('missing, failing and loading', async ({ app }) => {
+test('missing, failing and loading', async ({ app, page }) => {
   await app.open();
   await app.openRoute('/thread/999999');
   await app.captureScreenshots('thread-missing');
 
   await app.runOnPhone(({ databaseFile }) => databaseFile.failStatements(/messages\.\*/));
   await openThreadWith(app, ANANYA_BODY);
+  await getButton(page, 'Try again').waitFor();
   await app.captureScreenshots('thread-error');
 
   await app.runOnPhone(({ databaseFile }) => databaseFile.holdStatements());
@@ -133,6 +134,7 @@ test('200% text on a narrow phone', async ({ app, page }) => {
   await openThreadWith(app, 'bring the shuttles');
   await app.captureScreenshots('thread-failed-large-text');
   await openThreadWith(app, 'redelivery fee');
+  await expect(page.getByText('Links are turned off')).toBeInViewport();
   await app.captureScreenshots('thread-spam-large-text');
 });
 

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { PreviewOptions, PreviewPhone } from '../../dev/preview/create-preview';
 import type { Services } from '../../src/services/services';
 import { emulateFontScale } from './emulate-font-scale';
+import { waitUntilIdle } from './wait-until-idle';
 
 type OpenOptions = PreviewOptions & { path?: string };
 
@@ -53,6 +54,8 @@ export class AppDriver {
   /** Navigates without reloading, which would reset the phone. */
   async openRoute(path: string) {
     await this.page.evaluate((routePath) => window.preview.openRoute(routePath), path);
+    await this.page.waitForURL(({ pathname, search }) => pathname + search === path);
+    await waitUntilIdle(this.page);
   }
 
   async runOnPhone<Result, Argument = undefined>(
@@ -69,6 +72,7 @@ export class AppDriver {
     for (const colorScheme of ['dark', 'light'] as const) {
       await this.page.emulateMedia({ colorScheme });
       await this.page.waitForTimeout(SETTLE_DURATION_MS);
+      await waitUntilIdle(this.page);
       await this.page.screenshot({
         animations: 'disabled',
         path: `${SCREENSHOT_DIRECTORY}/${name}-${colorScheme}.png`,

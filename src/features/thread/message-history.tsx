@@ -31,15 +31,16 @@ export function MessageHistory({ ref, thread, initialAnchorId }: Props): ReactNo
     queryFn: () => listThreadSchedules(database, thread.id),
   });
 
-  function showLatest(): void {
+  function showLatest(scrollOptions: { animated: boolean }): void {
     if (query.hasPreviousPage) {
       setAnchorId(null);
       void queryClient.resetQueries({ queryKey: getMessagesQueryKey(thread.id, null) });
     } else {
-      void listRef.current?.scrollToEnd({ animated: true });
+      void listRef.current?.scrollToEnd(scrollOptions);
     }
   }
-  useImperativeHandle(ref, () => ({ showLatest }));
+  // A send resizes the previous row. During an animated scroll, that leaves every row offset.
+  useImperativeHandle(ref, () => ({ showLatest: () => showLatest({ animated: false }) }));
 
   if (query.isPending) {
     return <MessagesSkeleton />;
@@ -67,7 +68,7 @@ export function MessageHistory({ ref, thread, initialAnchorId }: Props): ReactNo
       hasNewerMessages={query.hasPreviousPage}
       onOldestReached={pageLoaders.loadNextPage}
       onNewestReached={pageLoaders.loadPreviousPage}
-      onShowLatest={showLatest}
+      onShowLatest={() => showLatest({ animated: true })}
     />
   );
 }
