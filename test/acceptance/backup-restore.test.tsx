@@ -97,3 +97,15 @@ test('switching the daily backup on without a location asks for one', async () =
 
   expect(await screen.findByRole('button', { name: /WebDAV server/ })).toBeOnTheScreen();
 });
+
+test('a file that is not a backup offers no retry', async () => {
+  const phone = await createTestPhone();
+  const bytes = new TextEncoder().encode('<calls />');
+  phone.documents.setNextDocument({ fileName: 'calls.xml', contentType: 'text/xml', bytes });
+  await renderApp(phone, '/backup/import');
+
+  await pressButton('Choose a file');
+  await waitForText(/This is a call log/);
+
+  expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+});

@@ -9,17 +9,20 @@ export type StoreFailure =
   | 'notVerified';
 
 /** Why a file cannot be restored. */
-type FileFailure =
-  | 'emptyFile'
-  | 'damaged'
-  | 'newerVersion'
-  | 'unsafeEntry'
-  | 'tooLarge'
-  | 'notBackup'
-  | 'nestedBackups'
-  | 'notUtf8'
-  | 'callLog'
-  | 'smsImportExport';
+const FILE_FAILURES = [
+  'emptyFile',
+  'damaged',
+  'newerVersion',
+  'unsafeEntry',
+  'tooLarge',
+  'notBackup',
+  'nestedBackups',
+  'notUtf8',
+  'callLog',
+  'smsImportExport',
+] as const;
+
+type FileFailure = (typeof FILE_FAILURES)[number];
 
 export type BackupFailure =
   | StoreFailure
@@ -64,4 +67,9 @@ export function throwIfCancelled(signal: AbortSignal): void {
   if (signal.aborted) {
     throw new BackupError('cancelled');
   }
+}
+
+/** True when the content of the file is the cause, so that opening it again cannot succeed. */
+export function isFileFailure(failure: BackupFailure): boolean {
+  return FILE_FAILURES.some((fileFailure) => fileFailure === failure);
 }

@@ -2,6 +2,7 @@ import errorIcon from '@iconify-icons/material-symbols/error-rounded';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isFileFailure } from '../../domain/backup/backup-error';
 import { getFailureMessage } from '../../i18n/backup-labels';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -86,6 +87,7 @@ function RestoreFlow({ kind }: { kind: RestoreKind }): ReactNode {
     );
   }
   if (runner.failure !== null) {
+    const retryAction = { label: t('common.retry'), onPress: runner.retryTask };
     return (
       <StatusView
         icon={errorIcon}
@@ -93,7 +95,7 @@ function RestoreFlow({ kind }: { kind: RestoreKind }): ReactNode {
         title={t('backup.restore.notOpened')}
         message={getFailureMessage(runner.failure)}
         action={{ label: t('backup.restore.chooseAnother'), onPress: runner.resetTask }}
-        secondaryAction={{ label: t('common.retry'), onPress: runner.retryTask }}
+        secondaryAction={isFileFailure(runner.failure) ? undefined : retryAction}
       >
         <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
           {t('backup.restore.unchanged')}
