@@ -14,7 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { DURATION_MS, RADIUS } from './theme';
-import { useToastAnchor } from './toast';
+import { useToastOffset } from './toast-anchor';
 import { createThemedStyles } from './use-theme';
 
 type Props = {
@@ -40,12 +40,13 @@ export function BottomSheet({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const anchorToast = useToastAnchor();
+  const [sheetHeight, setSheetHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
 
   const offset = useSharedValue(ENTRY_OFFSET);
+  useToastOffset(sheetHeight);
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const headerGesture = useDismissGesture({ offset, onDismiss, isEnabled: true });
@@ -56,7 +57,7 @@ export function BottomSheet({
       <Animated.View
         role="dialog"
         aria-label={accessibilityLabel}
-        onLayout={anchorToast}
+        onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
         style={[styles.sheet, slideStyle]}
       >
         <GestureDetector gesture={headerGesture}>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppBar, type AppBarProps } from './app-bar';
+import { FormScrollView } from './form-scroll-view';
 import { RADIUS } from './theme';
 import { createThemedStyles } from './use-theme';
 
@@ -18,8 +18,6 @@ type Props = AppBarProps & {
   /** Scrolls `children`, and keeps a focused field above the keyboard. */
   isScrollable?: boolean;
 };
-
-const FOCUSED_FIELD_MARGIN = 48;
 
 export function Screen({
   children,
@@ -44,13 +42,7 @@ export function Screen({
         style={[styles.content, hasSurface && styles.surface, !isScrollable && bottomInsetStyle]}
       >
         {isScrollable ? (
-          <KeyboardAwareScrollView
-            bottomOffset={FOCUSED_FIELD_MARGIN}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.scrollContent, bottomInsetStyle]}
-          >
-            {children}
-          </KeyboardAwareScrollView>
+          <FormScrollView contentStyle={bottomInsetStyle}>{children}</FormScrollView>
         ) : (
           children
         )}
@@ -68,5 +60,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
-  scrollContent: { flexGrow: 1 },
 }));

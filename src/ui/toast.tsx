@@ -1,6 +1,6 @@
 import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { SECOND_MS } from '../domain/time/durations';
 import type { Action } from './action';
 import { Text } from './text';
 import { DURATION_MS, RADIUS, SIZE } from './theme';
+import { toastOffsetAtom } from './toast-anchor';
 import { Touchable } from './touchable';
 import { createThemedStyles } from './use-theme';
 
@@ -17,7 +18,6 @@ type Toast = { message: string; action?: Action };
 const TIMEOUT_MS = 4 * SECOND_MS;
 const TIMEOUT_WITH_ACTION_MS = 8 * SECOND_MS;
 
-const anchorHeightAtom = atom(0);
 const toastAtom = atom<Toast | null>(null);
 const measuredHeightAtom = atom(0);
 const toastHeightAtom = atom((get) => (get(toastAtom) === null ? 0 : get(measuredHeightAtom)));
@@ -30,25 +30,18 @@ export function useToast(): (message: string, action?: Action) => void {
   return useSetAtom(showToastAtom);
 }
 
-/** Returns the `onLayout` handler of a view at the bottom of the window that toasts stay above. */
-export function useToastAnchor(): (event: LayoutChangeEvent) => void {
-  const setAnchorHeight = useSetAtom(anchorHeightAtom);
-  useEffect(() => () => setAnchorHeight(0), [setAnchorHeight]);
-  return ({ nativeEvent }) => setAnchorHeight(nativeEvent.layout.height);
-}
-
 /** Zero while there is no toast. A floating button moves up by it. */
 export function useToastHeight(): number {
   return useAtomValue(toastHeightAtom);
 }
 
-/** Shows the toast above the tab bar, the composer or a sheet, and above the keyboard. */
+/** Shows the toast above any ToastAnchor or sheet, and above the keyboard. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useAtom(toastAtom);
   const setMeasuredHeight = useSetAtom(measuredHeightAtom);
-  const anchorHeight = Math.max(useAtomValue(anchorHeightAtom), SIZE.navigationBar + insets.bottom);
+  const bottomOffset = Math.max(useAtomValue(toastOffsetAtom), insets.bottom);
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const keyboardStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: keyboardOffset.value }],
@@ -93,7 +86,7 @@ export function ToastHost(): ReactNode {
           </Animated.View>
         )}
       </Animated.View>
-      <View style={[styles.spacer, { height: anchorHeight }]} />
+      <View style={[styles.spacer, { height: bottomOffset }]} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Action } from '../../ui/action';
 import { Button } from '../../ui/button';
+import { ToastAnchor } from '../../ui/toast-anchor';
 
 export type ActionPageProps = {
   children?: ReactNode;
@@ -15,16 +16,16 @@ export function ActionPage({ children, action, secondaryAction }: ActionPageProp
   return (
     <View style={styles.page}>
       <View style={styles.content}>{children}</View>
-      <View style={styles.actions}>
+      <ToastAnchor style={styles.actions}>
         {action && <Button {...action} size="large" />}
         {secondaryAction && <Button {...secondaryAction} variant="text" size="large" />}
-      </View>
+      </ToastAnchor>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: 24, padding: 20 },
+  page: { flexGrow: 1, gap: 24, padding: 20, paddingBottom: 0 },
   content: { flexGrow: 1, gap: 16 },
-  actions: { gap: 4 },
+  actions: { gap: 4, paddingBottom: 20 },
 });

@@ -12,6 +12,7 @@ import { IconButton } from '../../ui/icon-button';
 import { IconTile } from '../../ui/icon-tile';
 import { RowText } from '../../ui/row-text';
 import { useToast } from '../../ui/toast';
+import { ToastAnchor } from '../../ui/toast-anchor';
 import { useServices } from '../data/services-context';
 import { useActionRunner } from '../data/use-action-runner';
 import { BlockList } from './block-list';
@@ -39,7 +40,9 @@ export function BlockedPhraseList({ phrases }: { phrases: string[] }): ReactNode
             getKey={(phrase) => phrase}
             renderRowContent={(phrase) => <PhraseRowContent phrase={phrase} />}
           />
-          <Button {...addAction} icon={addIcon} size="large" style={styles.addButton} />
+          <ToastAnchor style={styles.footer}>
+            <Button {...addAction} icon={addIcon} size="large" />
+          </ToastAnchor>
         </>
       )}
       {isAdding && <PhraseDialog blockedPhrases={phrases} onDismiss={() => setIsAdding(false)} />}
@@ -75,4 +78,4 @@ function PhraseRowContent({ phrase }: { phrase: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ addButton: { margin: 16 } });
+const styles = StyleSheet.create({ footer: { padding: 16 } });

@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useToast } from '../../ui/toast';
+import { ToastAnchor } from '../../ui/toast-anchor';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { sendCheckIn } from '../../use-cases/location/send-check-in';
 import { FullScreenOverlay } from '../attachments/full-screen-overlay';
@@ -92,14 +93,15 @@ export function CheckInForm({ originThreadId, initialRecipient }: Props): ReactN
           isChecked={shouldAddLocation}
           onPress={() => !sendMutation.isPending && toggleLocation()}
         />
-        <Button
-          size="large"
-          label={t('attachments.checkIn.send')}
-          isBusy={sendMutation.isPending}
-          isDisabled={text.trim() === ''}
-          onPress={() => recipient && sendMutation.mutate(recipient)}
-          style={styles.sendButton}
-        />
+        <ToastAnchor style={styles.footer}>
+          <Button
+            size="large"
+            label={t('attachments.checkIn.send')}
+            isBusy={sendMutation.isPending}
+            isDisabled={text.trim() === ''}
+            onPress={() => recipient && sendMutation.mutate(recipient)}
+          />
+        </ToastAnchor>
       </View>
       {isPickerOpen && (
         <FullScreenOverlay
@@ -131,7 +133,7 @@ function RecipientCard({ recipient: { senderKey, contact }, onChange }: CardProp
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 1, gap: 16, padding: 20 },
+  form: { flexGrow: 1, gap: 16, padding: 20, paddingBottom: 0 },
   introduction: { alignItems: 'center', gap: 16, paddingVertical: 8 },
   recipientCard: {
     alignItems: 'center',
@@ -141,5 +143,5 @@ const styles = StyleSheet.create({
     padding: 12,
   },
   recipient: { alignItems: 'center', flexBasis: 200, flexDirection: 'row', flexGrow: 1, gap: 12 },
-  sendButton: { marginTop: 'auto' },
+  footer: { marginTop: 'auto', paddingBottom: 20 },
 });

@@ -10,6 +10,7 @@ import type { Thread } from '../../domain/threads/thread';
 import { IconButton } from '../../ui/icon-button';
 import { KeyboardSpacer } from '../../ui/keyboard-spacer';
 import { useToast } from '../../ui/toast';
+import { ToastAnchor } from '../../ui/toast-anchor';
 import { AttachFlow, type AttachStep } from '../attachments/attach-flow';
 import { DraftAttachments } from '../attachments/draft-attachments';
 import { FitNotice } from '../attachments/fit-notice';
@@ -39,7 +40,9 @@ export function Composer(props: Props): ReactNode {
   const { isDefaultSmsApp } = useDeviceAccess();
   return (
     <View>
-      {isDefaultSmsApp ? <ComposerForm {...props} /> : <ReadOnlyNotice />}
+      <ToastAnchor>
+        {isDefaultSmsApp ? <ComposerForm {...props} /> : <ReadOnlyNotice />}
+      </ToastAnchor>
       <KeyboardSpacer />
     </View>
   );

@@ -10,6 +10,7 @@ import type { Category } from '../../domain/classification/category';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { DURATION_MS } from '../../ui/theme';
+import { ToastAnchor } from '../../ui/toast-anchor';
 import { useScreenBackPress } from '../../ui/use-screen-back-press';
 import { AdSlot } from '../ads/ad-slot';
 import { useInboxTabs } from '../data/use-inbox-tabs';
@@ -98,8 +99,10 @@ export function InboxScreen(): ReactNode {
           <NewMessageButton hasLabel={tab.name === 'people'} />
         )}
       </View>
-      <AdSlot tabName={tab.name} />
-      <TabBar tabs={tabs} selectedName={tab.name} onSelect={selectTab} />
+      <ToastAnchor hasBottomInset>
+        <AdSlot tabName={tab.name} />
+        <TabBar tabs={tabs} selectedName={tab.name} onSelect={selectTab} />
+      </ToastAnchor>
       {listState.overlay}
     </Screen>
   );

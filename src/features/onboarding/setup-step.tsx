@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { updateSettings } from '../../database/settings';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { ToastAnchor } from '../../ui/toast-anchor';
 import { useServices } from '../data/services-context';
 import { useAction } from '../data/use-action';
 import { DeliveryNotes } from './delivery-notes';
@@ -23,15 +24,16 @@ export function SetupStep(): ReactNode {
         <DeliveryNotes />
         <OptionalPermissions />
       </ScrollView>
-      <Button
-        size="large"
-        label={t('onboarding.setup.finish')}
-        isBusy={finishMutation.isPending || finishMutation.isSuccess}
-        onPress={finishMutation.mutate}
-        style={styles.finishButton}
-      />
+      <ToastAnchor style={styles.footer}>
+        <Button
+          size="large"
+          label={t('onboarding.setup.finish')}
+          isBusy={finishMutation.isPending || finishMutation.isSuccess}
+          onPress={finishMutation.mutate}
+        />
+      </ToastAnchor>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ finishButton: { marginHorizontal: 16, marginVertical: 12 } });
+const styles = StyleSheet.create({ footer: { paddingHorizontal: 16, paddingVertical: 12 } });

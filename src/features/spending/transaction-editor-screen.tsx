@@ -22,7 +22,7 @@ export function TransactionEditorScreen(): ReactNode {
   });
   const isNew = transactionQuery.data?.entry === null;
   return (
-    <Screen title={t(isNew ? 'spending.editor.addTitle' : 'spending.editor.title')} isScrollable>
+    <Screen title={t(isNew ? 'spending.editor.addTitle' : 'spending.editor.title')}>
       <SpendingQueryState query={transactionQuery}>
         {(transaction) =>
           transaction === null ? (

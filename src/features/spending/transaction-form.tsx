@@ -8,10 +8,12 @@ import { CURRENCIES, type TransactionType } from '../../domain/spending/parsed-t
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { CheckboxRow } from '../../ui/choice-rows';
+import { FormScrollView } from '../../ui/form-scroll-view';
 import { getDirectionStyle } from '../../ui/get-direction-style';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { ToastAnchor } from '../../ui/toast-anchor';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
 import { correctTransaction } from '../../use-cases/spending/correct-transaction';
 import type { EditedTransaction } from '../../use-cases/spending/load-edited-transaction';
@@ -68,81 +70,89 @@ export function TransactionForm({
   });
 
   return (
-    <View style={styles.form}>
-      <Card>
-        <Text
-          variant="bodySmall"
-          color="onSurfaceVariant"
-          selectable
-          style={getDirectionStyle(message.body)}
-        >
-          {message.body}
-        </Text>
-      </Card>
-      <SegmentedControl
-        accessibilityLabel={t('spending.editor.type')}
-        options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`spending.types.${value}`) }))}
-        value={values.type}
-        onChange={(type) => changeValues({ type })}
-      />
-      <AmountField
-        currency={values.currency}
-        value={values.amountText}
-        onChangeText={(amountText) => changeValues({ amountText })}
-        isSubmitted={isSubmitted}
-        trailing={
-          <View style={styles.currency}>
-            <SegmentedControl
-              accessibilityLabel={t('spending.currency')}
-              options={CURRENCIES.map((value) => ({ value, label: value }))}
-              value={values.currency}
-              onChange={(currency) => changeValues({ currency })}
-              trackColor="surfaceContainerHigh"
-            />
-          </View>
-        }
-      />
-      <TextField
-        label={t('spending.columns.merchant')}
-        value={values.merchantName}
-        onChangeText={(merchantName) => changeValues({ merchantName })}
-        autoCapitalize="words"
-        maxLength={MAX_MERCHANT_LENGTH}
-      />
-      {values.type === 'debit' && (
-        <CategoryField
-          value={values.category}
-          onChange={(category) => changeValues({ category })}
+    <>
+      <FormScrollView contentStyle={styles.form}>
+        <Card>
+          <Text
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            selectable
+            style={getDirectionStyle(message.body)}
+          >
+            {message.body}
+          </Text>
+        </Card>
+        <SegmentedControl
+          accessibilityLabel={t('spending.editor.type')}
+          options={TRANSACTION_TYPES.map((value) => ({
+            value,
+            label: t(`spending.types.${value}`),
+          }))}
+          value={values.type}
+          onChange={(type) => changeValues({ type })}
         />
-      )}
-      <View>
-        {sourceMerchantKey !== null && (
-          <CheckboxRow
-            label={t('spending.editor.remember')}
-            isChecked={values.isRemembered}
-            onPress={() => changeValues({ isRemembered: !values.isRemembered })}
+        <AmountField
+          currency={values.currency}
+          value={values.amountText}
+          onChangeText={(amountText) => changeValues({ amountText })}
+          isSubmitted={isSubmitted}
+          trailing={
+            <View style={styles.currency}>
+              <SegmentedControl
+                accessibilityLabel={t('spending.currency')}
+                options={CURRENCIES.map((value) => ({ value, label: value }))}
+                value={values.currency}
+                onChange={(currency) => changeValues({ currency })}
+                trackColor="surfaceContainerHigh"
+              />
+            </View>
+          }
+        />
+        <TextField
+          label={t('spending.columns.merchant')}
+          value={values.merchantName}
+          onChangeText={(merchantName) => changeValues({ merchantName })}
+          autoCapitalize="words"
+          maxLength={MAX_MERCHANT_LENGTH}
+        />
+        {values.type === 'debit' && (
+          <CategoryField
+            value={values.category}
+            onChange={(category) => changeValues({ category })}
           />
         )}
-        {values.type !== 'transfer' && (
-          <CheckboxRow
-            label={t('spending.editor.count')}
-            isChecked={!values.isExcluded}
-            onPress={() => changeValues({ isExcluded: !values.isExcluded })}
-          />
-        )}
-      </View>
-      <Button
-        size="large"
-        label={t('common.save')}
-        isBusy={saveMutation.isPending}
-        onPress={saveMutation.mutate}
-      />
+        <View>
+          {sourceMerchantKey !== null && (
+            <CheckboxRow
+              label={t('spending.editor.remember')}
+              isChecked={values.isRemembered}
+              onPress={() => changeValues({ isRemembered: !values.isRemembered })}
+            />
+          )}
+          {values.type !== 'transfer' && (
+            <CheckboxRow
+              label={t('spending.editor.count')}
+              isChecked={!values.isExcluded}
+              onPress={() => changeValues({ isExcluded: !values.isExcluded })}
+            />
+          )}
+        </View>
+      </FormScrollView>
+      <ToastAnchor style={styles.footer}>
+        <Button
+          size="large"
+          label={t('common.save')}
+          isBusy={saveMutation.isPending}
+          onPress={saveMutation.mutate}
+        />
+      </ToastAnchor>
       {discardDialog}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 12, padding: 16 },
+  form: { gap: 12, padding: 16, paddingBottom: 0 },
+  footer: { paddingHorizontal: 16, paddingVertical: 12 },
   currency: { paddingEnd: 7 },
 });
