@@ -13,7 +13,7 @@ export type Example = {
 export type ClassParameters = { bias: number; weights: Float32Array };
 
 /** Hiding random features spreads the weight over many words, which carries over to new sources. */
-const DROPOUT_RATE = 0.6;
+const DROPOUT_RATE = 0.5;
 const EPOCH_COUNT = 30;
 const INITIAL_LEARNING_RATE = 8;
 /** Most examples are soon fitted, and skipping their updates saves training time. */

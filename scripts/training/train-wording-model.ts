@@ -1,7 +1,5 @@
 import { mapValues, partition } from 'es-toolkit';
 
-import { getContactPointEvidence } from '../../src/domain/classification/contact-point-evidence';
-import { addScores } from '../../src/domain/classification/evidence';
 import { NUMBER_SHAPES } from '../../src/domain/classification/get-number-shape';
 import {
   parseWordingModel,
@@ -28,15 +26,25 @@ type TrainingMessage = { source: Source; label: Label; words: string[] };
 /** `indonesian` is share-alike, and `synthetic_inbox` is the validation set for sender evidence. */
 const VALIDATION_SOURCE_NAMES = ['indonesian', 'synthetic_inbox'];
 const USER_REPORTED_SOURCE_NAME = 'imc25';
-const MIN_REPORTED_SPAM_LEAD = 0;
+const MULTILINGUAL_SOURCE_NAMES = [
+  'indian-languages',
+  'other-languages',
+  'synthetic_multilingual',
+  'world-messages',
+];
 /** The project's messages are few, and the only examples of most real alerts and offers. */
 const PROJECT_MESSAGE_IMPORTANCE = 3;
 /** One campaign is reported many times, with small edits. */
 const USER_REPORTED_MESSAGE_IMPORTANCE = 0.5;
 /** Chat keeps this share of the training set, whichever corpora are included. */
 const CHAT_TO_OTHER_RATIO = 2.5;
-/** The chat corpora predate link sharing, so any link would otherwise look like a scam. */
-const ADDED_CHAT_LINK_PERCENT = 1;
+/** The chat corpora are in English, so any other language would otherwise look like a scam. */
+const MULTILINGUAL_CHAT_IMPORTANCE = 10;
+/**
+ * Each entry is appended to 1% of chat. The chat corpora predate link sharing and mask their phone
+ * numbers, so any link or phone number would otherwise look like a scam.
+ */
+const ADDED_CHAT_WORDS = ['<link>', '<link>', '<phone>'];
 const MIN_MESSAGES_PER_WORD = 3;
 
 const CLASS_INDEXES = { personal: 0, transactions: 1, promotions: 2, spam: 3 };
@@ -59,8 +67,8 @@ export function trainWordingModel(sources: Source[]): SerializedWordingModel {
   const messages = sources.filter(isTrainingSource).flatMap((source) =>
     source.messages.map(({ body, label }) => {
       const words = listBodyWords(replacePlaceholders(body, getRandomInteger));
-      const addsLink = label === 'personal' && getRandomInteger(100) < ADDED_CHAT_LINK_PERCENT;
-      return { source, label, words: addsLink ? [...words, '<link>'] : words };
+      const addedWord = label === 'personal' ? ADDED_CHAT_WORDS[getRandomInteger(100)] : undefined;
+      return { source, label, words: addedWord === undefined ? words : [...words, addedWord] };
     }),
   );
   return fitWordingModel(removeMisreportedMessages(messages));
@@ -77,9 +85,9 @@ function removeMisreportedMessages(messages: TrainingMessage[]): TrainingMessage
   }
   const model = parseWordingModel(fitWordingModel(others));
   const plausible = reported.filter(({ words }) => {
-    const { indexes, topics } = extractWordingFeatures(words, model.vocabulary);
-    const scores = addScores(scoreWording(model, indexes), getContactPointEvidence(topics).scores);
-    return scores.spam - Math.max(scores.transactions, scores.promotions) > MIN_REPORTED_SPAM_LEAD;
+    const { indexes } = extractWordingFeatures(words, model.vocabulary);
+    const scores = scoreWording(model, indexes);
+    return scores.spam > Math.max(scores.transactions, scores.promotions);
   });
   return [...others, ...plausible];
 }
@@ -102,6 +110,9 @@ function fitWordingModel(messages: TrainingMessage[]): SerializedWordingModel {
 }
 
 function getImportance({ source, label }: TrainingMessage, chatImportance: number): number {
+  if (label === 'personal' && MULTILINGUAL_SOURCE_NAMES.includes(source.name)) {
+    return MULTILINGUAL_CHAT_IMPORTANCE;
+  }
   if (source.directory === TRAINING_DIRECTORY) {
     return PROJECT_MESSAGE_IMPORTANCE;
   }

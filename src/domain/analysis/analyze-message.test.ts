@@ -66,6 +66,7 @@ describe('category', () => {
       INDIAN_NUMBER,
       'Dear customer, we received your payment of Rs 500. Sharma Medicals',
     ],
+    ['unknown', US_NUMBER, 'The landlord is Mr Okafor, 202-555-0183'],
     ['unknown', US_NUMBER, 'Urgent!!'],
     ['unknown', US_NUMBER, ''],
   ])('is %s from %s for %j', (expected, sender, body) => {
@@ -193,6 +194,12 @@ describe('reasons', () => {
 
   test('do not read "won\'t" as a prize', () => {
     const body = "Your photos won't be kept. Get more storage now: cloud-keep.top/a";
+
+    expect(analyzeBody(US_NUMBER, body).reasons).toEqual(['unusualLink']);
+  });
+
+  test('do not read an insurance claim as a prize', () => {
+    const body = 'Your claim needs a signature. Open claim-desk.top/a';
 
     expect(analyzeBody(US_NUMBER, body).reasons).toEqual(['unusualLink']);
   });

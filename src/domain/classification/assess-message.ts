@@ -10,11 +10,12 @@ import { getLinkEvidence } from './link-evidence';
 import { listWords } from './list-words';
 import { getScamPatternEvidence } from './scam-pattern-evidence';
 import { getSenderEvidence } from './sender-evidence';
+import { getSignatureEvidence } from './signature-evidence';
 import type { Topic } from './topics';
 import { extractWordingFeatures } from './wording-features';
 
 export type Assessment = {
-  /** The wording model's scores plus those of `evidence`. */
+  /** The wording model's scores plus those of `evidence` and of a signature. */
   scores: Scores;
   evidence: Evidence[];
   topics: Set<Topic>;
@@ -58,7 +59,7 @@ export function assessMessage(
   ].filter((item) => item !== NO_EVIDENCE);
   const scores = evidence.reduce(
     (total, item) => addScores(total, item.scores),
-    scoreWording(model, indexes),
+    addScores(scoreWording(model, indexes), getSignatureEvidence(words, evidence).scores),
   );
   return { scores, evidence, topics, oneTimeCode };
 }

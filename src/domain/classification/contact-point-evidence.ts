@@ -2,15 +2,15 @@ import { NO_EVIDENCE, type Evidence } from './evidence';
 import type { Topic } from './topics';
 
 const UNTRUSTED_LINK_EVIDENCE: Evidence = {
-  scores: { transactions: -0.5, promotions: 0.5, spam: 3.5 },
+  scores: { transactions: 0.5, promotions: 0.5, spam: 1 },
   reasons: {},
 };
 const PHONE_NUMBER_EVIDENCE: Evidence = {
-  scores: { transactions: 0.5, promotions: -2, spam: 2.5 },
+  scores: { transactions: 0, promotions: -2, spam: 2 },
   reasons: {},
 };
 const INSTRUCTION_EVIDENCE: Evidence = {
-  scores: { transactions: -1, promotions: 0.5, spam: 1.5 },
+  scores: { transactions: -1, promotions: -1, spam: 2 },
   reasons: {},
 };
 
@@ -26,5 +26,7 @@ export function getContactPointEvidence(topics: Set<Topic>): Evidence {
   if (topics.has('phoneNumber')) {
     return PHONE_NUMBER_EVIDENCE;
   }
-  return topics.has('navigation') ? INSTRUCTION_EVIDENCE : NO_EVIDENCE;
+  return topics.has('navigation') || topics.has('verification')
+    ? INSTRUCTION_EVIDENCE
+    : NO_EVIDENCE;
 }

@@ -4,6 +4,7 @@ import { isNumberToken } from '../text/tokenize-text';
 const INTEGER_SHAPES = ' <1> <2> <3> <4> <5> <6> <7-9> <7-9> <7-9>'.split(' ');
 const PHONE_NUMBER_SEPARATORS = new Set(['-', '(', ')']);
 const PHONE_NUMBER_PATTERN = /^(?:\d{10,11}|0\d{11,12}|\+\d{10,14})$/;
+export const US_TOLL_FREE_PATTERN = /^(?:\+?1)?8(?:00|33|44|55|66|77|88)\d{7}$/;
 const MIN_PHONE_NUMBER_LENGTH = 10;
 /** Dates and times end in a shorter group. */
 const MIN_LAST_GROUP_LENGTH = 3;
@@ -16,6 +17,7 @@ export const NUMBER_SHAPES = [
   '<decimal>',
   '<phone>',
   '<toll-free>',
+  '<us-toll-free>',
 ];
 
 /** Returns the placeholder for the number at `index`, whose value says nothing about other messages. */
@@ -27,10 +29,17 @@ export function getNumberShape(tokens: string[], index: number): string {
     }
     const number = joinDigitGroups(tokens, index);
     if (number.length >= MIN_PHONE_NUMBER_LENGTH && PHONE_NUMBER_PATTERN.test(number)) {
-      return number.startsWith('1800') || number.startsWith('1860') ? '<toll-free>' : '<phone>';
+      return getPhoneNumberShape(number);
     }
   }
   return INTEGER_SHAPES[token.length] ?? '<12+>';
+}
+
+function getPhoneNumberShape(number: string): string {
+  if (number.startsWith('1800') || number.startsWith('1860')) {
+    return '<toll-free>';
+  }
+  return US_TOLL_FREE_PATTERN.test(number) ? '<us-toll-free>' : '<phone>';
 }
 
 /** Returns the digit groups that end at `lastIndex`, with a leading plus sign if there is one. */

@@ -28,7 +28,7 @@ export const BYTES_PER_FEATURE = 3;
 export const ZERO_WEIGHT_BYTE = 128;
 
 /** Keeps one word from deciding a very short message. */
-const LENGTH_SMOOTHING = 60;
+const LENGTH_SMOOTHING = 100;
 
 export function parseWordingModel(model: SerializedWordingModel): WordingModel {
   return {

@@ -7,18 +7,19 @@ type LinkRisk = { kind: LinkKind; spamScore: number; reasons: Reason[] };
 
 /** Highest `spamScore` first. Set by hand, because the largest scam corpus has its links removed. */
 const LINK_RISKS: LinkRisk[] = [
-  { kind: 'appDownload', spamScore: 8, reasons: ['appDownloadLink'] },
-  { kind: 'ipAddress', spamScore: 5, reasons: ['ipAddressLink'] },
-  { kind: 'lookalike', spamScore: 5, reasons: ['lookalikeLink'] },
-  { kind: 'unusual', spamScore: 2, reasons: ['unusualLink'] },
-  { kind: 'chat', spamScore: 1.5, reasons: ['chatLink'] },
-  { kind: 'shortened', spamScore: 1.5, reasons: ['shortenedLink'] },
-  { kind: 'ordinary', spamScore: 0, reasons: [] },
+  { kind: 'appDownload', spamScore: 10, reasons: ['appDownloadLink'] },
+  { kind: 'ipAddress', spamScore: 8, reasons: ['ipAddressLink'] },
+  { kind: 'lookalike', spamScore: 8, reasons: ['lookalikeLink'] },
+  { kind: 'unusual', spamScore: 4.5, reasons: ['unusualLink'] },
+  { kind: 'chat', spamScore: 4.5, reasons: ['chatLink'] },
+  { kind: 'shortened', spamScore: 4.5, reasons: ['shortenedLink'] },
+  // Includes a link to the sender's own name, because anyone can register one.
+  { kind: 'ordinary', spamScore: 2, reasons: [] },
 ];
 /** A mismatch is evidence against the named business, not against a person who mentions it. */
-const BRAND_MISMATCH_SCORES: Scores = { transactions: -1.5, promotions: -1, spam: 0 };
+const BRAND_MISMATCH_SCORES: Scores = { transactions: -1, promotions: -1, spam: 0 };
 const TRUSTED_LINK_EVIDENCE: Evidence = {
-  scores: { transactions: 0, promotions: 0, spam: -4 },
+  scores: { transactions: -0.5, promotions: 0.5, spam: -4 },
   reasons: {},
 };
 

@@ -1,3 +1,4 @@
+import { SHORTENER_DOMAINS } from '../links/domain-lists';
 import type { AssessedLink } from '../links/find-assessed-links';
 import type { TokenizedText } from '../text/tokenize-text';
 import { findMismatchedBusiness } from './find-impersonated-business';
@@ -10,7 +11,7 @@ export function listWords(text: TokenizedText, links: AssessedLink[]): string[] 
   const words = maskLinks(text, links);
   const linksToOwnName =
     links.length === 1 &&
-    links.every((link) => link.kind === 'ordinary' && isDomainNamed(link.domain, words)) &&
+    links.every((link) => isLinkToOwnName(link, words)) &&
     findMismatchedBusiness(words, links) === null;
   return linksToOwnName
     ? words.map((word) => (word === UNTRUSTED_LINK_WORD ? TRUSTED_LINK_WORD : word))
@@ -18,14 +19,33 @@ export function listWords(text: TokenizedText, links: AssessedLink[]): string[] 
 }
 
 /** A business in no directory links to its own name: "Corner Cycle: ... cornercycle.com". */
-function isDomainNamed(domain: string, words: string[]): boolean {
+function isLinkToOwnName({ kind, domain }: AssessedLink, words: string[]): boolean {
   const label = domain.slice(0, domain.indexOf('.'));
-  return words.some(
-    (word, index) =>
-      label.startsWith(word) &&
-      words
-        .slice(index, index + MAX_NAME_WORD_COUNT)
-        .join('')
-        .startsWith(label),
+  const canBeOwnDomain =
+    kind === 'ordinary' || (kind === 'shortened' && !SHORTENER_DOMAINS.has(domain));
+  return (
+    (kind === 'ordinary' && containsName(words, label)) ||
+    (canBeOwnDomain && isAbbreviation(label, joinName(words, 0)))
   );
+}
+
+function containsName(words: string[], name: string): boolean {
+  return words.some(
+    (word, index) => name.startsWith(word) && joinName(words, index).startsWith(name),
+  );
+}
+
+function joinName(words: string[], startIndex: number): string {
+  return words.slice(startIndex, startIndex + MAX_NAME_WORD_COUNT).join('');
+}
+
+/** `label` must be a subsequence of `name` with the same first letter, as "crnr" is of "corner". */
+function isAbbreviation(label: string, name: string): boolean {
+  let matchedCount = 0;
+  for (const character of name) {
+    if (character === label[matchedCount]) {
+      matchedCount += 1;
+    }
+  }
+  return label[0] === name[0] && matchedCount === label.length;
 }

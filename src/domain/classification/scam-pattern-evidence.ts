@@ -36,12 +36,13 @@ const SCAM_PATTERNS: ScamPattern[] = [
   { reason: 'scamWording', allOf: ['secrecy'], anyOf: ['loyalty', 'investment', 'penalty'] },
   { reason: 'scamWording', allOf: ['adult'], anyOf: ['link', 'phoneNumber'] },
 ];
-const SCAM_PATTERN_SCORES: Scores = { transactions: 1, promotions: 0, spam: 3.5 };
+const SCAM_PATTERN_SCORES: Scores = { transactions: 1, promotions: -2, spam: 2.5 };
 
 export function getScamPatternEvidence(topics: Set<Topic>): Evidence {
   const isPresent = (topic: Topic): boolean => topics.has(topic);
+  // Most patterns fail on their first topic, and testing it directly saves two calls each.
   const pattern = SCAM_PATTERNS.find(
-    ({ allOf, anyOf }) => allOf.every(isPresent) && anyOf.some(isPresent),
+    ({ allOf, anyOf }) => topics.has(allOf[0]!) && allOf.every(isPresent) && anyOf.some(isPresent),
   );
   return pattern === undefined
     ? NO_EVIDENCE

@@ -4,9 +4,9 @@ import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js/min';
 import type { Address } from '../addresses/parse-address';
 import { findBusiness } from '../senders/directory';
 import { NO_EVIDENCE, type Evidence } from './evidence';
+import { US_TOLL_FREE_PATTERN } from './get-number-shape';
 import type { Topic } from './topics';
 
-const TOLL_FREE_PATTERN = /^\+18(?:00|33|44|55|66|77|88)/;
 const NUMERIC_HEADER_PATTERN = /^\d+$/;
 /** What networks and other SMS apps store in place of a withheld number. */
 const WITHHELD_SENDER_KEYS = new Set([
@@ -141,7 +141,7 @@ function isPromotionalHeader({ senderKey, headerSuffix, hasOperatorPrefix }: Add
 }
 
 function getPhoneNumberKind(number: string, countryCode: CountryCode): SenderKind {
-  if (TOLL_FREE_PATTERN.test(number)) {
+  if (US_TOLL_FREE_PATTERN.test(number)) {
     return 'tollFreeNumber';
   }
   const isForeign = number.startsWith('+') && !number.startsWith(getCallingPrefix(countryCode));

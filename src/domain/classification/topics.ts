@@ -17,7 +17,7 @@ const TOPIC_WORDS = {
     bloqueada bloqueado bloqueo bloqueio suspendida suspendido suspensa suspendu bloqué bloquée
     gesperrt sperrung bloccato bloccata sospeso geblokkeerd diblokir заблокирована`,
   suspicion: `unusual suspicious unauthorized unauthorised unrecognized unrecognised irregular
-    abnormal detected noticed attempt attempts attempted payee`,
+    abnormal detected noticed attempt attempts attempted payee recipient beneficiary device`,
   failure: `unable failed failure unsuccessful incomplete incorrect invalid missing missed held hold
     undeliverable undelivered declined problem error damaged retenido retida incompleta impayée gagal`,
   urgency: `urgent urgently immediately immediate asap final promptly avoid prevent otherwise expire
@@ -35,16 +35,17 @@ const TOPIC_WORDS = {
   callback: `call contact dial helpline whatsapp telegram officer sampark संपर्क कॉल llame appelez
     anrufen chiama ligue hubungi hub позвоните اتصل`,
   prize: `win won winner winners winning prize prizes lottery jackpot lucky congratulations congrats
-    congratulation awarded award selected chosen draw giveaway claim
-    unclaimed inaam इनाम लॉटरी बधाई raffle sweepstakes jeete premio ganado felicidades gagné
+    congratulation awarded award selected chosen draw giveaway unclaimed
+    inaam इनाम लॉटरी बधाई raffle sweepstakes jeete premio ganado felicidades gagné
     gewonnen vinto ganhou prêmio hadiah pemenang undian выиграли`,
+  claim: 'claim claims',
   loyalty: 'reward rewards gift redeem points',
   job: `job jobs hiring recruiter recruiting recruitment vacancy position remote earn earning
     earnings income commission tasks resume hr wfh naukri नौकरी`,
   investment: `invest investment investing investors trading trader stocks crypto cryptocurrency
     bitcoin btc usdt eth forex profit profits returns guaranteed निवेश`,
   adult: `sex sexy horny naughty nude nudes dating singles lonely hookup admirer affair flirt escort
-    gigolo playboy webcam viagra cialis saucy busty kinky dirty fantasies xxx porn housewives
+    gigolo playboy webcam viagra cialis saucy busty kinky dirty fantasies porn housewives
     wives flirting adult naked`,
   gambling: 'casino bet bets betting spins slots rummy poker lotto wager',
   secrecy: 'discreet secret secrets confidential private favor favour bail insider loophole',
@@ -77,8 +78,14 @@ const TOPIC_WORDS = {
   warning: 'beware never fraudsters scammers fake caution vigilant savdhan सावधान',
   completion: 'successfully successful confirmed completed resolved ignore',
   webmail: 'gmail hotmail yahoo outlook aol',
+  officialChannel: 'app branch portal website settings counter desk store centre center',
+  schedule: `pm mon tue tues wed thu thur thurs fri sat monday tuesday wednesday thursday friday
+    saturday sunday`,
+  maskedDigits: 'xx xxx xxxx xxxxx xxxxxx xxxxxxx xxxxxxxx',
   link: '<link>',
-  phoneNumber: '<phone>',
+  trustedLink: '<trusted-link>',
+  phoneNumber: '<phone> <us-toll-free>',
+  helplineNumber: '<toll-free>',
 };
 
 export type Topic = keyof typeof TOPIC_WORDS;

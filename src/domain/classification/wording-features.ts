@@ -1,5 +1,3 @@
-import { uniq } from 'es-toolkit';
-
 import { isNumberToken } from '../text/tokenize-text';
 import { getNumberShape } from './get-number-shape';
 import { listTopicWords, TOPICS, type Topic } from './topics';
@@ -15,7 +13,7 @@ export type WordingFeatures = {
 };
 
 /** Word pairs and word prefixes share these buckets. */
-const HASH_BUCKET_COUNT = 180_001;
+const HASH_BUCKET_COUNT = 195_023;
 const HASH_MULTIPLIER = 5923;
 const TOPIC_PAIR_OFFSET = HASH_BUCKET_COUNT;
 const WORD_OFFSET = TOPIC_PAIR_OFFSET + TOPICS.length ** 2;
@@ -46,7 +44,9 @@ export function countFeatures(vocabulary: Vocabulary): number {
 }
 
 export function extractWordingFeatures(words: string[], vocabulary: Vocabulary): WordingFeatures {
-  const indexes: number[] = [];
+  // A feature counts once, so that repeating a word or an emoticon changes nothing.
+  const indexes = new Set<number>();
+  const topics = new Set<Topic>();
   const topicIndexes: number[] = [];
   let previousIndex = MESSAGE_START_INDEX;
   for (let wordIndex = 0; wordIndex < words.length; wordIndex += 1) {
@@ -58,25 +58,22 @@ export function extractWordingFeatures(words: string[], vocabulary: Vocabulary):
     const { index, prefixHash, topicIndex } =
       vocabulary.get(word) ?? getSubstituteTerm(words, wordIndex, vocabulary);
     if (prefixHash !== null) {
-      indexes.push(prefixHash);
+      indexes.add(prefixHash);
     }
     const pairHash = (previousIndex * HASH_MULTIPLIER + index) % HASH_BUCKET_COUNT;
-    indexes.push(WORD_OFFSET + index, pairHash);
+    indexes.add(WORD_OFFSET + index).add(pairHash);
     if (
       topicIndex !== null &&
       !topicIndexes.includes(topicIndex) &&
       !isNegativeContraction(words, wordIndex)
     ) {
+      topics.add(TOPICS[topicIndex]!);
       topicIndexes.push(topicIndex);
       addTopicPairs(indexes, topicIndex, topicIndexes);
     }
     previousIndex = index;
   }
-  // A feature counts once, so that repeating a word or an emoticon changes nothing.
-  return {
-    indexes: uniq(indexes),
-    topics: new Set(topicIndexes.map((index) => TOPICS[index] as Topic)),
-  };
+  return { indexes: [...indexes], topics };
 }
 
 /** Returns the term for a word that is not in `vocabulary`. */
@@ -93,14 +90,15 @@ function isNegativeContraction(words: string[], wordIndex: number): boolean {
 }
 
 /** `topicIndexes` includes `newIndex`: the pair of a topic with itself is its own feature. */
-function addTopicPairs(indexes: number[], newIndex: number, topicIndexes: number[]): void {
-  topicIndexes.forEach((otherIndex) => {
+function addTopicPairs(indexes: Set<number>, newIndex: number, topicIndexes: number[]): void {
+  for (let position = 0; position < topicIndexes.length; position += 1) {
+    const otherIndex = topicIndexes[position]!;
     const pairIndex =
       newIndex < otherIndex
         ? newIndex * TOPICS.length + otherIndex
         : otherIndex * TOPICS.length + newIndex;
-    indexes.push(TOPIC_PAIR_OFFSET + pairIndex);
-  });
+    indexes.add(TOPIC_PAIR_OFFSET + pairIndex);
+  }
 }
 
 function hashPrefix(word: string): number | null {

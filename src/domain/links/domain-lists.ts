@@ -34,7 +34,7 @@ export const USER_CONTENT_HOSTNAMES = new Set(
   splitWords('sites.google.com script.google.com forms.gle forms.office.com'),
 );
 
-/** Sites that people share with each other, and services that small businesses send links to. */
+/** Sites that people share with each other. */
 export const POPULAR_DOMAINS = new Set(
   splitWords(`youtube.com youtu.be google.com g.co g.page apple.com icloud.com instagram.com
     facebook.com fb.me fb.watch x.com twitter.com tiktok.com reddit.com linkedin.com pinterest.com
@@ -43,19 +43,39 @@ export const POPULAR_DOMAINS = new Set(
     partiful.com calendly.com opentable.com resy.com nytimes.com cnn.com bbc.com bbc.co.uk espn.com
     npr.org theguardian.com washingtonpost.com ndtv.com thehindu.com indiatimes.com cricbuzz.com
     espncricinfo.com allrecipes.com alltrails.com strava.com splitwise.com signupgenius.com
-    gofundme.com clover.com rentcafe.com appfolio.com getjobber.com housecallpro.com vagaro.com
-    mindbodyonline.com zocdoc.com healow.com doxy.me nixle.us remind.com parentsquare.com
-    squareup.com toasttab.com stripe.com docusign.net imgur.com twitch.tv vimeo.com actblue.com
-    winred.com doodle.com dailymotion.com nextdoor.com wetransfer.com craigslist.org meetup.com
-    tripadvisor.com goodreads.com soundcloud.com medium.com substack.com theknot.com zola.com
-    steampowered.com sihub.in`),
+    gofundme.com imgur.com twitch.tv vimeo.com doodle.com dailymotion.com nextdoor.com
+    wetransfer.com craigslist.org meetup.com tripadvisor.com goodreads.com soundcloud.com
+    medium.com substack.com theknot.com zola.com steampowered.com`),
+);
+
+/** Services through which clinics, schools, landlords and shops send forms, bills and tracking. */
+export const VENDOR_DOMAINS = new Set(
+  splitWords(`healow.com doxy.me mychart.com mychart.org athenahealth.com followmyhealth.com
+    phreesia.com phreesia.net klara.com nexhealth.com solutionreach.com demandforce.com
+    getweave.com lumahealth.io simplepractice.com clientsecure.me janeapp.com intakeq.com tebra.com
+    kareo.com patientfusion.com solvhealth.com instamed.com peryourhealth.com mydocbill.com
+    teladoc.com onemedical.com petdesk.com vetsource.com
+    remind.com parentsquare.com classdojo.com schoolmessenger.com powerschool.com seesaw.me
+    mybrightwheel.com procareconnect.com myschoolbucks.com teamsnap.com
+    rentcafe.com securecafe.com appfolio.com managebuilding.com residentportal.com
+    activebuilding.com buildinglink.com luxerone.com parcelpending.com showingtime.com
+    getjobber.com housecallpro.com servicetitan.com tekmetric.com shopmonkey.io xtime.com
+    mykaarma.com vagaro.com mindbodyonline.com booksy.com fresha.com glossgenius.com styleseat.com
+    schedulicity.com acuityscheduling.com zenoti.com sevenrooms.com exploretock.com waitwhile.com
+    podium.com birdeye.com pressganey.com clover.com toasttab.com chownow.com olo.com
+    invoicecloud.com paymentus.com paynearme.com pushpay.com tithe.ly churchcenter.com actblue.com
+    winred.com onfleet.com onf.lt dispatchtrack.com parkmobile.io spothero.com checkr.com
+    nixle.us everbridge.net evb.gg smart911.com duosecurity.com
+    sihub.in ccavenue.com khatabook.com vyaparapp.in mybillbook.in petpooja.com mygate.com`),
 );
 
 export const POPULAR_HOSTNAMES = new Set(splitWords('maps.app.goo.gl photos.app.goo.gl'));
 
 /** Suffixes whose registry verifies that the owner is a government, a bank or a school. */
 export const RESTRICTED_SUFFIXES = new Set(
-  splitWords('gov mil edu bank sbi gov.in nic.in bank.in ac.in edu.in gov.uk nhs.uk gov.au gov.sg'),
+  splitWords(`gov mil edu bank sbi gov.in nic.in bank.in ac.in edu.in gov.uk nhs.uk ac.uk gov.au
+    edu.au gov.sg edu.sg gc.ca govt.nz gov.ie gov.za gov.ae gov.sa gov.my gov.ph gov.hk gov.br
+    gov.pt gov.it gov.pl gov.gr gov.tr gouv.fr gob.es gob.mx go.jp go.kr go.id go.th go.ke`),
 );
 
 /** Cheap top-level domains that abuse reports list most often. */

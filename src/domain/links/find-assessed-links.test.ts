@@ -9,6 +9,8 @@ test.each([
   ['hdfcbank.com.Thanks', 'trusted'],
   ['https://echallan.parivahan.gov.in', 'trusted'],
   ['gov.uk/vehicle-tax', 'trusted'],
+  ['impots.gouv.fr/avis', 'trusted'],
+  ['https://elmcourt.appfolio.com/pay', 'trusted'],
   ['https://maps.app.goo.gl/x81', 'trusted'],
   ['https://corner-bakery.com/menu', 'ordinary'],
   ['https://sites.google.com/view/bank', 'ordinary'],

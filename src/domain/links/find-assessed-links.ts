@@ -11,6 +11,7 @@ import {
   RESTRICTED_SUFFIXES,
   SHORTENER_DOMAINS,
   USER_CONTENT_HOSTNAMES,
+  VENDOR_DOMAINS,
 } from './domain-lists';
 import { findLinks, type Link } from './find-links';
 import { isLookalikeHostname } from './is-lookalike-hostname';
@@ -81,7 +82,10 @@ function getLinkKind(link: Link): LinkKind {
 
 function isTrusted({ hostname, domain }: Link): boolean {
   return (
-    BUSINESS_DOMAINS.has(domain) || POPULAR_DOMAINS.has(domain) || hasRestrictedSuffix(hostname)
+    BUSINESS_DOMAINS.has(domain) ||
+    POPULAR_DOMAINS.has(domain) ||
+    VENDOR_DOMAINS.has(domain) ||
+    hasRestrictedSuffix(hostname)
   );
 }
 

@@ -1,0 +1,24 @@
+import { findAssessedLinks } from '../links/find-assessed-links';
+import { tokenizeText } from '../text/tokenize-text';
+import { listWords } from './list-words';
+
+function getLastWord(body) {
+  const text = tokenizeText(body);
+  return listWords(text, findAssessedLinks(text)).at(-1);
+}
+
+test.each([
+  ['spells a name in the message', 'Your bike is ready at Corner Cycle cornercycle.com/a'],
+  ['abbreviates the leading name', 'Corner Cycle: your bike is ready crnrcy.com/a'],
+  ['is a short form of the leading name', 'Corner Cycle: your bike is ready ccy.to/a'],
+])('trusts a domain that %s', (_name, body) => {
+  expect(getLastWord(body)).toBe('<trusted-link>');
+});
+
+test.each([
+  ['is unrelated to the leading name', 'Corner Cycle: your bike is ready pedalpay.com/a'],
+  ['is a public shortener', 'Bitter Bean: your order is ready bit.ly/a'],
+  ['abbreviates a business in the directory', 'Wells Fargo: review your card wlsfrg.com/a'],
+])('does not trust a domain that %s', (_name, body) => {
+  expect(getLastWord(body)).toBe('<link>');
+});
