@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './text';
+import { GroupTitle } from './group-title';
 import { RADIUS } from './theme';
 
 type Props = { title?: string; children: ReactNode };
@@ -10,17 +10,7 @@ type Props = { title?: string; children: ReactNode };
 export function SettingsGroup({ title, children }: Props): ReactNode {
   return (
     <View style={styles.group}>
-      {title !== undefined && (
-        <Text
-          role="heading"
-          variant="bodySmall"
-          weight="semibold"
-          color="primary"
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      )}
+      {title !== undefined && <GroupTitle title={title} style={styles.title} />}
       <View style={styles.rows}>{children}</View>
     </View>
   );

@@ -7,12 +7,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getFailureMessage } from '../../i18n/backup-labels';
 import { formatFileSize } from '../../i18n/format-number';
-import { Text } from '../../ui/text';
 import { deliverLocalBackup, type BackupResult } from '../../use-cases/backup/run-backup';
 import { useServices } from '../data/services-context';
 import { FactCard } from './fact-card';
 import { ProgressView } from './progress-view';
-import { StatusView } from './status-view';
+import { StatusNote, StatusView } from './status-view';
 import type { TaskRunner } from './use-backup-task';
 
 type Props = { runner: TaskRunner<BackupResult>; onDone: () => void };
@@ -58,9 +57,7 @@ export function BackupRunView({ runner, onDone }: Props): ReactNode {
         }}
         secondaryAction={closeAction}
       >
-        <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
-          {t('backup.result.keptLocally')}
-        </Text>
+        <StatusNote text={t('backup.result.keptLocally')} />
       </StatusView>
     );
   }

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { getLocationName } from '../../domain/backup/backup-state';
 import { Card } from '../../ui/card';
 import { RadioRow } from '../../ui/choice-rows';
+import { GroupTitle } from '../../ui/group-title';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import {
   runBackup,
   type BackupDestination,
@@ -47,9 +47,7 @@ export function CreateBackupScreen(): ReactNode {
       {runner.isIdle ? (
         <PasswordForm submitLabel={t('backup.create.start')} onSubmit={startBackup}>
           <Card>
-            <Text role="heading" variant="bodySmall" weight="semibold" color="primary">
-              {t('backup.create.destination')}
-            </Text>
+            <GroupTitle title={t('backup.create.destination')} />
             <View role="radiogroup" aria-label={t('backup.create.destination')}>
               {location &&
                 renderOption('location', getLocationName(location), t('backup.location.title'))}

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { getFailureMessage } from '../../i18n/backup-labels';
 import { Banner } from '../../ui/banner';
 import { navigateBack } from '../../ui/navigate-back';
-import { Text } from '../../ui/text';
 import { closeBackup, type OpenedBackup } from '../../use-cases/restore/open-backup';
 import { restoreBackup, type RestoreResult } from '../../use-cases/restore/restore-backup';
 import { useServices } from '../data/services-context';
@@ -16,7 +15,7 @@ import { BackupPreview } from './backup-preview';
 import { FactCard } from './fact-card';
 import { ProgressView } from './progress-view';
 import { RESTORE_ICONS } from './restore-kind';
-import { StatusView } from './status-view';
+import { StatusNote, StatusView } from './status-view';
 import { useBackupTask } from './use-backup-task';
 
 type Props = { backup: OpenedBackup; onChooseAnother: () => void };
@@ -81,9 +80,7 @@ export function OpenedBackupView({ backup, onChooseAnother }: Props): ReactNode 
         secondaryAction={{ label: t('common.close'), onPress: navigateBack }}
       >
         {counts}
-        <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
-          {t('backup.restore.stoppedHint')}
-        </Text>
+        <StatusNote text={t('backup.restore.stoppedHint')} />
       </StatusView>
     );
   }

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { isFileFailure } from '../../domain/backup/backup-error';
 import { getFailureMessage } from '../../i18n/backup-labels';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import {
   closeBackup,
   openBackup,
@@ -17,7 +16,7 @@ import { useActionRunner } from '../data/use-action-runner';
 import { OpenedBackupView } from './opened-backup-view';
 import { ProgressView } from './progress-view';
 import { RESTORE_ICONS, type RestoreKind } from './restore-kind';
-import { StatusView } from './status-view';
+import { StatusNote, StatusView } from './status-view';
 import { StoredBackupList } from './stored-backup-list';
 import { useBackupTask } from './use-backup-task';
 import { usePasswordPrompt } from './use-password-prompt';
@@ -97,9 +96,7 @@ function RestoreFlow({ kind }: { kind: RestoreKind }): ReactNode {
         action={{ label: t('backup.restore.chooseAnother'), onPress: runner.resetTask }}
         secondaryAction={isFileFailure(runner.failure) ? undefined : retryAction}
       >
-        <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
-          {t('backup.restore.unchanged')}
-        </Text>
+        <StatusNote text={t('backup.restore.unchanged')} />
       </StatusView>
     );
   }

@@ -36,6 +36,14 @@ export function StatusView({ icon, tone, title, message, children, ...actions }:
   );
 }
 
+export function StatusNote({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
+      {text}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 16, justifyContent: 'center' },
   heading: { alignItems: 'center', gap: 8, marginBottom: 8, paddingHorizontal: 12 },

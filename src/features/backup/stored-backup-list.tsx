@@ -13,8 +13,8 @@ import { formatFileSize } from '../../i18n/format-number';
 import { ActionRow } from '../../ui/action-row';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
+import { GroupTitle } from '../../ui/group-title';
 import { LoadingState, Skeleton } from '../../ui/loading-state';
-import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
 import { listStoredBackups } from '../../use-cases/backup/backup-location';
 import type { BackupSource } from '../../use-cases/restore/open-backup';
@@ -33,15 +33,10 @@ export function StoredBackupList({ onSelect }: Props): ReactNode {
   }
   return (
     <View style={styles.section}>
-      <Text
-        role="heading"
-        variant="bodySmall"
-        weight="semibold"
-        color="primary"
+      <GroupTitle
+        title={t('backup.restore.storedIn', { name: getLocationName(location) })}
         style={styles.title}
-      >
-        {t('backup.restore.storedIn', { name: getLocationName(location) })}
-      </Text>
+      />
       <StoredBackupRows location={location} onSelect={onSelect} />
     </View>
   );
