@@ -14,6 +14,7 @@ import { DELIVERY_STATUSES } from '../../domain/mms/pdu';
 import { HOUR_MS } from '../../domain/time/durations';
 import { queueMessage } from '../sending/queue-message';
 import { syncMessages } from '../sync/sync-messages';
+import { deleteMessages } from '../threads/delete-messages';
 import { openThread } from '../threads/open-thread';
 
 /**
@@ -85,6 +86,22 @@ test.each([
     }
   },
 );
+
+test('an MMS deleted between a kill and the replay of its download stays deleted', async () => {
+  expect.hasAssertions();
+  const queueWork = (phone) => phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS, body: 'Look' });
+
+  for await (const phone of generateKilledPhones(queueWork)) {
+    await syncMessages(phone);
+    const message = (await listAllMessages(phone)).find(({ body }) => body === 'Look');
+    if (message !== undefined) {
+      await deleteMessages(phone, [message.id]);
+      await processAllEvents(phone);
+
+      expect(await listAllMessages(phone)).toEqual([]);
+    }
+  }
+});
 
 test('sends an MMS once, or reports an unknown result, after a kill at any call', async () => {
   const outcomes = new Set();

@@ -1,6 +1,7 @@
 import { chunk, uniq } from 'es-toolkit';
 
 import { deleteEmptyThreads, deleteMessageRows } from '../../database/messages/delete-message-rows';
+import { findMessage } from '../../database/messages/get-messages';
 import {
   listReferences,
   listThreadReferences,
@@ -11,6 +12,7 @@ import { recordProcessedEvent } from '../../database/processed-events';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { ingestMessages } from '../ingest/ingest-messages';
+import { recordDownloadResult } from '../mms/record-download-result';
 import { getFailureAlertKey } from '../notifications/notify-send-failures';
 import { refreshThreadNotifications } from '../notifications/post-notifications';
 import { syncMessages } from '../sync/sync-messages';
@@ -31,6 +33,7 @@ export async function deleteMessages(
   for (const batchIds of chunk(messageIds, BATCH_SIZE)) {
     await runInTransaction(services, async (transactionServices) => {
       const references = await listLinkedReferences(transactionServices, batchIds);
+      await finishInterruptedDownloads(transactionServices, references);
       await deleteMessageRows(transactionServices.database, batchIds);
       const systemIds = toSystemIds(references);
       await skipReceiveEvents(transactionServices, systemIds);
@@ -81,6 +84,25 @@ async function clearNotifications(
   await refreshThreadNotifications(services, uniq(deletedMessages.map(({ threadId }) => threadId)));
   for (const { id } of deletedMessages.filter(({ status }) => status === 'failed')) {
     await services.notifier.cancelAlert(getFailureAlertKey(id));
+  }
+}
+
+/**
+ * Catch-up can import an MMS whose download result is still queued, and would be stored again. The
+ * result is processed instead of skipped, because it may be another MMS of the same second.
+ */
+async function finishInterruptedDownloads(
+  services: Services,
+  messages: MessageReference[],
+): Promise<void> {
+  const events = await services.eventQueue.listEvents();
+  for (const result of events.filter((event) => event.type === 'mmsDownloadResult')) {
+    const placeholder = await findMessage(services.database, result.messageId);
+    if (
+      messages.some(({ id, dateMs }) => id !== result.messageId && dateMs === placeholder?.dateMs)
+    ) {
+      await recordDownloadResult(services, result);
+    }
   }
 }
 
