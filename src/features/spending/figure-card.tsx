@@ -15,8 +15,9 @@ type Props = {
 };
 
 const MIN_CARD_WIDTH = 150;
+const MAX_HALF_ROW_FIGURE_LENGTH = '+₹9,99,999.99'.length;
 
-/** Two to a row, or one at large text sizes. */
+/** Two to a row, or one for a long figure and at large text sizes. */
 export function FigureCardGrid({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.grid}>{children}</View>;
 }
@@ -24,12 +25,10 @@ export function FigureCardGrid({ children }: { children: ReactNode }): ReactNode
 export function FigureCard({ icon, label, figure, caption, tone, onPress }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const labelColor = tone === 'success' ? 'onSuccessContainer' : 'onSurfaceVariant';
+  const flexBasis =
+    figure.length > MAX_HALF_ROW_FIGURE_LENGTH ? '100%' : MIN_CARD_WIDTH * fontScale;
   return (
-    <Card
-      tone={tone}
-      onPress={onPress}
-      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
-    >
+    <Card tone={tone} onPress={onPress} style={[styles.card, { flexBasis }]}>
       <View style={styles.labelRow}>
         <Icon source={icon} size={16} color={labelColor} />
         <Text variant="bodySmall" color={labelColor} style={styles.label}>
