@@ -140,6 +140,12 @@ describe('transaction', () => {
       'Rs 25,000.00 credited to a/c XX9082 by VPA ravi@ybl (UPI Ref No 503412345678)',
     ],
     [
+      'a terse fake alert from an Indian mobile',
+      INDIAN_NUMBER,
+      'A/c XX9082 Cr 6000.00 on 04-03-26. Bal 12032.00',
+    ],
+    ['an alert from a withheld sender', '', DEBIT_BODY],
+    [
       'a phishing alert',
       US_NUMBER,
       'Chase: $940.00 was debited from your account 4410. Not you? Cancel at chase-secure.top/a',

@@ -1,5 +1,6 @@
 import { hasContactPoint } from '../classification/contact-point-evidence';
 import { addScores, NO_EVIDENCE, type Scores } from '../classification/evidence';
+import { canReportPayments } from '../classification/sender-evidence';
 import type { Topic } from '../classification/topics';
 import { parseBill } from '../spending/parse-bill';
 import { parseParcel } from '../spending/parse-parcel';
@@ -27,8 +28,9 @@ export function getMaxFactScores(topics: Set<Topic>): Scores {
 
 export function readFacts(text: TokenizedText, input: AnalysisInput): MessageFacts {
   const defaultCurrency = getDefaultCurrency(input);
+  const canBeBank = input.isMovedToTransactions || canReportPayments(input.sender);
   return {
-    transaction: parseTransaction(text, defaultCurrency),
+    transaction: canBeBank ? parseTransaction(text, defaultCurrency) : null,
     bill: parseBill(text, { dateMs: input.dateMs, defaultCurrency }),
     parcel: parseParcel(text),
   };

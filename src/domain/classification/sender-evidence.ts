@@ -105,6 +105,11 @@ export function getSenderEvidence(
   return SENDER_EVIDENCE[kind];
 }
 
+/** False for the senders that no bank uses, whose payments must not count whatever the scores are. */
+export function canReportPayments({ senderKey }: Address): boolean {
+  return !senderKey.startsWith('+91') && !WITHHELD_SENDER_KEYS.has(senderKey);
+}
+
 function getSenderKind(sender: Address, countryCode: CountryCode): SenderKind {
   if (sender.kind === 'email') {
     return 'email';
