@@ -9,6 +9,7 @@ import {
   type MessageReference,
 } from '../../database/messages/message-references';
 import { recordProcessedEvent } from '../../database/processed-events';
+import type { TelephonyEvent } from '../../services/event-queue';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { ingestMessages } from '../ingest/ingest-messages';
@@ -33,10 +34,11 @@ export async function deleteMessages(
   for (const batchIds of chunk(messageIds, BATCH_SIZE)) {
     await runInTransaction(services, async (transactionServices) => {
       const references = await listLinkedReferences(transactionServices, batchIds);
-      await finishInterruptedDownloads(transactionServices, references);
+      const events = await services.eventQueue.listEvents();
+      await finishInterruptedDownloads(transactionServices, events, references);
       await deleteMessageRows(transactionServices.database, batchIds);
       const systemIds = toSystemIds(references);
-      await skipReceiveEvents(transactionServices, systemIds);
+      await skipReceiveEvents(transactionServices, events, systemIds);
       await services.messageStore.deleteMessages(systemIds);
       await clearNotifications(transactionServices, references);
     });
@@ -93,9 +95,9 @@ async function clearNotifications(
  */
 async function finishInterruptedDownloads(
   services: Services,
+  events: TelephonyEvent[],
   messages: MessageReference[],
 ): Promise<void> {
-  const events = await services.eventQueue.listEvents();
   for (const result of events.filter((event) => event.type === 'mmsDownloadResult')) {
     const placeholder = await findMessage(services.database, result.messageId);
     if (
@@ -108,10 +110,11 @@ async function finishInterruptedDownloads(
 
 /** Catch-up can import a message before its event is processed, which would store it again. */
 async function skipReceiveEvents(
-  { database, eventQueue }: Services,
+  { database }: Services,
+  events: TelephonyEvent[],
   systemIds: string[],
 ): Promise<void> {
-  for (const event of await eventQueue.listEvents()) {
+  for (const event of events) {
     if (event.type === 'smsReceived' && systemIds.includes(event.systemId ?? '')) {
       await recordProcessedEvent(database, event.eventId);
     }
