@@ -1,6 +1,6 @@
 import { findMessage } from '../../database/messages/get-messages';
+import { getCorrections } from '../../database/spending/corrections';
 import { getMessageEntries } from '../../database/spending/ledger';
-import { listFacts } from '../../database/spending/list-facts';
 import type { LedgerEntry } from '../../domain/ledger/ledger-entry';
 import type { Message } from '../../domain/messages/message';
 import type { Currency } from '../../domain/spending/parsed-transaction';
@@ -27,11 +27,11 @@ export async function loadEditedTransaction(
     return null;
   }
   const entries = await getMessageEntries(database, [messageId]);
-  const corrections = await listFacts(database, 'transactionCorrections', [messageId]);
+  const correction = (await getCorrections(database, [messageId])).get(messageId);
   return {
     message,
     entry: entries.get(messageId) ?? null,
-    hasOwnCategory: corrections.some(({ category }) => category !== null),
+    hasOwnCategory: correction !== undefined && correction.category !== null,
     defaultCurrency: await getMainCurrency(services),
   };
 }
