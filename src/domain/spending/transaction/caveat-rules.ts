@@ -118,12 +118,12 @@ function isFirstName({ terms }: Alert, index: number): boolean {
 function isNegation(alert: Alert, index: number): boolean {
   const { messageTags } = alert;
   const negatedTag = messageTags[findNextIndex(messageTags, index, NEGATION_FILLER_TAGS)]!;
-  // The negation in "a fee was charged as the bill was not paid" gives a reason.
-  if (isFee(alert) && (index > (alert.verbIndex ?? Infinity) || index < alert.amount.startIndex)) {
-    return false;
-  }
-  // So does that of "credited back as the payment could not be completed".
-  if (alert.verbTag === 'reversed' && index > (alert.verbIndex ?? Infinity)) {
+  // "A fee was charged as the bill was not paid" and "credited back as it could not be completed".
+  const followsVerb = index > (alert.verbIndex ?? Infinity);
+  const givesReason =
+    (isFee(alert) && (followsVerb || index < alert.amount.startIndex)) ||
+    (alert.verbTag === 'reversed' && followsVerb);
+  if (givesReason) {
     return false;
   }
   const negatesMovement = VERB_TAGS.has(negatedTag) || negatedTag === 'completed';
