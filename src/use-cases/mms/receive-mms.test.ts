@@ -149,6 +149,14 @@ describe('a download that succeeds', () => {
 });
 
 describe('a repeated notification', () => {
+  async function downloadAndRepeatNotification(phone) {
+    const { notificationPdu, subId } = await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS });
+    await processAllEvents(phone);
+    phone.clock.advanceTime(MINUTE_MS);
+    await phone.mmsTransport.pushPdu(notificationPdu, subId);
+    await processAllEvents(phone);
+  }
+
   test('is ignored before the download', async () => {
     const phone = await createTestPhone();
     const { notificationPdu, subId } = await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS });
@@ -162,24 +170,16 @@ describe('a repeated notification', () => {
 
   test('adds no message after the download', async () => {
     const phone = await createTestPhone();
-    const { notificationPdu, subId } = await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS });
-    await processAllEvents(phone);
-    phone.clock.advanceTime(MINUTE_MS);
 
-    await phone.mmsTransport.pushPdu(notificationPdu, subId);
-    await processAllEvents(phone);
+    await downloadAndRepeatNotification(phone);
 
     expect(await listAllMessages(phone)).toHaveLength(1);
   });
 
   test('is answered again after the download', async () => {
     const phone = await createTestPhone();
-    const { notificationPdu, subId } = await phone.mmsTransport.receiveMms({ from: MAYA_ADDRESS });
-    await processAllEvents(phone);
-    phone.clock.advanceTime(MINUTE_MS);
 
-    await phone.mmsTransport.pushPdu(notificationPdu, subId);
-    await processAllEvents(phone);
+    await downloadAndRepeatNotification(phone);
 
     expect(listResponsePdus(phone)).toHaveLength(2);
   });
