@@ -1,5 +1,6 @@
 import { createSystemMessage } from '../../src/domain/messages/system-message';
 import type { DatabaseFile } from '../../src/services/database-file';
+import type { ThreadNotification } from '../../src/services/notifier';
 import { createFakeBackupServices, type FakeBackupServices } from './create-fake-backup-services';
 import { createFakeMediaServices, type FakeMediaServices } from './create-fake-media-services';
 import {
@@ -22,6 +23,8 @@ export type FakePhone = FakeBackupServices &
   FakePrivacyServices & {
     /** Without the SMS role, another app stores the message and this app gets no event. */
     receiveSms(sms: IncomingSms): Promise<void>;
+    /** Swipes `notification` out of the shade. */
+    dismissNotification(notification: ThreadNotification): Promise<void>;
     rebootPhone(): Promise<void>;
     /** Grants the SMS role and the permissions that onboarding asks for. */
     grantMessagingAccess(): void;
@@ -47,6 +50,10 @@ export function createFakePhone(clock: FakeClock, databaseFile: DatabaseFile): F
       if (await smsRole.isHeld()) {
         eventQueue.queueEvent({ type: 'smsReceived', address, body, timestamp, subId, systemId });
       }
+    },
+    dismissNotification: async ({ threadId, newestMessageId }) => {
+      await notifier.cancelThreadNotification(threadId);
+      eventQueue.queueEvent({ type: 'notificationDismissed', threadId, newestMessageId });
     },
     rebootPhone: async () => {
       await alarmScheduler.cancelAlarm();

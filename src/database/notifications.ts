@@ -36,6 +36,20 @@ export async function markNotificationsPosted(
     .execute();
 }
 
+/** Keeps the notifications of messages newer than `newestMessageId`. */
+export async function deleteNotifications(
+  database: Database,
+  threadId: number,
+  newestMessageId = Number.MAX_SAFE_INTEGER,
+): Promise<void> {
+  const rows = await listNotifications(database, threadId);
+  await database
+    .deleteFrom('notifications')
+    .where('messageId', 'in', selectValues(rows.map(({ messageId }) => messageId)))
+    .where('messageId', '<=', newestMessageId)
+    .execute();
+}
+
 function selectNotifications(
   database: Database,
 ): SelectQueryBuilder<Schema, 'messages' | 'notifications', NotificationRow> {

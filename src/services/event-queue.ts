@@ -39,6 +39,7 @@ export type TelephonyEventPayload =
   /** From a notification or the pop-up. */
   | { type: 'replyRequested'; threadId: number; body: string }
   | { type: 'markReadRequested'; threadId: number }
+  | { type: 'notificationDismissed'; threadId: number; newestMessageId: number }
   | { type: 'retryRequested'; messageId: number }
   /** The dialer's quick reply to a declined call. */
   | { type: 'callReplyRequested'; addresses: string[]; body: string; subId: number | null }

@@ -14,9 +14,10 @@ export type NotificationLabels = {
   send: string;
 };
 
-/** A tap opens the route `/thread/<threadId>`. */
+/** A tap opens the route `/thread/<threadId>`. A swipe queues a 'notificationDismissed' event. */
 export type ThreadNotification = {
   threadId: number;
+  newestMessageId: number;
   channel: NotificationChannel;
   /** Null under App Lock: the notification shows only `newMessage`, with no action or shortcut. */
   content: ThreadNotificationContent | null;

@@ -59,12 +59,8 @@ function ThreadCard({ phone, labels, notification }: CardProps<ThreadNotificatio
     content.isGroup ? `${authorName}: ${text}` : text,
   );
 
-  function dismissNotification(): void {
-    void notifier.cancelThreadNotification(threadId);
-  }
-
   function openThread(): void {
-    dismissNotification();
+    void notifier.cancelThreadNotification(threadId);
     openDeepLink(phone, `/thread/${threadId}`);
   }
 
@@ -74,7 +70,7 @@ function ThreadCard({ phone, labels, notification }: CardProps<ThreadNotificatio
       label: labels.markRead,
       onPress: () => eventQueue.queueEvent({ type: 'markReadRequested', threadId }),
     },
-    { label: labels.dismiss, onPress: dismissNotification },
+    { label: labels.dismiss, onPress: () => phone.dismissNotification(notification) },
   ]);
 
   return (

@@ -1,3 +1,4 @@
+import { deleteNotifications } from '../../database/notifications';
 import type { TelephonyEvent } from '../../services/event-queue';
 import type { Services } from '../../services/services';
 import { receiveMmsPush } from '../mms/receive-mms-push';
@@ -34,6 +35,8 @@ export async function handleEvent(services: Services, event: TelephonyEvent): Pr
       return queueCallReply(services, event);
     case 'markReadRequested':
       return markThreadsRead(services, [event.threadId]);
+    case 'notificationDismissed':
+      return deleteNotifications(services.database, event.threadId, event.newestMessageId);
     case 'retryRequested':
       return queueRetry(services, event.messageId, null);
     case 'restarted':

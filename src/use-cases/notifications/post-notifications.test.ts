@@ -12,6 +12,7 @@ import { updateSettings } from '../../database/settings';
 import { HOUR_MS } from '../../domain/time/durations';
 import { runBackgroundTask } from '../events/run-background-task';
 import { syncMessages } from '../sync/sync-messages';
+import { moveThread } from '../threads/apply-sender-rule';
 import { markThreadsRead } from '../threads/set-read-state';
 import { updateThreads } from '../threads/update-threads';
 import { focusedThreadIdAtom } from '../threads/visible-thread';
@@ -129,14 +130,45 @@ test('clears the notification when its thread is read', async () => {
   expect(phone.notifier.getState().threadNotifications).toEqual([]);
 });
 
-test('silently restores notifications after a reboot', async () => {
-  const phone = await createTestPhone();
-  await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+describe('a reboot', () => {
+  let phone;
+  let notification;
+  beforeEach(async () => {
+    phone = await createTestPhone();
+    await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+    [notification] = phone.notifier.postedNotifications;
+  });
 
-  await phone.rebootPhone();
-  await runBackgroundTask(phone);
+  async function listNotificationsAfterReboot() {
+    await phone.rebootPhone();
+    await runBackgroundTask(phone);
+    return phone.notifier.getState().threadNotifications;
+  }
 
-  expect(phone.notifier.getState().threadNotifications).toMatchObject([{ isSilent: true }]);
+  test('silently restores a notification', async () => {
+    expect(await listNotificationsAfterReboot()).toMatchObject([{ isSilent: true }]);
+  });
+
+  test('does not restore a dismissed notification', async () => {
+    await phone.dismissNotification(notification);
+
+    expect(await listNotificationsAfterReboot()).toEqual([]);
+  });
+
+  test('restores a message that the dismissed notification did not contain', async () => {
+    await receiveSms(phone, PERSON_ADDRESS, 'Are you there?');
+    await phone.dismissNotification(notification);
+
+    expect(await listNotificationsAfterReboot()).toMatchObject([
+      { content: { messages: [{ text: 'Are you there?' }] } },
+    ]);
+  });
+
+  test('does not restore the notification of a moved thread', async () => {
+    await moveThread(phone, notification.threadId, 'people');
+
+    expect(await listNotificationsAfterReboot()).toEqual([]);
+  });
 });
 
 test('shows the pop-up while the app is in the background', async () => {

@@ -24,8 +24,9 @@ export async function showThreadNotification(
   const { database, notifier } = services;
   const thread = await findThread(database, threadId);
   const messages = await listMessages(database, messageIds.slice(-MAX_MESSAGE_COUNT));
+  const newestMessageId = messages.at(-1)?.id;
   if (
-    messages.length === 0 ||
+    newestMessageId === undefined ||
     thread === null ||
     thread.isMuted ||
     isSilentCategory(thread.category)
@@ -36,7 +37,13 @@ export async function showThreadNotification(
   const content = (await isAppLockEnabled(services))
     ? null
     : buildContent(thread, messages, services.clock.getTimeMs());
-  await notifier.postThreadNotification({ threadId, channel: thread.category, content, isSilent });
+  await notifier.postThreadNotification({
+    threadId,
+    newestMessageId,
+    channel: thread.category,
+    content,
+    isSilent,
+  });
   if (!isSilent) {
     await showPopup(services, threadId, content);
   }

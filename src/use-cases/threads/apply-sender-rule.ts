@@ -1,5 +1,6 @@
 import { markThreadOutdated } from '../../database/messages/outdated-messages';
 import { unblockMessages } from '../../database/messages/update-messages';
+import { deleteNotifications } from '../../database/notifications';
 import { deleteSenderRule, saveSenderRule, saveSenderRules } from '../../database/sender-rules';
 import { findThread, listRuleThreadIds } from '../../database/threads/get-threads';
 import { listContentCategories, rerouteThread } from '../../database/threads/reroute-thread';
@@ -53,6 +54,7 @@ export function applySenderRule(
     }
     await configureNotifier(transactionServices);
     // Its channel is now wrong, and after a merge its Reply would have no thread.
+    await deleteNotifications(database, threadId);
     await services.notifier.cancelThreadNotification(threadId);
     return rerouteThread(database, threadId);
   });
