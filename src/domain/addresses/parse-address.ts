@@ -1,5 +1,7 @@
+import { memoize } from 'es-toolkit';
 import type { CountryCode } from 'libphonenumber-js/min';
 
+import { memoizeWithLimit } from '../caching/memoize-with-limit';
 import { findBusiness } from '../senders/directory';
 import { toE164 } from './to-e164';
 
@@ -31,27 +33,23 @@ const NUMBER_PATTERN = /^\+?\d+$/;
 const SHORT_CODE_PATTERN = /^\+?(\d{3,6})$/;
 /** India extends its five-digit short codes with up to four more digits. */
 const INDIAN_SHORT_CODE_PATTERN = /^(?:\+91|\+)?(\d{3,6}|5\d{6,8})$/;
-const MAX_CACHE_SIZE = 5000;
+const MAX_CACHED_ADDRESS_COUNT = 5000;
 
 // An import parses the same few thousand senders repeatedly, and parsing a number is slow.
-const addressCache = new Map<string, Address>();
+const getCachedParser = memoize((countryCode: CountryCode) =>
+  memoizeWithLimit(
+    (rawAddress) => parseUncachedAddress(rawAddress, countryCode),
+    MAX_CACHED_ADDRESS_COUNT,
+  ),
+);
 
 /** `countryCode` is the SIM's country, which resolves numbers that have no calling code. */
 export function parseAddress(rawAddress: string, countryCode: CountryCode): Address {
-  const cacheKey = countryCode + rawAddress;
-  let address = addressCache.get(cacheKey);
-  if (address === undefined) {
-    if (addressCache.size === MAX_CACHE_SIZE) {
-      addressCache.clear();
-    }
-    const trimmedAddress = rawAddress.replace(UNSUPPORTED_CHARACTER_PATTERN, ' ').trim();
-    address = parseTrimmedAddress(trimmedAddress, countryCode);
-    addressCache.set(cacheKey, address);
-  }
-  return address;
+  return getCachedParser(countryCode)(rawAddress);
 }
 
-function parseTrimmedAddress(address: string, countryCode: CountryCode): Address {
+function parseUncachedAddress(rawAddress: string, countryCode: CountryCode): Address {
+  const address = rawAddress.replace(UNSUPPORTED_CHARACTER_PATTERN, ' ').trim();
   if (address.includes('@')) {
     return createAddress(address.toLowerCase(), 'email');
   }
