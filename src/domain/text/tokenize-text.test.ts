@@ -40,3 +40,7 @@ test('keeps offsets valid between text and lowerCaseText', () => {
     }),
   );
 });
+
+test('keeps the rupee sign and typographic punctuation as tokens', () => {
+  expect(tokenizeText('₹5 – “Jo’s”').tokens.join(' ')).toBe('₹ 5 – “ jo ’ s ”');
+});

@@ -14,16 +14,17 @@ export type TokenizedText = {
 
 const ZERO_CODE = '0'.charCodeAt(0);
 const NINE_CODE = '9'.charCodeAt(0);
-const NON_ASCII_PATTERN = /[\x80-\uffff]/;
-const ASCII_TOKEN_PATTERN = /[a-z]+|\d+(?:[,.]\d+)*|[\n!-~]/g;
+/** ASCII and the common symbols that `normalizeText` leaves unchanged. */
+const PLAIN_TEXT_PATTERN = /^[\0-\x7f–—‘’“”•€₹]*$/;
+const PLAIN_TOKEN_PATTERN = /[a-z]+|\d+(?:[,.]\d+)*|[\n!-~–-₹]/g;
 /** Chinese and Japanese have no spaces, so each of their characters is a token. */
 const UNICODE_TOKEN_PATTERN = /[\u3040-\u9fff]|[\p{L}\p{M}]+|\d+(?:[,.]\d+)*|\n|\S/gu;
 
 export function tokenizeText(body: string): TokenizedText {
-  const isAscii = !NON_ASCII_PATTERN.test(body);
-  const text = isAscii ? body : normalizeText(body);
+  const isPlain = PLAIN_TEXT_PATTERN.test(body);
+  const text = isPlain ? body : normalizeText(body);
   const lowerCaseText = text.toLowerCase();
-  const tokens = lowerCaseText.match(isAscii ? ASCII_TOKEN_PATTERN : UNICODE_TOKEN_PATTERN) ?? [];
+  const tokens = lowerCaseText.match(isPlain ? PLAIN_TOKEN_PATTERN : UNICODE_TOKEN_PATTERN) ?? [];
   return { text, lowerCaseText, tokens };
 }
 
