@@ -1,10 +1,11 @@
 import { sum } from 'es-toolkit';
 
-import { getFeatureValue } from '../../src/domain/classification/linear-model';
 import { createRandom, type GetRandomInteger } from './create-random';
 
 export type Example = {
   featureIndexes: number[];
+  /** The value of every feature in `featureIndexes`. */
+  featureValue: number;
   /** Per class, the probability that a message of that class gets this example's label. */
   labelLikelihoods: number[];
   importance: number;
@@ -67,13 +68,13 @@ function applyDropout(featureIndexes: number[], getRandomInteger: GetRandomInteg
 
 function applyGradient(
   classes: ClassParameters[],
-  { featureIndexes, labelLikelihoods, importance }: Example,
+  { featureValue, labelLikelihoods, importance }: Example,
   { keptIndexes, learningRate }: { keptIndexes: number[]; learningRate: number },
 ): void {
-  const featureValue = getFeatureValue(featureIndexes.length) / (1 - DROPOUT_RATE);
+  const keptValue = featureValue / (1 - DROPOUT_RATE);
   const predicted = normalizeSum(
     classes.map(({ bias, weights }) =>
-      Math.exp(bias + featureValue * sumWeights(weights, keptIndexes)),
+      Math.exp(bias + keptValue * sumWeights(weights, keptIndexes)),
     ),
   );
   // A label can allow several classes, so the target is the prediction conditioned on the label.
@@ -85,7 +86,7 @@ function applyGradient(
       learningRate * importance * ((target[classIndex] ?? 0) - (predicted[classIndex] ?? 0));
     parameters.bias += step * BIAS_LEARNING_RATE_RATIO;
     if (Math.abs(step) > MIN_STEP) {
-      addToWeights(parameters.weights, keptIndexes, step * featureValue);
+      addToWeights(parameters.weights, keptIndexes, step * keptValue);
     }
   });
 }

@@ -2,6 +2,7 @@ import { mapValues, partition } from 'es-toolkit';
 
 import { NUMBER_SHAPES } from '../../src/domain/classification/get-number-shape';
 import {
+  getFeatureValue,
   parseWordingModel,
   scoreWording,
   ZERO_WEIGHT_BYTE,
@@ -13,6 +14,8 @@ import {
   countFeatures,
   createVocabulary,
   extractWordingFeatures,
+  getPrefixFeatureIndex,
+  PREFIX_LENGTH,
 } from '../../src/domain/classification/wording-features';
 import { findAssessedLinks } from '../../src/domain/links/find-assessed-links';
 import { isNumberToken, tokenizeText } from '../../src/domain/text/tokenize-text';
@@ -46,6 +49,7 @@ const MULTILINGUAL_CHAT_IMPORTANCE = 10;
  */
 const ADDED_CHAT_WORDS = ['<link>', '<link>', '<phone>'];
 const MIN_MESSAGES_PER_WORD = 3;
+const MAX_QUANTIZED_MAGNITUDE = '~'.charCodeAt(0) - ZERO_WEIGHT_BYTE;
 
 const CLASS_INDEXES = { personal: 0, transactions: 1, promotions: 2, spam: 3 };
 /** In the order of CLASS_INDEXES. People also report some real alerts and offers as scams. */
@@ -97,15 +101,30 @@ function fitWordingModel(messages: TrainingMessage[]): SerializedWordingModel {
   const vocabulary = createVocabulary(words);
   const chatCount = messages.filter(({ label }) => label === 'personal').length;
   const chatImportance = (CHAT_TO_OTHER_RATIO * (messages.length - chatCount)) / chatCount;
-  const examples = messages.map((message) => ({
-    featureIndexes: extractWordingFeatures(message.words, vocabulary).indexes,
-    labelLikelihoods: LABEL_LIKELIHOODS[message.label],
-    importance: getImportance(message, chatImportance),
-  }));
+  const prefixIndexes = new Map(
+    [...vocabulary.terms]
+      .filter(([word]) => word.length >= PREFIX_LENGTH)
+      .map(([word, term]) => [term.featureIndex, getPrefixFeatureIndex(word)]),
+  );
+  const examples = messages.map((message) => {
+    const { indexes } = extractWordingFeatures(message.words, vocabulary);
+    return {
+      featureIndexes: [...indexes, ...indexes.flatMap((index) => prefixIndexes.get(index) ?? [])],
+      featureValue: getFeatureValue(indexes.length),
+      labelLikelihoods: LABEL_LIKELIHOODS[message.label],
+      importance: getImportance(message, chatImportance),
+    };
+  });
   const classes = fitLogisticRegression(examples, {
     classCount: Object.keys(CLASS_INDEXES).length,
     featureCount: countFeatures(vocabulary),
   });
+  // A word's weight includes that of its prefix, so that the app reads one weight instead of two.
+  for (const { weights } of classes) {
+    for (const [wordIndex, prefixIndex] of prefixIndexes) {
+      weights[wordIndex]! += weights[prefixIndex]!;
+    }
+  }
   return { words: words.join(' '), ...quantizeParameters(classes) };
 }
 
@@ -133,9 +152,13 @@ function selectVocabularyWords(messages: string[][]): string[] {
     messageCounts.set(word, (messageCounts.get(word) ?? 0) + 1);
   }
   const words = [...messageCounts]
-    .filter(([word, messageCount]) => messageCount >= MIN_MESSAGES_PER_WORD && !isNumberToken(word))
-    .map(([word]) => word);
-  return [...new Set([...words, ...NUMBER_SHAPES, ...TOPICS.flatMap(listTopicWords)])].sort();
+    .filter(([word, messageCount]) => messageCount >= MIN_MESSAGES_PER_WORD)
+    .map(([word]) => word)
+    .filter((word) => word !== '\n' && !isNumberToken(word));
+  // Frequent words are adjacent, so that their terms and weights stay in the processor's cache.
+  return [...new Set([...words, ...NUMBER_SHAPES, ...TOPICS.flatMap(listTopicWords)])].sort(
+    (first, second) => (messageCounts.get(first) ?? 0) - (messageCounts.get(second) ?? 0),
+  );
 }
 
 /** Expresses each class relative to 'personal', with one byte per weight. */
@@ -150,7 +173,7 @@ function quantizeParameters(classes: ClassParameters[]): Omit<SerializedWordingM
   const maxMagnitude = Object.values(weights)
     .flatMap((values) => [...values])
     .reduce((maximum, weight) => Math.max(maximum, Math.abs(weight)), 0);
-  const weightScale = maxMagnitude / (ZERO_WEIGHT_BYTE - 1);
+  const weightScale = maxMagnitude / MAX_QUANTIZED_MAGNITUDE;
   const bytes = [...personal.weights.keys()].flatMap((featureIndex) =>
     [weights.transactions, weights.promotions, weights.spam].map(
       (values) => ZERO_WEIGHT_BYTE + Math.round(values[featureIndex]! / weightScale),
@@ -159,6 +182,6 @@ function quantizeParameters(classes: ClassParameters[]): Omit<SerializedWordingM
   return {
     biases: mapValues(others, ({ bias }) => bias - personal.bias),
     weightScale,
-    weights: Buffer.from(bytes).toString('base64'),
+    weights: Buffer.from(bytes).toString('ascii'),
   };
 }

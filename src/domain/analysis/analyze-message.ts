@@ -20,18 +20,32 @@ export function analyzeMessage(input: AnalysisInput): MessageAnalysis {
 export function analyzeWithModel(model: WordingModel, input: AnalysisInput): MessageAnalysis {
   const text = tokenizeText(input.body);
   const assessment = assessMessage(model, text, input);
-  const isTransactionsWith = (factScores: Scores): boolean =>
-    selectCategory(addScores(assessment.scores, factScores)) === 'transactions';
+  const { scores, topics } = assessment;
+  const categoryWithoutFacts = selectCategory(scores);
+  const isTransactions = categoryWithoutFacts === 'transactions';
 
   // The parsers are slow, so they run only where their result can be used.
   const needsFacts =
-    input.isMovedToTransactions || isTransactionsWith(getMaxFactScores(assessment.topics));
-  const facts = needsFacts ? readFacts(text, input) : NO_FACTS;
-  const category = isTransactionsWith(getFactScores(facts, assessment.topics))
-    ? 'transactions'
-    : selectCategory(assessment.scores);
-  const reasons = listReasons(category, assessment);
-  return category === 'transactions' || input.isMovedToTransactions
-    ? { category, reasons, oneTimeCode: assessment.oneTimeCode, ...facts }
-    : { category, reasons, oneTimeCode: null, ...NO_FACTS };
+    isTransactions ||
+    input.isMovedToTransactions ||
+    isTransactionsWith(scores, getMaxFactScores(topics));
+  const facts = needsFacts ? readFacts(text, input, topics) : NO_FACTS;
+  const category =
+    !isTransactions && needsFacts && isTransactionsWith(scores, getFactScores(facts, topics))
+      ? 'transactions'
+      : categoryWithoutFacts;
+  const keepsFacts = category === 'transactions' || input.isMovedToTransactions;
+  const { transaction, bill, parcel } = keepsFacts ? facts : NO_FACTS;
+  return {
+    category,
+    reasons: listReasons(category, assessment),
+    oneTimeCode: keepsFacts ? assessment.oneTimeCode : null,
+    transaction,
+    bill,
+    parcel,
+  };
+}
+
+function isTransactionsWith(scores: Scores, factScores: Scores): boolean {
+  return selectCategory(addScores(scores, factScores)) === 'transactions';
 }

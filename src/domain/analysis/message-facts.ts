@@ -13,6 +13,18 @@ type MessageFacts = Pick<MessageAnalysis, 'transaction' | 'bill' | 'parcel'>;
 
 export const NO_FACTS: MessageFacts = { transaction: null, bill: null, parcel: null };
 
+const MONEY_TOPICS: Topic[] = [
+  'currency',
+  'decimalNumber',
+  'movement',
+  'account',
+  'ledger',
+  'bill',
+  'payment',
+  'refund',
+  'maskedDigits',
+];
+
 /** A mass mailing does not know the user's account digits. */
 const IDENTIFIED_PAYMENT_SCORES: Scores = { transactions: 0, promotions: -12, spam: -3 };
 /** Scams invent debits, bills and parcels; advertisements do not. */
@@ -26,7 +38,14 @@ export function getMaxFactScores(topics: Set<Topic>): Scores {
   return hasContactPoint(topics) ? scores : addScores(scores, NO_CONTACT_POINT_SCORES);
 }
 
-export function readFacts(text: TokenizedText, input: AnalysisInput): MessageFacts {
+export function readFacts(
+  text: TokenizedText,
+  input: AnalysisInput,
+  topics: Set<Topic>,
+): MessageFacts {
+  if (isNoticeWithoutMoney(topics)) {
+    return { transaction: null, bill: null, parcel: parseParcel(text) };
+  }
   const defaultCurrency = getDefaultCurrency(input);
   const canBeBank = input.isMovedToTransactions || canReportPayments(input.sender);
   return {
@@ -41,6 +60,14 @@ export function getFactScores(facts: MessageFacts, topics: Set<Topic>): Scores {
   const hasFact = facts.transaction !== null || facts.bill !== null || facts.parcel !== null;
   const scores = getPersonalDetailScores(facts, topics);
   return hasFact && !hasContactPoint(topics) ? addScores(scores, NO_CONTACT_POINT_SCORES) : scores;
+}
+
+/** The topics do not list every word for money, so the message must also have another subject. */
+function isNoticeWithoutMoney(topics: Set<Topic>): boolean {
+  return (
+    (topics.has('code') || topics.has('delivery') || topics.has('booking')) &&
+    !MONEY_TOPICS.some((topic) => topics.has(topic))
+  );
 }
 
 function mentionsAccount(topics: Set<Topic>): boolean {

@@ -15,14 +15,12 @@ import type { Topic } from './topics';
 import { extractWordingFeatures } from './wording-features';
 
 export type Assessment = {
-  /** The wording model's scores plus those of `evidence` and of a signature. */
+  /** The wording model's scores plus those of `evidence`. */
   scores: Scores;
   evidence: Evidence[];
   topics: Set<Topic>;
   oneTimeCode: string | null;
 };
-
-const CODE_TOPICS: Topic[] = ['code', 'entry', 'verification', 'navigation'];
 
 const ONE_TIME_CODE_EVIDENCE: Evidence = {
   scores: { transactions: 3.5, promotions: 0, spam: 0 },
@@ -46,20 +44,34 @@ export function assessMessage(
   const links = findAssessedLinks(text);
   const words = listWords(text, links);
   const { indexes, topics } = extractWordingFeatures(words, model.vocabulary);
-  const canHaveCode = CODE_TOPICS.some((topic) => topics.has(topic));
-  const oneTimeCode = canHaveCode ? extractOneTimeCode(text) : null;
-  const codeEvidence = hasContactPoint(topics) ? ONE_TIME_CODE_EVIDENCE : BARE_CODE_EVIDENCE;
+  const oneTimeCode = canHaveCode(topics) ? extractOneTimeCode(text) : null;
   const evidence = [
     getScamPatternEvidence(topics),
     getLinkEvidence(words, links),
     getSenderEvidence(sender, countryCode, topics),
     text.text !== body && hasDisguisedWord(body) ? DISGUISED_TEXT_EVIDENCE : NO_EVIDENCE,
     getContactPointEvidence(topics),
-    oneTimeCode === null ? NO_EVIDENCE : codeEvidence,
-  ].filter((item) => item !== NO_EVIDENCE);
-  const scores = evidence.reduce(
-    (total, item) => addScores(total, item.scores),
-    addScores(scoreWording(model, indexes), getSignatureEvidence(words, evidence).scores),
-  );
+    oneTimeCode === null ? NO_EVIDENCE : getCodeEvidence(topics),
+  ];
+  evidence.push(getSignatureEvidence(words, evidence));
+  let scores = scoreWording(model, indexes);
+  for (let index = 0; index < evidence.length; index += 1) {
+    if (evidence[index] !== NO_EVIDENCE) {
+      scores = addScores(scores, evidence[index]!.scores);
+    }
+  }
   return { scores, evidence, topics, oneTimeCode };
+}
+
+function canHaveCode(topics: Set<Topic>): boolean {
+  return (
+    topics.has('code') ||
+    topics.has('entry') ||
+    topics.has('verification') ||
+    topics.has('navigation')
+  );
+}
+
+function getCodeEvidence(topics: Set<Topic>): Evidence {
+  return hasContactPoint(topics) ? ONE_TIME_CODE_EVIDENCE : BARE_CODE_EVIDENCE;
 }

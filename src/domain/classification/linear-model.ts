@@ -7,7 +7,7 @@ export type SerializedWordingModel = {
   words: string;
   biases: Scores;
   weightScale: number;
-  /** Base64 of `WordingModel.weightBytes`. */
+  /** `WordingModel.weightBytes` as ASCII text. */
   weights: string;
 };
 
@@ -17,15 +17,13 @@ export type WordingModel = {
   biases: Scores;
   /** A weight is `(byte - ZERO_WEIGHT_BYTE) * weightScale`. */
   weightScale: number;
-  /**
-   * For each feature, one byte for transactions, promotions and spam. It stays a binary string,
-   * because copying it to a typed array would delay the first message of every process.
-   */
-  weightBytes: string;
+  /** For each feature, one byte for transactions, promotions and spam. */
+  weightBytes: Uint8Array;
 };
 
 export const BYTES_PER_FEATURE = 3;
-export const ZERO_WEIGHT_BYTE = 128;
+/** The middle of printable ASCII, which JSON stores in one byte a character. */
+export const ZERO_WEIGHT_BYTE = 79;
 
 /** Keeps one word from deciding a very short message. */
 const LENGTH_SMOOTHING = 100;
@@ -35,7 +33,7 @@ export function parseWordingModel(model: SerializedWordingModel): WordingModel {
     vocabulary: createVocabulary(model.words.split(' ')),
     biases: model.biases,
     weightScale: model.weightScale,
-    weightBytes: atob(model.weights),
+    weightBytes: new TextEncoder().encode(model.weights),
   };
 }
 
@@ -46,9 +44,9 @@ export function scoreWording(model: WordingModel, featureIndexes: number[]): Sco
   let spamSum = 0;
   for (let position = 0; position < featureIndexes.length; position += 1) {
     const offset = featureIndexes[position]! * BYTES_PER_FEATURE;
-    transactionsSum += weightBytes.charCodeAt(offset);
-    promotionsSum += weightBytes.charCodeAt(offset + 1);
-    spamSum += weightBytes.charCodeAt(offset + 2);
+    transactionsSum += weightBytes[offset]!;
+    promotionsSum += weightBytes[offset + 1]!;
+    spamSum += weightBytes[offset + 2]!;
   }
   const zeroSum = ZERO_WEIGHT_BYTE * featureIndexes.length;
   const scale = weightScale * getFeatureValue(featureIndexes.length);

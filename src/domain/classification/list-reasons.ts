@@ -4,7 +4,14 @@ import type { Reason } from './reason';
 
 /** Returns the evidence that supports `category`, with the wording first. Never empty. */
 export function listReasons(category: ContentCategory, assessment: Assessment): Reason[] {
-  const reasons = assessment.evidence.flatMap((evidence) => evidence.reasons[category] ?? []);
+  const { evidence, scores } = assessment;
+  const reasons: Reason[] = [];
+  for (let index = 0; index < evidence.length; index += 1) {
+    const categoryReasons = evidence[index]!.reasons[category];
+    if (categoryReasons !== undefined) {
+      reasons.push(...categoryReasons);
+    }
+  }
   switch (category) {
     case 'spam':
       return reasons.length > 0 ? reasons : ['scamWording'];
@@ -14,7 +21,7 @@ export function listReasons(category: ContentCategory, assessment: Assessment): 
       return ['offerWording', ...reasons];
     case 'unknown':
       return [
-        Math.max(...Object.values(assessment.scores)) < 0
+        Math.max(scores.transactions, scores.promotions, scores.spam) < 0
           ? 'personalWording'
           : 'inconclusiveWording',
       ];

@@ -36,15 +36,23 @@ const SCAM_PATTERNS: ScamPattern[] = [
   { reason: 'scamWording', allOf: ['secrecy'], anyOf: ['loyalty', 'investment', 'penalty'] },
   { reason: 'scamWording', allOf: ['adult'], anyOf: ['link', 'phoneNumber'] },
 ];
+const MIN_PATTERN_TOPIC_COUNT = 2;
 const SCAM_PATTERN_SCORES: Scores = { transactions: 1, promotions: -2, spam: 2.5 };
 
 export function getScamPatternEvidence(topics: Set<Topic>): Evidence {
-  const isPresent = (topic: Topic): boolean => topics.has(topic);
-  // Most patterns fail on their first topic, and testing it directly saves two calls each.
-  const pattern = SCAM_PATTERNS.find(
-    ({ allOf, anyOf }) => topics.has(allOf[0]!) && allOf.every(isPresent) && anyOf.some(isPresent),
-  );
-  return pattern === undefined
-    ? NO_EVIDENCE
-    : { scores: SCAM_PATTERN_SCORES, reasons: { spam: [pattern.reason] } };
+  if (topics.size < MIN_PATTERN_TOPIC_COUNT) {
+    return NO_EVIDENCE;
+  }
+  for (let index = 0; index < SCAM_PATTERNS.length; index += 1) {
+    const pattern = SCAM_PATTERNS[index]!;
+    // Most patterns fail on their first topic, and testing it here saves a call each.
+    if (topics.has(pattern.allOf[0]!) && matchesPattern(topics, pattern)) {
+      return { scores: SCAM_PATTERN_SCORES, reasons: { spam: [pattern.reason] } };
+    }
+  }
+  return NO_EVIDENCE;
+}
+
+function matchesPattern(topics: Set<Topic>, { allOf, anyOf }: ScamPattern): boolean {
+  return allOf.every((topic) => topics.has(topic)) && anyOf.some((topic) => topics.has(topic));
 }

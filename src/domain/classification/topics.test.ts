@@ -11,7 +11,7 @@ test('no word has two topics', () => {
 });
 
 test('the shipped model was trained with every topic word', () => {
-  expect(topicWords.filter((word) => !model.vocabulary.has(word))).toEqual([]);
+  expect(topicWords.filter((word) => !model.vocabulary.terms.has(word))).toEqual([]);
 });
 
 test('the shipped model has weights for every feature', () => {

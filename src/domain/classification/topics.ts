@@ -82,6 +82,7 @@ const TOPIC_WORDS = {
   schedule: `pm mon tue tues wed thu thur thurs fri sat monday tuesday wednesday thursday friday
     saturday sunday`,
   maskedDigits: 'xx xxx xxxx xxxxx xxxxxx xxxxxxx xxxxxxxx',
+  decimalNumber: '<decimal>',
   link: '<link>',
   trustedLink: '<trusted-link>',
   phoneNumber: '<phone> <us-toll-free>',

@@ -31,13 +31,14 @@ export function findCodeCandidates({
   let candidate: CodeCandidate | null = null;
   let candidateEndOffset = 0;
   let tokenEndOffset = 0;
+  let previousToken = '';
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index] ?? '';
     const offset = lowerCaseText.indexOf(token, tokenEndOffset);
     tokenEndOffset = offset + token.length;
     if (candidate !== null && offset < candidateEndOffset) {
       candidate.endIndex = index + 1;
-    } else if (canStartCandidate(tokens, index, lowerCaseText[tokenEndOffset] ?? '')) {
+    } else if (canStartCandidate(token, previousToken, lowerCaseText[tokenEndOffset] ?? '')) {
       CANDIDATE_PATTERN.lastIndex = offset;
       const match = CANDIDATE_PATTERN.exec(text);
       if (match !== null) {
@@ -52,17 +53,16 @@ export function findCodeCandidates({
         candidates.push(candidate);
       }
     }
+    previousToken = token;
   }
   return candidates;
 }
 
 /** Spares most tokens the regular expression. `nextCharacter` directly follows the token. */
-function canStartCandidate(tokens: string[], index: number, nextCharacter: string): boolean {
-  const previousToken = tokens[index - 1];
+function canStartCandidate(token: string, previousToken: string, nextCharacter: string): boolean {
   return (
-    isNumberToken(tokens[index] ?? '') ||
-    isNumberToken(nextCharacter) ||
-    nextCharacter === '-' ||
+    isNumberToken(token) ||
+    (nextCharacter !== ' ' && (nextCharacter === '-' || isNumberToken(nextCharacter))) ||
     previousToken === ':' ||
     previousToken === 'is'
   );

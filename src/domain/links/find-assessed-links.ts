@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { BUSINESSES } from '../senders/directory';
 import type { TokenizedText } from '../text/tokenize-text';
 import {
@@ -13,7 +15,7 @@ import {
   USER_CONTENT_HOSTNAMES,
   VENDOR_DOMAINS,
 } from './domain-lists';
-import { findLinks, type Link } from './find-links';
+import { findLinks, MAX_CACHED_HOSTNAME_COUNT, type Link } from './find-links';
 import { isLookalikeHostname } from './is-lookalike-hostname';
 
 export type LinkKind =
@@ -35,8 +37,15 @@ const GENERATED_DOMAIN_PATTERN = /^[a-z]{1,2}\d+[a-z]|^[a-z]{0,4}\d{2,}\.|-.+-/;
 const SHORT_DOMAIN_PATTERN = /^\w{1,3}\.\w\w$/;
 const APK_PATH_PATTERN = /\.apk\b/;
 
+// An inbox repeats a few hundred hostnames.
+const getCachedHostnameKind = memoize(getHostnameKind, { getCacheKey: (link) => link.hostname });
+
 export function findAssessedLinks({ text, lowerCaseText }: TokenizedText): AssessedLink[] {
-  return findLinks(lowerCaseText)
+  const links = findLinks(lowerCaseText);
+  if (links.length === 0) {
+    return [];
+  }
+  return links
     .map((link) => ({ ...link, kind: getLinkKind(link) }))
     .filter((link) => !isMerchantName(link, text));
 }
@@ -56,6 +65,16 @@ function getLinkKind(link: Link): LinkKind {
   if (APK_PATH_PATTERN.test(link.path)) {
     return 'appDownload';
   }
+  if (getCachedHostnameKind.cache.size >= MAX_CACHED_HOSTNAME_COUNT) {
+    getCachedHostnameKind.cache.clear();
+  }
+  const kind = getCachedHostnameKind(link);
+  const isUnlistedShortener =
+    kind === 'ordinary' && link.path !== '' && SHORT_DOMAIN_PATTERN.test(link.domain);
+  return isUnlistedShortener ? 'shortened' : kind;
+}
+
+function getHostnameKind(link: Link): LinkKind {
   if (CHAT_HOSTNAMES.has(link.hostname)) {
     return 'chat';
   }
@@ -74,10 +93,7 @@ function getLinkKind(link: Link): LinkKind {
   if (isLookalikeHostname(link)) {
     return 'lookalike';
   }
-  if (isUnusual(link)) {
-    return 'unusual';
-  }
-  return link.path !== '' && SHORT_DOMAIN_PATTERN.test(link.domain) ? 'shortened' : 'ordinary';
+  return isUnusual(link) ? 'unusual' : 'ordinary';
 }
 
 function isTrusted({ hostname, domain }: Link): boolean {

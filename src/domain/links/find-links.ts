@@ -32,7 +32,7 @@ const LINK_PATTERN = new RegExp(
 const AMOUNT_PATTERN = /^[a-z]+\.\d+\.\d+$/;
 const SCHEME_PATTERN = /https?:\/{1,2}$/;
 
-const MAX_CACHED_HOSTNAME_COUNT = 2000;
+export const MAX_CACHED_HOSTNAME_COUNT = 2000;
 
 // An inbox repeats a few hundred hostnames, and the public suffix lookup is slow.
 const parseHostname = memoize((hostname: string) => parse(hostname, { extractHostname: false }));
@@ -42,8 +42,8 @@ export function findLinks(lowerCaseText: string): Link[] {
   const links: Link[] = [];
   let scannedOffset = 0;
   let dotOffset = lowerCaseText.indexOf('.');
-  while (dotOffset !== -1) {
-    if (canBeInsideHostname(lowerCaseText, dotOffset)) {
+  while (dotOffset !== -1 && dotOffset < lowerCaseText.length - 1) {
+    if (lowerCaseText[dotOffset + 1] !== ' ' && canBeInsideHostname(lowerCaseText, dotOffset)) {
       LINK_PATTERN.lastIndex = findLinkStart(lowerCaseText, dotOffset, scannedOffset);
       const match = LINK_PATTERN.exec(lowerCaseText);
       scannedOffset = Math.max(LINK_PATTERN.lastIndex, dotOffset + 1);
@@ -57,9 +57,9 @@ export function findLinks(lowerCaseText: string): Link[] {
   return links;
 }
 
-/** Rejects full stops and decimal points without running a regular expression. */
+/** Rejects ellipses and decimal points without running a regular expression. */
 function canBeInsideHostname(text: string, dotOffset: number): boolean {
-  if (text[dotOffset + 1] === ' ' || !isHostnameCharacter(text.charAt(dotOffset - 1))) {
+  if (!isHostnameCharacter(text.charAt(dotOffset - 1))) {
     return false;
   }
   let offset = dotOffset + 1;
