@@ -15,6 +15,8 @@ export type SimSelection = {
   subId: number | null;
   /** The SIM has been removed. Only the user may pick another. */
   isMissing: boolean;
+  /** Without `subscriptions` a removal cannot be detected, so the user picks between these SIMs. */
+  unverifiedChoice: { previousSubId: number; systemDefaultSubId: number } | null;
 };
 
 export function selectSim(preferences: SimPreferences): SimSelection {
@@ -24,12 +26,25 @@ export function selectSim(preferences: SimPreferences): SimSelection {
     (subscriptions.length === 0 ||
       subscriptions.some((subscription) => subscription.subId === subId));
 
-  const requiredSubId = chosenSubId ?? threadSubId;
-  if (requiredSubId !== null) {
-    return { subId: requiredSubId, isMissing: !isAvailable(requiredSubId) };
-  }
+  const subId =
+    chosenSubId ??
+    threadSubId ??
+    [defaultSubId, systemDefaultSubId].find(isAvailable) ??
+    subscriptions[0]?.subId ??
+    null;
   return {
-    subId: [defaultSubId, systemDefaultSubId].find(isAvailable) ?? subscriptions[0]?.subId ?? null,
-    isMissing: false,
+    subId,
+    isMissing: subId !== null && !isAvailable(subId),
+    unverifiedChoice: findUnverifiedChoice(preferences, threadSubId ?? subId),
   };
+}
+
+function findUnverifiedChoice(
+  { subscriptions, systemDefaultSubId }: SimPreferences,
+  previousSubId: number | null,
+): SimSelection['unverifiedChoice'] {
+  if (subscriptions.length > 0 || previousSubId === null || systemDefaultSubId === null) {
+    return null;
+  }
+  return previousSubId === systemDefaultSubId ? null : { previousSubId, systemDefaultSubId };
 }

@@ -154,6 +154,38 @@ describe('SIMs', () => {
   });
 });
 
+describe('a removed SIM without the phone permission', () => {
+  let phone;
+  beforeEach(async () => {
+    ({ phone } = await renderThread({
+      subId: US_SIM.subId,
+      beforeRender: (testPhone) => {
+        removeSecondSim(testPhone);
+        testPhone.permissions.setStatus('phone', 'denied');
+      },
+    }));
+  });
+
+  test("the picker offers Android's default SIM", async () => {
+    await pressButton('Change SIM');
+    await pressRole('radio', /default SIM/);
+
+    await sendText('On my way');
+
+    expect(phone.telephony.sentMessages).toMatchObject([{ subId: INDIAN_SIM.subId }]);
+  });
+
+  test("Retry offers Android's default SIM", async () => {
+    await sendText('On my way');
+
+    await pressButton('Retry');
+    await pressRole('radio', /default SIM/);
+    await flushTimers();
+
+    expect(phone.telephony.sentMessages).toMatchObject([{ subId: INDIAN_SIM.subId }]);
+  });
+});
+
 describe('drafts', () => {
   test.each([
     ['leaving the thread', () => router.replace('/scheduled')],

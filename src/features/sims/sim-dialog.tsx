@@ -15,18 +15,34 @@ type Props = {
 export function SimDialog({ selection, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
   const { subscriptions } = useDeviceAccess();
+  const { unverifiedChoice } = selection;
+  const dialogProps = {
+    title: t('composer.sim.title'),
+    value: selection.subId,
+    onSelect,
+    onDismiss,
+  };
+  if (unverifiedChoice !== null) {
+    return (
+      <ChoiceDialog
+        {...dialogProps}
+        message={t('composer.sim.unverified')}
+        options={[
+          { value: unverifiedChoice.previousSubId, label: t('composer.sim.previous') },
+          { value: unverifiedChoice.systemDefaultSubId, label: t('composer.sim.systemDefault') },
+        ]}
+      />
+    );
+  }
   return (
     <ChoiceDialog
-      title={t('composer.sim.title')}
+      {...dialogProps}
       message={selection.isMissing ? t('composer.sim.missing') : undefined}
       options={subscriptions.map(({ subId, slotIndex, carrierName, phoneNumber }) => ({
         value: subId,
         label: t('composer.sim.option', { number: slotIndex + 1, carrier: carrierName }),
         description: phoneNumber === null ? undefined : formatPhoneNumber(phoneNumber),
       }))}
-      value={selection.subId}
-      onSelect={onSelect}
-      onDismiss={onDismiss}
     />
   );
 }

@@ -1,4 +1,5 @@
 import noSimIcon from '@iconify-icons/material-symbols/no-sim-outline-rounded';
+import simIcon from '@iconify-icons/material-symbols/sim-card-outline-rounded';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,32 +14,44 @@ import { useSimSlotIndex } from './use-sim-slot-index';
 
 type Props = { selection: SimSelection; onSelect: (subId: number | null) => void };
 
-/** Renders nothing on a phone with one SIM, unless the selected SIM has been removed. */
+/** Renders nothing on a phone with one SIM, unless the selected SIM may have been removed. */
 export function SimPicker({ selection, onSelect }: Props): ReactNode {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const slotIndex = useSimSlotIndex(selection.subId);
-  if (slotIndex === null && !selection.isMissing) {
+  const indicator = useSimIndicator(selection);
+  if (indicator === null) {
     return null;
   }
-  const label =
-    slotIndex === null
-      ? t('composer.sim.choose')
-      : t('composer.sim.current', { number: slotIndex + 1 });
   return (
     <>
-      <Touchable aria-label={label} onPress={() => setIsOpen(true)} style={styles.button}>
-        {slotIndex === null ? (
-          <Icon source={noSimIcon} color="error" />
-        ) : (
-          <SimBadge slotIndex={slotIndex} isProminent />
-        )}
+      <Touchable aria-label={indicator.label} onPress={() => setIsOpen(true)} style={styles.button}>
+        {indicator.icon}
       </Touchable>
       {isOpen && (
         <SimDialog selection={selection} onSelect={onSelect} onDismiss={() => setIsOpen(false)} />
       )}
     </>
   );
+}
+
+function useSimIndicator(selection: SimSelection): { label: string; icon: ReactNode } | null {
+  const { t } = useTranslation();
+  const slotIndex = useSimSlotIndex(selection.subId);
+  if (slotIndex !== null) {
+    return {
+      label: t('composer.sim.current', { number: slotIndex + 1 }),
+      icon: <SimBadge slotIndex={slotIndex} isProminent />,
+    };
+  }
+  if (selection.isMissing) {
+    return { label: t('composer.sim.choose'), icon: <Icon source={noSimIcon} color="error" /> };
+  }
+  if (selection.unverifiedChoice !== null) {
+    return {
+      label: t('composer.sim.change'),
+      icon: <Icon source={simIcon} color="onSurfaceVariant" />,
+    };
+  }
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -9,15 +9,16 @@ export type SimGuard = {
   simDialog: ReactNode;
 };
 
-/** Asks for another SIM when `subId` has been removed. Otherwise `replacementSubId` is null. */
+/** Asks for another SIM when `subId` may have been removed. Otherwise `replacementSubId` is null. */
 export function useSimGuard(
   subId: number | null,
   onSend: (replacementSubId: number | null) => void,
 ): SimGuard {
   const selection = useSimSelection(subId, null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const shouldAsk = selection.isMissing || selection.unverifiedChoice !== null;
   return {
-    requestSend: () => (selection.isMissing ? setIsDialogOpen(true) : onSend(null)),
+    requestSend: () => (shouldAsk ? setIsDialogOpen(true) : onSend(null)),
     simDialog: isDialogOpen && (
       <SimDialog selection={selection} onSelect={onSend} onDismiss={() => setIsDialogOpen(false)} />
     ),

@@ -4,7 +4,11 @@ import type { SimSelection } from '../../domain/sims/select-sim';
 import { resolveSim } from '../../use-cases/sending/resolve-sim';
 import { useServices } from '../data/services-context';
 
-const UNRESOLVED_SELECTION: SimSelection = { subId: null, isMissing: false };
+const UNRESOLVED_SELECTION: SimSelection = {
+  subId: null,
+  isMissing: false,
+  unverifiedChoice: null,
+};
 
 export function useSimSelection(
   chosenSubId: number | null,
