@@ -1,7 +1,6 @@
-import { SAMPLE_CONTACTS } from '../../dev/sample-inbox/sample-contacts';
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
-import { clickButton, getButton } from '../support/page-steps';
+import { getButton } from '../support/page-steps';
 import { NARROW_VIEWPORT } from '../support/viewports';
 
 /** Opens a thread with one placeholder for each of `downloads`, which override its stored state. */
@@ -54,19 +53,21 @@ test('placeholders that can be downloaded', async ({ app, page }) => {
   await app.captureScreenshots('mms-download');
 });
 
-test('placeholder from a contact whose group is in Spam', async ({ app, page }) => {
+test('placeholder from a sender in Spam', async ({ app, page }) => {
   await app.open();
-  await app.runOnPhone(async ({ database, mmsTransport }, from) => {
-    await database
-      .updateTable('threads')
-      .set({ category: 'spam' })
-      .where('kind', '=', 'group')
-      .execute();
+  const threadId = await app.runOnPhone(async ({ database, mmsTransport }) => {
+    const thread = await database
+      .selectFrom('threads')
+      .select(['id', 'participantsKey'])
+      .where('category', '=', 'spam')
+      .where('participantsKey', 'like', '+%')
+      .executeTakeFirstOrThrow();
     const photo = { contentType: 'image/jpeg', fileName: null, bytes: new Uint8Array(240_000) };
-    await mmsTransport.receiveMms({ from, attachments: [photo] });
-  }, SAMPLE_CONTACTS.kabir.address);
+    await mmsTransport.receiveMms({ from: thread.participantsKey, attachments: [photo] });
+    return thread.id;
+  });
 
-  await clickButton(page, /Kabir.*Multimedia message/);
+  await app.openRoute(`/thread/${threadId}`);
 
   await expect(page.getByText(/^Not downloaded, because/)).toBeVisible();
   await app.captureScreenshots('mms-download-deferred');

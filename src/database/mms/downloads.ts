@@ -35,6 +35,17 @@ export async function findPlaceholderId(
   return row?.messageId ?? null;
 }
 
+export async function hasOnlyPlaceholders(database: Database, threadId: number): Promise<boolean> {
+  const row = await database
+    .selectFrom('messages')
+    .select('id')
+    .where('threadId', '=', threadId)
+    .where('id', 'not in', database.selectFrom('mmsDownloads').select('messageId'))
+    .limit(1)
+    .executeTakeFirst();
+  return row === undefined;
+}
+
 export async function updateDownload(
   database: Database,
   messageId: number,

@@ -29,12 +29,10 @@ async function blockSender(phone, address) {
   await applySenderRule(phone, thread.id, BLOCK, 'allMessages');
 }
 
-/** Puts MAYA_ADDRESS's own thread in People, and her group with OMAR_ADDRESS in Spam. */
-async function createSpamGroupWithPerson(phone) {
+/** Moves the group of MAYA_ADDRESS and OMAR_ADDRESS to Spam. */
+async function createSpamGroup(phone) {
   const { thread: group } = await receiveMms(phone, { otherRecipients: [OMAR_ADDRESS] });
   await moveThread(phone, group.id, 'spam');
-  const { thread } = await receiveSms(phone, MAYA_ADDRESS, 'Hi');
-  await moveThread(phone, thread.id, 'people');
 }
 
 describe('a download that succeeds', () => {
@@ -219,24 +217,23 @@ describe('a download waits for the user', () => {
     expect(message.download).toMatchObject({ state: 'deferred' });
   });
 
-  test('when the sender is in People and has a group in Spam', async () => {
+  test('when a member of a Spam group already has a placeholder', async () => {
     const phone = await createTestPhone();
-    await createSpamGroupWithPerson(phone);
-    const downloadMms = jest.spyOn(phone.mmsTransport, 'downloadMms');
+    await createSpamGroup(phone);
+    await receiveMms(phone, { otherRecipients: [OMAR_ADDRESS] });
 
     const { message } = await receiveMms(phone, { otherRecipients: [OMAR_ADDRESS] });
 
     expect(message.download).toMatchObject({ state: 'deferred' });
-    expect(downloadMms).not.toHaveBeenCalled();
   });
 
   test('and notifies when its placeholder is outside Spam', async () => {
     const phone = await createTestPhone();
-    await createSpamGroupWithPerson(phone);
+    await createSpamGroup(phone);
 
-    await receiveMms(phone);
+    const { thread } = await receiveMms(phone);
 
-    expect(phone.notifier.postedNotifications.at(-1).content.messages).toHaveLength(2);
+    expect(phone.notifier.getState().threadNotifications).toMatchObject([{ threadId: thread.id }]);
   });
 
   test('and does not notify when the sender is blocked', async () => {
@@ -280,4 +277,30 @@ test('deletes an imported placeholder after another app downloads it', async () 
   await syncMessages(phone);
 
   expect(await listAllMessages(phone)).toMatchObject([{ body: 'Look' }]);
+});
+
+describe.each([
+  ['is a contact', (phone) => phone.contacts.addContact({ name: 'Maya', address: MAYA_ADDRESS })],
+  ['has written directly', (phone) => receiveSms(phone, MAYA_ADDRESS, 'Hi')],
+])('a member of a Spam group who %s', (_description, introduceSender) => {
+  let phone;
+  beforeEach(async () => {
+    phone = await createTestPhone();
+    await createSpamGroup(phone);
+    await introduceSender(phone);
+  });
+
+  test('has a direct MMS downloaded', async () => {
+    const { message } = await receiveMms(phone);
+
+    expect(message).toMatchObject({ body: 'Look', download: null });
+  });
+
+  test('does not notify by writing to the group', async () => {
+    const previousCount = phone.notifier.postedNotifications.length;
+
+    await receiveMms(phone, { otherRecipients: [OMAR_ADDRESS] });
+
+    expect(phone.notifier.postedNotifications).toHaveLength(previousCount);
+  });
 });

@@ -1,13 +1,14 @@
 import { findMessage } from '../../database/messages/get-messages';
+import { hasOnlyPlaceholders } from '../../database/mms/downloads';
+import type { Database } from '../../database/schema';
 import { listSenderRules } from '../../database/sender-rules';
-import { getThreads, listSenderThreadIds } from '../../database/threads/get-threads';
+import { findThread, getThreads, listSenderThreadIds } from '../../database/threads/get-threads';
 import { toSenderKeys } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 
 /**
- * A notification names only the sender, so the thread of the content is not known yet: it may be a
- * group, or another thread of a short code. A download from a sender with any thread in Spam
- * therefore waits for the user.
+ * A notification names only the sender, so the thread of the content is not known yet. The download
+ * waits for the user when the sender has a thread in Spam, or is known only from a group in Spam.
  */
 export async function shouldDownloadAutomatically(
   { database }: Pick<Services, 'database'>,
@@ -18,10 +19,27 @@ export async function shouldDownloadAutomatically(
     return false;
   }
   const senderKey = placeholder.senderKey ?? '';
+  const spamKeys = await listSpamParticipantsKeys(database, senderKey);
+  if (spamKeys.length === 0) {
+    return true;
+  }
+  return !spamKeys.includes(senderKey) && isKnownDirectly(database, placeholder.threadId);
+}
+
+/** Lists the `participantsKey` of each Spam thread and Spam rule that includes `senderKey`. */
+async function listSpamParticipantsKeys(database: Database, senderKey: string): Promise<string[]> {
   const threads = await getThreads(database, await listSenderThreadIds(database, [senderKey]));
-  // A group's rule outlives its thread, and files the next message in Spam again.
-  const rules = (await listSenderRules(database)).filter((rule) =>
-    toSenderKeys(rule.senderKey).includes(senderKey),
-  );
-  return [...threads.values(), ...rules].every(({ category }) => category !== 'spam');
+  const threadKeys = [...threads.values()]
+    .filter(({ category }) => category === 'spam')
+    .map(({ participantsKey }) => participantsKey);
+  // A rule outlives its thread, and files the next message in Spam again.
+  const ruleKeys = (await listSenderRules(database))
+    .filter((rule) => rule.category === 'spam' && toSenderKeys(rule.senderKey).includes(senderKey))
+    .map((rule) => rule.senderKey);
+  return [...threadKeys, ...ruleKeys];
+}
+
+async function isKnownDirectly(database: Database, threadId: number): Promise<boolean> {
+  const thread = await findThread(database, threadId);
+  return thread?.category === 'people' || !(await hasOnlyPlaceholders(database, threadId));
 }
