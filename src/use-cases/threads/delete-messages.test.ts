@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { createTestPhone } from '../../../test/create-test-phone';
 import {
   listAllMessages,
@@ -6,6 +8,7 @@ import {
   receiveSms,
   sendSms,
 } from '../../../test/messaging-steps';
+import { runBackgroundTask } from '../events/run-background-task';
 import { syncMessages } from '../sync/sync-messages';
 import { deleteMessages, deleteThreads } from './delete-messages';
 
@@ -56,4 +59,31 @@ test("clears a deleted message's failure alert", async () => {
   await deleteMessages(phone, [message.id]);
 
   expect(phone.notifier.getState().alerts).toEqual([]);
+});
+
+describe('a message whose receive event is still queued', () => {
+  let phone;
+  let message;
+  beforeEach(async () => {
+    phone = await createTestPhone();
+    await phone.receiveSms({ address: PERSON_ADDRESS, body: 'Hello' });
+    await syncMessages(phone);
+    [message] = await listAllMessages(phone);
+  });
+
+  test('stays deleted after the event is processed', async () => {
+    await deleteMessages(phone, [message.id]);
+    await runBackgroundTask(phone);
+
+    expect(await listAllMessages(phone)).toEqual([]);
+  });
+
+  test('is deleted when the database cannot grow', async () => {
+    // SQLite raises max_page_count to the current page count.
+    await sql`PRAGMA max_page_count = 1`.execute(phone.database);
+
+    await deleteMessages(phone, [message.id]);
+
+    expect(await listAllMessages(phone)).toEqual([]);
+  });
 });

@@ -9,7 +9,6 @@ import {
   type MessageReference,
 } from '../../database/messages/message-references';
 import { recordProcessedEvent } from '../../database/processed-events';
-import type { TelephonyEvent } from '../../services/event-queue';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { ingestMessages } from '../ingest/ingest-messages';
@@ -34,12 +33,9 @@ export async function deleteMessages(
   for (const batchIds of chunk(messageIds, BATCH_SIZE)) {
     await runInTransaction(services, async (transactionServices) => {
       const references = await listLinkedReferences(transactionServices, batchIds);
-      const events = await services.eventQueue.listEvents();
-      await finishInterruptedDownloads(transactionServices, events, references);
+      await preventRedelivery(transactionServices, references);
       await deleteMessageRows(transactionServices.database, batchIds);
-      const systemIds = toSystemIds(references);
-      await skipReceiveEvents(transactionServices, events, systemIds);
-      await services.messageStore.deleteMessages(systemIds);
+      await services.messageStore.deleteMessages(toSystemIds(references));
       await clearNotifications(transactionServices, references);
     });
   }
@@ -89,34 +85,22 @@ async function clearNotifications(
   }
 }
 
-/**
- * Catch-up can import an MMS whose download result is still queued, and would be stored again. The
- * result is processed instead of skipped, because it may be another MMS of the same second.
- */
-async function finishInterruptedDownloads(
-  services: Services,
-  events: TelephonyEvent[],
-  messages: MessageReference[],
-): Promise<void> {
-  for (const result of events.filter((event) => event.type === 'mmsDownloadResult')) {
-    const placeholder = await findMessage(services.database, result.messageId);
-    if (
-      messages.some(({ id, dateMs }) => id !== result.messageId && dateMs === placeholder?.dateMs)
-    ) {
-      await recordDownloadResult(services, result);
-    }
-  }
-}
-
-/** Catch-up can import a message before its event is processed, which would store it again. */
-async function skipReceiveEvents(
-  { database }: Services,
-  events: TelephonyEvent[],
-  systemIds: string[],
-): Promise<void> {
-  for (const event of events) {
+/** Catch-up can import a message whose event is still queued, and that event would store it again. */
+async function preventRedelivery(services: Services, messages: MessageReference[]): Promise<void> {
+  const { database, eventQueue } = services;
+  const systemIds = toSystemIds(messages);
+  for (const event of await eventQueue.listEvents()) {
     if (event.type === 'smsReceived' && systemIds.includes(event.systemId ?? '')) {
       await recordProcessedEvent(database, event.eventId);
+    }
+    if (event.type === 'mmsDownloadResult') {
+      const placeholder = await findMessage(database, event.messageId);
+      if (
+        messages.some(({ id, dateMs }) => id !== event.messageId && dateMs === placeholder?.dateMs)
+      ) {
+        // Processed instead of skipped, because it may be another MMS of the same second.
+        await recordDownloadResult(services, event);
+      }
     }
   }
 }
