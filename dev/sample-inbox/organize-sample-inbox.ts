@@ -37,10 +37,10 @@ async function organizeThreads(services: Services): Promise<void> {
   await updateThreads(services, [ananyaThreadId], { isStarred: true });
   await updateThreads(services, [groupThreadId], { isPinned: true, isMuted: true });
   await setGroupName(database, groupThreadId, 'Weekend trek');
-  await saveDraft(
-    database,
-    danielThreadId,
-    { body: 'Sounds good, I’ll bring the', attachments: [] },
-    resolveSampleTime([1, '19:40'], clock.getTimeMs()),
-  );
+  await saveDraft(database, danielThreadId, {
+    body: 'Sounds good, I’ll bring the',
+    attachments: [],
+    chosenSubId: null,
+    updatedAtMs: resolveSampleTime([1, '19:40'], clock.getTimeMs()),
+  });
 }

@@ -1,28 +1,27 @@
-import type { MessageContent } from '../domain/messages/message';
-import { EMPTY_CONTENT, joinContents } from '../domain/messages/message-content';
+import { EMPTY_DRAFT, joinDrafts, type Draft } from '../domain/messages/draft';
 import { selectValues } from './json-parameters';
 import type { Database } from './schema';
 import { refreshThreads } from './threads/refresh-threads';
 
-export async function getDraft(database: Database, threadId: number): Promise<MessageContent> {
+export async function getDraft(database: Database, threadId: number): Promise<Draft> {
   const drafts = await getDrafts(database, [threadId]);
-  return drafts.get(threadId) ?? EMPTY_CONTENT;
+  return drafts.get(threadId) ?? EMPTY_DRAFT;
 }
 
-/** Maps each of `threadIds` that has a draft to its content. */
+/** Has no entry for a thread without a draft. */
 export async function getDrafts(
   database: Database,
   threadIds: number[],
-): Promise<Map<number, MessageContent>> {
+): Promise<Map<number, Draft>> {
   const rows = await database
     .selectFrom('drafts')
-    .select(['threadId', 'body', 'attachments'])
+    .selectAll()
     .where('threadId', 'in', selectValues(threadIds))
     .execute();
   return new Map(
-    rows.map(({ threadId, body, attachments }) => [
+    rows.map(({ threadId, attachments, ...columns }) => [
       threadId,
-      { body, attachments: JSON.parse(attachments) },
+      { ...columns, attachments: JSON.parse(attachments) },
     ]),
   );
 }
@@ -31,13 +30,12 @@ export async function getDrafts(
 export async function saveDraft(
   database: Database,
   threadId: number,
-  { body, attachments }: MessageContent,
-  updatedAtMs: number,
+  { body, attachments, chosenSubId, updatedAtMs }: Draft,
 ): Promise<void> {
   if (body.trim() === '' && attachments.length === 0) {
     return deleteDraft(database, threadId);
   }
-  const columns = { body, attachments: JSON.stringify(attachments), updatedAtMs };
+  const columns = { body, attachments: JSON.stringify(attachments), chosenSubId, updatedAtMs };
   await database
     .insertInto('drafts')
     .values({ threadId, ...columns })
@@ -46,37 +44,13 @@ export async function saveDraft(
   await refreshThreads(database, [threadId]);
 }
 
-/** Adds `content` to what the user has already typed. */
+/** Adds `addition` to what the user has already typed. */
 export async function appendToDraft(
   database: Database,
   threadId: number,
-  content: MessageContent,
-  updatedAtMs: number,
+  addition: Draft,
 ): Promise<void> {
-  const draft = await getDraft(database, threadId);
-  await saveDraft(database, threadId, joinContents(draft, content), updatedAtMs);
-}
-
-export async function getDraftSubId(database: Database, threadId: number): Promise<number | null> {
-  const row = await database
-    .selectFrom('drafts')
-    .select('chosenSubId')
-    .where('threadId', '=', threadId)
-    .executeTakeFirst();
-  return row?.chosenSubId ?? null;
-}
-
-/** Does nothing for a thread that has no draft. */
-export async function setDraftSubId(
-  database: Database,
-  threadId: number,
-  chosenSubId: number | null,
-): Promise<void> {
-  await database
-    .updateTable('drafts')
-    .set({ chosenSubId })
-    .where('threadId', '=', threadId)
-    .execute();
+  await saveDraft(database, threadId, joinDrafts(await getDraft(database, threadId), addition));
 }
 
 export async function deleteDraft(database: Database, threadId: number): Promise<void> {

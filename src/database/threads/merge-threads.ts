@@ -34,5 +34,5 @@ export async function mergeThreads(
     }))
     .where('id', '=', targetId)
     .execute();
-  await appendToDraft(database, targetId, draft, source.lastActivityAtMs ?? 0);
+  await appendToDraft(database, targetId, draft);
 }

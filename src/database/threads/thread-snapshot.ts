@@ -1,7 +1,9 @@
-import { differenceBy, omit, partition } from 'es-toolkit';
+import { differenceBy, isEqual, omit, partition } from 'es-toolkit';
 import type { Selectable } from 'kysely';
 
+import { EMPTY_DRAFT, joinDrafts, type Draft } from '../../domain/messages/draft';
 import { hasThreadPerCategory, type Thread } from '../../domain/threads/thread';
+import { getDrafts, saveDraft } from '../drafts';
 import { updateMessages } from '../messages/update-messages';
 import type { Database, MessagesTable, ThreadsTable } from '../schema';
 import { loadSenderContext } from '../sender-context';
@@ -15,8 +17,16 @@ type ThreadRow = Selectable<ThreadsTable>;
 
 type MessageRow = Pick<Selectable<MessagesTable>, 'id' | 'threadId' | 'category' | 'isBlocked'>;
 
+type ScheduleRow = { id: number; threadId: number };
+
 /** How one sender's messages are filed. A move can merge, split and unblock its threads. */
-export type ThreadSnapshot = { sender: Sender; threads: ThreadRow[]; messages: MessageRow[] };
+export type ThreadSnapshot = {
+  sender: Sender;
+  threads: ThreadRow[];
+  messages: MessageRow[];
+  schedules: ScheduleRow[];
+  draftsByThreadId: Map<number, Draft>;
+};
 
 export async function createThreadSnapshot(
   database: Database,
@@ -31,7 +41,13 @@ export async function createThreadSnapshot(
     .select(['id', 'threadId', 'category', 'isBlocked'])
     .where('threadId', 'in', threadQuery.select('id'))
     .execute();
-  return { sender, threads, messages };
+  const schedules = await database
+    .selectFrom('scheduledMessages')
+    .select(['id', 'threadId'])
+    .where('threadId', 'in', threadQuery.select('id'))
+    .execute();
+  const draftsByThreadId = await getDrafts(database, toIds(threads));
+  return { sender, threads, messages, schedules, draftsByThreadId };
 }
 
 /** Files the messages as in `snapshot`, and later ones by the sender's current rules. */
@@ -63,6 +79,8 @@ async function restoreCategoryThreads(database: Database, snapshot: ThreadSnapsh
     const messages = snapshot.messages.filter(({ threadId }) => threadId === thread.id);
     await restoreThread(database, thread, toIds(messages));
   }
+  await restoreSchedules(database, snapshot.schedules);
+  await separateDrafts(database, snapshot, current);
   const laterMessages = differenceBy(current.messages, snapshot.messages, ({ id }) => id);
   await rerouteMessages(database, snapshot.sender, laterMessages);
 }
@@ -79,6 +97,36 @@ async function restoreThread(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
     .execute();
   await updateMessages(database, messageIds, { threadId: thread.id });
+}
+
+async function restoreSchedules(database: Database, schedules: ScheduleRow[]): Promise<void> {
+  for (const { id, threadId } of schedules) {
+    await database
+      .updateTable('scheduledMessages')
+      .set({ threadId })
+      .where('id', '=', id)
+      .execute();
+  }
+}
+
+/** A joined draft that has since been edited or sent is left as it is. */
+async function separateDrafts(
+  database: Database,
+  snapshot: ThreadSnapshot,
+  current: ThreadSnapshot,
+): Promise<void> {
+  const [mergedThread] = differenceBy(snapshot.threads, current.threads, ({ id }) => id);
+  if (mergedThread === undefined) {
+    return;
+  }
+  const sourceDraft = snapshot.draftsByThreadId.get(mergedThread.id) ?? EMPTY_DRAFT;
+  for (const [threadId, currentDraft] of current.draftsByThreadId) {
+    const targetDraft = snapshot.draftsByThreadId.get(threadId) ?? EMPTY_DRAFT;
+    if (isEqual(currentDraft, joinDrafts(targetDraft, sourceDraft))) {
+      await saveDraft(database, threadId, targetDraft);
+      await saveDraft(database, mergedThread.id, sourceDraft);
+    }
+  }
 }
 
 async function rerouteMessages(

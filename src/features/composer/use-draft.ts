@@ -4,23 +4,22 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDraft, getDraftSubId } from '../../database/drafts';
+import { getDraft } from '../../database/drafts';
+import { EMPTY_DRAFT, type Draft } from '../../domain/messages/draft';
 import type { MessageContent } from '../../domain/messages/message';
-import { EMPTY_CONTENT } from '../../domain/messages/message-content';
 import { useToast } from '../../ui/toast';
 import { storeDraft } from '../../use-cases/drafts/store-draft';
 import { useServices } from '../data/services-context';
 
 export type UpdateContent = (update: (content: MessageContent) => MessageContent) => void;
 
-type Draft = { content: MessageContent; chosenSubId: number | null };
-
-export type DraftEditor = Draft & {
+export type DraftEditor = {
+  content: MessageContent;
+  chosenSubId: number | null;
   updateContent: UpdateContent;
   setChosenSubId: (chosenSubId: number | null) => void;
 };
 
-const EMPTY_DRAFT: Draft = { content: EMPTY_CONTENT, chosenSubId: null };
 const SAVE_DELAY_MS = 500;
 
 /**
@@ -35,13 +34,10 @@ export function useDraft(threadId: number): DraftEditor | null {
   const editedDraftRef = useRef(editedDraft);
   const { data: storedDraft = EMPTY_DRAFT, isFetchedAfterMount } = useQuery({
     queryKey: ['draft', threadId],
-    queryFn: async () => ({
-      content: await getDraft(services.database, threadId),
-      chosenSubId: await getDraftSubId(services.database, threadId),
-    }),
+    queryFn: () => getDraft(services.database, threadId),
   });
   const { mutate: saveDraft } = useMutation({
-    mutationFn: (draft: Draft) => storeDraft(services, threadId, draft.content, draft.chosenSubId),
+    mutationFn: (draft: Draft) => storeDraft(services, threadId, draft, draft.chosenSubId),
     onError: () => showToast(t('composer.draftNotSaved')),
   });
   const saveDebounced = useMemo(() => debounce(saveDraft, SAVE_DELAY_MS), [saveDraft]);
@@ -67,10 +63,11 @@ export function useDraft(threadId: number): DraftEditor | null {
   if (!isFetchedAfterMount) {
     return null; // A cached draft may have been sent since.
   }
+  const { body, attachments, chosenSubId } = editedDraft ?? storedDraft;
   return {
-    ...(editedDraft ?? storedDraft),
-    updateContent: (update) =>
-      updateDraft((draft) => ({ ...draft, content: update(draft.content) })),
-    setChosenSubId: (chosenSubId) => updateDraft((draft) => ({ ...draft, chosenSubId })),
+    content: { body, attachments },
+    chosenSubId,
+    updateContent: (update) => updateDraft((draft) => ({ ...draft, ...update(draft) })),
+    setChosenSubId: (subId) => updateDraft((draft) => ({ ...draft, chosenSubId: subId })),
   };
 }

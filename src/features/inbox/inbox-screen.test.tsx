@@ -22,7 +22,12 @@ describe('a row', () => {
   test('shows a draft instead of the last message', async () => {
     const phone = await createTestPhone();
     const { thread } = await sendSms(phone, PERSON_ADDRESS, 'Hello');
-    await saveDraft(phone.database, thread.id, { body: 'See you', attachments: [] }, 0);
+    await saveDraft(phone.database, thread.id, {
+      body: 'See you',
+      attachments: [],
+      chosenSubId: null,
+      updatedAtMs: 0,
+    });
 
     await renderApp(phone);
 

@@ -43,7 +43,11 @@ async function queueReport(
   const threadId = await openThread(services, [recipient], subId);
   await queueMessage(services, { threadId, body, attachments: [], chosenSubId: subId });
   if (followUpBody !== null) {
-    const draft = { body: followUpBody, attachments: [] };
-    await saveDraft(services.database, threadId, draft, services.clock.getTimeMs());
+    await saveDraft(services.database, threadId, {
+      body: followUpBody,
+      attachments: [],
+      chosenSubId: null,
+      updatedAtMs: services.clock.getTimeMs(),
+    });
   }
 }

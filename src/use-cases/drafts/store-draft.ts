@@ -1,4 +1,4 @@
-import { saveDraft, setDraftSubId } from '../../database/drafts';
+import { saveDraft } from '../../database/drafts';
 import { findThread } from '../../database/threads/get-threads';
 import type { MessageContent } from '../../domain/messages/message';
 import type { Services } from '../../services/services';
@@ -13,8 +13,11 @@ export function storeDraft(
 ): Promise<void> {
   return runInTransaction(services, async ({ clock, database }) => {
     if ((await findThread(database, threadId)) !== null) {
-      await saveDraft(database, threadId, content, clock.getTimeMs());
-      await setDraftSubId(database, threadId, chosenSubId);
+      await saveDraft(database, threadId, {
+        ...content,
+        chosenSubId,
+        updatedAtMs: clock.getTimeMs(),
+      });
     }
   });
 }

@@ -79,7 +79,12 @@ async function restoreDraft(
   );
   if (body !== '' || newAttachments.length > 0) {
     const attachments = await copyAttachments(services, newAttachments);
-    await appendToDraft(database, threadId, { body, attachments }, draft.updatedAtMs);
+    await appendToDraft(database, threadId, {
+      body,
+      attachments,
+      chosenSubId: null,
+      updatedAtMs: draft.updatedAtMs,
+    });
   }
 }
 

@@ -16,7 +16,11 @@ export async function startDraft(
   );
   // The same link can be opened twice.
   const isRepeated = (await getDraft(services.database, threadId)).body === content.body;
-  const draft = { body: isRepeated ? '' : content.body, attachments };
-  await appendToDraft(services.database, threadId, draft, services.clock.getTimeMs());
+  await appendToDraft(services.database, threadId, {
+    body: isRepeated ? '' : content.body,
+    attachments,
+    chosenSubId: null,
+    updatedAtMs: services.clock.getTimeMs(),
+  });
   return threadId;
 }

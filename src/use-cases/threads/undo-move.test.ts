@@ -1,3 +1,4 @@
+import { US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone } from '../../../test/create-test-phone';
 import {
   BANK_ADDRESS,
@@ -9,8 +10,13 @@ import {
   PERSON_ADDRESS,
   receiveSms,
 } from '../../../test/messaging-steps';
+import { getDraft } from '../../database/drafts';
+import { listThreadSchedules } from '../../database/schedules';
 import { listSenderRules } from '../../database/sender-rules';
+import { HOUR_MS } from '../../domain/time/durations';
 import { blockThread } from '../blocking/block-thread';
+import { storeDraft } from '../drafts/store-draft';
+import { scheduleMessage } from '../scheduling/schedule-message';
 import { moveThread } from './apply-sender-rule';
 import { createMoveSnapshot, undoMove } from './undo-move';
 import { updateThreads } from './update-threads';
@@ -89,5 +95,54 @@ test('sorts a message that arrived after the move by its content', async () => {
   expect((await getNewestMessage(phone)).thread).toMatchObject({
     category: 'transactions',
     unreadCount: 1,
+  });
+});
+
+describe('merged threads of a short code', () => {
+  let alertThread;
+  let offerThread;
+  beforeEach(async () => {
+    ({ thread: alertThread } = await receiveSms(phone, '57575', DEBIT_BODY));
+    ({ thread: offerThread } = await receiveSms(phone, '57575', OFFER_BODY));
+  });
+
+  function listDrafts() {
+    return Promise.all([alertThread, offerThread].map(({ id }) => getDraft(phone.database, id)));
+  }
+
+  test.each(['', 'BAL'])('get their drafts back when the target had %j', async (targetBody) => {
+    await storeDraft(phone, alertThread.id, { body: targetBody, attachments: [] });
+    await storeDraft(phone, offerThread.id, { body: 'STOP', attachments: [] }, US_SIM.subId);
+    const expectedDrafts = await listDrafts();
+
+    await undoMove(phone, await moveWithSnapshot(offerThread, 'transactions'));
+
+    expect(await listDrafts()).toEqual(expectedDrafts);
+  });
+
+  test.each(['', 'STOP ALL'])('keep a draft that became %j after the move', async (body) => {
+    await storeDraft(phone, offerThread.id, { body: 'STOP', attachments: [] });
+    const snapshot = await moveWithSnapshot(offerThread, 'transactions');
+    await storeDraft(phone, alertThread.id, { body, attachments: [] });
+
+    await undoMove(phone, snapshot);
+
+    expect(await listDrafts()).toMatchObject([{ body }, { body: '' }]);
+  });
+
+  test('get their schedules back', async () => {
+    await scheduleMessage(phone, {
+      threadId: offerThread.id,
+      body: 'STOP',
+      attachments: [],
+      chosenSubId: null,
+      sendAtMs: phone.clock.getTimeMs() + HOUR_MS,
+    });
+
+    await undoMove(phone, await moveWithSnapshot(offerThread, 'transactions'));
+
+    expect(await listThreadSchedules(phone.database, offerThread.id)).toMatchObject([
+      { body: 'STOP' },
+    ]);
   });
 });
