@@ -10,10 +10,15 @@ export const TEST_TIME_MS = new Date(2027, 0, 15, 12).getTime();
 /** Use cases take it as their `services`; tests use its controls. */
 export type TestPhone = FakePhone & Services;
 
-/** A fresh installation: no role, no permission, and onboarding not done. Its clock is stopped. */
-export function createFreshTestPhone(): Promise<TestPhone> {
+/** A phone on which the app has not opened its database yet. Its clock is stopped. */
+export function createUnstartedPhone(databasePath?: string): FakePhone {
   const clock = createFakeClock(() => TEST_TIME_MS);
-  return startProcess(createFakePhone(clock, createNodeDatabaseFile()));
+  return createFakePhone(clock, createNodeDatabaseFile(databasePath));
+}
+
+/** A fresh installation: no role, no permission, and onboarding not done. */
+export function createFreshTestPhone(): Promise<TestPhone> {
+  return startProcess(createUnstartedPhone());
 }
 
 /** A dual-SIM phone after onboarding, with the SMS role and an empty inbox. */
