@@ -33,7 +33,7 @@ export async function openBytes(
 ) {
   const bytes =
     typeof content === 'string' ? new TextEncoder().encode(content) : Uint8Array.from(content);
-  const uri = 'content://documents/picked';
+  const uri = `content://documents/${phone.files.createUniqueName()}`;
   await phone.files.writeBytes(uri, bytes);
   const remainingPasswords = [...passwords];
   return openBackup(

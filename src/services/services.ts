@@ -6,6 +6,7 @@ import { getSettings } from '../database/settings';
 import type { BackupServices } from './backup-services';
 import type { MediaServices } from './media-services';
 import type { MessagingServices } from './messaging-services';
+import { finishPendingRebuild } from './pending-rebuild';
 import type { PrivacyServices } from './privacy-services';
 
 /** What an entry point passes in: real implementations on a phone, fakes in dev/ and tests. */
@@ -29,6 +30,7 @@ export async function openServices(platformServices: PlatformServices): Promise<
   );
   // A file whose settings are unreadable counts as a failed open, so that it can be rebuilt.
   await getSettings(database);
+  await finishPendingRebuild(platformServices, database);
   return { ...platformServices, database, store };
 }
 

@@ -2,8 +2,6 @@ import type { FakePhone } from '../../dev/fakes/create-fake-phone';
 import { INDIAN_SIM, US_SIM } from '../../dev/fakes/fake-telephony';
 import { createSystemMessage } from '../../src/domain/messages/system-message';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/durations';
-import type { TelephonyEvent } from '../../src/services/event-queue';
-import type { Services } from '../../src/services/services';
 import { runBackgroundTask } from '../../src/use-cases/events/run-background-task';
 import { scheduleMessage } from '../../src/use-cases/scheduling/schedule-message';
 import { retryMessage } from '../../src/use-cases/sending/retry-message';
@@ -12,20 +10,9 @@ import { syncWithPhone } from '../../src/use-cases/sync/sync-with-phone';
 import { deleteMessages } from '../../src/use-cases/threads/delete-messages';
 import { openThread } from '../../src/use-cases/threads/open-thread';
 import { markThreadsRead } from '../../src/use-cases/threads/set-read-state';
-import { restoreBytes } from '../backup-steps';
+import { BACKUP_COMMANDS } from './backup-commands';
+import { selectItem, type Command, type Context } from './command';
 import { ADDRESSES, PEOPLE_ADDRESSES, type InboxModel } from './inbox-model';
-
-/** `phone` is the simulated device, which faults do not affect. `services` is the app's process. */
-type Context = {
-  phone: FakePhone;
-  services: Services;
-  model: InboxModel;
-  pastEvents: TelephonyEvent[];
-};
-
-function selectItem<Item>(items: Item[], choice: number) {
-  return items[choice % items.length]!;
-}
 
 function addOutgoingMessage(model: InboxModel, choice: number, presence) {
   const { subId } = selectItem([INDIAN_SIM, INDIAN_SIM, US_SIM], choice);
@@ -59,8 +46,7 @@ async function selectStoredMessage({ model, services }: Context, choice: number,
   return row && { id: row.id, message: model.findMessage(row.body)! };
 }
 
-/** `choice` is a random number from which a command derives its parameters. */
-export const COMMANDS: Record<string, (context: Context, choice: number) => Promise<unknown>> = {
+export const COMMANDS: Record<string, Command> = {
   async receiveSms({ model, phone }, choice) {
     const message = model.addMessage(selectItem(ADDRESSES, choice));
     const [isHeld] = await Promise.all([phone.smsRole.isHeld(), phone.receiveSms(message)]);
@@ -130,7 +116,7 @@ export const COMMANDS: Record<string, (context: Context, choice: number) => Prom
       'failed',
     ]);
     if (stored) {
-      stored.message.isDeleteAttempted = true;
+      context.model.recordDeleteAttempt(stored.message);
       stored.message.isDeleted ||=
         (await deleteMessages(context.services, [stored.id])) === 'deleted';
     }
@@ -143,19 +129,7 @@ export const COMMANDS: Record<string, (context: Context, choice: number) => Prom
     await markThreadsRead(services, [threadId]);
   },
 
-  /** Every backup holds the messages of the earlier ones and one more. */
-  async restoreBackup({ model, services }, choice) {
-    model.addMessage(selectItem(ADDRESSES, choice), { presence: 'optional', isInBackup: true });
-    const messages = model.messages.filter(({ isInBackup }) => isInBackup);
-    const elements = messages.map(
-      ({ address, body }, index) =>
-        `<sms type="1" address="${address}" body="${body}" date="${1.7e12 + index * DAY_MS}" />`,
-    );
-    const { failure } = await restoreBytes(services, `<smses>${elements.join('')}</smses>`);
-    if (failure === null) {
-      messages.forEach((message) => (message.presence = 'required'));
-    }
-  },
+  ...BACKUP_COMMANDS,
 
   runBackgroundTask: ({ services }) => runBackgroundTask(services),
   importMessages: ({ services }) => syncWithPhone(services),

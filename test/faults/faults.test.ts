@@ -1,16 +1,16 @@
 import * as fc from 'fast-check';
 
 import { listDownloads } from '../../src/database/mms/downloads';
-import { listSchedules } from '../../src/database/schedules';
+import { updateSettings } from '../../src/database/settings';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/domain/time/durations';
 import { runBackgroundTask } from '../../src/use-cases/events/run-background-task';
 import { downloadMessage } from '../../src/use-cases/mms/download-message';
 import { syncWithPhone } from '../../src/use-cases/sync/sync-with-phone';
-import { createTestPhone, startProcess } from '../create-test-phone';
+import { createUnstartedPhone, startProcess } from '../create-test-phone';
 import { PERSON_ADDRESS } from '../messaging-steps';
 import { COMMANDS, RESTARTS } from './commands';
 import { InboxModel } from './inbox-model';
-import { hasScheduleWithoutAlarm, listViolations } from './invariants';
+import { hasScheduleWithoutAlarm, listActiveSchedules, listViolations } from './invariants';
 import { SimulatedProcess } from './simulated-process';
 
 const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 150);
@@ -22,30 +22,33 @@ const RANGE_SIZE = 3;
 
 // Most steps make fewer than 90 calls, and one that empties a long event queue makes hundreds.
 const callCountArbitrary = fc.noBias(fc.oneof({ arbitrary: fc.nat(90), weight: 3 }, fc.nat(400)));
+const faultArbitrary = fc.oneof(
+  fc.constant({ type: 'none' }),
+  fc.record({
+    type: fc.constant('kill'),
+    callCount: callCountArbitrary,
+    isAfterEffect: fc.boolean(),
+  }),
+  fc.record({ type: fc.constant('fullDisk'), callCount: callCountArbitrary }),
+);
 const stepArbitrary = fc.record({
   // The commands of one step run concurrently.
   commands: fc.array(fc.tuple(fc.noBias(fc.constantFrom(...Object.keys(COMMANDS))), fc.nat(30)), {
     maxLength: 3,
   }),
   runsBackgroundTask: fc.boolean(),
-  fault: fc.oneof(
-    fc.constant({ type: 'none' }),
-    fc.record({
-      type: fc.constant('kill'),
-      callCount: callCountArbitrary,
-      isAfterEffect: fc.boolean(),
-    }),
-    fc.record({ type: fc.constant('fullDisk'), callCount: callCountArbitrary }),
-  ),
+  fault: faultArbitrary,
   restart: fc.oneof(
     { arbitrary: fc.constant(null), weight: 5 },
     fc.constantFrom(...Object.keys(RESTARTS)),
   ),
 });
 
-async function runSteps(phone, model, steps) {
+/** `startFault` applies to the first process, which creates the database. */
+async function runSteps(phone, model, startFault, steps) {
   const pastEvents = [];
-  let appProcess = await SimulatedProcess.start(phone);
+  let appProcess = await SimulatedProcess.start(phone, startFault);
+  await updateSettings(appProcess.services.database, { isOnboardingComplete: true });
   for (const { commands, runsBackgroundTask, fault, restart } of steps) {
     phone.clock.advanceTime(SECOND_MS);
     pastEvents.push(...(await phone.eventQueue.listEvents()));
@@ -77,8 +80,9 @@ async function runSteps(phone, model, steps) {
   }
 }
 
-async function createPhone() {
-  const phone = await createTestPhone();
+function createPhone() {
+  const phone = createUnstartedPhone();
+  phone.grantMessagingAccess();
   phone.contacts.addContact({ name: 'Ananya', address: PERSON_ADDRESS });
   const { listRanges } = phone.messageStore;
   phone.messageStore.listRanges = () => listRanges(RANGE_SIZE, RANGE_SIZE);
@@ -113,15 +117,16 @@ test(
   'no sequence of commands and faults loses, duplicates or repeats a message',
   async () => {
     const property = fc.asyncProperty(
+      faultArbitrary,
       fc.array(stepArbitrary, { maxLength: 12, size: 'max' }),
-      async (steps) => {
-        const faultyPhone = await createPhone();
+      async (startFault, steps) => {
+        const faultyPhone = createPhone();
         const model = new InboxModel();
 
-        await runSteps(faultyPhone, model, steps);
+        await runSteps(faultyPhone, model, startFault, steps);
         const phone = await clearFaults(faultyPhone);
         await advanceClockInBackground(phone);
-        const missedSchedules = await listSchedules(phone.database);
+        const missedSchedules = await listActiveSchedules(phone.database);
         await openAppAndDownload(phone);
 
         expect([...missedSchedules, ...(await listViolations(phone, model))]).toEqual([]);

@@ -1,3 +1,6 @@
+import { difference } from 'es-toolkit';
+
+import type { RestoreResult } from '../../src/use-cases/restore/restore-backup';
 import { BANK_ADDRESS, PERSON_ADDRESS } from '../messaging-steps';
 
 export const PEOPLE_ADDRESSES = [PERSON_ADDRESS, '+919800000002'];
@@ -17,6 +20,8 @@ export type ModelMessage = {
   isDeleted?: boolean;
   /** A restore may bring it back after a delete. */
   isInBackup?: boolean;
+  /** A restore of it has completed since the last attempt to delete it. */
+  isRestored?: boolean;
   /** 'optional' once the user has read the message. */
   notification: Expectation;
   maxSendCount: number;
@@ -27,6 +32,9 @@ export type ModelMessage = {
 /** What the user may expect of the inbox, whatever faults occurred. */
 export class InboxModel {
   readonly messages: ModelMessage[] = [];
+  /** The messages in the backups of the user's previous phones. */
+  readonly previousMessages: Record<'xml' | 'zip', ModelMessage[]> = { xml: [], zip: [] };
+  private readonly deleteAttempts: ModelMessage[] = [];
 
   addMessage(address: string, fields: Partial<ModelMessage> = {}) {
     const number = 100 + this.messages.length;
@@ -46,6 +54,25 @@ export class InboxModel {
     };
     this.messages.push(message);
     return message;
+  }
+
+  recordDeleteAttempt(message: ModelMessage) {
+    message.isDeleteAttempted = true;
+    message.isRestored = false;
+    this.deleteAttempts.push(message);
+  }
+
+  /** Runs `restore`, after whose success `messages` must exist unless they were deleted meanwhile. */
+  async recordRestore(messages: ModelMessage[], restore: () => Promise<RestoreResult>) {
+    const earlierAttemptCount = this.deleteAttempts.length;
+    messages.forEach((message) => (message.isInBackup = true));
+    const { failure } = await restore();
+    if (failure !== null) {
+      throw new Error(`The restore failed: failure=${failure}`);
+    }
+    for (const message of difference(messages, this.deleteAttempts.slice(earlierAttemptCount))) {
+      message.isRestored = true;
+    }
   }
 
   findMessage(body: string) {

@@ -5,6 +5,7 @@ import { listSchedules } from '../../src/database/schedules';
 import { listSearchHits } from '../../src/database/search/list-search-hits';
 import { listLedgerEntries } from '../../src/database/spending/ledger';
 import { sumSpent } from '../../src/domain/ledger/summarize-spending';
+import { resolveSendFailure } from '../../src/domain/messages/message-status';
 import type { TestPhone } from '../create-test-phone';
 import { listAllMessages } from '../messaging-steps';
 import type { InboxModel, ModelMessage } from './inbox-model';
@@ -35,8 +36,13 @@ export async function hasScheduleWithoutAlarm(phone: FakePhone, { database }) {
   return (
     phone.alarmScheduler.getTriggerAtMs() === null &&
     (await phone.eventQueue.listEvents()).length === 0 &&
-    (await listSchedules(database)).length > 0
+    (await listActiveSchedules(database)).length > 0
   );
+}
+
+/** Leaves out restored schedules, which wait for the user. */
+export async function listActiveSchedules(database) {
+  return (await listSchedules(database)).filter(({ isPaused }) => !isPaused);
 }
 
 /** `checks` maps the description of each violation to whether it occurred. */
@@ -49,7 +55,7 @@ function filterByMarker(messages, { marker }: ModelMessage) {
 }
 
 async function checkStorage(phone: TestPhone, copies, expected: ModelMessage) {
-  const { marker, presence, isDeleteAttempted, isDeleted, isInBackup } = expected;
+  const { marker, presence, isDeleteAttempted, isDeleted, isInBackup, isRestored } = expected;
   const [stored] = copies;
   const systemCount = filterByMarker(phone.messageStore.listAllMessages(), expected).length;
   const hits = await listSearchHits(phone.database, {
@@ -60,6 +66,7 @@ async function checkStorage(phone: TestPhone, copies, expected: ModelMessage) {
   });
   return {
     'is lost': presence === 'required' && !isDeleteAttempted && !stored,
+    'was not restored': isRestored && !stored,
     'is not in the system store':
       stored && stored.status !== 'failed' && !isDeleteAttempted && systemCount === 0,
     'is duplicated': copies.length > 1 || systemCount > 1,
@@ -74,7 +81,8 @@ function checkSending({ mmsTransport, telephony }: TestPhone, stored, expected: 
     subId,
   }));
   const sends = filterByMarker([...telephony.sentMessages, ...sentMms], expected);
-  const isShownAsUnsent = stored?.status === 'failed' && stored.sendFailure !== 'unknownResult';
+  const isShownAsUnsent =
+    stored?.status === 'failed' && resolveSendFailure(stored.sendFailure) !== 'unknownResult';
   return {
     'was sent too often': sends.length > expected.maxSendCount,
     'was sent from the wrong SIM': sends.some(({ subId }) => subId !== expected.subId),

@@ -1,13 +1,15 @@
 import { mapValues } from 'es-toolkit';
 
 import type { FakePhone } from '../../dev/fakes/create-fake-phone';
-import { openServices, type Services } from '../../src/services/services';
+import { openServices, type PlatformServices, type Services } from '../../src/services/services';
 
 export type Fault =
   | { type: 'none' }
   /** `callCount` service and database calls complete first. */
   | { type: 'kill'; callCount: number; isAfterEffect: boolean }
   | { type: 'fullDisk'; callCount: number };
+
+const NO_FAULT: Fault = { type: 'none' };
 
 const SYNCHRONOUS_METHOD_PATTERN =
   /^(subscribe|isActive|getTimeMs|getUptimeMs|getCountryCode|createUniqueName|listLanguageTags)$/;
@@ -16,24 +18,38 @@ const DISK_WRITE_PATTERN =
 
 /** One process of the app, whose every service and database call can be its last or can fail. */
 export class SimulatedProcess {
+  readonly platformServices: PlatformServices;
   services!: Services;
   isKilled = false;
-  private fault: Fault = { type: 'none' };
+  private fault = NO_FAULT;
   private callCount = 0;
   private readonly kill = Promise.withResolvers<void>();
 
-  static async start(phone: FakePhone) {
-    const process = new SimulatedProcess();
-    const executeSql = await phone.databaseFile.openConnection();
-    process.services = await openServices({
-      ...mapValues(phone, (service) => process.interceptService(service)),
-      databaseFile: {
-        ...phone.databaseFile,
-        openConnection: async () => (sql, parameters) =>
-          process.runCall(sql, () => executeSql(sql, parameters)),
-      },
-    });
-    return process;
+  constructor(phone: FakePhone) {
+    const services = mapValues(phone, (service) => this.interceptService(service));
+    const openConnection = async () => {
+      const executeSql = await services.databaseFile.openConnection();
+      return (sql, ...parameters) => this.runCall(sql, () => executeSql(sql, ...parameters));
+    };
+    this.platformServices = {
+      ...services,
+      databaseFile: { ...services.databaseFile, openConnection },
+    };
+  }
+
+  /** Starts a second process when `fault` keeps the first from opening the database. */
+  static async start(phone: FakePhone, fault: Fault = NO_FAULT) {
+    const process = new SimulatedProcess(phone);
+    const [error] = await process.runOperations([() => process.loadServices()], fault);
+    if (error !== undefined && fault.type !== 'fullDisk') {
+      throw error;
+    }
+    return process.services === undefined ? SimulatedProcess.start(phone) : process;
+  }
+
+  async loadServices() {
+    this.services = await openServices(this.platformServices);
+    return this.services;
   }
 
   /** Resolves to the errors of `operations` when they have settled, or to none after a kill. */
@@ -44,7 +60,7 @@ export class SimulatedProcess {
       Promise.allSettled(operations.map((operation) => operation(this.services))),
       this.kill.promise,
     ]);
-    this.fault = { type: 'none' };
+    this.fault = NO_FAULT;
     return (results ?? []).flatMap((result) =>
       result.status === 'rejected' ? [result.reason] : [],
     );

@@ -14,6 +14,11 @@ export type SendFailure =
   | 'simMissing'
   | 'tooLarge';
 
+/** An imported or restored message has no `sendFailure`, and may have gone out since it was stored. */
+export function resolveSendFailure(sendFailure: SendFailure | null): SendFailure {
+  return sendFailure ?? 'unknownResult';
+}
+
 /** Another app's unsent messages become 'failed', so that importing history never sends. */
 export function getImportedStatus({ box, deliveryStatus }: NewSystemMessage): MessageStatus {
   if (box === 'inbox') {
