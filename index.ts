@@ -6,10 +6,11 @@ import { createMediaServices } from './src/device/create-media-services';
 import { createMessagingServices } from './src/device/create-messaging-services';
 import { createPrivacyServices } from './src/device/create-privacy-services';
 import { deferAppRegistration } from './src/device/defer-app-registration';
-import { registerBackgroundTask } from './src/device/register-background-task';
+import { registerHeadlessTask } from './src/device/register-headless-task';
 import { reloadOnTimeZoneChange } from './src/device/reload-on-time-zone-change';
 import { runtime } from './src/device/runtime';
 import { createServicesLoader, type PlatformServices } from './src/services/services';
+import { waitForBackupOperation } from './src/use-cases/backup/run-in-backup-worker';
 import { runBackgroundTask } from './src/use-cases/events/run-background-task';
 
 const platformServices: PlatformServices = {
@@ -20,7 +21,8 @@ const platformServices: PlatformServices = {
 };
 const loadServices = createServicesLoader(platformServices);
 
-registerBackgroundTask(async () => runBackgroundTask(await loadServices()));
+registerHeadlessTask('BackgroundTask', async () => runBackgroundTask(await loadServices()));
+registerHeadlessTask('BackupTask', async () => waitForBackupOperation(await loadServices()));
 
 reloadOnTimeZoneChange(runtime, platformServices.appActivity, loadServices);
 

@@ -32,6 +32,9 @@ export const PERMISSIONS = [
   // App Lock
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
+  // Uploading a backup in the background
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_DATA_SYNC',
   // Ads and WebDAV backups
   'ACCESS_NETWORK_STATE',
   'INTERNET',
@@ -43,7 +46,6 @@ export const BLOCKED_PERMISSIONS = [
     'ACCESS_ADSERVICES_AD_ID',
     'ACCESS_ADSERVICES_ATTRIBUTION',
     'ACCESS_ADSERVICES_TOPICS',
-    'FOREGROUND_SERVICE',
     'READ_EXTERNAL_STORAGE',
     'WRITE_EXTERNAL_STORAGE',
   ].map(qualifyName),

@@ -10,6 +10,8 @@ export function createFakeBackupServices(files: FakeFiles): FakeBackupServices {
   return {
     archives: createFakeArchives(files, files.listDescendants),
     backupStores: createFakeBackupStores(files),
+    // A fake phone never suspends the process.
+    backupWorker: { startWorker: async () => undefined },
     fileDigests: createFakeFileDigests(files),
   };
 }

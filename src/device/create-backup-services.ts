@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 
+import { backupWorkerModule } from '../../modules/telephony/backup-worker-module';
 import type { BackupServices } from '../services/backup-services';
 import { archives } from './backup/archives';
 import { createDirectoryStore, pickDirectory } from './backup/directory-store';
@@ -14,6 +15,7 @@ export function createBackupServices(): BackupServices {
       openDirectoryStore: createDirectoryStore,
       openWebDavStore: (account) => createWebDavStore(httpClient, account),
     },
+    backupWorker: backupWorkerModule,
     fileDigests: { computeSha256: async (uri) => new File(uri).digest('SHA-256') },
   };
 }

@@ -47,6 +47,11 @@ export type BackupStores = {
   openWebDavStore(account: WebDavAccount): BackupStore;
 };
 
+export type BackupWorker = {
+  /** Keeps the process running, with `title` in a notification, until the 'BackupTask' has ended. */
+  startWorker(title: string): Promise<void>;
+};
+
 export type FileDigests = {
   /** `uri` may be a `content:` URI. Rejects when the file cannot be read. */
   computeSha256(uri: string): Promise<string>;
@@ -55,5 +60,6 @@ export type FileDigests = {
 export type BackupServices = {
   archives: Archives;
   backupStores: BackupStores;
+  backupWorker: BackupWorker;
   fileDigests: FileDigests;
 };

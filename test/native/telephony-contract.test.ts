@@ -76,11 +76,11 @@ test.each([
   expect(colors).toEqual(pick(theme.colors, Object.keys(readResourceValues('values/colors.xml'))));
 });
 
-test('starts the task key that JavaScript registers', () => {
-  const [taskKey] = listMatches(readModuleFile('BackgroundTask.kt'), /TASK_KEY = "(\w+)"/g);
+test('starts the task keys that JavaScript registers', () => {
+  const entrySource = readText(ROOT_DIRECTORY, 'index.ts');
 
-  expect(readText(ROOT_DIRECTORY, 'src/device/register-background-task.ts')).toContain(
-    `TASK_KEY = '${taskKey}'`,
+  expect(listMatches(readModuleFile('HeadlessTask.kt'), /[A-Z]\("(\w+)"/g)).toEqual(
+    listMatches(entrySource, /registerHeadlessTask\('(\w+)'/g),
   );
 });
 
@@ -103,6 +103,9 @@ test.each(
     .trim()
     .split('\n')
     .map((line) => line.split('\t')),
-)('parseAddress agrees with Kotlin that %s has the key %s', (address, senderKey) => {
-  expect(parseAddress(address, 'US').senderKey).toBe(senderKey);
-});
+)(
+  'parseAddress agrees with Kotlin that %s has the key %s in %s',
+  (address, senderKey, countryCode) => {
+    expect(parseAddress(address, countryCode).senderKey).toBe(senderKey);
+  },
+);

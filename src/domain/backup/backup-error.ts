@@ -31,6 +31,7 @@ export type BackupFailure =
   | 'notDefaultApp'
   | 'noSmsPermission'
   | 'cancelled'
+  | 'interrupted'
   | 'unexpected';
 
 /** The wording of the file system and of SQLite. */

@@ -26,6 +26,8 @@ export type BackupState = {
   localBackup: LocalBackup | null;
   /** Null while the daily backup is off. */
   nextDailyAtMs: number | null;
+  /** The consecutive daily backups that started and did not end. */
+  unfinishedDailyCount: number;
   /** The daily backups in `location` that this installation verified, oldest first. */
   dailyFileNames: string[];
   /** Uploads that were started and not verified, so `location` may hold a part of them. */
@@ -38,6 +40,7 @@ export const INITIAL_BACKUP_STATE: BackupState = {
   lastFailure: null,
   localBackup: null,
   nextDailyAtMs: null,
+  unfinishedDailyCount: 0,
   dailyFileNames: [],
   unverifiedFileNames: [],
 };

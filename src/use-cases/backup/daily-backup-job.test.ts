@@ -1,4 +1,4 @@
-import { createTestPhone } from '../../../test/create-test-phone';
+import { createTestPhone, startProcess } from '../../../test/create-test-phone';
 import { DAY_MS, HOUR_MS } from '../../domain/time/durations';
 import { runBackgroundTask } from '../events/run-background-task';
 import { chooseDirectoryLocation, listStoredBackups, openBackupStore } from './backup-location';
@@ -33,6 +33,17 @@ async function corruptNextUpload() {
     ...store,
     upload: (_sourceUri, ...rest) => store.upload('content://corrupt', ...rest),
   });
+}
+
+async function killDuringNextBackup() {
+  const kill = Promise.withResolvers();
+  jest.spyOn(phone.archives, 'createArchive').mockImplementationOnce(() => {
+    kill.resolve();
+    return new Promise(() => {});
+  });
+  void advanceDays(1);
+  await kill.promise;
+  phone = await startProcess(phone);
 }
 
 test('sets the alarm for 3:00 the next night', () => {
@@ -97,6 +108,26 @@ test('tries again six hours after a failure', async () => {
   await runBackgroundTask(phone);
 
   expect(await listBackupDays()).toEqual([16]);
+});
+
+test('retries a killed backup without notifying', async () => {
+  const postAlert = jest.spyOn(phone.notifier, 'postAlert');
+  await killDuringNextBackup();
+
+  await advanceDays(1);
+
+  expect(await listBackupDays()).toEqual([17]);
+  expect(postAlert).not.toHaveBeenCalled();
+});
+
+test('notifies when the backup is killed repeatedly', async () => {
+  await killDuringNextBackup();
+  await killDuringNextBackup();
+  await killDuringNextBackup();
+
+  expect(phone.notifier.getState().alerts).toMatchObject([
+    { text: 'Your phone stopped the daily backup before it finished.' },
+  ]);
 });
 
 test('overlapping runs make one backup', async () => {

@@ -13,7 +13,9 @@ import { runInTransaction } from '../concurrency/run-in-transaction';
 import type { TimedJob } from '../timed-jobs/timed-job';
 import { openBackupStore } from './backup-location';
 import { createUnattendedTask } from './backup-task';
-import { BACKUP_ALERT_KEY, runBackup } from './run-backup';
+import { createLocalBackup } from './create-local-backup';
+import { BACKUP_ALERT_KEY, deliverBackup } from './run-backup';
+import { runInBackupWorker } from './run-in-backup-worker';
 import { deleteStoredFiles } from './upload-backup';
 
 /** Holds JSON: the password, or null when the user declined one. */
@@ -23,18 +25,14 @@ export const KEPT_BACKUP_COUNT = 5;
 
 const BACKUP_HOUR = 3;
 const RETRY_DELAY_MS = 6 * HOUR_MS;
+const REPORTED_INTERRUPTION_COUNT = 2;
 
 export const dailyBackupJob: TimedJob = {
   getNextRunAtMs,
 
   async runJob(services) {
-    if (!(await claimRun(services))) {
-      return;
-    }
-    try {
-      await runDailyBackup(services);
-    } catch (error) {
-      await reportFailure(services, { outcome: 'notFinished', cause: getBackupFailure(error) });
+    if (await claimRun(services)) {
+      await runInBackupWorker(services, () => attemptDailyBackup(services));
     }
   },
 };
@@ -66,6 +64,22 @@ function claimRun(services: Services): Promise<boolean> {
   });
 }
 
+/** A killed run reports nothing, so a later run reports the kills when they repeat. */
+async function attemptDailyBackup(services: Services): Promise<void> {
+  const { database } = services;
+  try {
+    const { unfinishedDailyCount } = await getBackupState(database);
+    if (unfinishedDailyCount >= REPORTED_INTERRUPTION_COUNT) {
+      await reportFailure(services, { outcome: 'notFinished', cause: 'interrupted' });
+    }
+    await updateBackupState(database, { unfinishedDailyCount: unfinishedDailyCount + 1 });
+    await runDailyBackup(services);
+  } catch (error) {
+    await reportFailure(services, { outcome: 'notFinished', cause: getBackupFailure(error) });
+  }
+  await updateBackupState(database, { unfinishedDailyCount: 0 });
+}
+
 async function runDailyBackup(services: Services): Promise<void> {
   const { clock, database, secureStore } = services;
   const passwordJson = await secureStore.getValue(DAILY_PASSWORD_KEY);
@@ -73,8 +87,9 @@ async function runDailyBackup(services: Services): Promise<void> {
     // A lost password must not result in an unencrypted backup.
     throw new Error(`The secure store has no value: key=${DAILY_PASSWORD_KEY}`);
   }
-  const request = { destination: 'location', password: JSON.parse(passwordJson) } as const;
-  const { backup, failure } = await runBackup(services, request, createUnattendedTask());
+  const task = createUnattendedTask();
+  const backup = await createLocalBackup(services, JSON.parse(passwordJson), task);
+  const { failure } = await deliverBackup(services, backup, 'location', task);
   if (failure !== null) {
     return reportFailure(services, { outcome: 'notUploaded', cause: failure });
   }

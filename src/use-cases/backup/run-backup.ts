@@ -9,6 +9,7 @@ import type { LocalBackup } from '../../domain/backup/backup-state';
 import type { Services } from '../../services/services';
 import { reportProgress, runBackupOperation, type BackupTask } from './backup-task';
 import { createLocalBackup } from './create-local-backup';
+import { runInBackupWorker } from './run-in-backup-worker';
 import { uploadBackup } from './upload-backup';
 import { getLocalBackupUri } from './working-files';
 
@@ -32,7 +33,7 @@ export function runBackup(
   { destination, password }: BackupRequest,
   task: BackupTask,
 ): Promise<BackupResult> {
-  return runBackupOperation(services, async () =>
+  return runForDestination(services, destination, async () =>
     deliverBackup(services, await createLocalBackup(services, password, task), destination, task),
   );
 }
@@ -43,7 +44,7 @@ export function deliverLocalBackup(
   destination: BackupDestination,
   task: BackupTask,
 ): Promise<BackupResult> {
-  return runBackupOperation(services, async () => {
+  return runForDestination(services, destination, async () => {
     const { localBackup } = await getBackupState(services.database);
     if (localBackup === null) {
       throw new Error('backupState.localBackup is null');
@@ -60,7 +61,19 @@ export async function deleteLocalBackup(
   await files.deleteEntry(getLocalBackupUri(files, fileName));
 }
 
-async function deliverBackup(
+/** 'document' and 'share' wait for the user, which must not keep the phone awake. */
+function runForDestination(
+  services: Services,
+  destination: BackupDestination,
+  operation: () => Promise<BackupResult>,
+): Promise<BackupResult> {
+  return destination === 'location'
+    ? runInBackupWorker(services, operation)
+    : runBackupOperation(services, operation);
+}
+
+/** Call it inside a backup operation. */
+export async function deliverBackup(
   services: Services,
   backup: LocalBackup,
   destination: BackupDestination,

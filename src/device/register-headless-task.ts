@@ -1,10 +1,8 @@
 import { AppRegistry } from 'react-native';
 
-/** The TASK_KEY of BackgroundTask.kt. */
-const TASK_KEY = 'BackgroundTask';
-
-export function registerBackgroundTask(runTask: () => Promise<void>): void {
-  AppRegistry.registerHeadlessTask(TASK_KEY, () => async () => {
+/** `taskKey` is a key in HeadlessTask.kt. */
+export function registerHeadlessTask(taskKey: string, runTask: () => Promise<void>): void {
+  AppRegistry.registerHeadlessTask(taskKey, () => async () => {
     try {
       await runTask();
     } catch {

@@ -1,11 +1,11 @@
 import { AppRegistry } from 'react-native';
 
-import { registerBackgroundTask } from './register-background-task';
+import { registerHeadlessTask } from './register-headless-task';
 
 function startRegisteredTask(runTask) {
-  const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
-  registerBackgroundTask(runTask);
-  const [, createTask] = registerHeadlessTask.mock.lastCall;
+  const registerSpy = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+  registerHeadlessTask('BackgroundTask', runTask);
+  const [, createTask] = registerSpy.mock.lastCall;
   return createTask()({});
 }
 
