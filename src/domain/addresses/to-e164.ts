@@ -1,5 +1,7 @@
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
 
+/** An Indian mobile or North American number that is already in E.164, and needs no slow parsing. */
+const COMMON_E164_PATTERN = /^\+(?:91[6-9]|1[2-9])\d{9}$/;
 /** Long enough to hold a calling code, which some networks and apps store without the plus sign. */
 const BARE_INTERNATIONAL_PATTERN = /^(?:00)?([1-9]\d{10,14})$/;
 /** India's numbering plan also accepts these digits, but uses them only for 1800 and 1860. */
@@ -9,6 +11,9 @@ const US_GATEWAY_PATTERN = /^\+1[01]/;
 
 /** `number` is digits after an optional plus sign. Returns null when it is not a phone number. */
 export function toE164(number: string, countryCode: CountryCode): string | null {
+  if (COMMON_E164_PATTERN.test(number)) {
+    return number;
+  }
   const phoneNumber = parsePhoneNumberFromString(number, countryCode);
   const internationalDigits = BARE_INTERNATIONAL_PATTERN.exec(number)?.[1];
   if (
