@@ -3,8 +3,9 @@ import { chunk } from 'es-toolkit';
 import type { Database } from '../../database/schema';
 import { yieldToEventLoop } from '../../database/wait-until-idle';
 
-/** Analyzing this many messages, or parsing this many numbers, fits in one frame. */
-const STEP_SIZE = 50;
+/** A step is limited by time, not by an item count, so that it lasts about a frame on any phone. */
+const STEP_DURATION_MS = 12;
+const ITEMS_PER_TIME_CHECK = 20;
 
 /** `items.map(mapItem)` for slow callbacks: it frees the JavaScript thread between steps. */
 export async function mapInSteps<Item, Result>(
@@ -13,11 +14,13 @@ export async function mapInSteps<Item, Result>(
   mapItem: (item: Item) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const stepItems of chunk(items, STEP_SIZE)) {
-    if (results.length > 0) {
+  let stepStartMs = performance.now();
+  for (const chunkItems of chunk(items, ITEMS_PER_TIME_CHECK)) {
+    if (results.length > 0 && performance.now() - stepStartMs >= STEP_DURATION_MS) {
       await yieldToEventLoop(database);
+      stepStartMs = performance.now();
     }
-    results.push(...stepItems.map(mapItem));
+    results.push(...chunkItems.map(mapItem));
   }
   return results;
 }
