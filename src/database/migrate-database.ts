@@ -4,6 +4,7 @@ import { MESSAGES_MIGRATION } from './migrations/0001-messages';
 import { SPENDING_MIGRATION } from './migrations/0002-spending';
 import { MMS_MIGRATION } from './migrations/0003-mms';
 import { BACKUP_MIGRATION } from './migrations/0004-backup';
+import { CONTENT_COUNTS_MIGRATION } from './migrations/0005-content-counts';
 import type { Database } from './schema';
 
 /** Each is a list of single statements. Append new migrations; never edit a released one. */
@@ -12,6 +13,7 @@ const MIGRATIONS: string[][] = [
   SPENDING_MIGRATION,
   MMS_MIGRATION,
   BACKUP_MIGRATION,
+  CONTENT_COUNTS_MIGRATION,
 ];
 
 /** Applies the pending migrations and the new `user_version` in one transaction. */

@@ -61,6 +61,13 @@ export type MessagesTable = {
   analyzerVersion: number | null;
 };
 
+/** A row for each category that occurs in a thread. Maintained by triggers on `messages`. */
+type ContentCountsTable = {
+  threadId: number;
+  category: ContentCategory | 'outgoing';
+  messageCount: number;
+};
+
 /** The latest attempt to send a message. */
 type SendsTable = {
   messageId: number;
@@ -116,6 +123,7 @@ export type Schema = BackupSchema & MessagingSchema & MmsSchema & SpendingSchema
 type MessagingSchema = {
   threads: ThreadsTable;
   messages: MessagesTable;
+  contentCounts: ContentCountsTable;
   /** Contentless FTS5 index; `rowid` is the message's id. */
   messageSearch: { rowid: number; text: string };
   /** Each occurrence of a trigram (`term`) in the search index; `doc` is the message's id. */

@@ -23,7 +23,10 @@ export async function loadSenderContext(
     .execute();
   const contactKeys = new Set(contacts.map(({ senderKey }) => senderKey));
   return {
-    findRule: (senderKey, scope) => findSenderRule(rules.get(senderKey) ?? [], scope),
+    findRule: (senderKey, scope) => {
+      const senderRules = rules.get(senderKey);
+      return senderRules === undefined ? null : findSenderRule(senderRules, scope);
+    },
     isContact: (senderKey) => contactKeys.has(senderKey),
     isMovedToTransactions: (senderKey) =>
       rules.get(senderKey)?.some(({ category }) => category === 'transactions') ?? false,

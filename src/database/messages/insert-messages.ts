@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 
 import { ANALYZER_VERSION, type MessageAnalysis } from '../../domain/analysis/message-analysis';
@@ -53,14 +54,16 @@ export async function insertMessages(
     }
   }
 
+  const messageIds = messageRows.map(({ id }) => id);
+  const threadIds = uniq(messages.map(({ threadId }) => threadId));
   await insertRows(database, 'messages', messageRows);
   await insertRows(database, 'attachments', attachmentRows);
   await insertRows(database, 'mmsDownloads', downloadRows);
   await insertMessageFacts(database, analyzedMessages);
-  await refreshThreads(database, [...new Set(messages.map(({ threadId }) => threadId))]);
+  await refreshThreads(database, threadIds, messageIds.at(-1));
   // Last, because any later multi-row write makes FTS5 flush before the commit.
   await insertRows(database, 'messageSearch', searchRows);
-  return messageRows.map(({ id }) => id);
+  return messageIds;
 }
 
 /** Records that the system store now holds a message, and points its attachments there. */

@@ -4,8 +4,9 @@ import { hasThreadPerCategory } from '../../domain/threads/thread';
 import type { Database } from '../schema';
 import { loadSenderContext } from '../sender-context';
 import { mergeThreads } from './merge-threads';
-import { refreshThreads, setThreadCategory } from './refresh-threads';
+import { refreshThreads } from './refresh-threads';
 import { getOrCreateThreadId, resolveRoute } from './route-messages';
+import { setThreadCategories } from './thread-categories';
 
 /**
  * Applies the sender's current rules and contact to one thread. A header's or short code's thread
@@ -48,19 +49,25 @@ export async function rerouteThread(database: Database, threadId: number): Promi
     : changeCategory(database, threadId, thread.participantsKey, threadSorting);
 }
 
-/** Newest first. A thread with no incoming message counts as 'unknown'. */
+/** That of the newest message is first. A thread with no incoming message counts as 'unknown'. */
 export async function listContentCategories(
   database: Database,
   threadId: number,
 ): Promise<ContentCategory[]> {
-  const rows = await database
+  const newestCategory = database
     .selectFrom('messages')
     .select('category')
     .where('threadId', '=', threadId)
-    .groupBy('category')
-    .orderBy(({ fn }) => fn.max('id'), 'desc')
+    .where('category', 'is not', null)
+    .orderBy('id', 'desc')
+    .limit(1);
+  const rows = await database
+    .selectFrom('contentCounts')
+    .select('category')
+    .where('threadId', '=', threadId)
+    .orderBy((builder) => builder('category', '=', newestCategory), 'desc')
     .execute();
-  const categories = rows.flatMap(({ category }) => category ?? []);
+  const categories = rows.map((row) => row.category).filter((category) => category !== 'outgoing');
   return categories.length > 0 ? categories : ['unknown'];
 }
 
@@ -80,6 +87,6 @@ async function changeCategory(
   if (targetId !== threadId) {
     await mergeThreads(database, threadId, targetId);
   }
-  await setThreadCategory(database, [targetId], sorting);
+  await setThreadCategories(database, [{ threadId: targetId, ...sorting }]);
   return targetId;
 }

@@ -17,15 +17,18 @@ export async function routeImportedReplies(
   lastId: number,
 ): Promise<void> {
   const isInRange = sql`BETWEEN ${firstId} AND ${lastId}`;
+  const replyId = sql.ref<number>('reply.id');
   const { rows } = await sql<MisroutedReply>`
     SELECT reply.id, reply.threadId, anchor.threadId AS targetThreadId
     FROM threads
+    CROSS JOIN contentCounts
+      ON contentCounts.threadId = threads.id AND contentCounts.category = 'outgoing'
     CROSS JOIN messages AS reply ON reply.threadId = threads.id AND reply.category IS NULL
+      AND reply.id > coalesce(${selectIncomingId('<', firstId)}, -1)
+      AND reply.id < coalesce(${selectIncomingId('>', lastId)}, ${Number.MAX_SAFE_INTEGER})
     CROSS JOIN messages AS anchor
-      ON anchor.id = coalesce(${selectIncomingId('max', '<')}, ${selectIncomingId('min', '>')})
-    WHERE threads.participantsKey IN (
-        SELECT participantsKey FROM threads AS imported WHERE kind = 'shortCode'
-          AND EXISTS (SELECT 1 FROM messages WHERE threadId = imported.id AND id ${isInRange}))
+      ON anchor.id = coalesce(${selectIncomingId('<', replyId)}, ${selectIncomingId('>', replyId)})
+    WHERE threads.kind = 'shortCode'
       AND NOT EXISTS (SELECT 1 FROM sends WHERE messageId = reply.id)
       AND anchor.threadId != reply.threadId
       AND (+reply.id ${isInRange} OR +anchor.id ${isInRange})
@@ -37,12 +40,16 @@ export async function routeImportedReplies(
   }
 }
 
-/** Selects the sender's incoming message that is nearest to `reply` on one side. */
-function selectIncomingId(aggregate: 'max' | 'min', operator: '<' | '>'): RawBuilder<number> {
-  return sql.raw(`(
+/** Selects the sender's incoming message that is nearest to `boundaryId` on one side. */
+function selectIncomingId(
+  operator: '<' | '>',
+  boundaryId: number | RawBuilder<number>,
+): RawBuilder<number> {
+  const aggregate = sql.raw(operator === '<' ? 'max' : 'min');
+  return sql`(
     SELECT ${aggregate}((
       SELECT ${aggregate}(id) FROM messages
-      WHERE threadId = sibling.id AND id ${operator} reply.id AND senderKey IS NOT NULL))
+      WHERE threadId = sibling.id AND id ${sql.raw(operator)} ${boundaryId} AND senderKey IS NOT NULL))
     FROM threads AS sibling WHERE sibling.participantsKey = threads.participantsKey
-  )`);
+  )`;
 }

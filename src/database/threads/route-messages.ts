@@ -1,18 +1,17 @@
-import { maxBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import type { ContentCategory } from '../../domain/classification/category';
 import type { MessageSorting } from '../../domain/messages/message-sorting';
 import type { Participants } from '../../domain/threads/resolve-participants';
 import { resolveThreadCategory } from '../../domain/threads/resolve-thread-category';
-import { hasThreadPerCategory, type Thread } from '../../domain/threads/thread';
-import { insertRows, selectValues } from '../json-parameters';
+import { hasThreadPerCategory } from '../../domain/threads/thread';
+import { insertRows } from '../json-parameters';
 import type { Database } from '../schema';
 import type { SenderContext } from '../sender-context';
 
 /** Identifies a thread. A null `sorting` accepts the participants' most recent thread. */
 export type ThreadRoute = Participants & { sorting: MessageSorting | null };
-
-type ThreadCandidate = Pick<Thread, 'id' | 'kind' | 'category'> & { lastMessageId: number | null };
 
 /** `contentCategory` is null for an outgoing message. */
 export function resolveRoute(
@@ -33,60 +32,50 @@ export function resolveRoute(
   return { participantsKey, kind, sorting };
 }
 
-/** Creates the threads that `routes` lack, and returns a lookup from a route to its thread's id. */
-export async function createMissingThreads(
+/** Resolves to the thread id of each of `routes`, after creating the threads that are missing. */
+export async function getOrCreateThreadIds(
   database: Database,
   routes: ThreadRoute[],
-): Promise<(route: ThreadRoute) => number> {
-  const candidatesByKey = await listCandidates(database, routes);
-  const findThread = ({
-    participantsKey,
-    kind,
-    sorting,
-  }: ThreadRoute): ThreadCandidate | undefined => {
-    const candidates = candidatesByKey.get(participantsKey) ?? [];
-    // The same digits can be a short code in one SIM's country and a phone number in another's.
-    if (kind === 'phoneNumber') {
-      return candidates.find((candidate) => candidate.kind === kind);
-    }
-    return sorting === null
-      ? maxBy(candidates, ({ lastMessageId }) => lastMessageId ?? 0)
-      : candidates.find(({ category }) => category === sorting.category);
-  };
-
-  const missingRoutes = routes.filter((route) => findThread(route) === undefined);
-  if (missingRoutes.length > 0) {
-    await insertThreads(database, missingRoutes);
-    for (const [participantsKey, candidates] of await listCandidates(database, missingRoutes)) {
-      candidatesByKey.set(participantsKey, candidates);
-    }
-  }
-
-  return (route) => {
-    const thread = findThread(route);
-    if (thread === undefined) {
-      throw new Error(`Route was not passed to createMissingThreads: kind=${route.kind}`);
-    }
-    return thread.id;
-  };
+): Promise<number[]> {
+  const existingIds = await findThreadIds(database, routes);
+  const missingRoutes = routes.filter((_route, index) => existingIds[index] === null);
+  await insertThreads(database, missingRoutes);
+  const createdIds = await findThreadIds(database, missingRoutes);
+  return existingIds.map((threadId) => threadId ?? createdIds.shift()!);
 }
 
 export async function getOrCreateThreadId(database: Database, route: ThreadRoute): Promise<number> {
-  const getThreadId = await createMissingThreads(database, [route]);
-  return getThreadId(route);
+  const [threadId] = await getOrCreateThreadIds(database, [route]);
+  return threadId!;
 }
 
-async function listCandidates(
+async function findThreadIds(
   database: Database,
   routes: ThreadRoute[],
-): Promise<Map<string, ThreadCandidate[]>> {
-  const participantsKeys = new Set(routes.map((route) => route.participantsKey));
-  const rows = await database
-    .selectFrom('threads')
-    .select(['id', 'participantsKey', 'kind', 'category', 'lastMessageId'])
-    .where('participantsKey', 'in', selectValues([...participantsKeys]))
-    .execute();
-  return Map.groupBy(rows, (row) => row.participantsKey);
+): Promise<(number | null)[]> {
+  if (routes.length === 0) {
+    return [];
+  }
+  const tuples = routes.map((route) => [
+    route.participantsKey,
+    route.kind,
+    route.sorting?.category,
+  ]);
+  // The same digits can be a short code in one SIM's country and a phone number in another's.
+  const { rows } = await sql<{ threadIds: string }>`
+    WITH route (participantsKey, kind, category) AS (
+      SELECT value ->> 0, value ->> 1, value ->> 2 FROM jsonb_each(${JSON.stringify(tuples)}))
+    SELECT json_group_array(CASE
+      WHEN route.kind = 'phoneNumber' THEN (
+        SELECT id FROM threads WHERE participantsKey = route.participantsKey AND kind = 'phoneNumber')
+      WHEN route.category IS NOT NULL THEN (
+        SELECT id FROM threads WHERE participantsKey = route.participantsKey AND category = route.category)
+      ELSE (
+        SELECT id FROM threads WHERE participantsKey = route.participantsKey ORDER BY lastMessageId DESC)
+    END) AS threadIds
+    FROM route
+  `.execute(database);
+  return JSON.parse(rows[0]!.threadIds);
 }
 
 async function insertThreads(database: Database, routes: ThreadRoute[]): Promise<void> {

@@ -8,10 +8,10 @@ export async function hasTransactionalMessages(
 ): Promise<boolean> {
   const row = await database
     .selectFrom('threads')
-    .innerJoin('messages', 'messages.threadId', 'threads.id')
-    .select('messages.id')
+    .innerJoin('contentCounts', 'contentCounts.threadId', 'threads.id')
+    .select('threads.id')
     .where('threads.participantsKey', '=', senderKey)
-    .where('messages.category', '=', 'transactions')
+    .where('contentCounts.category', '=', 'transactions')
     .limit(1)
     .executeTakeFirst();
   return row !== undefined;

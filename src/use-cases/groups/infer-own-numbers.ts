@@ -32,11 +32,14 @@ export async function inferOwnNumbers(
   if (newCounts.length > 0) {
     await addRecipientCounts(database, newCounts);
   }
+  const countsBySubId = Map.groupBy(await listRecipientCounts(database), ({ subId }) => subId);
+  if (countsBySubId.size === 0) {
+    return;
+  }
   const affectedKeys = new Set([
     ...newCounts.map(({ senderKey }) => senderKey),
     ...newMessages.flatMap(({ participants }) => toSenderKeys(participants.participantsKey)),
   ]);
-  const countsBySubId = Map.groupBy(await listRecipientCounts(database), ({ subId }) => subId);
   for (const [subId, counts] of countsBySubId) {
     for (const candidateSet of listCandidateSets(counts)) {
       if (candidateSet.some(({ senderKey }) => affectedKeys.has(senderKey))) {

@@ -4,7 +4,7 @@ import { listBlockedPhrases } from '../../database/blocked-phrases';
 import { insertMessages, type MessageSource } from '../../database/messages/insert-messages';
 import { reconcileMessages } from '../../database/messages/reconcile-messages';
 import { loadSenderContext } from '../../database/sender-context';
-import { createMissingThreads, resolveRoute } from '../../database/threads/route-messages';
+import { getOrCreateThreadIds, resolveRoute } from '../../database/threads/route-messages';
 import { parseAddress } from '../../domain/addresses/parse-address';
 import { correctDateUnit } from '../../domain/messages/correct-date-unit';
 import { getImportedStatus } from '../../domain/messages/message-status';
@@ -84,16 +84,16 @@ async function insertNewMessages(
     const route = resolveRoute(message.participants, analysis?.category ?? null, senderContext);
     return { message, analysis, isBlocked, route };
   });
-  const getThreadId = await createMissingThreads(
+  const threadIds = await getOrCreateThreadIds(
     database,
     routedMessages.map(({ route }) => route),
   );
   return insertMessages(
     database,
-    routedMessages.map(({ message: { source, sender }, analysis, isBlocked, route }) => ({
+    routedMessages.map(({ message: { source, sender }, analysis, isBlocked }, index) => ({
       source,
       dateMs: source.dateMs,
-      threadId: getThreadId(route),
+      threadId: threadIds[index]!,
       status: getImportedStatus(source),
       senderKey: sender?.senderKey ?? null,
       analysis,

@@ -5,8 +5,9 @@ import { listMessagesById, type StoredMessage } from '../../database/backup/stor
 import { updateMessages } from '../../database/messages/update-messages';
 import type { Database } from '../../database/schema';
 import { getCorrections, saveCorrection } from '../../database/spending/corrections';
-import { refreshThreads, setThreadCategory } from '../../database/threads/refresh-threads';
+import { refreshThreads } from '../../database/threads/refresh-threads';
 import { getOrCreateThreadId } from '../../database/threads/route-messages';
+import { setThreadCategories } from '../../database/threads/thread-categories';
 import type { Annotations, MessageRecord } from '../../domain/backup/backup-format';
 import { hasThreadPerCategory } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
@@ -129,7 +130,7 @@ async function restoreTabs(database: Database, messages: AnnotatedMessage[]): Pr
       sorting: annotations.tab,
     });
     await updateMessages(database, listIds(group), { threadId });
-    await setThreadCategory(database, [threadId], annotations.tab);
+    await setThreadCategories(database, [{ threadId, ...annotations.tab }]);
     await refreshThreads(database, [previousId, threadId]);
   }
 }

@@ -54,6 +54,26 @@ describe.each([
     expect(await listAllThreads(phone)).toMatchObject([{ category: 'promotions' }]);
   });
 
+  test('files consecutive replies to a short code with the message that they answer', async () => {
+    const phone = await importHistory([
+      { sender: SHORT_CODE, body: OFFER_BODY },
+      buildSentFields(SHORT_CODE, 'HELP'),
+      buildSentFields(SHORT_CODE, 'STOP'),
+      { sender: SHORT_CODE, body: DEBIT_BODY },
+    ]);
+
+    const messages = await listAllMessages(phone);
+    const { threadId } = messages.find(({ body }) => body === OFFER_BODY);
+    expect(messages.filter((message) => message.threadId === threadId)).toHaveLength(3);
+  });
+
+  test('dates a thread by its newest message', async () => {
+    const phone = await importHistory([{ subId: US_SIM.subId }, { subId: US_SIM.subId }]);
+
+    const threads = await phone.database.selectFrom('threads').select('lastActivityAtMs').execute();
+    expect(threads).toEqual([{ lastActivityAtMs: TEST_TIME_MS + 1 }]);
+  });
+
   test('gives a thread the SIM of its newest message that has one', async () => {
     const phone = await importHistory([
       { subId: US_SIM.subId },
