@@ -80,7 +80,8 @@ export function createFakeTelephony(
     listSubscriptions: async () => (permissions.isGranted('phone') ? network.sims : []),
     getDefaultSubId: async () => findSim(null)?.subId ?? null,
     getCountryCode: (subId) => (findSim(subId) ?? findSim(null))?.countryCode ?? 'US',
-    hasService: async () => network.hasService,
+    // Without the permission, Android does not report the state.
+    hasService: async () => network.hasService || !permissions.isGranted('phone'),
     sendSms: async (addresses, body, subId, messageId) => {
       permissions.requirePermission('sms');
       if (addresses.length === 0 || addresses.some((address) => address.trim() === '')) {

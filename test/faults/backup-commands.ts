@@ -64,6 +64,9 @@ export const BACKUP_COMMANDS: Record<string, Command> = {
     const document = selectItem(phone.documents.savedDocuments, choice);
     if (document) {
       const records = (await unzipTexts(document.bytes))[MESSAGES_PATH];
+      for (const message of model.messages) {
+        message.isInBackup ||= records.includes(`"${message.contentLocation}"`);
+      }
       const messages = model.messages.filter(({ body }) => records.includes(body));
       await model.recordRestore(messages, () => restoreBytes(services, document.bytes));
     }

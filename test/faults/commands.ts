@@ -1,6 +1,7 @@
 import type { FakePhone } from '../../dev/fakes/create-fake-phone';
 import { INDIAN_SIM, US_SIM } from '../../dev/fakes/fake-telephony';
 import { createSystemMessage } from '../../src/domain/messages/system-message';
+import { decodePdu } from '../../src/domain/mms/decode-pdu';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/durations';
 import { runBackgroundTask } from '../../src/use-cases/events/run-background-task';
 import { scheduleMessage } from '../../src/use-cases/scheduling/schedule-message';
@@ -55,10 +56,14 @@ export const COMMANDS: Record<string, Command> = {
 
   async receiveMms({ model, phone }, choice) {
     if (await phone.smsRole.isHeld()) {
-      const { address, body } = model.addMessage(selectItem(PEOPLE_ADDRESSES, choice), {
+      const message = model.addMessage(selectItem(PEOPLE_ADDRESSES, choice), {
         notification: 'required',
       });
-      await phone.mmsTransport.receiveMms({ from: address, body });
+      const mms = await phone.mmsTransport.receiveMms({
+        from: message.address,
+        body: message.body,
+      });
+      message.contentLocation = decodePdu(mms.notificationPdu).contentLocation;
     }
   },
 
@@ -164,5 +169,10 @@ export const RESTARTS: Record<string, (phone: FakePhone) => unknown> = {
   revokePhone: (phone) => phone.permissions.setStatus('phone', 'denied'),
   revokeSms: (phone) => phone.permissions.setStatus('sms', 'denied'),
   revokeRole: (phone) => phone.smsRole.setHeld(false),
+  // Android also revokes a permission that the role granted.
+  revokeRoleAndSms: (phone) => {
+    phone.smsRole.setHeld(false);
+    phone.permissions.setStatus('sms', 'denied');
+  },
   grantAccess: (phone) => phone.grantMessagingAccess(),
 };

@@ -13,6 +13,8 @@ export type ModelMessage = {
   /** Occurs in no other body. */
   marker: string;
   body: string;
+  /** Identifies the placeholder of an incoming MMS. */
+  contentLocation?: string;
   amountMinor: number;
   /** 'optional' after an interrupted send or restore, whose outcome the user was not told. */
   presence: Expectation;

@@ -2,31 +2,15 @@ import { runBackgroundTask } from '../../src/use-cases/events/run-background-tas
 import { rebuildDatabase } from '../../src/use-cases/recovery/rebuild-database';
 import { readUserData } from '../backup-steps';
 import { createTemporaryDirectory } from '../create-temporary-directory';
-import { createTestPhone, createUnstartedPhone, startProcess } from '../create-test-phone';
+import { createTestPhone, createUnstartedPhone } from '../create-test-phone';
 import { listAllMessages, PERSON_ADDRESS, receiveSms } from '../messaging-steps';
 import { createUpdatedPhone, RELEASED_USER_DATA } from '../released-database';
-import { SimulatedProcess } from './simulated-process';
+import { interruptAtEachCall } from './interrupt-at-each-call';
 
 const OTHER_ADDRESS = '+919800000002';
 const FIRST_THREAD_ID = 1;
 
 const directory = createTemporaryDirectory();
-
-/** Yields, for each call that `operation` makes, a phone that was restarted after `fault` at it. */
-async function* interruptAtEachCall(createPhone, operation, fault) {
-  for (let callCount = 0; ; callCount++) {
-    const phone = await createPhone();
-    const appProcess = new SimulatedProcess(phone);
-    const errors = await appProcess.runOperations([() => operation(appProcess)], {
-      ...fault,
-      callCount,
-    });
-    yield startProcess(phone);
-    if (!appProcess.isKilled && errors.length === 0) {
-      return;
-    }
-  }
-}
 
 function loadServices(appProcess) {
   return appProcess.loadServices();
