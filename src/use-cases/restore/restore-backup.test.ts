@@ -155,6 +155,40 @@ test('skips the placeholder of an MMS that the phone has since downloaded', asyn
   });
 });
 
+test('replaces a restored placeholder with the MMS from a later backup', async () => {
+  const laterPhone = await createTestPhone();
+  addSystemMessage(oldPhone, { isMms: true, body: '', pendingDownload: PENDING_DOWNLOAD });
+  addSystemMessage(laterPhone, { isMms: true, body: 'Look' });
+  await transferBackup(oldPhone, newPhone);
+
+  await transferBackup(laterPhone, newPhone);
+
+  expect(await listAllMessages(newPhone)).toMatchObject([{ body: 'Look' }]);
+});
+
+test('never deletes a placeholder that the phone received', async () => {
+  addSystemMessage(oldPhone, { isMms: true, body: 'Look' });
+  addSystemMessage(newPhone, {
+    isMms: true,
+    body: '',
+    subId: 1,
+    pendingDownload: PENDING_DOWNLOAD,
+  });
+
+  await transferBackup(oldPhone, newPhone);
+
+  expect(await listAllMessages(newPhone)).toHaveLength(2);
+});
+
+test('restores both a placeholder and an MMS of the same second', async () => {
+  addSystemMessage(oldPhone, { isMms: true, body: '', pendingDownload: PENDING_DOWNLOAD });
+  addSystemMessage(oldPhone, { isMms: true, body: 'Look' });
+
+  await transferBackup(oldPhone, newPhone);
+
+  expect(await listAllMessages(newPhone)).toHaveLength(2);
+});
+
 test('keeps a placeholder beside another MMS of the same second', async () => {
   addSystemMessage(oldPhone, { isMms: true, body: '', pendingDownload: PENDING_DOWNLOAD });
   addSystemMessage(oldPhone, { isMms: true, body: 'Look' });

@@ -15,6 +15,7 @@ import {
 import { configureNotifier } from '../notifications/configure-notifier';
 import { syncMessages } from '../sync/sync-messages';
 import { registerNextAlarm } from '../timed-jobs/register-next-alarm';
+import { deleteSupersededPlaceholders } from './delete-superseded-placeholders';
 import type { OpenedBackup } from './open-backup';
 import { readMessageRecords, readPreferences, readThreadRecords } from './read-backup-content';
 import { restoreMessages } from './restore-messages';
@@ -29,7 +30,7 @@ export type RestoreResult = RestoreCounts & { failure: BackupFailure | null };
 /** The rows of a message in the system store, the database and the search index. */
 const ESTIMATED_MESSAGE_BYTES = 1500;
 
-/** Merges `backup` into the phone. It deletes and sends nothing, so it can always be run again. */
+/** Merges `backup` into the phone. It deletes no content and sends nothing, so it can be run again. */
 export async function restoreBackup(
   services: Services,
   backup: OpenedBackup,
@@ -92,6 +93,7 @@ async function mergeBackup(
       reportProgress(task, 'restoring', processedCount / summary.messageCount);
     }
   }
+  await deleteSupersededPlaceholders(services);
   await clearClaims(database);
 
   for await (const { records } of readThreadRecords(files, contentUri)) {
