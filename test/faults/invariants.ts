@@ -1,4 +1,5 @@
-import { sumBy } from 'es-toolkit';
+import { isEqual, sumBy } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import type { FakePhone } from '../../dev/fakes/create-fake-phone';
 import { listSchedules } from '../../src/database/schedules';
@@ -140,9 +141,17 @@ async function checkThreads({ database }: TestPhone, messages) {
 async function checkRecounts({ database }: TestPhone, messages, model: InboxModel) {
   const spentMinor = sumSpent(await listLedgerEntries(database, 0, Infinity));
   const indexedRows = await database.selectFrom('messageSearch').select('rowid').execute();
+  const storedCounts = await sql`
+    SELECT threadId, category, messageCount FROM contentCounts ORDER BY 1, 2
+  `.execute(database);
+  const expectedCounts = await sql`
+    SELECT threadId, coalesce(category, 'outgoing') AS category, count(*) AS messageCount
+    FROM messages GROUP BY 1, 2 ORDER BY 1, 2
+  `.execute(database);
   return {
     'the total is wrong':
       spentMinor !== sumBy(messages, ({ body }) => model.findMessage(body)?.amountMinor ?? 0),
+    'a content count is wrong': !isEqual(storedCounts.rows, expectedCounts.rows),
     'the search index has a wrong size': indexedRows.length !== messages.length,
   };
 }
