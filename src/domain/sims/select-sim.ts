@@ -39,6 +39,10 @@ export function selectSim(preferences: SimPreferences): SimSelection {
   };
 }
 
+export function mayBeRemoved({ isMissing, unverifiedChoice }: SimSelection): boolean {
+  return isMissing || unverifiedChoice !== null;
+}
+
 function findUnverifiedChoice(
   { subscriptions, systemDefaultSubId }: SimPreferences,
   previousSubId: number | null,

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { isSendable, joinContents, removeContent } from '../../domain/messages/message-content';
+import { mayBeRemoved } from '../../domain/sims/select-sim';
 import type { Thread } from '../../domain/threads/thread';
 import { IconButton } from '../../ui/icon-button';
 import { KeyboardSpacer } from '../../ui/keyboard-spacer';
@@ -66,7 +67,8 @@ function ComposerForm({ thread, draft, onSubmitted }: Props): ReactNode {
   const countedBody = useDeferredValue(content.body);
 
   const isCompressing = fitStatus?.type === 'compressing';
-  const hasScanButton = subscriptions.length < 2 || rowWidth >= MIN_WIDTH_FOR_ALL_BUTTONS;
+  const hasSimPicker = subscriptions.length > 1 || mayBeRemoved(simSelection);
+  const hasScanButton = !hasSimPicker || rowWidth >= MIN_WIDTH_FOR_ALL_BUTTONS;
   const canSubmit = !isCompressing && isSendable(content);
   const isMms =
     content.attachments.length > 0 || thread.kind === 'group' || thread.kind === 'email';

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { mayBeRemoved } from '../../domain/sims/select-sim';
 import { SimDialog } from './sim-dialog';
 import { useSimSelection } from './use-sim-selection';
 
@@ -16,9 +17,8 @@ export function useSimGuard(
 ): SimGuard {
   const selection = useSimSelection(subId, null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const shouldAsk = selection.isMissing || selection.unverifiedChoice !== null;
   return {
-    requestSend: () => (shouldAsk ? setIsDialogOpen(true) : onSend(null)),
+    requestSend: () => (mayBeRemoved(selection) ? setIsDialogOpen(true) : onSend(null)),
     simDialog: isDialogOpen && (
       <SimDialog selection={selection} onSelect={onSend} onDismiss={() => setIsDialogOpen(false)} />
     ),
