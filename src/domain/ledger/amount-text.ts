@@ -1,4 +1,4 @@
-const MINOR_UNITS_PER_UNIT = 100;
+export const MINOR_UNITS_PER_UNIT = 100;
 
 /** Grouped in thousands or lakhs, or ungrouped. Some keyboards offer only a decimal comma. */
 const AMOUNT_PATTERN = /^(\d{1,3}(?:,\d{2,3}){0,3},\d{3}|\d{0,12})(?:[.,](\d{0,2}))?$/;

@@ -23,6 +23,7 @@ test('shows several reminders as one bill', () => {
 });
 
 test.each([
+  ['a debit to the biller', { amountMinor: 184_050, merchant: 'BESCOM' }],
   ['a debit of the rounded amount', { amountMinor: 184_100 }],
   [
     'a part payment to the card',
@@ -32,6 +33,15 @@ test.each([
   const payment = buildTransactionRecord({ occurredAtMs: getTimeMs(12), ...fields });
 
   expect(listOpenBills([BILL], [payment], getTimeMs(15))).toEqual([]);
+});
+
+test.each([
+  ['a nearby amount that is not a rounding', { amountMinor: 184_018 }],
+  ['groceries of the same amount', { amountMinor: 184_050, merchant: 'FreshMart' }],
+])('keeps a bill open after a debit for %s', (_description, fields) => {
+  const payment = buildTransactionRecord({ occurredAtMs: getTimeMs(12), ...fields });
+
+  expect(listOpenBills([BILL], [payment], getTimeMs(15))).toHaveLength(1);
 });
 
 test("closes a bill after the biller's receipt", () => {

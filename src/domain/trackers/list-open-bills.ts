@@ -1,9 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 
+import { MINOR_UNITS_PER_UNIT } from '../ledger/amount-text';
 import { isSameBusiness } from '../ledger/is-same-business';
 import { isSameSuffix } from '../ledger/is-same-suffix';
 import type { FactSource } from '../ledger/ledger-entry';
+import { identifyMerchant } from '../merchants/identify-merchant';
+import type { SpendingCategory } from '../merchants/spending-category';
 import type { ParsedBill } from '../spending/parsed-bill';
 import type { ParsedTransaction } from '../spending/parsed-transaction';
 import { DAY_MS } from '../time/durations';
@@ -23,8 +26,8 @@ export type OpenBill = BillRecord & {
 export const BILL_HISTORY_MS = 50 * DAY_MS;
 const OVERDUE_DAY_COUNT = 3;
 
-/** People round a bill to whole rupees or dollars when they pay it. */
-const ROUNDING_TOLERANCE_MINOR = 99;
+/** No biller is in one of these. */
+const PURCHASE_CATEGORIES: SpendingCategory[] = ['food', 'groceries', 'travel'];
 
 /** Lists the bills that are neither paid nor stale, soonest first. `records` are oldest first. */
 export function listOpenBills(
@@ -69,13 +72,21 @@ function isPaymentFor(bill: OpenBill, payment: Payment): boolean {
     [payment.accountSuffix, payment.counterpartySuffix].some((suffix) =>
       isSameSuffix(bill.accountSuffix, suffix),
     );
-  return isToBilledCard || hasSameAmount(bill, payment);
+  return isToBilledCard || (hasSameAmount(bill, payment) && !isPurchase(payment));
 }
 
+function isPurchase({ merchant }: Payment): boolean {
+  return merchant !== null && PURCHASE_CATEGORIES.includes(identifyMerchant(merchant).category);
+}
+
+/** People round a bill to whole rupees or dollars when they pay it. */
 function hasSameAmount(bill: OpenBill, other: BillRecord | Payment): boolean {
+  const differenceMinor = Math.abs(bill.amountMinor - other.amountMinor);
+  const isRounded =
+    other.amountMinor % MINOR_UNITS_PER_UNIT === 0 && differenceMinor < MINOR_UNITS_PER_UNIT;
   return (
     bill.messageId !== other.messageId &&
     bill.currency === other.currency &&
-    Math.abs(bill.amountMinor - other.amountMinor) <= ROUNDING_TOLERANCE_MINOR
+    (differenceMinor === 0 || isRounded)
   );
 }

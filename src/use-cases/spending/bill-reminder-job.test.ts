@@ -1,5 +1,5 @@
 import { createTestPhone } from '../../../test/create-test-phone';
-import { BANK_ADDRESS, DEBIT_BODY, receiveSms } from '../../../test/messaging-steps';
+import { BANK_ADDRESS, receiveSms } from '../../../test/messaging-steps';
 import { runBackgroundTask } from '../events/run-background-task';
 
 const REMINDER_AT_MS = new Date(2027, 0, 19, 9).getTime();
@@ -37,7 +37,7 @@ test('notifies once', async () => {
 
 test('does not notify for a bill that has been paid', async () => {
   const phone = await createPhoneWithBill();
-  await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
+  await receiveSms(phone, BANK_ADDRESS, 'Rs 1,250.00 debited from A/c XX4821 to BESCOM');
 
   await advanceToReminderTime(phone);
 
