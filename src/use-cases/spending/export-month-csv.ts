@@ -62,7 +62,7 @@ function toCells(entry: LedgerEntry, body = ''): Record<(typeof COLUMNS)[number]
   return {
     date: lightFormat(entry.occurredAtMs, 'yyyy-MM-dd HH:mm'),
     merchant: entry.merchantName ?? '',
-    category: i18n.t(`spending.categories.${entry.category}`),
+    category: entry.type === 'debit' ? i18n.t(`spending.categories.${entry.category}`) : '',
     spent: isSpending(entry) ? amount : '',
     received: isIncome(entry) ? amount : '',
     notCounted: isSpending(entry) || isIncome(entry) ? '' : amount,
