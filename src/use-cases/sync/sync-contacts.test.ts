@@ -6,6 +6,7 @@ import {
   PERSON_ADDRESS,
   receiveSms,
 } from '../../../test/messaging-steps';
+import { moveThread } from '../threads/apply-sender-rule';
 import { syncContacts } from './sync-contacts';
 import { syncMessages } from './sync-messages';
 
@@ -32,6 +33,32 @@ test('moves a group to People when one member is saved', async () => {
   await syncContacts(phone);
 
   expect(await listAllThreads(phone)).toMatchObject([{ kind: 'group', category: 'people' }]);
+});
+
+test.each([
+  ['unknown', 'people'],
+  ['promotions', 'promotions'],
+])('a thread moved to %s is in %s once it is saved', async (category, expectedCategory) => {
+  const phone = await createTestPhone();
+  const { thread } = await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+  await moveThread(phone, thread.id, category);
+  phone.contacts.addContact({ name: 'Ananya', address: PERSON_ADDRESS });
+
+  await syncContacts(phone);
+
+  expect(await listAllThreads(phone)).toMatchObject([{ category: expectedCategory }]);
+});
+
+test('an existing contact that was moved to Unknown stays there', async () => {
+  const phone = await createTestPhone();
+  phone.contacts.addContact({ name: 'Ananya', address: PERSON_ADDRESS });
+  const { thread } = await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+  await moveThread(phone, thread.id, 'unknown');
+  phone.contacts.addContact({ name: 'Kabir', address: '+919800000002' });
+
+  await syncContacts(phone);
+
+  expect(await listAllThreads(phone)).toMatchObject([{ category: 'unknown' }]);
 });
 
 test('forgets names when the contacts permission is revoked', async () => {

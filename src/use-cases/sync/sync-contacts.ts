@@ -1,10 +1,12 @@
 import { isEqual, union } from 'es-toolkit';
 
 import { getContacts, replaceContacts } from '../../database/contacts';
+import type { Database } from '../../database/schema';
+import { deleteSenderRule, listSenderRules } from '../../database/sender-rules';
 import { listSenderThreadIds } from '../../database/threads/get-threads';
 import { rerouteThread } from '../../database/threads/reroute-thread';
 import { parseAddress } from '../../domain/addresses/parse-address';
-import type { Contact } from '../../domain/threads/thread';
+import { toSenderKeys, type Contact } from '../../domain/threads/thread';
 import type { ContactNumber } from '../../services/contacts';
 import type { Services } from '../../services/services';
 import { mapInSteps } from '../concurrency/map-in-steps';
@@ -61,8 +63,19 @@ async function applyChanges(
   );
   if (changedKeys.length > 0) {
     await replaceContacts(database, changedKeys, contacts);
+    const addedKeys = changedKeys.filter((senderKey) => !storedContacts.has(senderKey));
+    await deleteMovesToUnknown(database, new Set(addedKeys));
     for (const threadId of await listSenderThreadIds(database, changedKeys)) {
       await rerouteThread(database, threadId);
+    }
+  }
+}
+
+/** "Not spam" moves a stranger to Unknown. That rule must not keep them there once they are saved. */
+async function deleteMovesToUnknown(database: Database, contactKeys: Set<string>): Promise<void> {
+  for (const { senderKey, scope, category } of await listSenderRules(database)) {
+    if (category === 'unknown' && toSenderKeys(senderKey).some((key) => contactKeys.has(key))) {
+      await deleteSenderRule(database, senderKey, scope);
     }
   }
 }
