@@ -1,5 +1,8 @@
+import { delay } from 'es-toolkit';
+
 import type { DatabaseFile } from '../../src/services/database-file';
 import type { DeviceInfo } from '../../src/services/device-info';
+import type { EventLoop } from '../../src/services/event-loop';
 import { createFakeAlarmScheduler, type FakeAlarmScheduler } from './fake-alarm-scheduler';
 import { createFakeAppActivity, type FakeAppActivity } from './fake-app-activity';
 import { createFakeClipboard, type FakeClipboard } from './fake-clipboard';
@@ -27,6 +30,7 @@ export type FakeMessagingServices = {
   databaseFile: DatabaseFile;
   deviceInfo: DeviceInfo;
   documents: FakeDocuments;
+  eventLoop: EventLoop;
   eventQueue: FakeEventQueue;
   files: FakeFiles;
   intents: FakeIntents;
@@ -58,6 +62,7 @@ export function createFakeMessagingServices(
     contacts: createFakeContacts(permissions),
     deviceInfo: { appVersion: '1.0.0', manufacturer: 'Google', listLanguageTags: () => ['en-US'] },
     documents: createFakeDocuments(files),
+    eventLoop: { yieldThread: () => delay(0) },
     intents: createFakeIntents(),
     messageStore: createFakeMessageStore(permissions, smsRole, files),
     mmsTransport: createFakeMmsTransport(baseServices),

@@ -11,11 +11,6 @@ export function countStatement(database: Database): void {
   statementCounts.set(database, (statementCounts.get(database) ?? 0) + 1);
 }
 
-/** Awaits a trivial statement. A timer would be slower, and Android pauses it in the background. */
-export async function yieldToEventLoop(database: Database): Promise<void> {
-  await sql`SELECT 1`.execute(database);
-}
-
 /**
  * Call it between the batches of long work. Callers take turns on the connection, so without it each
  * of a screen's or a send's consecutive queries would wait for a whole batch.
@@ -23,7 +18,7 @@ export async function yieldToEventLoop(database: Database): Promise<void> {
 export async function waitUntilIdle(database: Database): Promise<void> {
   for (let turnCount = 0; turnCount < MAX_TURN_COUNT; turnCount++) {
     const previousCount = statementCounts.get(database) ?? 0;
-    await yieldToEventLoop(database);
+    await sql`SELECT 1`.execute(database);
     if (statementCounts.get(database) === previousCount + 1) {
       return;
     }

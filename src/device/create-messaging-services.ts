@@ -11,6 +11,7 @@ import { clock } from './clock';
 import { createDatabaseFile } from './database-file';
 import { deviceInfo } from './device-info';
 import { documents } from './documents';
+import { eventLoop } from './event-loop';
 import { eventQueue } from './event-queue';
 import { files } from './files';
 import { intents } from './intents';
@@ -30,6 +31,7 @@ export function createMessagingServices(): MessagingServices {
     databaseFile: createDatabaseFile(),
     deviceInfo,
     documents,
+    eventLoop,
     eventQueue,
     files,
     intents,

@@ -6,6 +6,7 @@ import type { Contacts } from './contacts';
 import type { DatabaseFile } from './database-file';
 import type { DeviceInfo } from './device-info';
 import type { Documents } from './documents';
+import type { EventLoop } from './event-loop';
 import type { EventQueue } from './event-queue';
 import type { Files } from './files';
 import type { Intents } from './intents';
@@ -28,6 +29,7 @@ export type MessagingServices = {
   databaseFile: DatabaseFile;
   deviceInfo: DeviceInfo;
   documents: Documents;
+  eventLoop: EventLoop;
   eventQueue: EventQueue;
   files: Files;
   intents: Intents;

@@ -13,22 +13,25 @@ export function getFirstMessageId(dateMs: number): number {
 }
 
 /** Pairs each message with an unused id, in ascending order. Equal dates keep their order. */
-export async function allocateMessageIds<Message extends { dateMs: number }>(
+export async function allocateMessageIds<Message extends { source: { dateMs: number } }>(
   database: Database,
   messages: Message[],
 ): Promise<{ id: number; message: Message }[]> {
-  const sortedMessages = [...messages].sort((first, second) => first.dateMs - second.dateMs);
+  const sortedMessages = [...messages].sort(
+    (first, second) => first.source.dateMs - second.source.dateMs,
+  );
+  const firstIds = sortedMessages.map(({ source }) => getFirstMessageId(source.dateMs));
   const usedRows = await database
     .selectFrom('messages')
     .select('id')
-    .where('id', 'in', selectValues(sortedMessages.map(({ dateMs }) => getFirstMessageId(dateMs))))
+    .where('id', 'in', selectValues(firstIds))
     .execute();
   const usedIds = new Set(usedRows.map(({ id }) => id));
 
   const allocations = [];
   let previousId = -1;
   for (const message of sortedMessages) {
-    let id = getFirstMessageId(message.dateMs);
+    let id = getFirstMessageId(message.source.dateMs);
     if (id <= previousId || usedIds.has(id)) {
       id = await findUnusedId(database, Math.max(id, previousId + 1));
     }

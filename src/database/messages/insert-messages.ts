@@ -5,10 +5,10 @@ import { ANALYZER_VERSION, type MessageAnalysis } from '../../domain/analysis/me
 import type { Attachment } from '../../domain/messages/attachment';
 import type { MessageStatus } from '../../domain/messages/message-status';
 import type { NewSystemMessage } from '../../domain/messages/system-message';
-import { toIndexedText } from '../../domain/search/to-search-text';
 import { toFlag } from '../flag';
 import { insertRows } from '../json-parameters';
 import type { Database, MessagesTable, Schema } from '../schema';
+import { indexMessages } from '../search/index-messages';
 import { insertMessageFacts, type AnalyzedMessage } from '../spending/message-facts';
 import { refreshThreads } from '../threads/refresh-threads';
 import { allocateMessageIds } from './allocate-message-ids';
@@ -18,7 +18,6 @@ export type MessageSource = NewSystemMessage & { systemId: string | null };
 
 export type NewMessage = {
   source: MessageSource;
-  dateMs: number;
   threadId: number;
   status: MessageStatus;
   /** Null for an outgoing message, as is `analysis`. */
@@ -27,21 +26,34 @@ export type NewMessage = {
   isBlocked: boolean;
 };
 
-/** The only writer of new messages. Resolves to their ids in time order. */
+/** A message that `indexMessages` has added to the search index in the current transaction. */
+type IndexedMessage = NewMessage & { id: number };
+
+/** Inserts messages that need no further analysis. Resolves to their ids in time order. */
 export async function insertMessages(
   database: Database,
   messages: NewMessage[],
 ): Promise<number[]> {
+  const allocations = await allocateMessageIds(database, messages);
+  await indexMessages(database, allocations);
+  const indexedMessages = allocations.map(({ id, message }) => ({ ...message, id }));
+  return insertIndexedMessages(database, indexedMessages);
+}
+
+/** The only writer of new rows in `messages`. Their ids must ascend, and are its result. */
+export async function insertIndexedMessages(
+  database: Database,
+  messages: IndexedMessage[],
+): Promise<number[]> {
   const messageRows: Insertable<MessagesTable>[] = [];
-  const searchRows: Schema['messageSearch'][] = [];
   const attachmentRows: Insertable<Schema['attachments']>[] = [];
   const downloadRows: Insertable<Schema['mmsDownloads']>[] = [];
   const analyzedMessages: AnalyzedMessage[] = [];
 
-  for (const { id, message } of await allocateMessageIds(database, messages)) {
+  for (const message of messages) {
+    const { id } = message;
     const { attachments, pendingDownload } = message.source;
-    messageRows.push(toMessageRow(id, message));
-    searchRows.push({ rowid: id, text: toIndexedText(message.source) });
+    messageRows.push(toMessageRow(message));
     for (const attachment of attachments) {
       attachmentRows.push(toAttachmentRow(id, attachment));
     }
@@ -61,8 +73,6 @@ export async function insertMessages(
   await insertRows(database, 'mmsDownloads', downloadRows);
   await insertMessageFacts(database, analyzedMessages);
   await refreshThreads(database, threadIds, messageIds.at(-1));
-  // Last, because any later multi-row write makes FTS5 flush before the commit.
-  await insertRows(database, 'messageSearch', searchRows);
   return messageIds;
 }
 
@@ -78,8 +88,8 @@ export async function linkSystemMessage(
   await insertRows(database, 'attachments', rows);
 }
 
-function toMessageRow(id: number, message: NewMessage): Insertable<MessagesTable> {
-  const { source, analysis, isBlocked, senderKey } = message;
+function toMessageRow(message: IndexedMessage): Insertable<MessagesTable> {
+  const { id, source, analysis, isBlocked, senderKey } = message;
   return {
     id,
     threadId: message.threadId,
@@ -88,7 +98,7 @@ function toMessageRow(id: number, message: NewMessage): Insertable<MessagesTable
     senderAddress: source.sender,
     body: source.body,
     subject: source.subject,
-    dateMs: message.dateMs,
+    dateMs: source.dateMs,
     status: message.status,
     subId: source.subId,
     isMms: toFlag(source.isMms),

@@ -1,29 +1,26 @@
 import { range } from 'es-toolkit';
 
-import { createTestPhone } from '../../../test/create-test-phone';
 import { mapInSteps } from './map-in-steps';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('maps every item in order', async () => {
-  const { database } = await createTestPhone();
+  const eventLoop = { yieldThread: async () => {} };
 
-  expect(await mapInSteps(database, range(250), (item) => item + 1)).toEqual(range(1, 251));
+  expect(await mapInSteps(eventLoop, range(250), (item) => item + 1)).toEqual(range(1, 251));
 });
 
 test.each([
-  [0, 250],
-  [0.25, 60],
-  [2, 20],
-])('with items of %d ms, maps %d before it yields', async (itemDurationMs, expectedCount) => {
-  const { database } = await createTestPhone();
-  const mapItem = jest.fn();
-  jest
-    .spyOn(performance, 'now')
-    .mockImplementation(() => mapItem.mock.calls.length * itemDurationMs);
+  [0, [20]],
+  [0.2, [20, 60]],
+  [2, [20, 40, 60, 80]],
+])('at %d ms an item, yields after the item counts %j', async (itemDurationMs, expectedCounts) => {
+  let mappedCount = 0;
+  const yieldedCounts = [];
+  const eventLoop = { yieldThread: async () => yieldedCounts.push(mappedCount) };
+  jest.spyOn(performance, 'now').mockImplementation(() => mappedCount * itemDurationMs);
 
-  const resultsPromise = mapInSteps(database, range(250), mapItem);
+  await mapInSteps(eventLoop, range(100), () => mappedCount++);
 
-  expect(mapItem).toHaveBeenCalledTimes(expectedCount);
-  await resultsPromise;
+  expect(yieldedCounts).toEqual(expectedCounts);
 });

@@ -1,13 +1,9 @@
 import { memoize } from 'es-toolkit';
 
-import { listBlockedPhrases } from '../../database/blocked-phrases';
-import { insertMessages, type MessageSource } from '../../database/messages/insert-messages';
+import type { MessageSource } from '../../database/messages/insert-messages';
 import { reconcileMessages } from '../../database/messages/reconcile-messages';
-import { loadSenderContext } from '../../database/sender-context';
-import { getOrCreateThreadIds, resolveRoute } from '../../database/threads/route-messages';
 import { parseAddress } from '../../domain/addresses/parse-address';
 import { correctDateUnit } from '../../domain/messages/correct-date-unit';
-import { getImportedStatus } from '../../domain/messages/message-status';
 import { isGroupEcho, resolveParticipants } from '../../domain/threads/resolve-participants';
 import type { Services } from '../../services/services';
 import { mapInSteps } from '../concurrency/map-in-steps';
@@ -15,7 +11,7 @@ import { runInTransaction } from '../concurrency/run-in-transaction';
 import { inferOwnNumbers } from '../groups/infer-own-numbers';
 import { deleteReplacedPlaceholders } from '../mms/delete-replaced-placeholders';
 import type { AddressedMessage } from './addressed-message';
-import { classifyMessage } from './classify-message';
+import { insertNewMessages } from './insert-new-messages';
 import { learnOwnSenderKeys } from './learn-own-sender-keys';
 import { linkKnownMessages } from './link-known-messages';
 
@@ -58,7 +54,7 @@ async function resolveAddresses(
   const getCountryCode = memoize((subId: number | null) =>
     services.telephony.getCountryCode(subId),
   );
-  const messages = await mapInSteps(services.database, sources, (source) => {
+  const messages = await mapInSteps(services.eventLoop, sources, (source) => {
     const countryCode = getCountryCode(source.subId);
     const sender = source.box === 'inbox' ? parseAddress(source.sender ?? '', countryCode) : null;
     if (isGroupEcho(sender, source.recipients, countryCode, ownSenderKeys)) {
@@ -68,36 +64,4 @@ async function resolveAddresses(
     return { source, countryCode, sender, participants };
   });
   return messages.filter((message) => message !== null);
-}
-
-async function insertNewMessages(
-  { database }: Services,
-  messages: AddressedMessage[],
-): Promise<number[]> {
-  const blockedPhrases = await listBlockedPhrases(database);
-  const senderContext = await loadSenderContext(database, [
-    ...messages.map(({ participants }) => participants.participantsKey),
-    ...messages.map(({ sender }) => sender?.senderKey ?? ''),
-  ]);
-  const routedMessages = await mapInSteps(database, messages, (message) => {
-    const { analysis, isBlocked } = classifyMessage(message, senderContext, blockedPhrases);
-    const route = resolveRoute(message.participants, analysis?.category ?? null, senderContext);
-    return { message, analysis, isBlocked, route };
-  });
-  const threadIds = await getOrCreateThreadIds(
-    database,
-    routedMessages.map(({ route }) => route),
-  );
-  return insertMessages(
-    database,
-    routedMessages.map(({ message: { source, sender }, analysis, isBlocked }, index) => ({
-      source,
-      dateMs: source.dateMs,
-      threadId: threadIds[index]!,
-      status: getImportedStatus(source),
-      senderKey: sender?.senderKey ?? null,
-      analysis,
-      isBlocked,
-    })),
-  );
 }

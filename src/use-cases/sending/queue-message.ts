@@ -57,7 +57,6 @@ async function insertQueuedMessage(
   const messageIds = await insertMessages(database, [
     {
       source: { ...source, systemId: null },
-      dateMs,
       threadId: thread.id,
       status: 'queued',
       senderKey: null,

@@ -12,7 +12,7 @@ import type { Services } from '../../services/services';
 import { mapInSteps } from '../concurrency/map-in-steps';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 
-type ContactServices = Pick<Services, 'contacts' | 'database' | 'telephony'>;
+type ContactServices = Pick<Services, 'contacts' | 'database' | 'eventLoop' | 'telephony'>;
 
 /** Mirrors the phone's contacts, and moves the threads of added and removed ones. */
 export async function syncContacts(services: ContactServices): Promise<void> {
@@ -35,14 +35,14 @@ export async function syncContact(services: ContactServices, address: string): P
 
 /** A number saved without a calling code gets a key for the country of each SIM. */
 async function indexBySenderKey(
-  { database, telephony }: ContactServices,
+  { eventLoop, telephony }: ContactServices,
   contactNumbers: ContactNumber[],
 ): Promise<Map<string, Contact>> {
   const subIds = (await telephony.listSubscriptions()).map(({ subId }) => subId);
   const countryCodes = new Set([null, ...subIds].map((subId) => telephony.getCountryCode(subId)));
   const contacts = new Map<string, Contact>();
   for (const countryCode of countryCodes) {
-    const keyedNumbers = await mapInSteps(database, contactNumbers, (contactNumber) => ({
+    const keyedNumbers = await mapInSteps(eventLoop, contactNumbers, (contactNumber) => ({
       ...contactNumber,
       senderKey: parseAddress(contactNumber.address, countryCode).senderKey,
     }));
