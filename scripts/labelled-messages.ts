@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { globSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
@@ -28,17 +28,17 @@ export type Label = LabelledMessage['label'];
 export type Source = { directory: string; name: string; messages: LabelledMessage[] };
 
 export const TRAINING_DIRECTORY = path.join(__dirname, '../data/sorting/training');
+export const LANGUAGES_DIRECTORY = path.join(TRAINING_DIRECTORY, 'languages');
 export const HOLDOUT_DIRECTORY = path.join(__dirname, '../data/sorting/holdout');
 
 export async function readSources(directory: string): Promise<Source[]> {
-  const fileNames = existsSync(directory) ? readdirSync(directory) : [];
-  const sourceFileNames = fileNames.filter((fileName) => fileName.endsWith('.jsonl')).sort();
-  if (sourceFileNames.length === 0) {
+  const fileNames = globSync('**/*.jsonl', { cwd: directory }).sort();
+  if (fileNames.length === 0) {
     throw new Error(`No .jsonl file found: directory=${directory}`);
   }
   return Promise.all(
-    sourceFileNames.map(async (fileName) => ({
-      directory,
+    fileNames.map(async (fileName) => ({
+      directory: path.join(directory, path.dirname(fileName)),
       name: path.basename(fileName, '.jsonl'),
       messages: await readJsonLines(path.join(directory, fileName), rowSchema),
     })),

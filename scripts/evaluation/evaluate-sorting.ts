@@ -12,7 +12,8 @@ import {
   TRAINING_DIRECTORY,
   type Source,
 } from '../labelled-messages';
-import { isTrainingSource, trainWordingModel } from '../training/train-wording-model';
+import { isTrainingSource } from '../training/list-training-messages';
+import { trainWordingModel } from '../training/train-wording-model';
 import { classifyByLiteralRules } from './classify-by-literal-rules';
 import {
   getTarget,

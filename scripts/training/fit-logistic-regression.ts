@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { meanBy, sum } from 'es-toolkit';
 
 import { createRandom, type GetRandomInteger } from './create-random';
 
@@ -13,10 +13,14 @@ export type Example = {
 
 export type ClassParameters = { bias: number; weights: Float32Array };
 
+type Dimensions = { classCount: number; featureCount: number };
+
+/** The mean of several fits depends less on the order of the examples. */
+const FIT_COUNT = 4;
 /** Hiding random features spreads the weight over many words, which carries over to new sources. */
-const DROPOUT_RATE = 0.5;
-const EPOCH_COUNT = 30;
-const INITIAL_LEARNING_RATE = 8;
+const DROPOUT_RATE = 0.4;
+const EPOCH_COUNT = 15;
+const INITIAL_LEARNING_RATE = 12;
 /** Most examples are soon fitted, and skipping their updates saves training time. */
 const MIN_STEP = 0.001;
 const BIAS_LEARNING_RATE_RATIO = 0.002;
@@ -25,9 +29,31 @@ const WEIGHT_DECAY_PER_EPOCH = 0.003;
 /** Fits a multinomial logistic regression by stochastic gradient descent. */
 export function fitLogisticRegression(
   examples: Example[],
-  { classCount, featureCount }: { classCount: number; featureCount: number },
+  dimensions: Dimensions,
 ): ClassParameters[] {
   const getRandomInteger = createRandom();
+  const fits = Array.from({ length: FIT_COUNT }, () =>
+    fitOnce(examples, dimensions, getRandomInteger),
+  );
+  return Array.from({ length: dimensions.classCount }, (_value, classIndex) =>
+    averageParameters(fits.map((classes) => classes[classIndex]!)),
+  );
+}
+
+function averageParameters(fits: ClassParameters[]): ClassParameters {
+  return {
+    bias: meanBy(fits, ({ bias }) => bias),
+    weights: fits[0]!.weights.map((_weight, index) =>
+      meanBy(fits, ({ weights }) => weights[index]!),
+    ),
+  };
+}
+
+function fitOnce(
+  examples: Example[],
+  { classCount, featureCount }: Dimensions,
+  getRandomInteger: GetRandomInteger,
+): ClassParameters[] {
   const classes = Array.from({ length: classCount }, () => ({
     bias: 0,
     weights: new Float32Array(featureCount),

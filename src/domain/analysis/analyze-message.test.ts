@@ -67,6 +67,7 @@ describe('category', () => {
       'Dear customer, we received your payment of Rs 500. Sharma Medicals',
     ],
     ['unknown', US_NUMBER, 'The landlord is Mr Okafor, 202-555-0183'],
+    ['unknown', INDIAN_NUMBER, 'This is the trail I meant: https://example.com/trails/skandagiri'],
     ['unknown', US_NUMBER, 'Urgent!!'],
     ['unknown', US_NUMBER, ''],
   ])('is %s from %s for %j', (expected, sender, body) => {
@@ -91,6 +92,12 @@ describe('category', () => {
 
   test('is unknown for chat that repeats an emoticon', () => {
     expect(analyzeBody(US_NUMBER, `Thanks!! ${'(: '.repeat(20)}`).category).toBe('unknown');
+  });
+
+  test('is not transactions for an alert without a currency from an Indian mobile', () => {
+    const body = 'A/C X4410 debited by 120.00 trf to RAJU STORES Refno 507112345678';
+
+    expect(analyzeBody(INDIAN_NUMBER, body).category).not.toBe('transactions');
   });
 
   test('is spam for a scam from a withheld sender', () => {

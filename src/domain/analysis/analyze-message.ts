@@ -1,14 +1,23 @@
 import { once } from 'es-toolkit';
 
-import { assessMessage } from '../classification/assess-message';
+import type { Address } from '../addresses/parse-address';
+import { assessMessage, type Assessment } from '../classification/assess-message';
+import type { ContentCategory } from '../classification/category';
 import { addScores, type Scores } from '../classification/evidence';
 import { parseWordingModel, type WordingModel } from '../classification/linear-model';
 import { listReasons } from '../classification/list-reasons';
 import { selectCategory } from '../classification/select-category';
+import { canReportPayments } from '../classification/sender-evidence';
 import serializedModel from '../classification/wording-model.json';
 import { tokenizeText } from '../text/tokenize-text';
 import type { AnalysisInput, MessageAnalysis } from './message-analysis';
-import { getFactScores, getMaxFactScores, NO_FACTS, readFacts } from './message-facts';
+import {
+  getFactScores,
+  getMaxFactScores,
+  NO_FACTS,
+  readFacts,
+  type MessageFacts,
+} from './message-facts';
 
 // Decoded on first use, because most launches analyze no message.
 const getShippedModel = once(() => parseWordingModel(serializedModel));
@@ -21,19 +30,14 @@ export function analyzeWithModel(model: WordingModel, input: AnalysisInput): Mes
   const text = tokenizeText(input.body);
   const assessment = assessMessage(model, text, input);
   const { scores, topics } = assessment;
-  const categoryWithoutFacts = selectCategory(scores);
-  const isTransactions = categoryWithoutFacts === 'transactions';
 
   // The parsers are slow, so they run only where their result can be used.
   const needsFacts =
-    isTransactions ||
     input.isMovedToTransactions ||
+    selectCategory(scores) === 'transactions' ||
     isTransactionsWith(scores, getMaxFactScores(topics));
   const facts = needsFacts ? readFacts(text, input, topics) : NO_FACTS;
-  const category =
-    !isTransactions && needsFacts && isTransactionsWith(scores, getFactScores(facts, topics))
-      ? 'transactions'
-      : categoryWithoutFacts;
+  const category = selectCategoryWithFacts(assessment, facts, input.sender);
   const keepsFacts = category === 'transactions' || input.isMovedToTransactions;
   const { transaction, bill, parcel } = keepsFacts ? facts : NO_FACTS;
   return {
@@ -44,6 +48,22 @@ export function analyzeWithModel(model: WordingModel, input: AnalysisInput): Mes
     bill,
     parcel,
   };
+}
+
+function selectCategoryWithFacts(
+  { scores, topics }: Assessment,
+  facts: MessageFacts,
+  sender: Address,
+): ContentCategory {
+  const category = selectCategory(scores);
+  const isTransactions =
+    category === 'transactions' ||
+    (facts !== NO_FACTS && isTransactionsWith(scores, getFactScores(facts, topics)));
+  if (!isTransactions) {
+    return category;
+  }
+  // In Transactions, a forged alert would look like proof of payment.
+  return facts.transaction !== null && !canReportPayments(sender) ? 'unknown' : 'transactions';
 }
 
 function isTransactionsWith(scores: Scores, factScores: Scores): boolean {

@@ -1,6 +1,5 @@
 import { hasContactPoint } from '../classification/contact-point-evidence';
 import { addScores, NO_EVIDENCE, type Scores } from '../classification/evidence';
-import { canReportPayments } from '../classification/sender-evidence';
 import type { Topic } from '../classification/topics';
 import { parseBill } from '../spending/parse-bill';
 import { parseParcel } from '../spending/parse-parcel';
@@ -9,7 +8,7 @@ import type { Currency } from '../spending/parsed-transaction';
 import type { TokenizedText } from '../text/tokenize-text';
 import type { AnalysisInput, MessageAnalysis } from './message-analysis';
 
-type MessageFacts = Pick<MessageAnalysis, 'transaction' | 'bill' | 'parcel'>;
+export type MessageFacts = Pick<MessageAnalysis, 'transaction' | 'bill' | 'parcel'>;
 
 export const NO_FACTS: MessageFacts = { transaction: null, bill: null, parcel: null };
 
@@ -47,9 +46,8 @@ export function readFacts(
     return { transaction: null, bill: null, parcel: parseParcel(text) };
   }
   const defaultCurrency = getDefaultCurrency(input);
-  const canBeBank = input.isMovedToTransactions || canReportPayments(input.sender);
   return {
-    transaction: canBeBank ? parseTransaction(text, defaultCurrency) : null,
+    transaction: parseTransaction(text, defaultCurrency),
     bill: parseBill(text, { dateMs: input.dateMs, defaultCurrency }),
     parcel: parseParcel(text),
   };

@@ -28,7 +28,7 @@ const ONE_TIME_CODE_EVIDENCE: Evidence = {
 };
 /** A fake code is bait for a link or a call, so a code with neither is real. */
 const BARE_CODE_EVIDENCE: Evidence = {
-  scores: { transactions: 3.5, promotions: 0, spam: -2 },
+  scores: { transactions: 4.5, promotions: 0, spam: 0 },
   reasons: {},
 };
 const DISGUISED_TEXT_EVIDENCE: Evidence = {
@@ -47,7 +47,7 @@ export function assessMessage(
   const oneTimeCode = canHaveCode(topics) ? extractOneTimeCode(text) : null;
   const evidence = [
     getScamPatternEvidence(topics),
-    getLinkEvidence(words, links),
+    getLinkEvidence(words, links, topics),
     getSenderEvidence(sender, countryCode, topics),
     text.text !== body && hasDisguisedWord(body) ? DISGUISED_TEXT_EVIDENCE : NO_EVIDENCE,
     getContactPointEvidence(topics),
@@ -68,7 +68,7 @@ function canHaveCode(topics: Set<Topic>): boolean {
     topics.has('code') ||
     topics.has('entry') ||
     topics.has('verification') ||
-    topics.has('navigation')
+    (topics.has('navigation') && !topics.has('offer'))
   );
 }
 

@@ -1,10 +1,9 @@
 import type { Scores } from './evidence';
-import { createVocabulary, type Vocabulary } from './wording-features';
+import { createVocabulary, type Vocabulary, type WordsByTopic } from './wording-features';
 
 /** The content of wording-model.json. */
 export type SerializedWordingModel = {
-  /** Separated by spaces. */
-  words: string;
+  wordsByTopic: WordsByTopic;
   biases: Scores;
   weightScale: number;
   /** `WordingModel.weightBytes` as ASCII text. */
@@ -26,11 +25,11 @@ export const BYTES_PER_FEATURE = 3;
 export const ZERO_WEIGHT_BYTE = 79;
 
 /** Keeps one word from deciding a very short message. */
-const LENGTH_SMOOTHING = 100;
+const LENGTH_SMOOTHING = 70;
 
 export function parseWordingModel(model: SerializedWordingModel): WordingModel {
   return {
-    vocabulary: createVocabulary(model.words.split(' ')),
+    vocabulary: createVocabulary(model.wordsByTopic),
     biases: model.biases,
     weightScale: model.weightScale,
     weightBytes: new TextEncoder().encode(model.weights),

@@ -22,3 +22,11 @@ test.each([
 ])('does not trust a domain that %s', (_name, body) => {
   expect(getLastWord(body)).toBe('<link>');
 });
+
+test.each([
+  ['removes accents', 'Hesabınız bloqué', 'hesabiniz bloque'],
+  ['joins the characters of a Chinese topic word', '您的账户已冻结', '您 的 账户 已 冻结'],
+  ['separates a Thai topic word', 'ถูกระงับ', 'ถู ก ระงับ'],
+])('%s', (_name, body, expectedWords) => {
+  expect(listWords(tokenizeText(body), []).join(' ')).toBe(expectedWords);
+});

@@ -3,12 +3,14 @@ import type { AssessedLink } from '../links/find-assessed-links';
 import type { TokenizedText } from '../text/tokenize-text';
 import { findMismatchedBusiness } from './find-impersonated-business';
 import { maskLinks, TRUSTED_LINK_WORD, UNTRUSTED_LINK_WORD } from './mask-links';
+import { needsNormalization, normalizeWords } from './normalize-words';
 
 const MAX_NAME_WORD_COUNT = 3;
 
 /** Returns the wording model's input: the tokens, with one placeholder for each link. */
 export function listWords(text: TokenizedText, links: AssessedLink[]): string[] {
-  const words = maskLinks(text, links);
+  const tokens = maskLinks(text, links);
+  const words = needsNormalization(text.lowerCaseText) ? normalizeWords(tokens) : tokens;
   const linksToOwnName =
     links.length === 1 &&
     links.every((link) => isLinkToOwnName(link, words)) &&

@@ -37,7 +37,7 @@ const SCAM_PATTERNS: ScamPattern[] = [
   { reason: 'scamWording', allOf: ['adult'], anyOf: ['link', 'phoneNumber'] },
 ];
 const MIN_PATTERN_TOPIC_COUNT = 2;
-const SCAM_PATTERN_SCORES: Scores = { transactions: 1, promotions: -2, spam: 2.5 };
+const SCAM_PATTERN_SCORES: Scores = { transactions: 1, promotions: -3, spam: 2.5 };
 
 export function getScamPatternEvidence(topics: Set<Topic>): Evidence {
   if (topics.size < MIN_PATTERN_TOPIC_COUNT) {

@@ -63,25 +63,20 @@ const SENDER_EVIDENCE = {
   // A business always identifies itself.
   withheld: { scores: { transactions: -2, promotions: -2, spam: 0 }, reasons: {} },
   // Indian businesses must send from a registered header; US businesses also use ordinary numbers.
-  indianMobileNumber: { scores: { transactions: -1.5, promotions: 0, spam: 0 }, reasons: {} },
+  indianMobileNumber: { scores: { transactions: -2.5, promotions: 0, spam: 0 }, reasons: {} },
   foreignNumber: {
     scores: { transactions: -1, promotions: -1, spam: 3 },
     reasons: { spam: ['foreignSender'] },
   },
   email: {
-    scores: { transactions: 1, promotions: -1, spam: 4.5 },
+    scores: { transactions: 0, promotions: -1, spam: 5 },
     reasons: { spam: ['emailSender'] },
   },
 } satisfies Record<string, Evidence>;
 
 /** No Indian bank reports a payment from a mobile number, however exact the wording is. */
 const FORGED_ALERT_EVIDENCE: Evidence = {
-  scores: { transactions: -20, promotions: -3, spam: 2 },
-  reasons: {},
-};
-/** A small shop can send a receipt from its mobile. It is not a scam, and must not count as spending. */
-const UNVERIFIED_RECEIPT_EVIDENCE: Evidence = {
-  scores: { transactions: -20, promotions: -3, spam: -2 },
+  scores: { transactions: -20, promotions: -20, spam: 2 },
   reasons: {},
 };
 
@@ -97,12 +92,17 @@ export function getSenderEvidence(
   topics: Set<Topic>,
 ): Evidence {
   const kind = getSenderKind(sender, countryCode);
-  if (kind === 'indianMobileNumber' && topics.has('movement') && topics.has('currency')) {
-    return topics.has('account') || topics.has('ledger')
-      ? FORGED_ALERT_EVIDENCE
-      : UNVERIFIED_RECEIPT_EVIDENCE;
-  }
-  return SENDER_EVIDENCE[kind];
+  return kind === 'indianMobileNumber' && hasAlertWording(topics)
+    ? FORGED_ALERT_EVIDENCE
+    : SENDER_EVIDENCE[kind];
+}
+
+function hasAlertWording(topics: Set<Topic>): boolean {
+  return (
+    topics.has('movement') &&
+    topics.has('currency') &&
+    (topics.has('account') || topics.has('ledger'))
+  );
 }
 
 /** False for the senders that no bank uses, whose payments must not count whatever the scores are. */

@@ -4,7 +4,7 @@ import { NO_EVIDENCE, type Evidence } from './evidence';
 const MAX_NAME_WORD_COUNT = 5;
 /** US carriers require a business that texts from an ordinary number to give its name. */
 const SIGNATURE_EVIDENCE: Evidence = {
-  scores: { transactions: 0.5, promotions: 0.5, spam: -1 },
+  scores: { transactions: 0.5, promotions: 0.5, spam: -0.5 },
   reasons: {},
 };
 

@@ -1,13 +1,31 @@
+import { tokenizeText } from '../text/tokenize-text';
 import { BYTES_PER_FEATURE, parseWordingModel } from './linear-model';
-import { listTopicWords, TOPICS } from './topics';
+import { listWords } from './list-words';
+import { removeAccents } from './normalize-words';
+import translations from './topic-translations.json';
+import { listTopicWords, listTranslatedTopicWords, TOPICS } from './topics';
 import { countFeatures } from './wording-features';
 import serializedModel from './wording-model.json';
 
 const model = parseWordingModel(serializedModel);
-const topicWords = TOPICS.flatMap(listTopicWords);
+const topicWords = TOPICS.flatMap((topic) => [
+  ...new Set([...listTopicWords(topic), ...listTranslatedTopicWords(topic)].map(removeAccents)),
+]);
 
 test('no word has two topics', () => {
   expect(topicWords.filter((word, index) => topicWords.indexOf(word) !== index)).toEqual([]);
+});
+
+test('every translation is of a topic in TOPICS', () => {
+  expect(TOPICS).toEqual(expect.arrayContaining(Object.values(translations).flatMap(Object.keys)));
+});
+
+test('every translated topic word is read as one word', () => {
+  const words = TOPICS.flatMap(listTranslatedTopicWords);
+
+  expect(words.map((word) => listWords(tokenizeText(word), []).join(' '))).toEqual(
+    words.map(removeAccents),
+  );
 });
 
 test('the shipped model was trained with every topic word', () => {

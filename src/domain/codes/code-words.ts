@@ -24,7 +24,7 @@ export const OTHER_CODE_QUALIFIERS =
 
 export const AUTHENTICATION_WORDS =
   createWordSet(`verify verification verifying passcode password pickup locker signup unlock key access expires authenticate
-  authentication authorization authorisation login log signin sign signing security secret reset
+  authenticator authentication authorization authorisation login log signin sign signing security secret reset
   activation activate register registration temporary share otp minutes mins verificación acceso सत्यापन लॉगिन`);
 
 /** What a code is for, in a message that has no noun next to the code. */

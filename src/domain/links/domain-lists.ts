@@ -26,7 +26,9 @@ export const FREE_HOSTING_DOMAINS = new Set(
     r2.dev github.io glitch.me repl.co replit.app onrender.com ngrok.io ngrok.app ngrok-free.app
     trycloudflare.com duckdns.org ddns.net 000webhostapp.com weebly.com weeblysite.com wixsite.com
     blogspot.com wordpress.com webnode.com godaddysites.com webflow.io azurewebsites.net
-    amazonaws.com appspot.com`),
+    amazonaws.com appspot.com jimdo.com jimdofree.com jimdosite.com webs.com wix.com yolasite.com
+    mystrikingly.com site123.me carrd.co surge.sh framer.app tilda.ws ucoz.com altervista.org
+    hopto.org zapto.org serveo.net pantheonsite.io cloudfront.net`),
 );
 
 /** Hosts of a trusted domain whose pages and forms are written by its users. */
@@ -80,7 +82,7 @@ export const RESTRICTED_SUFFIXES = new Set(
 
 /** Cheap top-level domains that abuse reports list most often. */
 export const ABUSED_TOP_LEVEL_DOMAINS = new Set(
-  splitWords(`xyz top vip icu cfd sbs cyou cc tk ml ga cf gq pw ru cn su ws buzz click link live
+  splitWords(`xyz top vip icu cfd sbs cyou cc tk ml ga cf gq pw su ws buzz click link live
     work rest bond win xin monster quest lol mom cam fit loan men date bid stream site online
     website space fun world life today help support info biz club pro asia best autos beauty
     hair skin homes pics boats digital services center email ltd wang ren qpon`),

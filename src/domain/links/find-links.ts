@@ -1,6 +1,6 @@
-import { memoize } from 'es-toolkit';
 import { parse } from 'tldts';
 
+import { memoizeWithLimit } from '../caching/memoize-with-limit';
 import { splitWords } from '../text/split-words';
 
 export type Link = {
@@ -35,7 +35,10 @@ const SCHEME_PATTERN = /https?:\/{1,2}$/;
 export const MAX_CACHED_HOSTNAME_COUNT = 2000;
 
 // An inbox repeats a few hundred hostnames, and the public suffix lookup is slow.
-const parseHostname = memoize((hostname: string) => parse(hostname, { extractHostname: false }));
+const parseHostname = memoizeWithLimit(
+  (hostname: string) => parse(hostname, { extractHostname: false }),
+  MAX_CACHED_HOSTNAME_COUNT,
+);
 
 /** Finds web addresses, with or without a scheme, in time linear in the text's length. */
 export function findLinks(lowerCaseText: string): Link[] {
@@ -103,9 +106,6 @@ function parseLink(match: RegExpExecArray): Link | null {
       (match.input[match.index - 1] === '@' && match.input[match.index - 2] !== ' '));
   if (isEmailOrUpiAddress || AMOUNT_PATTERN.test(candidate)) {
     return null;
-  }
-  if (parseHostname.cache.size >= MAX_CACHED_HOSTNAME_COUNT) {
-    parseHostname.cache.clear();
   }
   const parsed = path === '' ? parseHostnameBeforeSentence(candidate) : parseHostname(candidate);
   const { domain, publicSuffix, isIcann, isIp } = parsed;
