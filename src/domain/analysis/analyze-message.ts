@@ -62,8 +62,9 @@ function selectCategoryWithFacts(
   if (!isTransactions) {
     return category;
   }
+  const reportsPayment = facts.transaction !== null || facts.bill?.state === 'paid';
   // In Transactions, a forged alert would look like proof of payment.
-  return facts.transaction !== null && !canReportPayments(sender) ? 'unknown' : 'transactions';
+  return reportsPayment && !canReportPayments(sender) ? 'unknown' : 'transactions';
 }
 
 function isTransactionsWith(scores: Scores, factScores: Scores): boolean {
