@@ -10,6 +10,8 @@ export type TokenizedText = {
    * breaks, and single symbols. "Rs.1,250.00 A/c XX12" gives `rs . 1,250.00 a / c xx 12`.
    */
   tokens: string[];
+  /** True when the body has only ASCII and common symbols, and so no accents or other scripts. */
+  isPlain: boolean;
 };
 
 const ZERO_CODE = '0'.charCodeAt(0);
@@ -25,7 +27,7 @@ export function tokenizeText(body: string): TokenizedText {
   const text = isPlain ? body : normalizeText(body);
   const lowerCaseText = text.toLowerCase();
   const tokens = lowerCaseText.match(isPlain ? PLAIN_TOKEN_PATTERN : UNICODE_TOKEN_PATTERN) ?? [];
-  return { text, lowerCaseText, tokens };
+  return { text, lowerCaseText, tokens, isPlain };
 }
 
 export function isNumberToken(token: string): boolean {

@@ -7,7 +7,7 @@ export type Tag = keyof typeof LEXICON | 'amount' | 'date' | 'name' | 'number' |
  * A message as a sequence of tagged terms. A term is a lexicon phrase, a date, a UPI address or any
  * other token. An empty 'stop' term at each end bounds every search.
  */
-export type Terms = TokenizedText & {
+export type Terms = Omit<TokenizedText, 'isPlain'> & {
   tags: Tag[];
   /** The index in `tokens` of each term's first token. */
   tokenIndexes: number[];
