@@ -29,7 +29,6 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     baseURL: `http://localhost:${port}`,
-    contextOptions: { reducedMotion: 'reduce' },
     // Android positions glyphs without hinting and has no subpixel antialiasing.
     launchOptions: {
       args: ['--disable-lcd-text', '--font-render-hinting=none'],

@@ -22,16 +22,19 @@
         scrollbar-width: none;
       }
       /* Android draws the scripts that the font lacks in its sans-serif, at the font's weight. */
+      :root {
+        --system-fonts: 'Noto Sans', 'Noto Sans Tamil', 'Noto Naskh Arabic', sans-serif;
+      }
       [style*='GoogleSansFlex_400'] {
-        font-family: GoogleSansFlex_400Regular, 'Noto Sans', sans-serif !important;
+        font-family: GoogleSansFlex_400Regular, var(--system-fonts) !important;
         font-weight: 400 !important;
       }
       [style*='GoogleSansFlex_500'] {
-        font-family: GoogleSansFlex_500Medium, 'Noto Sans', sans-serif !important;
+        font-family: GoogleSansFlex_500Medium, var(--system-fonts) !important;
         font-weight: 500 !important;
       }
       [style*='GoogleSansFlex_600'] {
-        font-family: GoogleSansFlex_600SemiBold, 'Noto Sans', sans-serif !important;
+        font-family: GoogleSansFlex_600SemiBold, var(--system-fonts) !important;
         font-synthesis: none;
         font-weight: 600 !important;
       }

@@ -75,6 +75,9 @@ test('received attachments', async ({ app, page }) => {
   await clickButton(page, /Tenzin Dorje/);
   await app.captureScreenshots('attachments-contact-sheet');
   await page.keyboard.press('Escape');
+  await clickButton(page, /Skandagiri trek permit/);
+  await app.captureScreenshots('attachments-file-sheet');
+  await page.keyboard.press('Escape');
 
   const scamBody = 'USPS: Your parcel is held. Pay the $2.10 fee now at usps-fees.example/pay';
   await receiveFiles(app, '+12025550188', scamBody, [['image/jpeg', 'label.jpg', 'x']]);
@@ -185,6 +188,19 @@ test('Scan text and Check-in', async ({ app, page }) => {
   await app.captureScreenshots('check-in-locating');
   await expect(page.getByText('so it was left out')).toBeVisible({ timeout: 30_000 });
   await app.captureScreenshots('check-in-without-location');
+});
+
+test('Check-in without a recipient', async ({ app }) => {
+  await app.open({ path: '/check-in' });
+  await app.captureScreenshots('check-in-recipient');
+});
+
+test('Check-in while loading', async ({ app }) => {
+  await app.open({
+    path: '/check-in?threadId=1',
+    beforeRender: (phone) => phone.databaseFile.holdStatements(),
+  });
+  await app.captureScreenshots('check-in-loading');
 });
 
 for (const fontScale of [1, 2]) {

@@ -1,7 +1,7 @@
 import { BACKUP_PASSWORD, fillNewPassword, submitPassword } from '../support/backup-steps';
 import { expect, test } from '../support/fixtures';
 import { listAccessibilityViolations } from '../support/list-accessibility-violations';
-import { clickButton, waitForHeading } from '../support/page-steps';
+import { clickButton, getButton, waitForHeading } from '../support/page-steps';
 import { NARROW_VIEWPORT } from '../support/viewports';
 
 test.slow();
@@ -41,6 +41,8 @@ test('backing up to a server, and restoring from it', async ({ app, page }) => {
   await clickButton(page, 'Turn on');
 
   await clickButton(page, 'Back up now');
+  await clickButton(page, 'Back up');
+  await app.captureScreenshots('backup-form-invalid');
   await fillNewPassword(page);
   await app.captureScreenshots('backup-form');
   await app.runOnPhone((phone) => (phone.backupStores.conditions.failure = 'noNetwork'));
@@ -51,11 +53,17 @@ test('backing up to a server, and restoring from it', async ({ app, page }) => {
   await app.captureScreenshots('backup-kept');
   await clickButton(page, /Backup kept in this app/);
   await app.captureScreenshots('backup-kept-sheet');
+  await clickButton(page, 'Delete this copy');
+  await app.captureScreenshots('backup-kept-delete');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, /Backup kept in this app/);
   await app.runOnPhone((phone) => (phone.backupStores.conditions.failure = null));
   await clickButton(page, /Upload to/);
   await waitForHeading(page, 'Backup saved');
   await app.captureScreenshots('backup-saved');
   await clickButton(page, 'Done');
+  await app.captureScreenshots('backup-permission-refused');
+  await clickButton(page, 'Allow');
   await app.captureScreenshots('backup-content');
 
   await clickButton(page, /Restore a backup/);
@@ -127,15 +135,73 @@ test('importing XML', async ({ app, page }) => {
 test('large text on a small phone', async ({ app, page }) => {
   await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ path: '/backup', fontScale: 2, hasSampleInbox: false });
-  await app.captureScreenshots('backup-large-text');
   await clickButton(page, 'Back up now');
   await app.captureScreenshots('backup-form-large-text');
+});
+
+test('a backup that runs and then fails', async ({ app, page }) => {
+  await app.open({
+    path: '/backup',
+    preparePhone: ({ archives }) => {
+      archives.createArchive = () =>
+        new Promise((_resolve, reject) =>
+          window.addEventListener('diskfull', () => reject(new Error('ENOSPC'))),
+        );
+    },
+  });
+  await clickButton(page, 'Back up now');
   await fillNewPassword(page);
-  await app.runOnPhone(
-    ({ archives }) => void (archives.createArchive = () => new Promise(() => {})),
-  );
   await clickButton(page, 'Back up');
   await waitForHeading(page, 'Packing the backup');
+  await app.captureScreenshots('backup-progress');
   await clickButton(page, 'Back');
-  await app.captureScreenshots('backup-stop-dialog-large-text');
+  await app.captureScreenshots('backup-stop-dialog');
+
+  await page.evaluate(() => window.dispatchEvent(new Event('diskfull')));
+  await getButton(page, 'Try again').waitFor();
+  await app.captureScreenshots('backup-failed');
 });
+
+test('a backup location that is empty, unreachable or loading', async ({ app, page }) => {
+  async function captureRestoreScreen(name: string) {
+    await clickButton(page, /Restore a backup/);
+    await app.captureScreenshots(name);
+    await clickButton(page, 'Back');
+  }
+
+  await app.open({
+    path: '/backup',
+    hasSampleInbox: false,
+    preparePhone: ({ backupStores }) => {
+      backupStores.pickDirectory = async () => ({ uri: 'content://documents/', name: 'Documents' });
+    },
+  });
+  await captureRestoreScreen('restore-intro');
+  await clickButton(page, /Backup location/);
+  await clickButton(page, /^A folder/);
+  await app.runOnPhone(({ backupStores }) => {
+    backupStores.openDirectoryStore = () => ({
+      list: () => new Promise((resolve) => window.addEventListener('listed', () => resolve([]))),
+    });
+  });
+  await clickButton(page, /Restore a backup/);
+  await app.captureScreenshots('restore-loading');
+  await page.evaluate(() => window.dispatchEvent(new Event('listed')));
+  await app.captureScreenshots('restore-empty');
+  await clickButton(page, 'Back');
+
+  await app.runOnPhone(({ backupStores }) => {
+    backupStores.openDirectoryStore = () => ({ list: () => Promise.reject(new Error('EIO')) });
+  });
+  await captureRestoreScreen('restore-error');
+});
+
+for (const [state, beforeRender] of Object.entries({
+  loading: (phone) => phone.databaseFile.holdStatements(),
+  error: (phone) => phone.databaseFile.failStatements(),
+})) {
+  test(state, async ({ app }) => {
+    await app.open({ path: '/backup', hasSampleInbox: false, beforeRender });
+    await app.captureScreenshots(`backup-${state}`);
+  });
+}

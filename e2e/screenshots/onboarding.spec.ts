@@ -22,15 +22,29 @@ test('import in progress on a Xiaomi phone', async ({ app, page }) => {
     isOnboarded: false,
     preparePhone: ({ deviceInfo, messageStore }) => {
       deviceInfo.manufacturer = 'Xiaomi';
-      const { listMessages } = messageStore;
+      const { listMessages, listRanges } = messageStore;
+      const pendingRange = {
+        rangeKey: 'pending',
+        checksum: '',
+        messageCount: 500,
+        newestDateMs: 1,
+      };
+      messageStore.listRanges = async (...sizes) => [...(await listRanges(...sizes)), pendingRange];
       messageStore.listMessages = (rangeKey) =>
-        rangeKey.startsWith('sms:0:') ? new Promise(() => {}) : listMessages(rangeKey);
+        rangeKey === 'pending' ? new Promise(() => {}) : listMessages(rangeKey);
     },
   });
 
   await acceptRole(page);
-  await expect(page.getByText('No need to wait')).toBeVisible();
+  await expect(page.getByText(/[1-9]\d+ of \d+\. No need to wait/)).toBeVisible();
   await app.captureScreenshots('onboarding-importing');
+});
+
+test('a phone without messages', async ({ app, page }) => {
+  await app.open({ isOnboarded: false, hasSampleInbox: false });
+
+  await acceptRole(page);
+  await app.captureScreenshots('onboarding-empty');
 });
 
 test('failed import', async ({ app, page }) => {
@@ -54,7 +68,6 @@ test('role declined', async ({ app, page }) => {
 test('200% text on a narrow phone', async ({ app, page }) => {
   await page.setViewportSize(NARROW_VIEWPORT);
   await app.open({ isOnboarded: false, fontScale: 2 });
-  await app.captureScreenshots('onboarding-welcome-large-text');
 
   await clickButton(page, 'Not now');
   await app.captureScreenshots('onboarding-setup-large-text');

@@ -17,6 +17,9 @@ test('scheduling a message', async ({ app, page }) => {
   await page.getByLabel('Minute').fill('75');
   await app.captureScreenshots('scheduled-time-invalid');
   await page.getByLabel('Minute').fill('00');
+  await page.getByLabel('Hour').fill('8');
+  await app.captureScreenshots('scheduled-time-past');
+  await page.getByLabel('Hour').fill('10');
   await clickButton(page, 'Schedule');
   await app.captureScreenshots('scheduled-bubble');
 
@@ -60,6 +63,15 @@ test('the list', async ({ app, page }) => {
     appActivity.setActive(true);
   });
   await app.captureScreenshots('scheduled-error');
+});
+
+test('loading', async ({ app }) => {
+  await app.open({
+    path: '/scheduled',
+    hasSampleInbox: false,
+    beforeRender: (phone) => phone.databaseFile.holdStatements(),
+  });
+  await app.captureScreenshots('scheduled-loading');
 });
 
 for (const { name, options, scheduleLabel } of [

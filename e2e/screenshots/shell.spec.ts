@@ -1,3 +1,4 @@
+import { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import { clickButton, getButton } from '../support/page-steps';
 import { SIMULATOR_VIEWPORT } from '../support/viewports';
@@ -22,6 +23,23 @@ test('recovery', async ({ app, page }) => {
   await clickButton(page, 'Rebuild');
   await expect(page.getByText('Rebuilding didn’t work')).toBeVisible();
   await app.captureScreenshots('recovery-error');
+
+  await page.evaluate(() => window.preview.phone.databaseFile.holdStatements(/PRAGMA/));
+  await clickButton(page, 'Try again');
+  await app.captureScreenshots('recovery-loading');
+});
+
+// It does not use the `app` fixture, because React logs the error that the boundary catches.
+test('an error in the root layout', async ({ page }) => {
+  const app = new AppDriver(page);
+  await app.open({
+    hasSampleInbox: false,
+    beforeRender: ({ telephony }) => {
+      telephony.listSubscriptions = () => Promise.reject(new Error('DeadSystemException'));
+    },
+  });
+
+  await app.captureScreenshots('failure-content');
 });
 
 test('simulator', async ({ app, page }) => {

@@ -4,7 +4,12 @@ import { clickButton, clickMenuItem } from '../support/page-steps';
 
 const PATHS = { inbox: '/', archived: '/archived', starred: '/starred', blocked: '/blocked' };
 
-test('loading', async ({ app }) => {
+async function openStarredMessages(app, page) {
+  await app.openRoute('/starred');
+  await page.getByRole('radio', { name: 'Messages' }).click();
+}
+
+test('loading', async ({ app, page }) => {
   await app.open({
     hasSampleInbox: false,
     beforeRender: (phone) => phone.databaseFile.holdStatements(/"isPinned" desc|blockedPhrases/),
@@ -13,9 +18,11 @@ test('loading', async ({ app }) => {
     await app.openRoute(path);
     await app.captureScreenshots(`${name}-loading`);
   }
+  await openStarredMessages(app, page);
+  await app.captureScreenshots('starred-messages-loading');
 });
 
-test('error', async ({ app }) => {
+test('error', async ({ app, page }) => {
   await app.open({
     hasSampleInbox: false,
     beforeRender: (phone) => phone.databaseFile.failStatements(),
@@ -24,6 +31,8 @@ test('error', async ({ app }) => {
     await app.openRoute(path);
     await app.captureScreenshots(`${name}-error`);
   }
+  await openStarredMessages(app, page);
+  await app.captureScreenshots('starred-messages-error');
 });
 
 test('empty', async ({ app, page }) => {

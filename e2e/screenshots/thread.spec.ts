@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { clickButton, getButton } from '../support/page-steps';
+import { clickButton, clickMenuItem, getButton } from '../support/page-steps';
+import { scrollUntilVisible } from '../support/scroll-until-visible';
 import {
   getBubble,
   getComposer,
@@ -113,6 +114,41 @@ test('menus and sheets', async ({ app, page }) => {
   await app.captureScreenshots('thread-message-details');
 });
 
+test('moving and blocking', async ({ app, page }) => {
+  await app.open();
+  await openThreadWith(app, 'redelivery fee');
+  await clickMenuItem(page, 'Move to');
+  await app.captureScreenshots('thread-move-sheet');
+  await page.keyboard.press('Escape');
+
+  await clickButton(page, 'Block and report');
+  await page.getByRole('checkbox', { name: 'Report spam' }).click();
+  await clickButton(page, 'Block');
+  await getButton(page, 'Unblock').waitFor();
+  await app.captureScreenshots('thread-blocked');
+});
+
+test('sending, and reading older messages', async ({ app, page }) => {
+  await app.open({
+    preparePhone: ({ telephony }) => {
+      telephony.network.isReportingResults = false;
+    },
+  });
+  await openThreadWith(app, ANANYA_BODY);
+  await getComposer(page).fill('On my way');
+  await clickButton(page, 'Send');
+  await app.captureScreenshots('thread-sending');
+  await openMessageSheet(page, 'On my way');
+  await clickButton(page, 'Details');
+  await app.captureScreenshots('thread-outgoing-details');
+  await page.keyboard.press('Escape');
+
+  await openThreadWith(app, 'debited INR 1,250.00');
+  await getBubble(page, 'debited INR 1,250.00').hover();
+  await scrollUntilVisible(getButton(page, 'Jump to latest'), -600);
+  await app.captureScreenshots('thread-scrolled');
+});
+
 test('missing, failing and loading', async ({ app, page }) => {
   await app.open();
   await app.openRoute('/thread/999999');
@@ -133,9 +169,13 @@ test('200% text on a narrow phone', async ({ app, page }) => {
   await app.open({ fontScale: 2 });
   await openThreadWith(app, 'bring the shuttles');
   await app.captureScreenshots('thread-failed-large-text');
+  await openThreadWith(app, 'pottery class');
+  await app.captureScreenshots('thread-unknown-large-text');
   await openThreadWith(app, 'redelivery fee');
   await expect(page.getByText('Links are turned off')).toBeInViewport();
   await app.captureScreenshots('thread-spam-large-text');
+  await clickButton(page, 'Details');
+  await app.captureScreenshots('thread-spam-reasons-large-text');
 });
 
 test('an English message and a phone number in Urdu', async ({ app, page }) => {

@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { openRowSheet } from '../support/inbox-steps';
 import { visitMainScreens } from '../support/visit-main-screens';
 
 const VARIANTS = {
@@ -10,6 +11,12 @@ const VARIANTS = {
   arabic: { settings: { language: 'ar' } },
 };
 
+const SETTINGS_PATHS = {
+  backup: '/backup',
+  'settings-permissions': '/settings/permissions',
+  'lock-choose': '/settings/set-pin',
+};
+
 test.use({ viewport: { width: 360, height: 780 } });
 
 for (const [variantName, options] of Object.entries(VARIANTS)) {
@@ -18,6 +25,20 @@ for (const [variantName, options] of Object.entries(VARIANTS)) {
     await app.open(options);
 
     for await (const screenName of visitMainScreens(app, page)) {
+      await app.captureScreenshots(`${screenName}-${variantName}`);
+    }
+  });
+
+  test(`a sheet, a dialog and settings at 360 dp: ${variantName}`, async ({ app, page }) => {
+    await app.open(options);
+    await openRowSheet(page, 'Mum');
+    await app.captureScreenshots(`inbox-sheet-${variantName}`);
+    await page.getByRole('dialog').getByRole('button').nth(-2).click();
+    await app.captureScreenshots(`block-person-${variantName}`);
+    await page.keyboard.press('Escape');
+
+    for (const [screenName, path] of Object.entries(SETTINGS_PATHS)) {
+      await app.openRoute(path);
       await app.captureScreenshots(`${screenName}-${variantName}`);
     }
   });

@@ -1,8 +1,10 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { PreviewOptions, PreviewPhone } from '../../dev/preview/create-preview';
 import type { Services } from '../../src/services/services';
+import { DARK_THEME, LIGHT_THEME } from '../../src/ui/theme';
 import { emulateFontScale } from './emulate-font-scale';
+import { listSmallControls } from './list-small-controls';
 import { waitUntilIdle } from './wait-until-idle';
 
 type OpenOptions = PreviewOptions & { path?: string };
@@ -14,6 +16,7 @@ const START_TIME_MS = new Date(2027, 0, 22, 9, 41).getTime();
 const SAFE_AREA_INSETS = { top: 40, bottom: 16 };
 
 const START_TIMEOUT_MS = 60_000;
+const THEME_TIMEOUT_MS = 2000;
 const SCREENSHOT_DIRECTORY = 'artifacts/screenshots';
 
 /** Longer than the pause between refetches, and than any transition. */
@@ -66,11 +69,14 @@ export class AppDriver {
     return phoneHandle.evaluate(callback, argument);
   }
 
-  /** Writes `<name>-light.png` and `<name>-dark.png`. `name` is `<screen>-<state>`. */
+  /**
+   * Writes `<name>-light.png` and `<name>-dark.png`, and fails the test on a control below 48 dp.
+   * `name` is `<screen>-<state>`.
+   */
   async captureScreenshots(name: string) {
     await this.page.mouse.move(0, 0);
     for (const colorScheme of ['dark', 'light'] as const) {
-      await this.page.emulateMedia({ colorScheme });
+      await this.setColorScheme(colorScheme);
       await this.page.waitForTimeout(SETTLE_DURATION_MS);
       await waitUntilIdle(this.page);
       await this.page.screenshot({
@@ -78,5 +84,20 @@ export class AppDriver {
         path: `${SCREENSHOT_DIRECTORY}/${name}-${colorScheme}.png`,
       });
     }
+    expect.soft(await listSmallControls(this.page), name).toEqual([]);
+  }
+
+  /** Chromium drops the change event when a render reads the media query first, so this retries. */
+  private async setColorScheme(colorScheme: 'dark' | 'light') {
+    const { background } = (colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME).colors;
+    const channels = Buffer.from(background.slice(1), 'hex').join(', ');
+    await expect(async () => {
+      await this.page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+      await waitUntilIdle(this.page);
+      await this.page.emulateMedia({ colorScheme });
+      await expect(this.page.locator('body')).toHaveCSS('background-color', `rgb(${channels})`, {
+        timeout: THEME_TIMEOUT_MS,
+      });
+    }).toPass();
   }
 }

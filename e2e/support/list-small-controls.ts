@@ -2,7 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { SIZE } from '../../src/ui/theme';
 
-const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'slider', 'switch', 'tab'];
+/** A message bubble has the role 'article'. */
+const CONTROL_ROLES = [
+  'article',
+  'button',
+  'checkbox',
+  'menuitem',
+  'radio',
+  'slider',
+  'switch',
+  'tab',
+];
 const CONTROL_SELECTOR = [
   'input',
   'textarea',
@@ -12,6 +22,7 @@ const CONTROL_SELECTOR = [
 /** Lists the names of the visible controls that are smaller than Android's minimum touch target. */
 export function listSmallControls(page: Page) {
   return page
+    .getByRole('main')
     .locator(CONTROL_SELECTOR)
     .filter({ visible: true })
     .evaluateAll(

@@ -7,17 +7,19 @@ import { IconButton } from './icon-button';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
 import { SIZE } from './theme';
+import { useIsLargeText } from './use-is-large-text';
 
 export type AppBarProps = {
   title?: string;
   subtitle?: string;
   /** The default is a BackButton. Null makes a top-level bar, which has a larger title. */
   navigation?: ReactNode;
+  /** Hidden at large text sizes, where the title needs its width. */
   avatar?: ReactNode;
   actions?: ReactNode;
 };
 
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.3;
 
 export function AppBar({
   title,
@@ -27,16 +29,17 @@ export function AppBar({
   actions,
 }: AppBarProps): ReactNode {
   const isTopLevel = navigation === null;
+  const isAvatarVisible = !useIsLargeText() && Boolean(avatar);
   const nestedVariant = subtitle === undefined && !avatar ? 'titleLarge' : 'title';
   return (
     <View style={styles.bar}>
       {navigation}
-      {avatar}
+      {isAvatarVisible && avatar}
       <View
         style={[
           styles.titles,
           isTopLevel && styles.topLevelTitles,
-          Boolean(avatar) && styles.titlesAfterAvatar,
+          isAvatarVisible && styles.titlesAfterAvatar,
         ]}
       >
         {title !== undefined && (

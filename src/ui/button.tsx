@@ -8,7 +8,7 @@ import { Text } from './text';
 import { DISABLED_OPACITY, RADIUS, type Theme, type Tone, type ToneColors } from './theme';
 import { useTheme } from './use-theme';
 
-type Variant = 'filled' | 'tonal' | 'text' | 'danger';
+type Variant = 'filled' | 'tonal' | 'text' | 'danger' | 'dangerText';
 
 type Props = Action & {
   variant?: Variant;
@@ -22,6 +22,9 @@ type Props = Action & {
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 };
+
+/** Gives a large button's label the size of a medium one at 200% text. */
+const MAX_LARGE_FONT_SCALE = 1.75;
 
 export function Button({
   label,
@@ -47,7 +50,7 @@ export function Button({
       shapeStyle={[
         styles.shape,
         styles[size],
-        variant === 'text' && styles.text,
+        (variant === 'text' || variant === 'dangerText') && styles.text,
         isDisabled && styles.disabled,
         { backgroundColor: container },
       ]}
@@ -58,6 +61,7 @@ export function Button({
         variant={size === 'large' ? 'body' : 'bodySmall'}
         weight="medium"
         isCentered
+        maxFontSizeMultiplier={size === 'large' ? MAX_LARGE_FONT_SCALE : undefined}
         style={[styles.label, { color: content }]}
       >
         {label}
@@ -78,6 +82,8 @@ function getButtonColors({ colors, tones }: Theme, variant: Variant, tone?: Tone
       return { container: 'transparent', content: tone ? tones[tone].content : colors.primary };
     case 'danger':
       return { container: colors.error, content: colors.surface };
+    case 'dangerText':
+      return { container: 'transparent', content: colors.error };
   }
 }
 

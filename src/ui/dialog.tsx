@@ -62,7 +62,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    padding: 20,
+    paddingBottom: 20,
+    paddingHorizontal: 24,
     paddingTop: 8,
   },
 }));

@@ -14,7 +14,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { RADIUS, SIZE } from './theme';
+import { RADIUS, SIZE, type ColorName } from './theme';
 import { useTheme } from './use-theme';
 
 type SkeletonProps = {
@@ -24,6 +24,10 @@ type SkeletonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+type CardsProps = { rowCounts: number[]; color?: ColorName };
+type RowsProps = { rowCount?: number; avatarSize?: number };
+
+const FORM_FIELD_COUNT = 4;
 const PULSE_DURATION_MS = 800;
 const TITLE_WIDTH_PERCENTS = [42, 55, 36, 48, 60, 39, 51, 45];
 
@@ -60,10 +64,29 @@ export function Skeleton({ width, height, radius = RADIUS.full, style }: Skeleto
   );
 }
 
-function SkeletonRows(): ReactNode {
-  return TITLE_WIDTH_PERCENTS.map((percent) => (
+/** One card of rows for each of `rowCounts`. Use the `color` 'surface' on a Screen without one. */
+export function SkeletonCards({ rowCounts, color = 'surfaceContainer' }: CardsProps): ReactNode {
+  const backgroundColor = useTheme().colors[color];
+  return rowCounts.map((rowCount, index) => (
+    <View key={index} style={[styles.card, { backgroundColor }]}>
+      <SkeletonRows rowCount={rowCount} avatarSize={40} />
+    </View>
+  ));
+}
+
+export function SkeletonForm(): ReactNode {
+  return TITLE_WIDTH_PERCENTS.slice(0, FORM_FIELD_COUNT).map((percent) => (
+    <View key={percent} style={styles.field}>
+      <Skeleton width={`${percent / 2}%`} height={14} />
+      <Skeleton height={52} radius={RADIUS.field} />
+    </View>
+  ));
+}
+
+function SkeletonRows({ rowCount, avatarSize = SIZE.avatar }: RowsProps): ReactNode {
+  return TITLE_WIDTH_PERCENTS.slice(0, rowCount).map((percent) => (
     <View key={percent} style={styles.row}>
-      <Skeleton width={SIZE.avatar} height={SIZE.avatar} />
+      <Skeleton width={avatarSize} height={avatarSize} />
       <View style={styles.lines}>
         <Skeleton width={`${percent}%`} height={14} />
         <Skeleton width={`${125 - percent}%`} height={12} />
@@ -74,6 +97,8 @@ function SkeletonRows(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, flexShrink: 1, overflow: 'hidden', paddingTop: 8 },
+  card: { borderRadius: RADIUS.card, marginHorizontal: 16, marginVertical: 8 },
+  field: { gap: 10, paddingHorizontal: 16, paddingVertical: 12 },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -77,43 +77,36 @@ function RowContent({
   const styles = useStyles();
   return (
     <View style={styles.content}>
-      {icon && <Icon source={icon} color={isDanger ? 'error' : 'onSurfaceVariant'} />}
-      <View style={styles.body}>
-        <View style={styles.text}>
-          <RowText
-            label={label}
-            description={description}
-            weight="medium"
-            color={isDanger ? 'error' : 'onSurface'}
-          />
-        </View>
-        {/* The text of a disabled row stays legible, because it says how to enable it. */}
-        {isDisabled ? <View style={styles.disabled}>{trailing}</View> : trailing}
+      <View style={styles.summary}>
+        {icon && <Icon source={icon} color={isDanger ? 'error' : 'onSurfaceVariant'} />}
+        <RowText
+          label={label}
+          description={description}
+          weight="medium"
+          color={isDanger ? 'error' : 'onSurface'}
+        />
       </View>
+      {/* The text of a disabled row stays legible, because it says how to enable it. */}
+      {isDisabled ? <View style={styles.disabled}>{trailing}</View> : trailing}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { backgroundColor: colors.surface, borderRadius: RADIUS.groupedCorner },
-  content: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: 16,
-    minHeight: 66,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
   // A wide `trailing` wraps below the text, instead of narrowing it until words break.
-  body: {
+  content: {
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: 16,
-    rowGap: 8,
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
+    minHeight: 66,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    rowGap: 4,
   },
-  text: { flexBasis: 150, flexGrow: 1 },
+  summary: { alignItems: 'center', flexBasis: 190, flexDirection: 'row', flexGrow: 1, gap: 16 },
   disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -133,6 +133,7 @@ export const RADIUS = {
 
 export const SIZE = {
   touchTarget: 48,
+  bubbleMargin: 2,
   avatar: 52,
   threadRow: 76,
   appBar: 64,

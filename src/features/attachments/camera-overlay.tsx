@@ -17,6 +17,7 @@ export function CameraOverlay({ title, onDismiss, ...captureOptions }: Props): R
       {hasFailed ? (
         <EmptyState
           icon={unavailableIcon}
+          tone="error"
           title={t('attachments.camera.unavailableTitle')}
           message={t('attachments.camera.unavailableMessage')}
           action={{ label: t('common.retry'), onPress: () => setHasFailed(false) }}

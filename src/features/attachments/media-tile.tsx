@@ -14,14 +14,15 @@ import { Thumbnail } from './thumbnail';
 type Props = AttachmentBubbleProps & { height: number };
 
 const MIN_ASPECT_RATIO = 3 / 4;
-const MAX_ASPECT_RATIO = 4 / 3;
+const INITIAL_ASPECT_RATIO = 4 / 3;
+const MAX_ASPECT_RATIO = 16 / 9;
 
 /** Only the width follows the picture, so loading it never moves the rows of a list. */
 export function MediaTile({ height, ...bubbleProps }: Props): ReactNode {
   const { attachment, style, onLongPress } = bubbleProps;
   const { t } = useTranslation();
   const backgroundColor = useTheme().colors.surfaceContainerHigh;
-  const [aspectRatio, setAspectRatio] = useState(MAX_ASPECT_RATIO);
+  const [aspectRatio, setAspectRatio] = useState(INITIAL_ASPECT_RATIO);
   const [isUndecodable, setIsUndecodable] = useState(false);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const width = height * clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadingState } from '../../ui/loading-state';
+import { LoadingState, SkeletonForm } from '../../ui/loading-state';
 import { Screen } from '../../ui/screen';
 import { useIdParameter } from '../data/use-id-parameter';
 import { useThread } from '../data/use-thread';
@@ -16,7 +16,9 @@ export function CheckInScreen(): ReactNode {
   if (isPending) {
     return (
       <Screen title={t('attachments.sources.checkIn')}>
-        <LoadingState />
+        <LoadingState>
+          <SkeletonForm />
+        </LoadingState>
       </Screen>
     );
   }

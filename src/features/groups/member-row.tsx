@@ -14,6 +14,7 @@ import { IconButton } from '../../ui/icon-button';
 import { RowText } from '../../ui/row-text';
 import { RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { createThemedStyles } from '../../ui/use-theme';
 import { openThread } from '../../use-cases/threads/open-thread';
 import { useServices } from '../data/services-context';
@@ -24,6 +25,7 @@ export function MemberRow({ member: { senderKey, contact } }: { member: Particip
   const styles = useStyles();
   const services = useServices();
   const runAction = useActionRunner();
+  const isLargeText = useIsLargeText();
   const name = getSenderName(senderKey, contact);
   const { kind } = parseAddress(senderKey, services.telephony.getCountryCode(null));
 
@@ -34,30 +36,34 @@ export function MemberRow({ member: { senderKey, contact } }: { member: Particip
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={t('groups.info.messageMember', { name })}
+        accessibilityHint={t('groups.info.messageMember', { name })}
         onPress={() => runAction(openMemberThread)}
-        style={styles.identity}
+        style={[styles.identity, isLargeText && styles.wideIdentity]}
       >
-        <Avatar subject={{ kind: 'person', name, photoUri: contact?.photoUri }} size={40} />
+        {!isLargeText && (
+          <Avatar subject={{ kind: 'person', name, photoUri: contact?.photoUri }} size={40} />
+        )}
         <RowText
           label={name}
           description={contact === null ? undefined : formatPhoneNumber(senderKey)}
           weight="medium"
         />
       </Touchable>
-      {kind === 'phoneNumber' && contact === null && (
-        <IconButton
-          icon={addContactIcon}
-          label={t('groups.info.saveMember', { name })}
-          onPress={() => runAction(() => services.contacts.openContactEditor(senderKey))}
-        />
-      )}
       {kind === 'phoneNumber' && (
-        <IconButton
-          icon={callIcon}
-          label={t('groups.info.callMember', { name })}
-          onPress={() => runAction(() => services.intents.openUrl(`tel:${senderKey}`))}
-        />
+        <View style={styles.actions}>
+          {contact === null && (
+            <IconButton
+              icon={addContactIcon}
+              label={t('groups.info.saveMember', { name })}
+              onPress={() => runAction(() => services.contacts.openContactEditor(senderKey))}
+            />
+          )}
+          <IconButton
+            icon={callIcon}
+            label={t('groups.info.callMember', { name })}
+            onPress={() => runAction(() => services.intents.openUrl(`tel:${senderKey}`))}
+          />
+        </View>
       )}
     </View>
   );
@@ -69,15 +75,21 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     borderRadius: RADIUS.groupedCorner,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     paddingEnd: 8,
   },
   identity: {
     alignItems: 'center',
-    flex: 1,
+    flexBasis: 0,
     flexDirection: 'row',
+    flexGrow: 1,
     gap: 16,
     minHeight: 66,
     paddingStart: 16,
     paddingVertical: 12,
   },
+  // As wide as a phone number at 200% text. Two buttons then wrap below it.
+  wideIdentity: { flexBasis: 260 },
+  actions: { flexDirection: 'row' },
 }));

@@ -11,6 +11,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { DURATION_MS } from '../../ui/theme';
 import { ToastAnchor } from '../../ui/toast-anchor';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useScreenBackPress } from '../../ui/use-screen-back-press';
 import { AdSlot } from '../ads/ad-slot';
 import { useInboxTabs } from '../data/use-inbox-tabs';
@@ -30,6 +31,7 @@ export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const [tabName, setTabName] = useState<Category>('people');
   const [subset, setSubset] = useState<ThreadSubset>('all');
+  const isLargeText = useIsLargeText();
   const tabs = useInboxTabs();
   const tab = tabs.find(({ name }) => name === tabName) ?? tabs[0];
   const listState = useThreadList({ categories: tab.categories, location: 'inbox', subset });
@@ -71,7 +73,7 @@ export function InboxScreen(): ReactNode {
       hasBottomInset={false}
     >
       <SmsAccessBanner style={styles.banner} />
-      <ImportStatus style={styles.banner} />
+      {!listState.query.isError && <ImportStatus style={styles.banner} />}
       {tab.name !== 'transactions' && (
         <FilterChips subset={subset} isTabEmpty={isTabEmpty} onChange={selectSubset} />
       )}
@@ -96,7 +98,7 @@ export function InboxScreen(): ReactNode {
           />
         </Animated.View>
         {listState.selectedThreads.length === 0 && (
-          <NewMessageButton hasLabel={tab.name === 'people'} />
+          <NewMessageButton hasLabel={tab.name === 'people' && !isLargeText} />
         )}
       </View>
       <ToastAnchor hasBottomInset>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Action } from '../../ui/action';
 import { Icon } from '../../ui/icon';
+import { preventPhoneNumberWrap } from '../../ui/prevent-phone-number-wrap';
 import { RowText } from '../../ui/row-text';
 import { Touchable } from '../../ui/touchable';
 
@@ -29,7 +30,7 @@ export function RecipientRow({
       style={styles.row}
     >
       {leading}
-      <RowText label={label} description={description} />
+      <RowText label={label} description={description && preventPhoneNumberWrap(description)} />
       {isSelected && <Icon source={selectedIcon} color="primary" />}
     </Touchable>
   );

@@ -11,6 +11,7 @@ import { Icon } from '../../ui/icon';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { createThemedStyles } from '../../ui/use-theme';
 import { useAccessRequests } from '../data/use-access-requests';
 import { useAction } from '../data/use-action';
@@ -27,6 +28,7 @@ const BENEFITS = [
 export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const { permissions } = useDeviceAccess();
   const { requestPermission, requestRole } = useAccessRequests();
@@ -68,7 +70,13 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
           </View>
         </View>
       </ScrollView>
-      <View style={[styles.actions, { paddingBottom: insets.bottom + 4 }]}>
+      <View
+        style={[
+          styles.actions,
+          isLargeText && styles.dividedActions,
+          { paddingBottom: insets.bottom + 4 },
+        ]}
+      >
         <Button
           size="large"
           label={t('onboarding.welcome.setDefault')}
@@ -84,6 +92,8 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1 },
   actions: { backgroundColor: colors.surface, gap: 4, paddingHorizontal: 24, paddingTop: 12 },
+  // Large text scrolls behind the buttons.
+  dividedActions: { borderTopColor: colors.outlineVariant, borderTopWidth: 1 },
   panel: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADIUS.sheet,

@@ -44,8 +44,7 @@ export const ScheduleCard = memo(function ScheduleCard({
         {actions.map(({ label, isDanger, onPress }) => (
           <Button
             key={label}
-            variant="text"
-            tone={isDanger ? 'error' : undefined}
+            variant={isDanger ? 'dangerText' : 'text'}
             label={label}
             onPress={onPress}
           />

@@ -11,6 +11,7 @@ import { getSenderName, getThreadTitle } from '../../i18n/thread-title';
 import { Text } from '../../ui/text';
 import { ThreadAvatar } from '../../ui/thread-avatar';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useServices } from '../data/services-context';
 import { HighlightedText } from './highlighted-text';
 
@@ -41,6 +42,7 @@ export function MessageHitRow({
 }: MessageInThread & { terms: string[] }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const maxLineCount = useIsLargeText() ? 4 : 2;
   const { body, senderContact, senderKey, subject } = message;
   const authorName = senderKey === null ? t('search.you') : getSenderName(senderKey, senderContact);
   return (
@@ -50,7 +52,7 @@ export function MessageHitRow({
       trailingText={formatRowTime(message.dateMs, clock.getTimeMs())}
       path={`/thread/${thread.id}?messageId=${message.id}`}
     >
-      <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
+      <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={maxLineCount}>
         {(senderKey === null || thread.kind === 'group') && `${authorName}: `}
         <HighlightedText segments={highlightExcerpt(`${subject ?? ''} ${body}`.trim(), terms)} />
       </Text>
@@ -67,7 +69,7 @@ function HitRow({ thread, terms, trailingText, path, children }: RowProps): Reac
           <Text weight="medium" numberOfLines={1} style={styles.title}>
             <HighlightedText segments={highlightTerms(getThreadTitle(thread), terms)} />
           </Text>
-          <Text variant="label" color="onSurfaceVariant">
+          <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
             {trailingText}
           </Text>
         </View>

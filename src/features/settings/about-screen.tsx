@@ -1,13 +1,12 @@
 import adIcon from '@iconify-icons/material-symbols/ads-click-rounded';
 import backupIcon from '@iconify-icons/material-symbols/backup-outline-rounded';
-import appIcon from '@iconify-icons/material-symbols/chat-bubble-rounded';
 import scanIcon from '@iconify-icons/material-symbols/document-scanner-outline-rounded';
 import smsIcon from '@iconify-icons/material-symbols/sms-outline-rounded';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '../../ui/icon-tile';
 import { Screen } from '../../ui/screen';
 import { SettingsGroup } from '../../ui/settings-group';
 import { ExternalLinkRow, SettingsRow } from '../../ui/settings-rows';
@@ -29,7 +28,7 @@ export function AboutScreen(): ReactNode {
   return (
     <Screen title={t('settings.about.title')} hasSurface={false} isScrollable>
       <View style={styles.summary}>
-        <IconTile icon={appIcon} size={72} style={styles.tile} />
+        <Image source={require('../../../assets/icon.png')} aria-hidden style={styles.appIcon} />
         <Text variant="headline">{t('common.appName')}</Text>
         <Text variant="bodySmall" color="onSurfaceVariant">
           {t('settings.about.version', { version: deviceInfo.appVersion })}
@@ -73,6 +72,6 @@ function CreditGroup({ title, credits }: { title: string; credits: Credit[] }): 
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', paddingBottom: 24, paddingHorizontal: 32, paddingTop: 8 },
-  tile: { marginBottom: 12 },
+  appIcon: { height: 80, marginBottom: 12, width: 80 },
   statement: { marginTop: 12 },
 });

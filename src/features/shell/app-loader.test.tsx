@@ -44,6 +44,19 @@ test('Try again opens the inbox after a transient failure', async () => {
   expect(await screen.findByText('Still here')).toBeOnTheScreen();
 });
 
+test('Try again shows progress while the database opens', async () => {
+  const phone = await createPhoneWithMessage();
+  jest
+    .spyOn(phone.databaseFile, 'openConnection')
+    .mockRejectedValueOnce(new Error('SQLITE_BUSY'))
+    .mockReturnValueOnce(new Promise(() => {}));
+  await launchApp(phone);
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+});
+
 test('a rebuild after a failed migration imports the system store', async () => {
   const phone = await createPhoneWithMessage();
   await resetSchemaVersion(phone);

@@ -8,7 +8,7 @@ import { FONT_SOURCES } from '../../ui/fonts';
 import { rebuildDatabase } from '../../use-cases/recovery/rebuild-database';
 import { applyLanguage } from '../../use-cases/settings/apply-language';
 import { DataProvider } from '../data/data-provider';
-import { RecoveryScreen } from './recovery-screen';
+import { RecoveryProgressScreen, RecoveryScreen } from './recovery-screen';
 
 type Props = {
   loadServices: () => Promise<Services>;
@@ -16,7 +16,7 @@ type Props = {
   children: ReactNode;
 };
 
-type Attempt = 'open' | 'rebuild';
+type Attempt = 'open' | 'retry' | 'rebuild';
 
 type LoadState =
   { status: 'loading' | 'failed'; attempt: Attempt } | { status: 'loaded'; services: Services };
@@ -32,8 +32,12 @@ export function AppLoader({ loadServices, platformServices, children }: Props): 
     }
   }, [loadServices, platformServices, state]);
 
-  if (state.status === 'loading' || (!areFontsLoaded && fontError === null)) {
+  if (!areFontsLoaded && fontError === null) {
     return null;
+  }
+  if (state.status === 'loading') {
+    // The splash screen covers the first attempt.
+    return state.attempt === 'open' ? null : <RecoveryProgressScreen />;
   }
   if (state.status === 'loaded') {
     return <DataProvider services={state.services}>{children}</DataProvider>;
@@ -41,7 +45,7 @@ export function AppLoader({ loadServices, platformServices, children }: Props): 
   return (
     <RecoveryScreen
       hasRebuildFailed={state.attempt === 'rebuild'}
-      onRetry={() => setState({ status: 'loading', attempt: 'open' })}
+      onRetry={() => setState({ status: 'loading', attempt: 'retry' })}
       onRebuild={() => setState({ status: 'loading', attempt: 'rebuild' })}
     />
   );

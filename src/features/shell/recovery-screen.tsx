@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { getLanguage, i18n } from '../../i18n/i18n';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { EmptyState } from '../../ui/empty-state';
+import { LoadingState } from '../../ui/loading-state';
 import { OverlayHost } from '../../ui/overlay-host';
 import { Screen } from '../../ui/screen';
 import { AppWindow } from './app-window';
@@ -40,6 +41,16 @@ export function RecoveryScreen({ hasRebuildFailed, onRetry, onRebuild }: Props):
           />
         )}
       </OverlayHost>
+    </AppWindow>
+  );
+}
+
+export function RecoveryProgressScreen(): ReactNode {
+  return (
+    <AppWindow themeSetting="system" language={getLanguage()}>
+      <Screen title={i18n.t('common.appName')} navigation={null}>
+        <LoadingState />
+      </Screen>
     </AppWindow>
   );
 }

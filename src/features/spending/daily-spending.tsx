@@ -1,9 +1,10 @@
 import decreaseIcon from '@iconify-icons/material-symbols/trending-down-rounded';
 import increaseIcon from '@iconify-icons/material-symbols/trending-up-rounded';
 import { addDays } from 'date-fns/addDays';
+import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { formatDate, formatMonth } from '../../i18n/format-date';
 import { formatMoney } from '../../i18n/format-money';
@@ -15,6 +16,8 @@ import { BarChart } from './bar-chart';
 import { formatTotal } from './format-amounts';
 import { SpentTotal } from './spent-total';
 
+type ComparisonProps = { month: MonthSpending; isHidden: boolean };
+
 const LABELLED_DAYS = [1, 8, 16, 24];
 
 /** The month's total above its chart. Touching a bar shows that day's total instead. */
@@ -25,8 +28,15 @@ export function DailySpending({ month }: { month: MonthSpending }): ReactNode {
   const highestMinor = Math.max(...dailySpentMinor);
   const highestIndex = dailySpentMinor.indexOf(highestMinor);
   const highlightedIndex = selectedIndex ?? highestIndex;
+  const highlightedMinor = dailySpentMinor[highlightedIndex] ?? 0;
+  const lastIndex = dailySpentMinor.length - 1;
   const formatDayAt = (index: number): string =>
     formatDate(addDays(monthStartMs, index).getTime(), monthStartMs);
+
+  function selectAdjacentDay({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    setSelectedIndex(clamp(highlightedIndex + step, 0, lastIndex));
+  }
 
   return (
     <View style={styles.section}>
@@ -39,22 +49,28 @@ export function DailySpending({ month }: { month: MonthSpending }): ReactNode {
       ) : (
         <SpentTotal
           label={t('spending.spentOnDate', { date: formatDayAt(selectedIndex) })}
-          amountMinor={dailySpentMinor[selectedIndex] ?? 0}
+          amountMinor={highlightedMinor}
           currency={currency}
         />
       )}
-      <MonthComparison month={month} />
-      <View style={styles.chart}>
+      <MonthComparison month={month} isHidden={selectedIndex !== null} />
+      <View
+        accessible
+        role="slider"
+        aria-label={t('spending.dailyChart', {
+          amount: formatMoney(highestMinor, currency),
+          date: formatDayAt(highestIndex),
+        })}
+        aria-valuemin={0}
+        aria-valuemax={lastIndex}
+        aria-valuenow={highlightedIndex}
+        aria-valuetext={`${formatDayAt(highlightedIndex)}, ${formatMoney(highlightedMinor, currency)}`}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={selectAdjacentDay}
+        style={styles.chart}
+      >
         <BarCaption month={month} index={highlightedIndex} />
-        <BarChart
-          values={dailySpentMinor}
-          highlightedIndex={highlightedIndex}
-          height={84}
-          accessibilityLabel={t('spending.dailyChart', {
-            amount: formatMoney(highestMinor, currency),
-            date: formatDayAt(highestIndex),
-          })}
-        />
+        <BarChart values={dailySpentMinor} highlightedIndex={highlightedIndex} height={84} />
         <View aria-hidden style={styles.days}>
           {dailySpentMinor.map((_, index) => (
             <Pressable
@@ -100,7 +116,8 @@ function BarCaption({ month, index }: { month: MonthSpending; index: number }): 
   );
 }
 
-function MonthComparison({ month }: { month: MonthSpending }): ReactNode {
+/** While `isHidden` it keeps its height, so that the chart does not move under the finger. */
+function MonthComparison({ month, isHidden }: ComparisonProps): ReactNode {
   const { t } = useTranslation();
   const { changeFraction, isCurrentMonth, monthStartMs } = month;
   if (changeFraction === null) {
@@ -109,7 +126,7 @@ function MonthComparison({ month }: { month: MonthSpending }): ReactNode {
   const direction = changeFraction > 0 ? 'more' : 'less';
   const color = direction === 'more' ? 'warning' : 'success';
   return (
-    <View style={styles.comparison}>
+    <View aria-hidden={isHidden} style={[styles.comparison, isHidden && styles.hidden]}>
       <Icon
         source={direction === 'more' ? increaseIcon : decreaseIcon}
         size={16}
@@ -120,6 +137,7 @@ function MonthComparison({ month }: { month: MonthSpending }): ReactNode {
         variant="bodySmall"
         weight="medium"
         color={color}
+        isCentered
         maxFontSizeMultiplier={1.5}
         style={styles.comparisonText}
       >
@@ -135,6 +153,7 @@ function MonthComparison({ month }: { month: MonthSpending }): ReactNode {
 const styles = StyleSheet.create({
   section: { gap: 6, paddingHorizontal: 16 },
   comparison: { alignItems: 'center', flexDirection: 'row', gap: 4, justifyContent: 'center' },
+  hidden: { opacity: 0 },
   comparisonText: { flexShrink: 1 },
   chart: { marginHorizontal: 2, marginTop: 4, paddingBottom: 24 },
   caption: { paddingBottom: 2 },

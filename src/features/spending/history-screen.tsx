@@ -36,7 +36,11 @@ export function HistoryScreen(): ReactNode {
       <SpendingQueryState query={historyQuery} skeleton={<SpendingSkeleton />}>
         {(history) =>
           history.entries.length === 0 ? (
-            <EmptyState icon={emptyIcon} title={t('spending.noPayments')} />
+            <EmptyState
+              icon={emptyIcon}
+              title={t('spending.noPayments')}
+              message={t('spending.noPaymentsMessage')}
+            />
           ) : (
             <EntryList
               entries={history.entries}

@@ -9,6 +9,7 @@ import type { MonthSpending } from '../../use-cases/spending/load-month-spending
 import { MerchantRows } from './merchant-rows';
 import { SpendingMonthSwitcher } from './spending-month-switcher';
 import { SpendingQueryState } from './spending-query-state';
+import { MerchantsSkeleton } from './spending-skeleton';
 import { useSelectedMonthSpending } from './use-month-spending';
 
 export function MerchantsScreen(): ReactNode {
@@ -16,7 +17,7 @@ export function MerchantsScreen(): ReactNode {
   const monthQuery = useSelectedMonthSpending();
   return (
     <Screen title={t('spending.merchants')} isScrollable>
-      <SpendingQueryState query={monthQuery}>
+      <SpendingQueryState query={monthQuery} skeleton={<MerchantsSkeleton />}>
         {(month) => <MonthMerchants month={month} />}
       </SpendingQueryState>
     </Screen>
@@ -30,7 +31,13 @@ function MonthMerchants({ month }: { month: MonthSpending }): ReactNode {
     <>
       <SpendingMonthSwitcher monthStartMs={month.monthStartMs} />
       <MerchantRows totals={totals} currency={month.currency} />
-      {totals.length === 0 && <EmptyState icon={emptyIcon} title={t('spending.noPayments')} />}
+      {totals.length === 0 && (
+        <EmptyState
+          icon={emptyIcon}
+          title={t('spending.noPayments')}
+          message={t('spending.noPaymentsMessage')}
+        />
+      )}
     </>
   );
 }

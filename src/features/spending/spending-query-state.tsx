@@ -7,7 +7,7 @@ import { LoadingState } from '../../ui/loading-state';
 
 type Props<Data> = {
   query: UseQueryResult<Data>;
-  skeleton?: ReactNode;
+  skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 };
 

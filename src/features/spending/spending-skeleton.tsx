@@ -18,14 +18,27 @@ export function SpendingSkeleton(): ReactNode {
           <Skeleton key={height} width={16} height={height} radius={RADIUS.groupedCorner} />
         ))}
       </View>
-      {ROW_WIDTH_PERCENTS.map((percent) => (
-        <View key={percent} style={styles.row}>
-          <Skeleton width={40} height={40} radius={RADIUS.chip} />
-          <Skeleton width={`${percent}%`} height={12} />
-        </View>
-      ))}
+      <BarRows />
     </View>
   );
+}
+
+export function MerchantsSkeleton(): ReactNode {
+  return (
+    <View style={styles.content}>
+      <Skeleton width={110} height={14} style={styles.centered} />
+      <BarRows />
+    </View>
+  );
+}
+
+function BarRows(): ReactNode {
+  return ROW_WIDTH_PERCENTS.map((percent) => (
+    <View key={percent} style={styles.row}>
+      <Skeleton width={40} height={40} radius={RADIUS.chip} />
+      <Skeleton width={`${percent}%`} height={12} />
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({

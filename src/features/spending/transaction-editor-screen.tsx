@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../ui/empty-state';
+import { SkeletonForm } from '../../ui/loading-state';
+import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { loadEditedTransaction } from '../../use-cases/spending/load-edited-transaction';
 import { useServices } from '../data/services-context';
@@ -23,10 +25,14 @@ export function TransactionEditorScreen(): ReactNode {
   const isNew = transactionQuery.data?.entry === null;
   return (
     <Screen title={t(isNew ? 'spending.editor.addTitle' : 'spending.editor.title')}>
-      <SpendingQueryState query={transactionQuery}>
+      <SpendingQueryState query={transactionQuery} skeleton={<SkeletonForm />}>
         {(transaction) =>
           transaction === null ? (
-            <EmptyState icon={missingIcon} title={t('spending.editor.missing')} />
+            <EmptyState
+              icon={missingIcon}
+              title={t('spending.editor.missing')}
+              action={{ label: t('common.close'), onPress: navigateBack }}
+            />
           ) : (
             <TransactionForm {...transaction} />
           )

@@ -8,12 +8,8 @@ import { View } from 'react-native';
 import type { ThreadSummary } from '../../database/threads/list-threads';
 import { findFreshCode } from '../../domain/messages/find-fresh-code';
 import type { Thread } from '../../domain/threads/thread';
-import { formatRowTime } from '../../i18n/format-date';
-import { getThreadTitle } from '../../i18n/thread-title';
-import { SimBadge } from '../../ui/badges';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
 import { RADIUS, SIZE } from '../../ui/theme';
 import { ThreadAvatar } from '../../ui/thread-avatar';
 import { Touchable } from '../../ui/touchable';
@@ -21,8 +17,7 @@ import { createThemedStyles } from '../../ui/use-theme';
 import { createThreadCommands, type ThreadCommandName } from '../thread-actions/thread-commands';
 import type { ThreadActions } from '../thread-actions/use-thread-actions';
 import { CopyCodeChip } from './copy-code-chip';
-import { RowIndicators } from './row-indicators';
-import { RowSnippet } from './row-snippet';
+import { RowLines } from './row-lines';
 import { SwipeableRow } from './swipeable-row';
 
 export type RowActions = ThreadActions & {
@@ -54,13 +49,11 @@ export const ThreadRow = memo(function ThreadRow({
   trailingCommandName,
   actions,
 }: Props): ReactNode {
-  const { thread, lastMessage, lastActivityAtMs } = summary;
+  const { thread, lastMessage } = summary;
   const { t } = useTranslation();
   const styles = useStyles();
   const commands = createThreadCommands([thread], actions, t);
   const code = lastMessage && findFreshCode(thread, lastMessage, nowMs);
-  const isUnread = thread.unreadCount > 0;
-  const weight = isUnread ? 'semibold' : 'medium';
   const toggleSelection = (): void => actions.toggleSelection(thread);
 
   return (
@@ -94,27 +87,12 @@ export const ThreadRow = memo(function ThreadRow({
             ) : (
               <ThreadAvatar thread={thread} />
             )}
-            <View style={styles.lines}>
-              <View style={styles.line}>
-                <Text weight={weight} numberOfLines={1} style={styles.title}>
-                  {getThreadTitle(thread)}
-                </Text>
-                {simSlotIndex !== null && <SimBadge slotIndex={simSlotIndex} />}
-                <Text
-                  variant="label"
-                  weight={weight}
-                  color={isUnread ? 'primary' : 'onSurfaceVariant'}
-                  maxFontSizeMultiplier={1.3}
-                  style={styles.time}
-                >
-                  {formatRowTime(lastActivityAtMs, nowMs)}
-                </Text>
-              </View>
-              <View style={styles.line}>
-                <RowSnippet summary={summary} />
-                <RowIndicators thread={thread} isStarHidden={trailingCommandName === 'star'} />
-              </View>
-            </View>
+            <RowLines
+              summary={summary}
+              nowMs={nowMs}
+              simSlotIndex={simSlotIndex}
+              isStarHidden={trailingCommandName === 'star'}
+            />
           </Touchable>
           {trailingCommandName && !isSelecting && (
             <IconButton {...commands[trailingCommandName]} color="primary" />
@@ -150,10 +128,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     width: SIZE.avatar,
   },
-  lines: { flex: 1, gap: 3 },
-  line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
-  time: { flexShrink: 0 },
-  title: { flexShrink: 1, marginEnd: 'auto' },
   codeChip: {
     alignSelf: 'flex-start',
     marginStart: ROW_PADDING + SIZE.avatar + AVATAR_GAP,

@@ -2,7 +2,7 @@ import blockIcon from '@iconify-icons/material-symbols/block-outline';
 import selectIcon from '@iconify-icons/material-symbols/check-circle-outline-rounded';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Category } from '../../domain/classification/category';
 import type { Thread } from '../../domain/threads/thread';
@@ -11,18 +11,12 @@ import { getThreadTitle } from '../../i18n/thread-title';
 import { ActionRow } from '../../ui/action-row';
 import { BottomSheet } from '../../ui/bottom-sheet';
 import { Chip, ChipRow } from '../../ui/chip';
-import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { ThreadAvatar } from '../../ui/thread-avatar';
-import { Touchable } from '../../ui/touchable';
-import { createThemedStyles } from '../../ui/use-theme';
-import {
-  createThreadCommands,
-  prependCallback,
-  type ThreadCommand,
-} from '../thread-actions/thread-commands';
+import { createThreadCommands, prependCallback } from '../thread-actions/thread-commands';
 import { useMoveTargets } from '../thread-actions/use-move-targets';
 import type { ThreadActions } from '../thread-actions/use-thread-actions';
+import { CommandTiles } from './command-tiles';
 
 type Props = {
   thread: Thread;
@@ -31,10 +25,11 @@ type Props = {
   onDismiss: () => void;
 };
 
+const TILE_COMMAND_NAMES = ['pin', 'star', 'mute', 'archive'] as const;
+
 /** The long-press menu of a thread. Every command closes it. */
 export function ThreadSheet({ thread, actions, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const moveTargets = useMoveTargets(thread);
   const commands = createThreadCommands([thread], actions, t);
   const selectCommand = { icon: selectIcon, label: t('inbox.actions.select'), onPress: onSelect };
@@ -53,16 +48,9 @@ export function ThreadSheet({ thread, actions, onSelect, onDismiss }: Props): Re
   return (
     <BottomSheet accessibilityLabel={getThreadTitle(thread)} onDismiss={onDismiss}>
       <SheetHeader thread={thread} />
-      <View style={styles.tiles}>
-        <View style={styles.tilePair}>
-          <CommandTile {...prependCallback(commands.pin, onDismiss)} />
-          <CommandTile {...prependCallback(commands.star, onDismiss)} />
-        </View>
-        <View style={styles.tilePair}>
-          <CommandTile {...prependCallback(commands.mute, onDismiss)} />
-          <CommandTile {...prependCallback(commands.archive, onDismiss)} />
-        </View>
-      </View>
+      <CommandTiles
+        commands={TILE_COMMAND_NAMES.map((name) => prependCallback(commands[name], onDismiss))}
+      />
       <Text variant="label" color="onSurfaceVariant" style={styles.caption}>
         {t('inbox.actions.moveTo')}
       </Text>
@@ -88,7 +76,6 @@ export function ThreadSheet({ thread, actions, onSelect, onDismiss }: Props): Re
 }
 
 function SheetHeader({ thread }: { thread: Thread }): ReactNode {
-  const styles = useStyles();
   const title = getThreadTitle(thread);
   const address = thread.kind === 'group' ? '' : formatPhoneNumber(thread.participantsKey);
   return (
@@ -108,19 +95,7 @@ function SheetHeader({ thread }: { thread: Thread }): ReactNode {
   );
 }
 
-function CommandTile({ icon, label, onPress }: ThreadCommand): ReactNode {
-  const styles = useStyles();
-  return (
-    <Touchable onPress={onPress} style={styles.tile}>
-      <Icon source={icon} />
-      <Text variant="bodySmall" weight="medium" isCentered style={styles.tileLabel}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -129,19 +104,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 20,
   },
   headerLines: { alignItems: 'flex-start', flex: 1 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16 },
-  // Tiles wrap in pairs, so that long labels make two even rows.
-  tilePair: { flexDirection: 'row', flexGrow: 1, gap: 8, maxWidth: '100%' },
-  tile: {
-    alignItems: 'center',
-    backgroundColor: colors.surfaceContainer,
-    borderRadius: 20,
-    flexGrow: 1,
-    flexShrink: 1,
-    gap: 4,
-    paddingHorizontal: 8,
-    paddingVertical: 12,
-  },
-  tileLabel: { minWidth: 56 },
   caption: { paddingHorizontal: 24, paddingTop: 18 },
-}));
+});

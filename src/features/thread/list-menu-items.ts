@@ -34,6 +34,7 @@ export function listMenuItems(thread: Thread, actions: ThreadActions, t: TFuncti
     {
       icon: blockIcon,
       label: isBlocked ? t('blocking.unblock') : t('thread.spam.blockAndReport'),
+      isDanger: !isBlocked,
       onPress: () => (isBlocked ? actions.unblockThread(thread) : actions.blockThread(thread)),
     },
     { ...commands.delete, isDanger: true },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADIUS } from '../../ui/theme';
+import { RADIUS, SIZE } from '../../ui/theme';
 import { AttachmentBubble, HiddenAttachmentBubble } from '../attachments/attachment-bubble';
 import { getCornerStyle } from './get-corner-style';
 import type { ThreadMessage } from './use-thread-messages';
@@ -37,7 +37,7 @@ export function MessageAttachments({
         key={attachment.uri}
         attachment={attachment}
         mediaHeight={MEDIA_HEIGHT}
-        style={[styles.bubble, cornerStyle, !isLastBubble && styles.spaced, style]}
+        style={[styles.bubble, cornerStyle, style]}
         onLongPress={onLongPress}
       />
     );
@@ -45,6 +45,5 @@ export function MessageAttachments({
 }
 
 const styles = StyleSheet.create({
-  bubble: { borderRadius: RADIUS.bubble, maxWidth: '100%' },
-  spaced: { marginBottom: 3 },
+  bubble: { borderRadius: RADIUS.bubble, margin: SIZE.bubbleMargin, maxWidth: '100%' },
 });

@@ -8,7 +8,7 @@ import { getMessagePreview } from '../../i18n/message-preview';
 import { getSenderName } from '../../i18n/thread-title';
 import { getDirectionStyle } from '../../ui/get-direction-style';
 import { Text } from '../../ui/text';
-import { RADIUS } from '../../ui/theme';
+import { RADIUS, SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { createThemedStyles } from '../../ui/use-theme';
 import { DownloadPlaceholder } from '../mms/download-placeholder';
@@ -26,9 +26,6 @@ type Props = {
   onLongPress: () => void;
 };
 
-/** Extends a bubble of one short line to the minimum touch target. */
-const HIT_SLOP = { bottom: 3, left: 6, right: 6, top: 3 };
-
 export function MessageBubble(props: Props): ReactNode {
   const { message, linkMode, isHighlighted, onLongPress } = props;
   const styles = useStyles();
@@ -42,7 +39,7 @@ export function MessageBubble(props: Props): ReactNode {
         message={message}
         isSpam={linkMode === 'disabled'}
         isFollowedByText={hasText}
-        style={isHighlighted && !hasText && styles.highlighted}
+        style={isHighlighted && !hasText && styles.highlightedAttachment}
         onLongPress={onLongPress}
       />
       {hasText && <TextBubble {...props} />}
@@ -57,6 +54,7 @@ function TextBubble({ message, linkMode, isHighlighted, onPress, onLongPress }: 
   const isOutgoing = message.senderKey === null;
   const hasFactCard = linkMode !== 'disabled' && (entry !== null || oneTimeCode !== null);
   const isFirstOfRun = layout.isFirstOfRun && message.attachments.length === 0;
+  const cornerStyle = !hasFactCard && getCornerStyle(isOutgoing, { ...layout, isFirstOfRun });
   const color = isOutgoing ? 'onPrimary' : 'onSurface';
 
   return (
@@ -66,35 +64,43 @@ function TextBubble({ message, linkMode, isHighlighted, onPress, onLongPress }: 
       accessibilityHint={describeOrigin(message, t)}
       accessibilityActions={[{ name: 'longpress', label: t('thread.sheet.title') }]}
       onAccessibilityAction={onLongPress}
-      hitSlop={HIT_SLOP}
       onPress={onPress}
       onLongPress={onLongPress}
       style={[
-        styles.bubble,
-        isOutgoing && styles.outgoing,
-        hasFactCard ? styles.factCard : getCornerStyle(isOutgoing, { ...layout, isFirstOfRun }),
-        isHighlighted && styles.highlighted,
+        styles.target,
+        cornerStyle,
+        hasFactCard && styles.factTarget,
+        isHighlighted && styles.highlightedTarget,
       ]}
     >
-      {hasFactCard && <MessageFactCard entry={entry} oneTimeCode={oneTimeCode} />}
-      {subject ? (
-        <Text weight="semibold" color={color} style={getDirectionStyle(subject)}>
-          {subject}
-        </Text>
-      ) : null}
-      {download !== null && <DownloadPlaceholder message={message} />}
-      {body !== '' && (
-        <MessageText
-          message={message}
-          linkMode={linkMode}
-          variant={hasFactCard ? 'bodySmall' : 'body'}
-          color={hasFactCard ? 'onSurfaceVariant' : color}
-          onLongPress={onLongPress}
-        />
-      )}
-      {body === '' && !subject && download === null && (
-        <Text color={color}>{getMessagePreview(message)}</Text>
-      )}
+      <View
+        style={[
+          styles.bubble,
+          cornerStyle,
+          isOutgoing && styles.outgoing,
+          hasFactCard && styles.factBubble,
+        ]}
+      >
+        {hasFactCard && <MessageFactCard entry={entry} oneTimeCode={oneTimeCode} />}
+        {subject ? (
+          <Text weight="semibold" color={color} style={getDirectionStyle(subject)}>
+            {subject}
+          </Text>
+        ) : null}
+        {download !== null && <DownloadPlaceholder message={message} />}
+        {body !== '' && (
+          <MessageText
+            message={message}
+            linkMode={linkMode}
+            variant={hasFactCard ? 'bodySmall' : 'body'}
+            color={hasFactCard ? 'onSurfaceVariant' : color}
+            onLongPress={onLongPress}
+          />
+        )}
+        {body === '' && !subject && download === null && (
+          <Text color={color}>{getMessagePreview(message)}</Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -112,16 +118,20 @@ function describeOrigin(
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // The padding is the margin of the visible bubble, and makes one line a full touch target.
+  target: { borderRadius: RADIUS.bubble, minWidth: SIZE.touchTarget, padding: SIZE.bubbleMargin },
   bubble: {
     backgroundColor: colors.surfaceContainer,
     borderRadius: RADIUS.bubble,
     paddingHorizontal: 16,
-    paddingVertical: 10,
+    paddingVertical: 11,
   },
   outgoing: { backgroundColor: colors.primary },
-  factCard: { marginTop: 4, maxWidth: '100%', paddingBottom: 14, width: 340 },
-  highlighted: {
+  factTarget: { marginTop: 4, maxWidth: '100%', width: 344 },
+  factBubble: { paddingBottom: 14 },
+  highlightedTarget: { boxShadow: `0 0 0 2px ${colors.primary}`, marginVertical: 4 },
+  highlightedAttachment: {
     boxShadow: `0 0 0 2px ${colors.surface}, 0 0 0 4px ${colors.primary}`,
-    marginVertical: 4,
+    marginVertical: 6,
   },
 }));

@@ -68,8 +68,8 @@ const styles = StyleSheet.create({
     columnGap: 4,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingHorizontal: 6,
-    paddingTop: 5,
+    paddingHorizontal: 8,
+    paddingTop: 3,
   },
   linkNote: { alignItems: 'center', flexDirection: 'row', gap: 4, paddingStart: 4 },
 });

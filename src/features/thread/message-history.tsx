@@ -1,4 +1,4 @@
-import chatIcon from '@iconify-icons/material-symbols/chat-outline-rounded';
+import chatIcon from '@iconify-icons/material-symbols/chat-rounded';
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';

@@ -11,6 +11,7 @@ import { getSenderName } from '../../i18n/thread-title';
 import { Avatar } from '../../ui/avatar';
 import { Text } from '../../ui/text';
 import { DURATION_MS } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useServices } from '../data/services-context';
 import { useCurrentMinuteMs } from '../data/use-current-minute';
 import { MessageBubble } from './message-bubble';
@@ -40,6 +41,7 @@ export const MessageRow = memo(function MessageRow({
   onSelect,
 }: Props): ReactNode {
   const nowMs = useServices().clock.getTimeMs();
+  const isLargeText = useIsLargeText();
   const [isTimeRevealed, setIsTimeRevealed] = useState(false);
   const { layout, senderKey, senderContact } = message;
   const isOutgoing = senderKey === null;
@@ -79,7 +81,7 @@ export const MessageRow = memo(function MessageRow({
           {linkMode === 'disabled' && thread.category !== 'spam' && (
             <ScamWarning message={message} />
           )}
-          <View style={styles.bubble}>
+          <View style={isLargeText ? styles.wideBubble : styles.bubble}>
             <MessageBubble
               message={message}
               linkMode={linkMode}
@@ -117,12 +119,13 @@ function getLinkMode(thread: Props['thread'], message: ThreadMessage): LinkMode 
 }
 
 const styles = StyleSheet.create({
-  day: { paddingHorizontal: 16, paddingTop: 20 },
-  row: { paddingHorizontal: 14, paddingTop: 3 },
-  firstOfRun: { paddingTop: 12 },
+  day: { paddingBottom: 2, paddingHorizontal: 16, paddingTop: 20 },
+  row: { paddingHorizontal: 12 },
+  firstOfRun: { paddingTop: 8 },
   author: { alignItems: 'center', flexDirection: 'row', gap: 8 },
   incoming: { alignItems: 'flex-start' },
   outgoing: { alignItems: 'flex-end' },
   indented: { paddingStart: AUTHOR_AVATAR_SIZE },
-  bubble: { maxWidth: '84%' },
+  bubble: { maxWidth: '85%' },
+  wideBubble: { maxWidth: '94%' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Thread } from '../../domain/threads/thread';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { Dialog } from '../../ui/dialog';
 import { getDirectionStyle } from '../../ui/get-direction-style';
 import { Text } from '../../ui/text';
@@ -34,9 +35,11 @@ export function MessageSheet(props: Props): ReactNode {
           actions={<Button variant="text" label={t('common.done')} onPress={onDismiss} />}
           onDismiss={onDismiss}
         >
-          <Text selectable style={getDirectionStyle(message.body)}>
-            {message.body}
-          </Text>
+          <Card>
+            <Text selectable style={getDirectionStyle(message.body)}>
+              {message.body}
+            </Text>
+          </Card>
         </Dialog>
       );
     case 'delete':

@@ -7,7 +7,7 @@ import { Card } from '../../ui/card';
 import { CATEGORY_ICONS } from '../../ui/category-icons';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { RADIUS } from '../../ui/theme';
+import { RADIUS, SIZE } from '../../ui/theme';
 import { ReasonList } from './reason-list';
 
 /** Precedes a spam message in a thread of another tab. */
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   card: {
     borderRadius: RADIUS.bubble,
     gap: 4,
-    marginBottom: 3,
+    margin: SIZE.bubbleMargin,
     maxWidth: '84%',
     paddingVertical: 12,
   },

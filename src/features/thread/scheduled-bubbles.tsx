@@ -7,7 +7,7 @@ import { formatDateTime } from '../../i18n/format-date';
 import type { Action } from '../../ui/action';
 import { ActionRow } from '../../ui/action-row';
 import { BottomSheet } from '../../ui/bottom-sheet';
-import { RADIUS } from '../../ui/theme';
+import { RADIUS, SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { createThemedStyles } from '../../ui/use-theme';
 import { ScheduleContent } from '../scheduled/schedule-content';
@@ -69,7 +69,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderWidth: 1.5,
     maxWidth: '84%',
+    minWidth: SIZE.touchTarget,
     paddingHorizontal: 15,
-    paddingVertical: 10,
+    paddingVertical: 12,
   },
 }));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../domain/messages/message';
+import { resolveSendFailure } from '../../domain/messages/message-status';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -30,7 +31,7 @@ export function SendFailureNote({ message }: { message: Message }): ReactNode {
           </Text>
         </View>
         <Text variant="label" color="onSurfaceVariant" style={styles.cause}>
-          {t(`messages.sendFailures.${message.sendFailure ?? 'generic'}`)}
+          {t(`messages.sendFailures.${resolveSendFailure(message.sendFailure)}`)}
         </Text>
       </View>
       <Button
@@ -45,7 +46,7 @@ export function SendFailureNote({ message }: { message: Message }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  note: { alignItems: 'center', flexDirection: 'row', gap: 12, maxWidth: '100%', paddingTop: 2 },
+  note: { alignItems: 'center', flexDirection: 'row', gap: 12, maxWidth: '100%', paddingEnd: 2 },
   lines: { alignItems: 'flex-end', flexShrink: 1 },
   cause: { textAlign: 'right' },
   status: { alignItems: 'center', flexDirection: 'row', gap: 4 },

@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
+import infoIcon from '@iconify-icons/material-symbols/info-outline-rounded';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Action } from '../../ui/action';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Dialog } from '../../ui/dialog';
 import { Icon, type IconSource } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import type { StatusTone } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
@@ -17,6 +21,7 @@ type Props = {
   title: string;
   action: Action;
   secondaryAction?: Action;
+  /** At large text sizes they move to a dialog, which leaves room for the messages. */
   children?: ReactNode;
 };
 
@@ -29,15 +34,17 @@ export function ThreadBanner({
   secondaryAction,
   children,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const color = useTheme().tones[tone].content;
-  // Large text needs more of the screen for the messages.
-  const maxHeight = useIsLargeText() ? '44%' : '56%';
+  const isLargeText = useIsLargeText();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const closeDialog = (): void => setIsDialogOpen(false);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   if (isKeyboardVisible) {
     return null;
   }
   return (
-    <Card tone={tone} style={[styles.card, { maxHeight }]}>
+    <Card tone={tone} style={styles.card}>
       <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           <Icon source={icon} tint={color} />
@@ -49,13 +56,29 @@ export function ThreadBanner({
           >
             {title}
           </Text>
+          {isLargeText && children && (
+            <IconButton
+              icon={infoIcon}
+              label={t('thread.sheet.details')}
+              onPress={() => setIsDialogOpen(true)}
+            />
+          )}
         </View>
-        {children}
+        {!isLargeText && children}
       </ScrollView>
       <View style={styles.actions}>
         {secondaryAction && <Button {...secondaryAction} variant="text" tone={tone} />}
         <Button {...action} tone={tone} />
       </View>
+      {isDialogOpen && (
+        <Dialog
+          title={title}
+          actions={<Button variant="text" label={t('common.close')} onPress={closeDialog} />}
+          onDismiss={closeDialog}
+        >
+          {children}
+        </Dialog>
+      )}
     </Card>
   );
 }
@@ -64,6 +87,7 @@ const styles = StyleSheet.create({
   card: {
     margin: 16,
     marginBottom: 4,
+    maxHeight: '56%',
     paddingBottom: 14,
     paddingHorizontal: 20,
     paddingTop: 20,

@@ -22,7 +22,12 @@ export function ThreadComposer({ thread, onSubmitted }: Props): ReactNode {
     return (
       <View style={[styles.notice, { marginBottom: insets.bottom }]}>
         <Icon source={infoIcon} size={20} color="onSurfaceVariant" />
-        <Text variant="bodySmall" color="onSurfaceVariant" style={styles.noticeText}>
+        <Text
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.4}
+          style={styles.noticeText}
+        >
           {t('thread.noReplies')}
         </Text>
       </View>

@@ -268,3 +268,19 @@ describe('message sheet', () => {
     expect(await screen.findByText('It is about a payment or your account')).toBeOnTheScreen();
   });
 });
+
+test('a contact who was moved to Unknown is not offered as a new contact', async () => {
+  const phone = await createTestPhone();
+  phone.contacts.addContact({ name: 'Asha', address: PERSON_ADDRESS });
+  await receiveSms(phone, PERSON_ADDRESS, 'Hello');
+  const { thread } = await getNewestMessage(phone);
+  await renderApp(phone, `/thread/${thread.id}`);
+  await findComposer();
+
+  await pressMenuItem('Move to…');
+  await pressButton('Unknown');
+  await screen.findByText('Moved to Unknown');
+  await flushTimers();
+
+  expect(screen.queryByText('Add to contacts')).not.toBeOnTheScreen();
+});

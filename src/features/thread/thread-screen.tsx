@@ -1,10 +1,11 @@
-import missingIcon from '@iconify-icons/material-symbols/chat-error-outline-rounded';
+import missingIcon from '@iconify-icons/material-symbols/chat-error-rounded';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
+import { Skeleton } from '../../ui/loading-state';
 import { Screen } from '../../ui/screen';
 import { useIdParameter } from '../data/use-id-parameter';
 import { useThread } from '../data/use-thread';
@@ -32,13 +33,16 @@ export function ThreadScreen(): ReactNode {
       </Screen>
     );
   }
-  return (
-    <Screen>
-      {isError ? (
+  if (isError) {
+    return (
+      <Screen>
         <ErrorState message={t('thread.loadFailed')} onRetry={refetch} />
-      ) : (
-        <MessagesSkeleton />
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen avatar={<Skeleton width={40} height={40} />}>
+      <MessagesSkeleton />
     </Screen>
   );
 }

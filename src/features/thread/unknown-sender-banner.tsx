@@ -23,6 +23,11 @@ export function UnknownSenderBanner({ thread, actions }: Props): ReactNode {
     return null;
   }
 
+  // The user can move a contact to Unknown.
+  if (thread.participants.some(({ contact }) => contact !== null)) {
+    return null;
+  }
+
   const moveAction = {
     label: t('thread.unknown.moveToPeople'),
     onPress: () => actions.moveThread(thread, 'people'),

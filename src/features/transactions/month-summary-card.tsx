@@ -8,8 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatMonth } from '../../i18n/format-date';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { LoadingState, Skeleton } from '../../ui/loading-state';
 import { Text } from '../../ui/text';
+import { RADIUS } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useTheme } from '../../ui/use-theme';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { useServices } from '../data/services-context';
 import { BarChart } from '../spending/bar-chart';
@@ -45,6 +48,7 @@ export function MonthSummaryCard(): ReactNode {
           <Icon source={chevronIcon} size={20} color="onPrimaryContainer" isDirectional />
         </View>
       </View>
+      {monthQuery.isPending && <FiguresSkeleton />}
       {monthQuery.isSuccess && (
         <View style={styles.line}>
           <MonthFigures month={monthQuery.data} />
@@ -53,6 +57,16 @@ export function MonthSummaryCard(): ReactNode {
       )}
       {monthQuery.isError && <Text color="onPrimaryContainer">{t('spending.loadFailed')}</Text>}
     </Card>
+  );
+}
+
+function FiguresSkeleton(): ReactNode {
+  const style = [styles.skeleton, { backgroundColor: useTheme().colors.onPrimaryContainer }];
+  return (
+    <LoadingState>
+      <Skeleton width={150} height={32} radius={RADIUS.chip} style={style} />
+      <Skeleton width={110} height={12} style={style} />
+    </LoadingState>
   );
 }
 
@@ -88,6 +102,7 @@ const styles = StyleSheet.create({
   card: { gap: 4, marginHorizontal: 16, minHeight: 124, paddingHorizontal: 20, paddingTop: 18 },
   heading: { alignItems: 'center', flexDirection: 'row', gap: 12 },
   title: { flex: 1 },
+  skeleton: { marginBottom: 7, opacity: 0.16 },
   figures: { flexShrink: 1 },
   line: {
     alignItems: 'flex-end',
