@@ -20,6 +20,9 @@ type ThreadContent = Pick<Thread, 'id' | 'participantsKey' | 'category' | 'categ
 /** The category of a header's or short code's thread is part of its identity, and is skipped. */
 export async function refreshCategories(database: Database, threadIds: number[]): Promise<void> {
   const threads = await listThreadContents(database, threadIds);
+  if (threads.length === 0) {
+    return;
+  }
   const { findRule, isContact } = await loadSenderContext(
     database,
     threads.flatMap(({ participantsKey }) => [participantsKey, ...toSenderKeys(participantsKey)]),

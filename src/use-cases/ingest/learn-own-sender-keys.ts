@@ -22,6 +22,9 @@ export async function learnOwnSenderKeys(
       ? []
       : parseAddress(phoneNumber, telephony.getCountryCode(subId)).senderKey,
   );
+  if (simKeys.every((simKey) => knownKeys.includes(simKey))) {
+    return knownKeys;
+  }
   const newKeys = difference(simKeys, [...knownKeys, ...(await listRejectedOwnNumbers(database))]);
   if (newKeys.length > 0) {
     await addOwnNumbers(services, newKeys);
