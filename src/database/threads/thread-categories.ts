@@ -58,23 +58,17 @@ export async function setThreadCategories(
   }
 }
 
-function listThreadContents(database: Database, threadIds: number[]): Promise<ThreadContent[]> {
-  return database
-    .selectFrom('threads')
-    .select([
-      'id',
-      'participantsKey',
-      'category',
-      'categorySource',
-      sql<
-        string | null
-      >`(SELECT group_concat(category) FROM contentCounts WHERE threadId = threads.id)`.as(
-        'contents',
-      ),
-      sql<Flag>`(SELECT senderKey FROM messages WHERE threadId = threads.id ORDER BY id LIMIT 1)
-        IS NULL`.as('isStartedByUser'),
-    ])
-    .where('id', 'in', selectValues(threadIds))
-    .where('kind', 'not in', THREAD_PER_CATEGORY_KINDS)
-    .execute();
+async function listThreadContents(
+  database: Database,
+  threadIds: number[],
+): Promise<ThreadContent[]> {
+  const { rows } = await sql<ThreadContent>`
+    SELECT id, participantsKey, category, categorySource,
+      (SELECT group_concat(category) FROM contentCounts WHERE threadId = threads.id) AS contents,
+      (SELECT senderKey FROM messages WHERE threadId = threads.id ORDER BY id LIMIT 1) IS NULL
+        AS isStartedByUser
+    FROM threads
+    WHERE id IN ${selectValues(threadIds)} AND kind NOT IN (${sql.join(THREAD_PER_CATEGORY_KINDS)})
+  `.execute(database);
+  return rows;
 }
