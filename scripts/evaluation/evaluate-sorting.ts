@@ -12,6 +12,7 @@ import {
   TRAINING_DIRECTORY,
   type Source,
 } from '../labelled-messages';
+import { correctLabels, USER_REPORTED_SOURCE_NAME } from '../training/correct-labels';
 import { isTrainingSource } from '../training/list-training-messages';
 import { trainWordingModel } from '../training/train-wording-model';
 import { classifyByLiteralRules } from './classify-by-literal-rules';
@@ -36,6 +37,7 @@ type SourceResult = {
   literal: Outcome[];
 };
 
+const UNLISTED_HEADER = 'JD-ZZCOOP';
 const NAME_WIDTH = 30;
 const COLUMN_WIDTH = 15;
 const LEGEND = `Sorting
@@ -59,12 +61,14 @@ export async function printSortingAccuracy(dataDirectory: string): Promise<void>
     trainPredictor(trainingSources.filter((source) => getCorpusName(source) !== corpusName)),
   );
   const results = [
-    ...publicSources.filter(isTrainingSource).map((source) => ({
-      source,
-      unseen: listOutcomes(source, trainWithoutCorpus(getCorpusName(source))),
-      trainedOn: listOutcomes(source, analyzeMessage),
-      literal: listOutcomes(source, predictByLiteralRules),
-    })),
+    ...[...publicSources.filter(isTrainingSource), ...listReportedAlertSources(publicSources)].map(
+      (source) => ({
+        source,
+        unseen: listOutcomes(source, trainWithoutCorpus(getCorpusName(source))),
+        trainedOn: listOutcomes(source, analyzeMessage),
+        literal: listOutcomes(source, predictByLiteralRules),
+      }),
+    ),
     ...[...validationSources, ...validationSources.map(removeSenders)].map((source) => ({
       source,
       unseen: listOutcomes(source, analyzeMessage),
@@ -79,7 +83,24 @@ export async function printSortingAccuracy(dataDirectory: string): Promise<void>
 
 /** Most of mishra_soni is copied from uci, so the two are left out together. */
 function getCorpusName(source: Source): string {
+  if (source.name.startsWith(USER_REPORTED_SOURCE_NAME)) {
+    return USER_REPORTED_SOURCE_NAME;
+  }
   return source.name === 'mishra_soni' ? 'uci' : source.name;
+}
+
+/** Returns the real alerts that were reported as scams, without a sender and with an invented one. */
+function listReportedAlertSources(sources: Source[]): Source[] {
+  return sources
+    .filter(({ name }) => name === USER_REPORTED_SOURCE_NAME)
+    .flatMap((source) => {
+      const alerts = correctLabels(source).messages.filter(({ label }) => label === 'transactions');
+      const alertsWithSender = alerts.map((alert) => ({ ...alert, sender: UNLISTED_HEADER }));
+      return [
+        { ...source, name: `${source.name} alerts, header`, messages: alertsWithSender },
+        { ...source, name: `${source.name} alerts, no sender`, messages: alerts },
+      ];
+    });
 }
 
 /** Returns the messages that have a sender, without it. */

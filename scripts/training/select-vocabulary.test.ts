@@ -1,14 +1,16 @@
+import { TOPICS } from '../../src/domain/classification/topics';
+import { createVocabulary, getTerm } from '../../src/domain/classification/vocabulary';
 import { selectVocabulary } from './select-vocabulary';
 
-function listVerificationWords(word, isFromEnglishSource) {
-  const messages = Array(3).fill({ words: [word, 'other'], isFromEnglishSource });
-  return selectVocabulary(messages).verification.split(' ');
+function getTopicIndex(word, isFromEnglishSource) {
+  const messages = Array(3).fill({ words: [word], isFromEnglishSource });
+  return getTerm(createVocabulary(selectVocabulary(messages)), word).topicIndex;
 }
 
 test('gives a word the topic of a translation with the same stem', () => {
-  expect(listVerificationWords('actualizar', false)).toContain('actualizar');
+  expect(getTopicIndex('actualizar', false)).toBe(TOPICS.indexOf('verification'));
 });
 
 test('gives an English word no topic by its stem', () => {
-  expect(listVerificationWords('actually', true)).not.toContain('actually');
+  expect(getTopicIndex('actually', true)).toBeNull();
 });

@@ -1,5 +1,3 @@
-import { groupBy, mapValues } from 'es-toolkit';
-
 import { NUMBER_SHAPES } from '../../src/domain/classification/get-number-shape';
 import { removeAccents } from '../../src/domain/classification/normalize-words';
 import { findStemTopicIndex } from '../../src/domain/classification/stems';
@@ -7,25 +5,27 @@ import {
   listTopicWords,
   listTranslatedTopicWords,
   TOPICS,
-  type Topic,
 } from '../../src/domain/classification/topics';
-import type { WordsByTopic } from '../../src/domain/classification/wording-features';
+import {
+  FIRST_TOPIC_CODE,
+  type SerializedVocabulary,
+} from '../../src/domain/classification/vocabulary';
 import { isNumberToken } from '../../src/domain/text/tokenize-text';
 import type { TrainingMessage } from './list-training-messages';
 
 const MIN_MESSAGES_PER_WORD = 3;
 const MIN_MESSAGES_PER_ENGLISH_WORD = 2;
 
-const TOPICS_BY_LISTED_WORD = new Map(
-  TOPICS.flatMap((topic) =>
+const TOPIC_INDEXES_BY_LISTED_WORD = new Map(
+  TOPICS.flatMap((topic, topicIndex) =>
     [...listTopicWords(topic), ...listTranslatedTopicWords(topic)].map((word) => [
       removeAccents(word),
-      topic,
+      topicIndex,
     ]),
   ),
 );
 
-export function selectVocabulary(messages: TrainingMessage[]): WordsByTopic {
+export function selectVocabulary(messages: TrainingMessage[]): SerializedVocabulary {
   const counts = countMessagesByWord(messages);
   const englishCounts = countMessagesByWord(
     messages.filter((message) => message.isFromEnglishSource),
@@ -33,11 +33,15 @@ export function selectVocabulary(messages: TrainingMessage[]): WordsByTopic {
   const frequentWords = [...counts]
     .filter(([word, count]) => count >= MIN_MESSAGES_PER_WORD && !isNumberToken(word))
     .map(([word]) => word);
-  const words = [...new Set([...frequentWords, ...NUMBER_SHAPES, ...TOPICS_BY_LISTED_WORD.keys()])];
-  // Frequent words are adjacent, so that their terms and weights stay in the processor's cache.
-  words.sort((first, second) => (counts.get(first) ?? 0) - (counts.get(second) ?? 0));
-  const groups = groupBy(words, (word) => findTopic(word, englishCounts.get(word) ?? 0) ?? 'none');
-  return mapValues(groups, (topicWords) => topicWords.join(' '));
+  const words = [
+    ...new Set([...frequentWords, ...NUMBER_SHAPES, ...TOPIC_INDEXES_BY_LISTED_WORD.keys()]),
+  ];
+  words.sort();
+  const topicCharacters = words.map((word) => {
+    const topicIndex = findTopicIndex(word, englishCounts.get(word) ?? 0);
+    return topicIndex === null ? ' ' : String.fromCharCode(FIRST_TOPIC_CODE + topicIndex);
+  });
+  return { words: words.join(' '), wordTopics: topicCharacters.join('') };
 }
 
 function countMessagesByWord(messages: TrainingMessage[]): Map<string, number> {
@@ -48,12 +52,8 @@ function countMessagesByWord(messages: TrainingMessage[]): Map<string, number> {
   return counts;
 }
 
-function findTopic(word: string, englishMessageCount: number): Topic | undefined {
+function findTopicIndex(word: string, englishMessageCount: number): number | null {
   // English "actually" has the stem of Spanish "actualice", and not its topic.
-  const stemTopicIndex =
-    englishMessageCount >= MIN_MESSAGES_PER_ENGLISH_WORD ? null : findStemTopicIndex(word);
-  return (
-    TOPICS_BY_LISTED_WORD.get(word) ??
-    (stemTopicIndex === null ? undefined : TOPICS[stemTopicIndex])
-  );
+  const isEnglish = englishMessageCount >= MIN_MESSAGES_PER_ENGLISH_WORD;
+  return TOPIC_INDEXES_BY_LISTED_WORD.get(word) ?? (isEnglish ? null : findStemTopicIndex(word));
 }

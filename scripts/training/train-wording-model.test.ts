@@ -17,11 +17,11 @@ test.each(['indonesian', 'synthetic_inbox'])('learns no word from %s', (name) =>
     buildSource(name, ['selamat']),
   ]);
 
-  expect(model.wordsByTopic.none.split(' ')).not.toContain('selamat');
+  expect(model.words.split(' ')).not.toContain('selamat');
 });
 
 test('learns no word from the link placeholder of a corpus', () => {
   const model = trainWordingModel([buildSource('first', ['open https://example.com/a'])]);
 
-  expect(model.wordsByTopic.none.split(' ')).not.toContain('example');
+  expect(model.words.split(' ')).not.toContain('example');
 });

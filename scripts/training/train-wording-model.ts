@@ -8,10 +8,11 @@ import {
 import {
   countFeatures,
   createVocabulary,
-  extractWordingFeatures,
+  getTerm,
   getPrefixFeatureIndex,
   hasPrefix,
-} from '../../src/domain/classification/wording-features';
+} from '../../src/domain/classification/vocabulary';
+import { extractWordingFeatures } from '../../src/domain/classification/wording-features';
 import type { Label, Source } from '../labelled-messages';
 import { fitLogisticRegression, type ClassParameters } from './fit-logistic-regression';
 import { listTrainingMessages } from './list-training-messages';
@@ -31,12 +32,12 @@ const MAX_QUANTIZED_MAGNITUDE = '~'.charCodeAt(0) - ZERO_WEIGHT_BYTE;
 
 export function trainWordingModel(sources: Source[]): SerializedWordingModel {
   const messages = listTrainingMessages(sources);
-  const wordsByTopic = selectVocabulary(messages);
-  const vocabulary = createVocabulary(wordsByTopic);
+  const serializedVocabulary = selectVocabulary(messages);
+  const vocabulary = createVocabulary(serializedVocabulary);
   const prefixIndexes = new Map(
-    [...vocabulary.terms]
-      .filter(([word]) => hasPrefix(word))
-      .map(([word, term]) => [term.featureIndex, getPrefixFeatureIndex(word)]),
+    vocabulary.sortedWords
+      .filter(hasPrefix)
+      .map((word) => [getTerm(vocabulary, word).featureIndex, getPrefixFeatureIndex(word)]),
   );
   const examples = messages.map(({ words, label, importance }) => {
     const { indexes } = extractWordingFeatures(words, vocabulary);
@@ -57,13 +58,13 @@ export function trainWordingModel(sources: Source[]): SerializedWordingModel {
       weights[wordIndex]! += weights[prefixIndex]!;
     }
   }
-  return { wordsByTopic, ...quantizeParameters(classes) };
+  return { ...serializedVocabulary, ...quantizeParameters(classes) };
 }
 
 /** Expresses each class relative to 'personal', with one byte per weight. */
 function quantizeParameters(
   classes: ClassParameters[],
-): Omit<SerializedWordingModel, 'wordsByTopic'> {
+): Omit<SerializedWordingModel, 'words' | 'wordTopics'> {
   const { personal, ...others } = mapValues(
     CLASS_INDEXES,
     (index) => classes[index] as ClassParameters,

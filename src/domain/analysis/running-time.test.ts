@@ -49,6 +49,9 @@ test.each([
   '\u0301\u0316',
   '\ufdfa',
   '😀',
+  'é',
+  '账户',
+  'ระงับก',
   'Rs 1 debited at ',
 ])('analysis takes linear time for a body that repeats %j', (unit) => {
   const shortBodiesMicroseconds = measureCpuTime(unit, 500);

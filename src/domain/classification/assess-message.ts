@@ -45,7 +45,7 @@ export function assessMessage(
   const words = listWords(text, links);
   const { indexes, topics } = extractWordingFeatures(words, model.vocabulary);
   const oneTimeCode = canHaveCode(topics) ? extractOneTimeCode(text) : null;
-  const evidence = [
+  const candidates = [
     getScamPatternEvidence(topics),
     getLinkEvidence(words, links, topics),
     getSenderEvidence(sender, countryCode, topics),
@@ -53,11 +53,14 @@ export function assessMessage(
     getContactPointEvidence(topics),
     oneTimeCode === null ? NO_EVIDENCE : getCodeEvidence(topics),
   ];
-  evidence.push(getSignatureEvidence(words, evidence));
+  candidates.push(getSignatureEvidence(words, candidates));
+  const evidence: Evidence[] = [];
   let scores = scoreWording(model, indexes);
-  for (let index = 0; index < evidence.length; index += 1) {
-    if (evidence[index] !== NO_EVIDENCE) {
-      scores = addScores(scores, evidence[index]!.scores);
+  for (let index = 0; index < candidates.length; index += 1) {
+    const candidate = candidates[index]!;
+    if (candidate !== NO_EVIDENCE) {
+      evidence.push(candidate);
+      scores = addScores(scores, candidate.scores);
     }
   }
   return { scores, evidence, topics, oneTimeCode };

@@ -1,9 +1,8 @@
 import type { Scores } from './evidence';
-import { createVocabulary, type Vocabulary, type WordsByTopic } from './wording-features';
+import { createVocabulary, type SerializedVocabulary, type Vocabulary } from './vocabulary';
 
 /** The content of wording-model.json. */
-export type SerializedWordingModel = {
-  wordsByTopic: WordsByTopic;
+export type SerializedWordingModel = SerializedVocabulary & {
   biases: Scores;
   weightScale: number;
   /** `WordingModel.weightBytes` as ASCII text. */
@@ -29,7 +28,7 @@ const LENGTH_SMOOTHING = 70;
 
 export function parseWordingModel(model: SerializedWordingModel): WordingModel {
   return {
-    vocabulary: createVocabulary(model.wordsByTopic),
+    vocabulary: createVocabulary(model),
     biases: model.biases,
     weightScale: model.weightScale,
     weightBytes: new TextEncoder().encode(model.weights),

@@ -10,7 +10,7 @@ const MAX_NAME_WORD_COUNT = 3;
 /** Returns the wording model's input: the tokens, with one placeholder for each link. */
 export function listWords(text: TokenizedText, links: AssessedLink[]): string[] {
   const tokens = maskLinks(text, links);
-  const words = needsNormalization(text.lowerCaseText) ? normalizeWords(tokens) : tokens;
+  const words = needsNormalization(text) ? normalizeWords(tokens) : tokens;
   const linksToOwnName =
     links.length === 1 &&
     links.every((link) => isLinkToOwnName(link, words)) &&

@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 
+import type { TokenizedText } from '../text/tokenize-text';
 import { listTranslatedTopicWords, TOPICS } from './topics';
 
 const ACCENTED_LETTERS = String.raw`\u00e0-\u024f\u03ac-\u03af\u03cc-\u03ce\u1e00-\u1eff`;
@@ -28,8 +29,8 @@ const getWordPattern = once(() => {
   );
 });
 
-export function needsNormalization(lowerCaseText: string): boolean {
-  return AFFECTED_LETTER_PATTERN.test(lowerCaseText);
+export function needsNormalization({ isPlain, lowerCaseText }: TokenizedText): boolean {
+  return !isPlain && AFFECTED_LETTER_PATTERN.test(lowerCaseText);
 }
 
 /**

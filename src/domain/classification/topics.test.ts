@@ -4,7 +4,7 @@ import { listWords } from './list-words';
 import { removeAccents } from './normalize-words';
 import translations from './topic-translations.json';
 import { listTopicWords, listTranslatedTopicWords, TOPICS } from './topics';
-import { countFeatures } from './wording-features';
+import { countFeatures } from './vocabulary';
 import serializedModel from './wording-model.json';
 
 const model = parseWordingModel(serializedModel);
@@ -29,7 +29,7 @@ test('every translated topic word is read as one word', () => {
 });
 
 test('the shipped model was trained with every topic word', () => {
-  expect(topicWords.filter((word) => !model.vocabulary.terms.has(word))).toEqual([]);
+  expect(topicWords.filter((word) => !model.vocabulary.sortedWords.includes(word))).toEqual([]);
 });
 
 test('the shipped model has weights for every feature', () => {
