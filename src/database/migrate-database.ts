@@ -5,6 +5,7 @@ import { SPENDING_MIGRATION } from './migrations/0002-spending';
 import { MMS_MIGRATION } from './migrations/0003-mms';
 import { BACKUP_MIGRATION } from './migrations/0004-backup';
 import { CONTENT_COUNTS_MIGRATION } from './migrations/0005-content-counts';
+import { RESERVED_MESSAGE_IDS_MIGRATION } from './migrations/0006-reserved-message-ids';
 import type { Database } from './schema';
 
 /** Each is a list of single statements. Append new migrations; never edit a released one. */
@@ -14,6 +15,7 @@ const MIGRATIONS: string[][] = [
   MMS_MIGRATION,
   BACKUP_MIGRATION,
   CONTENT_COUNTS_MIGRATION,
+  RESERVED_MESSAGE_IDS_MIGRATION,
 ];
 
 /** Applies the pending migrations and the new `user_version` in one transaction. */

@@ -123,6 +123,8 @@ export type Schema = BackupSchema & MessagingSchema & MmsSchema & SpendingSchema
 type MessagingSchema = {
   threads: ThreadsTable;
   messages: MessagesTable;
+  /** The ids of deleted messages, which no new message may have. Filled by a trigger on `messages`. */
+  reservedMessageIds: { id: number };
   contentCounts: ContentCountsTable;
   /** Contentless FTS5 index; `rowid` is the message's id. */
   messageSearch: { rowid: number; text: string };

@@ -19,7 +19,6 @@ export type ModelMessage = {
   /** 'optional' after an interrupted send or restore, whose outcome the user was not told. */
   presence: Expectation;
   isDeleteAttempted?: boolean;
-  deleteStartedAtMs?: number;
   isDeleted?: boolean;
   /** A restore may bring it back after a delete. */
   isInBackup?: boolean;

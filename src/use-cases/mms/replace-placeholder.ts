@@ -1,5 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 
+import { reuseMessageId } from '../../database/messages/allocate-message-ids';
 import { deleteMessageRows } from '../../database/messages/delete-message-rows';
 import { findMmsNotification, saveMmsNotification } from '../../database/mms/mms-notifications';
 import type { Download } from '../../domain/messages/download';
@@ -15,7 +16,7 @@ import { storeIncomingMms } from './store-incoming-mms';
 
 type Placeholder = Message & { download: Download };
 
-/** Stores a downloaded message with its placeholder's date, and queues the carrier's response. */
+/** Stores a downloaded message with its placeholder's id and date, and queues the carrier's response. */
 export async function replacePlaceholder(
   services: Services,
   placeholder: Placeholder,
@@ -37,7 +38,7 @@ export async function replacePlaceholder(
   if (download.failure !== null) {
     await refreshThreadNotifications(services, [placeholder.threadId]);
   }
-  await receiveMessage(services, message);
+  await reuseMessageId(database, placeholder.id, () => receiveMessage(services, message));
   await queueRetrievedResponse(services, placeholder, pdu);
 }
 
