@@ -1,9 +1,13 @@
+import { compact } from 'es-toolkit';
+
 import type { Attachment } from '../../src/domain/messages/attachment';
+import type { MessageContent } from '../../src/domain/messages/message';
 import {
   toStoredDateMs,
   type NewSystemMessage,
   type SystemMessage,
 } from '../../src/domain/messages/system-message';
+import { SMIL_CONTENT_TYPE, TEXT_CONTENT_TYPE } from '../../src/domain/mms/content-types';
 import type { Files } from '../../src/services/files';
 import type { MessageRange, MessageStore } from '../../src/services/message-store';
 import type { FakePermissions } from './fake-permissions';
@@ -81,6 +85,21 @@ export function createFakeMessageStore(
     return { ...attachment, uri };
   }
 
+  /** As MmsContentReader.kt lists them: text parts form the body, and the SMIL part is omitted. */
+  async function readParts(body: string, attachments: Attachment[]): Promise<MessageContent> {
+    const texts: string[] = [];
+    const mediaParts: Attachment[] = [];
+    for (const attachment of attachments) {
+      const contentType = attachment.contentType.toLowerCase();
+      if (contentType === TEXT_CONTENT_TYPE) {
+        texts.push(new TextDecoder().decode(await files.readBytes(attachment.uri)));
+      } else if (contentType !== SMIL_CONTENT_TYPE) {
+        mediaParts.push({ ...attachment, contentType });
+      }
+    }
+    return { body: compact([...texts, body]).join('\n'), attachments: mediaParts };
+  }
+
   return {
     addMessage,
     changeMessage,
@@ -109,7 +128,8 @@ export function createFakeMessageStore(
       const storedMessages: SystemMessage[] = [];
       for (const message of messages) {
         const attachments = await Promise.all(message.attachments.map(copyAttachment));
-        storedMessages.push(addMessage({ ...message, attachments }));
+        const row = addMessage({ ...message, ...(await readParts(message.body, attachments)) });
+        storedMessages.push({ ...row, body: message.body, attachments });
       }
       return storedMessages;
     },

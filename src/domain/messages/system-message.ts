@@ -66,5 +66,5 @@ export function toStoredDateMs({
   isMms,
   dateMs,
 }: Pick<NewSystemMessage, 'isMms' | 'dateMs'>): number {
-  return isMms ? Math.floor(dateMs / SECOND_MS) * SECOND_MS : dateMs;
+  return isMms ? dateMs - (dateMs % SECOND_MS) : dateMs;
 }

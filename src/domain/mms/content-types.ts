@@ -99,9 +99,9 @@ export const TEXT_CONTENT_TYPE = 'text/plain';
 /** Describes a raw PDU as a file that the user can save. */
 export const PDU_FILE = { contentType: 'application/vnd.wap.mms-message', fileName: 'message.mms' };
 
-/** The system store and other phones would merge a text/plain file into the message's body. */
+/** The system store and other phones would read a text file as the body, and a SMIL file as layout. */
 export function withPartContentType<Part extends { contentType: string }>(file: Part): Part {
-  return file.contentType === TEXT_CONTENT_TYPE
+  return [SMIL_CONTENT_TYPE, TEXT_CONTENT_TYPE].includes(file.contentType.toLowerCase())
     ? { ...file, contentType: BINARY_CONTENT_TYPE }
     : file;
 }
