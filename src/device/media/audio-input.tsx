@@ -1,3 +1,4 @@
+import { useEventListener } from 'expo';
 import { RecordingPresets, useAudioRecorder, type RecordingOptions } from 'expo-audio';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
@@ -43,6 +44,12 @@ export default function AudioInput({ ref, onProgress, onError }: AudioInputProps
       }
     };
   }, [recorder]);
+
+  useEventListener(recorder, 'recordingStatusUpdate', ({ hasError }) => {
+    if (hasError) {
+      onError();
+    }
+  });
 
   useImperativeHandle(ref, () => ({
     stopRecording: async () => {

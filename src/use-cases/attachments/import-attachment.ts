@@ -30,7 +30,9 @@ export async function importAttachment(
 
 /** Imports a small audio or video file from one of Android's muxers, without its padding. */
 export async function importRecording(services: Services, file: MediaFile): Promise<Attachment> {
-  const { files } = services;
+  const { files, mediaReader } = services;
+  // Rejects for a file that the muxer could not finish, which expo-audio returns as a success.
+  await mediaReader.getDurationMs(file.uri);
   await files.writeBytes(file.uri, compactMp4(await files.readBytes(file.uri)));
   return importAttachment(services, file);
 }
