@@ -103,7 +103,7 @@ export function createFakeMediaServices({
       listAudioPeaks: async (_uri, peakCount) => new Array(peakCount).fill(1),
       extractVideoFrame: files.copyFile,
     },
-    mediaViews: createFakeMediaViews(files, media),
+    mediaViews: createFakeMediaViews(files, permissions, media),
     textRecognizer: {
       recognizeText: async (imageUri) => {
         await requireDecodable(imageUri);

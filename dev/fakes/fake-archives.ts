@@ -28,6 +28,9 @@ export function createFakeArchives(files: Files, listDescendants: ListDescendant
 
   return {
     createArchive: async (directoryUri, archiveUri, password, { signal, onProgress }) => {
+      if (password === '') {
+        throw new Error('password is empty'); // zip.js would write an unencrypted archive.
+      }
       const writer = new ZipWriter(await createWritable(files, archiveUri), {
         password: password ?? undefined,
         useWebWorkers: false,

@@ -5,6 +5,9 @@ import type { Files } from '../../src/services/files';
 
 const DEFAULT_CAPACITY_BYTES = 8 * 1024 ** 3;
 
+/** On a phone, these end the path of a `file:` URI or make java.net.URI reject it. */
+const UNENCODED_CHARACTER_PATTERN = /[#?[\]|]|%(?![0-9a-f]{2})/i;
+
 export type FakeFiles = Files & {
   /** Every file and `content:` URI. */
   bytesByUri: Map<string, Uint8Array>;
@@ -20,7 +23,7 @@ export function createFakeFiles(): FakeFiles {
   const getUsedBytes = (): number => sumBy([...bytesByUri.values()], (bytes) => bytes.length);
 
   function readBytes(uri: string): Uint8Array {
-    const bytes = bytesByUri.get(uri);
+    const bytes = bytesByUri.get(validateUri(uri));
     if (bytes === undefined) {
       throw new Error(`File does not exist: uri=${uri}`);
     }
@@ -31,7 +34,7 @@ export function createFakeFiles(): FakeFiles {
     if (getUsedBytes() + bytes.length > capacityBytes) {
       throw new Error(`ENOSPC (No space left on device): uri=${uri}`);
     }
-    bytesByUri.set(uri, bytes);
+    bytesByUri.set(validateUri(uri), bytes);
   }
 
   function listDescendants(directoryUri: string): string[] {
@@ -69,6 +72,13 @@ export function createFakeFiles(): FakeFiles {
       capacityBytes = getUsedBytes() + byteCount;
     },
   };
+}
+
+function validateUri(uri: string): string {
+  if (uri.startsWith('file:') && UNENCODED_CHARACTER_PATTERN.test(uri)) {
+    throw new Error(`uri is not percent-encoded: uri=${uri}`);
+  }
+  return uri;
 }
 
 function addTrailingSlash(uri: string): string {

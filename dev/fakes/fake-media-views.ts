@@ -8,13 +8,18 @@ import type {
   MediaViews,
 } from '../../src/services/media-views';
 import type { FakeMedia } from './create-fake-media-services';
+import type { FakePermissions } from './fake-permissions';
 import { writeCacheFile } from './write-cache-file';
 
 const CAMERA_FILE_SIZE_BYTES = 3_000_000;
 const RECORDING_SIZE_BYTES = 36_000;
 
 /** Views that render nothing, for Jest. The preview replaces them with ones that draw and play. */
-export function createFakeMediaViews(files: Files, media: FakeMedia): MediaViews {
+export function createFakeMediaViews(
+  files: Files,
+  permissions: FakePermissions,
+  media: FakeMedia,
+): MediaViews {
   function writeCapture(contentType: string, sizeBytes: number): Promise<MediaFile> {
     return writeCacheFile(files, { contentType, bytes: new Uint8Array(sizeBytes) });
   }
@@ -23,7 +28,10 @@ export function createFakeMediaViews(files: Files, media: FakeMedia): MediaViews
     const reportProgress = useEffectEvent(() => onProgress(media.durationMs, 1));
     useEffect(() => reportProgress(), []);
     useImperativeHandle(ref, () => ({
-      stopRecording: () => writeCapture('audio/mp4', RECORDING_SIZE_BYTES),
+      stopRecording: async () => {
+        permissions.requirePermission('microphone');
+        return writeCapture('audio/mp4', RECORDING_SIZE_BYTES);
+      },
     }));
     return null;
   }
@@ -35,6 +43,7 @@ export function createFakeMediaViews(files: Files, media: FakeMedia): MediaViews
     useImperativeHandle(ref, () => ({
       takePhoto: () => writeCapture('image/jpeg', CAMERA_FILE_SIZE_BYTES),
       recordVideo: async () => {
+        permissions.requirePermission('microphone');
         await new Promise<void>((resolve) => {
           stopRecordingRef.current = resolve;
         });

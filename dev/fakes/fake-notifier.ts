@@ -10,6 +10,9 @@ import type {
 import { createEmitter, type Emitter } from './create-emitter';
 import type { FakePermissions } from './fake-permissions';
 
+/** As in NotificationPoster.kt, where alerts also count. */
+const MAX_NOTIFICATION_COUNT = 20;
+
 type FakeNotifierState = {
   labels: NotificationLabels | null;
   silentSenderKeys: string[];
@@ -57,16 +60,14 @@ export function createFakeNotifier(permissions: FakePermissions): FakeNotifier {
     setLabels: async (labels) => updateState({ labels }),
     setSilentSenders: async (silentSenderKeys) => updateState({ silentSenderKeys }),
     postThreadNotification: async (notification) => {
-      if (!permissions.isGranted('notifications')) {
-        return;
-      }
       const { threadId, content } = notification;
-      postedNotifications.push(notification);
-      updateState({
-        threadNotifications: [notification, ...listOtherThreadNotifications(threadId)],
-      });
       if (content !== null) {
         updateState({ shortcutThreadIds: union(state.shortcutThreadIds, [threadId]) });
+      }
+      if (permissions.isGranted('notifications')) {
+        const notifications = [notification, ...listOtherThreadNotifications(threadId)];
+        postedNotifications.push(notification);
+        updateState({ threadNotifications: notifications.slice(0, MAX_NOTIFICATION_COUNT) });
       }
     },
     cancelThreadNotification: async (threadId) =>
