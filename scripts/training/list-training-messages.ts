@@ -31,7 +31,7 @@ const CHAT_TO_OTHER_RATIO = 2;
 /** The chat corpora are in English, so any other language would otherwise look like a scam. */
 const MULTILINGUAL_CHAT_IMPORTANCE = 10;
 /** Many of these scams differ from chat and alerts only in their intent. */
-const MULTILINGUAL_SCAM_IMPORTANCE = 1;
+const MULTILINGUAL_SCAM_IMPORTANCE = 0.5;
 /**
  * Each entry is appended to 1% of chat. The chat corpora predate link sharing and mask their phone
  * numbers, so any link or phone number would otherwise look like a scam.

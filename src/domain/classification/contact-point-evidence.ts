@@ -2,7 +2,7 @@ import { NO_EVIDENCE, type Evidence } from './evidence';
 import type { Topic } from './topics';
 
 const UNTRUSTED_LINK_EVIDENCE: Evidence = {
-  scores: { transactions: -1, promotions: 0, spam: 1.5 },
+  scores: { transactions: 0, promotions: 0.5, spam: 1.5 },
   reasons: {},
 };
 /** People share links with a remark that has no topic of a business or a scam. */

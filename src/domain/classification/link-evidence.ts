@@ -8,9 +8,10 @@ type LinkRisk = { kind: LinkKind; spamScore: number; reasons: Reason[] };
 
 /** Highest `spamScore` first. Set by hand, because the largest scam corpus has its links removed. */
 const LINK_RISKS: LinkRisk[] = [
-  { kind: 'appDownload', spamScore: 10, reasons: ['appDownloadLink'] },
-  { kind: 'ipAddress', spamScore: 8, reasons: ['ipAddressLink'] },
-  { kind: 'lookalike', spamScore: 8, reasons: ['lookalikeLink'] },
+  { kind: 'appDownload', spamScore: 12, reasons: ['appDownloadLink'] },
+  { kind: 'ipAddress', spamScore: 10, reasons: ['ipAddressLink'] },
+  { kind: 'lookalike', spamScore: 10, reasons: ['lookalikeLink'] },
+  { kind: 'deceptive', spamScore: 10, reasons: ['unusualLink'] },
   { kind: 'unusual', spamScore: 4.5, reasons: ['unusualLink'] },
   { kind: 'chat', spamScore: 4.5, reasons: ['chatLink'] },
   { kind: 'shortened', spamScore: 4, reasons: ['shortenedLink'] },
@@ -18,7 +19,7 @@ const LINK_RISKS: LinkRisk[] = [
   { kind: 'ordinary', spamScore: 2, reasons: [] },
 ];
 /** A mismatch is evidence against the named business, not against a person who mentions it. */
-const BRAND_MISMATCH_SCORES: Scores = { transactions: 0.5, promotions: 0.5, spam: 1.5 };
+const BRAND_MISMATCH_SCORES: Scores = { transactions: 1.5, promotions: 1, spam: 2.5 };
 const TRUSTED_LINK_EVIDENCE: Evidence = {
   scores: { transactions: -0.5, promotions: 0.5, spam: -4 },
   reasons: {},

@@ -48,7 +48,7 @@ const SENDER_EVIDENCE = {
     reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
   },
   senderName: {
-    scores: { transactions: 8, promotions: 8, spam: 3.5 },
+    scores: { transactions: 8, promotions: 8, spam: 2 },
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   shortCode: {
@@ -63,7 +63,7 @@ const SENDER_EVIDENCE = {
   // A business always identifies itself.
   withheld: { scores: { transactions: -2, promotions: -2, spam: 0 }, reasons: {} },
   // Indian businesses must send from a registered header; US businesses also use ordinary numbers.
-  indianMobileNumber: { scores: { transactions: -2.5, promotions: 0, spam: 0 }, reasons: {} },
+  indianMobileNumber: { scores: { transactions: -3.5, promotions: 0, spam: 0 }, reasons: {} },
   foreignNumber: {
     scores: { transactions: -1, promotions: -1, spam: 3 },
     reasons: { spam: ['foreignSender'] },

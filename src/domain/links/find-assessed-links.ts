@@ -24,6 +24,7 @@ export type LinkKind =
   | 'shortened'
   | 'chat'
   | 'unusual'
+  | 'deceptive'
   | 'lookalike'
   | 'ipAddress'
   | 'appDownload';
@@ -93,7 +94,11 @@ function getHostnameKind(link: Link): LinkKind {
   if (isLookalikeHostname(link)) {
     return 'lookalike';
   }
-  return isUnusual(link) ? 'unusual' : 'ordinary';
+  if (!isUnusual(link)) {
+    return 'ordinary';
+  }
+  // Businesses also use short, cheap domains, but rarely a phrase such as "card-help.top".
+  return link.domain.includes('-') ? 'deceptive' : 'unusual';
 }
 
 function isTrusted({ hostname, domain }: Link): boolean {
