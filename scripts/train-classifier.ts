@@ -1,9 +1,9 @@
-import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { readSources, TRAINING_DIRECTORY } from './labelled-messages';
 import { runCommand } from './run-command';
 import { trainWordingModel } from './training/train-wording-model';
+import { writeModel } from './training/write-model';
 
 const MODEL_PATH = path.join(__dirname, '../src/domain/classification/wording-model.json');
 
@@ -16,7 +16,5 @@ runCommand(async () => {
     ...(await readSources(path.join(dataDirectory, 'sorting'))),
     ...(await readSources(TRAINING_DIRECTORY)),
   ];
-  const json = `${JSON.stringify(trainWordingModel(sources), null, 2)}\n`;
-  await writeFile(MODEL_PATH, json);
-  console.log(`Wrote ${Buffer.byteLength(json)} bytes to ${path.relative('.', MODEL_PATH)}`);
+  await writeModel(MODEL_PATH, trainWordingModel(sources));
 });

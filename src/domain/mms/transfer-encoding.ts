@@ -1,3 +1,4 @@
+import { decodeBase64 } from '../bytes/decode-base64';
 import { decodeText } from './charsets';
 
 const EQUALS_SIGN = 0x3d;
@@ -8,7 +9,7 @@ export function decodeTransferEncoding(bytes: Uint8Array, encoding: string | nul
   switch (encoding?.trim().toLowerCase()) {
     case 'base64':
       // A gateway can decode the data and keep the header.
-      return bytes.every(isAscii) ? decodeBase64(decodeText(bytes, null)) : bytes;
+      return bytes.every(isAscii) ? decodeMimeBase64(decodeText(bytes, null)) : bytes;
     case 'quoted-printable':
       return decodeQuotedPrintable(bytes);
     default:
@@ -23,7 +24,7 @@ export function decodeEncodedWords(text: string): string {
     (_word, charset: string, encoding: string, data: string) => {
       const bytes =
         encoding.toLowerCase() === 'b'
-          ? decodeBase64(data)
+          ? decodeMimeBase64(data)
           : decodeQuotedPrintable(new TextEncoder().encode(data.replaceAll('_', ' ')));
       return decodeText(bytes, charset);
     },
@@ -35,11 +36,10 @@ function isAscii(byte: number): boolean {
 }
 
 /** RFC 2045 ignores characters outside the alphabet, which `atob` rejects. */
-function decodeBase64(text: string): Uint8Array {
+function decodeMimeBase64(text: string): Uint8Array {
   const digits = text.replace(/[^A-Za-z0-9+/]/g, '');
   // A single digit in the last group holds less than one byte.
-  const binary = atob(digits.length % 4 === 1 ? digits.slice(0, -1) : digits);
-  return Uint8Array.from(binary, (character) => character.charCodeAt(0));
+  return decodeBase64(digits.length % 4 === 1 ? digits.slice(0, -1) : digits);
 }
 
 function decodeQuotedPrintable(bytes: Uint8Array): Uint8Array {

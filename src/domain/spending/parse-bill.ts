@@ -2,6 +2,7 @@ import type { TokenizedText } from '../text/tokenize-text';
 import { findBillAmount } from './bill/find-bill-amount';
 import { findDueDate } from './bill/find-due-date';
 import { getBillState } from './bill/get-bill-state';
+import { getShippedMovementModel } from './movement/movement-model';
 import type { BillKind, ParsedBill } from './parsed-bill';
 import type { Currency } from './parsed-transaction';
 import { markAmounts, resolveCurrency } from './terms/mark-amounts';
@@ -39,7 +40,7 @@ export function parseBill(
   if (!text.tokens.some(isBillWord)) {
     return null;
   }
-  const terms = scanTerms(text);
+  const terms = scanTerms(text, getShippedMovementModel().vocabulary);
   const amounts = markAmounts(terms);
   const firstAmount = amounts[0];
   if (firstAmount === undefined) {

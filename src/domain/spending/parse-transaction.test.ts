@@ -36,6 +36,7 @@ test.each([
   ['an offer after the alert', 'Rs.250 spent at CROMA on Card 4419. Get Rs.50 off next time.'],
   ['a verb in the next sentence', 'NEFT of Rs 250 initiated from A/c XX218. Amount debited.'],
   ['an unknown verb in an entry', 'Rs.250 appropriated from A/c XX44 on 12-03-26. Bal Rs.5,584'],
+  ['a sign without a currency mark', 'Ckg 4410 -250.00 KROGER Avail 3,095.88'],
   ['a minus sign', 'Checking 4410: -$250.00 KROGER 03/12'],
   ['the fee in an overdraft notice', 'We paid a $84 item on acct 33 and charged a $250 overdraft fee.'],
   ['words without spaces', 'Your a/c XX6310 isdebited forRs.250.00on12-03-26'],
@@ -44,6 +45,13 @@ test.each([
   ['the total of a fee and its tax', 'Fee of Rs 212 plus GST, total Rs 250, debited from A/c XX715.'],
   ['a keyword in a remark', 'Dr INR 250 A/c X7013 UPI/DR/607012345678/ASHA/Collect request Bal INR 9'],
   ['an advertisement on the last line', 'Rs.250 debited from A/c XX4410\nBook an FD today.'],
+  ['a noun that no rule knows', 'Debit Card Usage: $250.00, SUNOCO 0441, card 3390'],
+  ['an amount after the label of a threshold', 'Card purchase over your $25 alert limit: $250 at CVS'],
+  ['an amount after an "or more" threshold', 'Alert for purchases of $25 or more. You spent $250 at REI.'],
+  ['an authorization code', 'Thank you for using Card 0044 for Rs 250 at LEELA Authorization code:- 044120'],
+  ['a cheque', 'A check for $250.00 payable to NIMBUS was drawn from account x4472.'],
+  ['Spanish', 'Compra aprobada por $250.00 en LA PLACITA con su tarjeta 7731.'],
+  ['Marathi abbreviations', 'आपल्या खाते क्र. XX7714 मधून रु. 250.00 दि. 03-01-2027 रोजी नावे झाले.'],
 ])('reads a debit from %s', (_kind, body) => {
   expect(parseBody(body)).toMatchObject({ type: 'debit', amountMinor: 25_000 });
 });
@@ -75,6 +83,7 @@ test.each([
   ['a card bill collector', 'Rs.250 debited from A/c X4410 to CRED Club.'],
   ['two own accounts', 'Rs.250 debited from your A/c XX4410 and credited to your A/c XX8890.'],
   ['a wallet top-up', 'Rs.250 added to your Paytm Wallet from your bank a/c XX6172.'],
+  ["a card issuer's narration", 'ACH withdrawal $250.00 DISCOVER CARD E-PAYMENT posted to x3318.'],
 ])('reads a transfer from %s', (_kind, body) => {
   expect(parseBody(body)).toMatchObject({ type: 'transfer', amountMinor: 25_000 });
 });
@@ -110,6 +119,8 @@ test.each([
   ['credit that expires', '$3.00 added to your card ending 4410! Expires 3/28.'],
   ['a payment above the limit', 'Txn of Rs.250 at CROMA on Card 5520 exceeds your available limit.'],
   ['a refund in transit', 'Refund of Rs.250 is transferred and will be credited to your account.'],
+  ['a cheque in clearing', 'Cheque of Rs.250 deposited in A/c XX1182 is under clearing.'],
+  ['safety advice', 'Got an SMS saying Rs.250 credited from a mobile number? Check your balance.'],
   ['an empty message', ''],
 ])('returns null for %s', (_kind, body) => {
   expect(parseBody(body)).toBeNull();
@@ -154,6 +165,10 @@ test.each([
   ['IN-N-OUT BURGER', 'You made a purchase of $9 at IN-N-OUT BURGER with your Card 6100.'],
   ['Jolene Park', 'Cash App: Jolene Park ($jolenep22) sent you $30 for gas.'],
   ['AVENUE SUPE', 'Spent\nCard no. XX7441\nINR 562\n01-03-26 12:04:18\nAVENUE SUPE\nAvl Lmt INR 51'],
+  ['Lemonade Insurance', 'SoFi: Lemonade Insurance debited $14.58 from your checking 2219.'],
+  ['$jolene', 'Cash App: You sent $12 to $jolene for pizza.'],
+  ['NIMBUS SOFTWARE', 'Ac X3390 Cr INR 900.00 05JAN27 NEFT:NIMBUS SOFTWARE:invoice 4. Bal INR 1,200'],
+  ['AIR INDIA', 'Spent INR 900\nCard no. XX3062\nAIR INDIA\nAvl Limit: INR 51\nConvert at bank.in/e2'],
   [null, 'Rs.500 debited from Canara Bank A/c XX620 on 19/03/2026 -Canara Bank'],
 ])('reads the merchant %s', (merchant, body) => {
   expect(parseBody(body).merchant).toBe(merchant);

@@ -1,17 +1,17 @@
 import { maxBy } from 'es-toolkit';
 
 import type { TokenizedText } from '../text/tokenize-text';
+import { getShippedMovementModel, scoreMovement } from './movement/movement-model';
+import { canBeMovement, selectMovement } from './movement/select-movement';
 import type { Currency, ParsedTransaction } from './parsed-transaction';
 import { isCard, type Account } from './terms/find-accounts';
-import { markAmounts, resolveCurrency } from './terms/mark-amounts';
+import { resolveCurrency } from './terms/mark-amounts';
 import { scanTerms } from './terms/scan-terms';
 import type { Direction } from './transaction/alert';
-import { classifyMovement } from './transaction/classify-movement';
 import { findBalance } from './transaction/find-balance';
 import { findCounterparty } from './transaction/find-counterparty';
-import { findDirection } from './transaction/find-direction';
+import { findPurpose } from './transaction/find-purpose';
 import { findReferenceNumber } from './transaction/find-reference-number';
-import { hasMoneyMoved } from './transaction/has-money-moved';
 import { readAlert } from './transaction/read-alert';
 
 /**
@@ -22,37 +22,36 @@ export function parseTransaction(
   text: TokenizedText,
   defaultCurrency: Currency,
 ): ParsedTransaction | null {
-  const terms = scanTerms(text, 'footer');
-  const amounts = markAmounts(terms);
-  const alert = amounts.length === 0 ? null : readAlert(terms, amounts);
-  if (alert === null || !hasMoneyMoved(alert)) {
+  const model = getShippedMovementModel();
+  const terms = scanTerms(text, model.vocabulary, 'footer');
+  const scores = scoreMovement(model, terms.keywords);
+  const alert = canBeMovement(scores) ? readAlert(terms) : null;
+  if (alert === null) {
     return null;
   }
-  const currency = resolveCurrency(terms, alert.amount, amounts, defaultCurrency);
-  const direction = findDirection(alert);
-  if (currency === null || direction === null) {
-    return null;
-  }
-  const merchant = findCounterparty(alert, direction);
-  const movement = classifyMovement(alert, direction, merchant);
-  if (movement === null) {
+  const { amount, amounts, accounts } = alert;
+  const movement = selectMovement(alert, scores);
+  const currency = resolveCurrency(terms, amount, amounts, defaultCurrency);
+  if (movement === null || currency === null) {
     return null;
   }
 
-  const { accounts } = alert;
+  const { type, direction } = movement;
+  const merchant = findCounterparty(alert, direction);
+  const purpose = findPurpose(alert, movement, merchant);
   const account = accounts.length > 1 ? selectOwnAccount(accounts, direction) : accounts[0];
   return {
-    type: movement.type,
-    amountMinor: alert.amount.amountMinor,
+    type: purpose === 'cardBillPayment' ? 'transfer' : type,
+    amountMinor: amount.amountMinor,
     currency,
-    merchant: movement.purpose === 'cashWithdrawal' ? null : merchant,
+    merchant: purpose === 'cashWithdrawal' ? null : merchant,
     accountSuffix: account?.suffix ?? null,
     accountKind: account === undefined ? null : getAccountKind(account),
     counterpartySuffix: accounts.length > 1 ? findCounterpartySuffix(accounts, account) : null,
     // The "available balance" of a credit card is its unused limit.
-    balanceMinor: account?.tag === 'creditCard' ? null : findBalance(alert, amounts, currency),
+    balanceMinor: account?.tag === 'creditCard' ? null : findBalance(alert, currency),
     referenceNumber: findReferenceNumber(terms),
-    purpose: movement.purpose,
+    purpose: purpose,
   };
 }
 

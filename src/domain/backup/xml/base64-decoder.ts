@@ -1,3 +1,4 @@
+import { decodeBase64 } from '../../bytes/decode-base64';
 import { decodeReferences } from './decode-references';
 
 const DIGITS_PER_GROUP = 4;
@@ -26,12 +27,7 @@ export class Base64Decoder {
 
   private decodeDigits(digits: string): Uint8Array {
     try {
-      const binary = atob(digits);
-      const bytes = new Uint8Array(binary.length);
-      for (let index = 0; index < binary.length; index++) {
-        bytes[index] = binary.charCodeAt(index);
-      }
-      return bytes;
+      return decodeBase64(digits);
     } catch {
       this.isValid = false;
       return new Uint8Array();

@@ -16,6 +16,8 @@ export type AmountRole =
 const MAX_QUALIFIER_DISTANCE = 2;
 const LABEL_FILLER_TAGS = new Set<Tag>(['auxiliary', 'colon', 'dash', 'of', 'amountLabel']);
 const MINIMUM_FILLER_TAGS = new Set<Tag>([...LABEL_FILLER_TAGS, 'due', 'payment', 'balance']);
+const LABEL_MODIFIER_TAGS = new Set<Tag>(['word', 'your', 'transaction']);
+const AMOUNT_PHRASE_TAGS = new Set<Tag>(['amount', 'word']);
 const ROLE_TAGS = new Set<Tag>(['balance', 'limit', 'due', 'minimum']);
 /** The nearest of these tags before an amount is its label. */
 const LABEL_TAGS = new Set<Tag>([
@@ -35,7 +37,11 @@ export function getAmountRole(terms: Terms, { startIndex, endIndex }: Amount): A
   if (previousTag === 'at' || previousTag === 'atSign') {
     return 'price';
   }
-  if (previousTag === 'credited' && getFirstToken(terms, startIndex - 1) === 'reached') {
+  if (
+    (previousTag === 'credited' && getFirstToken(terms, startIndex - 1) === 'reached') ||
+    (previousTag === 'separator' && getFirstToken(terms, startIndex - 1) === '>') ||
+    (tags[endIndex] === 'instruction' && getFirstToken(terms, endIndex) === 'or')
+  ) {
     return 'threshold';
   }
   const nextIndex = findNextIndex(tags, endIndex - 1, LABEL_FILLER_TAGS);
@@ -60,7 +66,7 @@ function getPrecedingRole(tags: Tag[], amountIndex: number): AmountRole | null {
   const tag = tags[index];
   switch (tag) {
     case 'limit':
-      return tag;
+      return labelsPreviousAmount(tags, index) ? null : tag;
     case 'minimum':
     case 'threshold':
       return amountIndex - index <= MAX_QUALIFIER_DISTANCE ? tag : getPrecedingRole(tags, index);
@@ -83,12 +89,21 @@ function getFollowingRole(tags: Tag[], nextIndex: number): AmountRole | null {
   if (isShareOfLimit) {
     return 'limit';
   }
-  const labelIndex =
-    tags[nextIndex] === 'word' || tags[nextIndex] === 'your' ? nextIndex + 1 : nextIndex;
+  const labelIndex = LABEL_MODIFIER_TAGS.has(tags[nextIndex]!) ? nextIndex + 1 : nextIndex;
   const tag = tags[labelIndex]!;
   if (!ROLE_TAGS.has(tag)) {
     return null;
   }
   const labelsNextAmount = tags[findNextIndex(tags, labelIndex, MINIMUM_FILLER_TAGS)] === 'amount';
-  return labelsNextAmount ? null : (tag as AmountRole);
+  return labelsNextAmount && !labelsPreviousAmount(tags, labelIndex) ? null : (tag as AmountRole);
+}
+
+/** True for the "limit" of "over your $25 alert limit: $71". */
+function labelsPreviousAmount(tags: Tag[], labelIndex: number): boolean {
+  const amountIndex = labelIndex - (LABEL_MODIFIER_TAGS.has(tags[labelIndex - 1]!) ? 2 : 1);
+  if (tags[labelIndex] !== 'limit' || tags[amountIndex] !== 'amount') {
+    return false;
+  }
+  const introducerTag = tags[findPreviousIndex(tags, amountIndex, AMOUNT_PHRASE_TAGS)];
+  return introducerTag === 'your' || introducerTag === 'threshold';
 }

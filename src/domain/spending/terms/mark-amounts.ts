@@ -34,6 +34,9 @@ const DECIMAL_CUE_TAGS = new Set<Tag>([
   'balance',
   'due',
   'bill',
+  'channel',
+  'completed',
+  'mandate',
 ]);
 const PREPOSITION_TAGS = new Set<Tag>(['by', 'with', 'for', 'of']);
 const CUE_FILLER_TAGS = new Set<Tag>([...PREPOSITION_TAGS, 'colon', 'dash', 'auxiliary']);
@@ -131,14 +134,26 @@ function isUnmarkedAmount(terms: Terms, index: number): boolean {
   }
   const cueTag = tags[findPreviousIndex(tags, index, CUE_FILLER_TAGS)]!;
   if (isInteger) {
-    // "Dr by 800" is an amount, and "Debit 4410" is a card.
+    // "Dr by 800" and "Deposit 1,500" are amounts, and "Debit 4410" is a card.
     const isEntry =
-      (cueTag === 'debit' || cueTag === 'credit') && PREPOSITION_TAGS.has(tags[index - 1]!);
+      (cueTag === 'debit' || cueTag === 'credit') &&
+      (PREPOSITION_TAGS.has(tags[index - 1]!) || digits.includes(','));
     return isEntry || INTEGER_CUE_TAGS.has(cueTag);
+  }
+  if (hasSign(terms, index)) {
+    return true;
   }
   const verbTag = tags[findNextIndex(tags, index, AUXILIARY_TAGS)]!;
   return (
     DECIMAL_CUE_TAGS.has(cueTag) || (DECIMAL_CUE_TAGS.has(verbTag) && tags[index - 1] !== 'word')
+  );
+}
+
+/** True for "-39.00" and "+$39", but not for the dash of "Bal-39.00" or "NIMBUS - $39". */
+export function hasSign(terms: Terms, index: number): boolean {
+  const token = getFirstToken(terms, index - 1);
+  return (
+    (token === '-' || token === '+') && isAttached(terms, index) && !isAttached(terms, index - 1)
   );
 }
 

@@ -7,7 +7,7 @@ type PhraseNode<Value> = {
   children: PhraseTrie<Value> | null;
 };
 
-type PhraseTrie<Value> = Map<string, PhraseNode<Value>>;
+export type PhraseTrie<Value> = Map<string, PhraseNode<Value>>;
 
 /** Splits a list whose items are separated by a comma and white space. */
 export function splitPhrases(phrases: string): string[] {
@@ -27,25 +27,28 @@ export function createPhraseTrie<Tag extends string, Value>(
 ): PhraseTrie<Value> {
   const trie: PhraseTrie<Value> = new Map();
   for (const [tag, phrases] of Object.entries<string>(phrasesByTag)) {
-    const value = createValue(tag as Tag);
     for (const phrase of splitPhrases(phrases)) {
-      insertPhrase(trie, phrase, value);
+      insertPhrase(trie, tokenizeText(phrase).tokens, createValue(tag as Tag));
     }
   }
   return trie;
 }
 
-function insertPhrase<Value>(trie: PhraseTrie<Value>, phrase: string, value: Value): void {
+export function insertPhrase<Value>(trie: PhraseTrie<Value>, tokens: string[], value: Value): void {
   let node: PhraseNode<Value> = { value: null, tokenCount: 0, children: trie };
-  for (const token of tokenizeText(phrase).tokens) {
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index]!;
     node.children ??= new Map();
-    const tokenCount = node.tokenCount + 1;
-    const child = node.children.get(token) ?? { value: null, tokenCount, children: null };
+    const child = node.children.get(token) ?? {
+      value: null,
+      tokenCount: index + 1,
+      children: null,
+    };
     node.children.set(token, child);
     node = child;
   }
   if (node.value !== null) {
-    throw new Error(`Phrase is listed twice: phrase=${phrase}`);
+    throw new Error(`Phrase is listed twice: tokens=${tokens.join(' ')}`);
   }
   node.value = value;
 }

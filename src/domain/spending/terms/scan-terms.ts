@@ -1,8 +1,6 @@
 import type { TokenizedText } from '../../text/tokenize-text';
 import { countDateTokens, countMonthFirstDateTokens } from './count-date-tokens';
-import { LEXICON } from './lexicon';
-import { createPhraseTrie, findLongestPhrase } from './phrase-trie';
-import { ACCOUNT_TAGS, CAVEAT_TAGS, INTRODUCER_TAGS, VERB_TAGS } from './tag-groups';
+import { findLongestPhrase } from './phrase-trie';
 import {
   endsInUpperCase,
   getFirstToken,
@@ -11,36 +9,11 @@ import {
   type Tag,
   type Terms,
 } from './terms';
-
-type Entry = {
-  tag: Tag;
-  indexListName: 'accountIndexes' | 'introducerIndexes' | 'verbIndexes' | 'caveatIndexes' | null;
-  /** True when the neighbouring tokens can change the tag or extend the term. */
-  isContextual: boolean;
-};
+import { DATE_KEYWORD, type Vocabulary } from './vocabulary';
 
 /** Several times the length of any alert. The limit bounds the cost of every later rule. */
 const MAX_TOKEN_COUNT = 300;
-const CONTEXTUAL_TAGS = new Set<Tag>(['stop', 'month', 'link', 'atSign', 'youPaid', 'footer']);
-const TRIE = createPhraseTrie<keyof typeof LEXICON, Entry>(LEXICON, createEntry);
-const WORD_ENTRY = createEntry('word');
-
-function createEntry(tag: Tag): Entry {
-  return { tag, indexListName: getIndexListName(tag), isContextual: CONTEXTUAL_TAGS.has(tag) };
-}
-
-function getIndexListName(tag: Tag): Entry['indexListName'] {
-  if (ACCOUNT_TAGS.has(tag)) {
-    return 'accountIndexes';
-  }
-  if (INTRODUCER_TAGS.has(tag)) {
-    return 'introducerIndexes';
-  }
-  if (VERB_TAGS.has(tag)) {
-    return 'verbIndexes';
-  }
-  return CAVEAT_TAGS.has(tag) ? 'caveatIndexes' : null;
-}
+const BALANCE_VALUE_PATTERN = /^\$|\.\d\d$/;
 
 /**
  * Groups the tokens of a message into tagged terms. With an `endTag`, scanning ends at the first
@@ -48,6 +21,7 @@ function getIndexListName(tag: Tag): Entry['indexListName'] {
  */
 export function scanTerms(
   { text, lowerCaseText, tokens }: TokenizedText,
+  vocabulary: Vocabulary,
   endTag?: 'footer',
 ): Terms {
   const terms: Terms = {
@@ -60,24 +34,23 @@ export function scanTerms(
     numberIndexes: [],
     accountIndexes: [],
     introducerIndexes: [],
-    verbIndexes: [],
-    caveatIndexes: [],
+    keywords: [],
   };
-  const endTokenIndex = appendTerms(terms, endTag);
+  const endTokenIndex = appendTerms(terms, vocabulary, endTag);
   terms.tokenIndexes[terms.tags.length] = endTokenIndex;
   terms.tags.push('stop');
   return terms;
 }
 
 /** Returns the index of the first token that is in no term. */
-function appendTerms(terms: Terms, endTag: Tag | undefined): number {
-  const { tokens, tags, tokenIndexes } = terms;
+function appendTerms(terms: Terms, { trie }: Vocabulary, endTag: Tag | undefined): number {
+  const { tokens, tags, tokenIndexes, keywords } = terms;
   const tokenCount = Math.min(tokens.length, MAX_TOKEN_COUNT);
   let tokenIndex = 0;
   for (let index = 1; tokenIndex < tokenCount; index++) {
     tokenIndexes[index] = tokenIndex;
     const token = tokens[tokenIndex]!;
-    let node = TRIE.get(token);
+    let node = trie.get(token);
     if (node === undefined) {
       // The lexicon lists every ASCII symbol, so a token that sorts before ":" is a number.
       if (token > ':') {
@@ -91,14 +64,21 @@ function appendTerms(terms: Terms, endTag: Tag | undefined): number {
     if (node.children?.has(tokens[tokenIndex + 1]!)) {
       node = findLongestPhrase(node, tokens, tokenIndex);
     }
-    const entry = node.value ?? WORD_ENTRY;
-    tags[index] = entry.tag;
+    const keyword = node.value;
     tokenIndex += node.tokenCount;
-    if (entry.indexListName !== null) {
-      terms[entry.indexListName].push(index);
+    if (keyword === null) {
+      tags[index] = 'word';
+      continue;
     }
-    if (entry.isContextual) {
-      if (entry.tag === endTag && startsFooter(terms, index)) {
+    tags[index] = keyword.tag;
+    if (keyword.isSignificant) {
+      keywords.push(keyword);
+    }
+    if (keyword.indexListName !== null) {
+      terms[keyword.indexListName].push(index);
+    }
+    if (keyword.isContextual) {
+      if (keyword.tag === endTag && startsFooter(terms, index)) {
         tags.pop();
         return tokenIndexes[index]!;
       }
@@ -124,6 +104,7 @@ function appendNumber(terms: Terms, index: number, tokenIndex: number): number {
     return 1;
   }
   tags[index] = 'date';
+  terms.keywords.push(DATE_KEYWORD);
   return dateTokenCount;
 }
 
@@ -157,9 +138,14 @@ function resolveLastTerm(terms: Terms, nextTokenIndex: number): number {
       tags[index] = dateTokenCount === 0 ? 'month' : 'date';
       return tokenIndex + Math.max(1, dateTokenCount);
     }
-    case 'youPaid':
-      // The payee follows this verb without a preposition.
-      terms.introducerIndexes.push(index);
+    case 'offer':
+      // "Avail $52" and "Avail 52.10" state a balance, whereas "Avail Rs 500 off" is an offer.
+      if (
+        tokens[tokenIndex] === 'avail' &&
+        BALANCE_VALUE_PATTERN.test(tokens[nextTokenIndex] ?? '')
+      ) {
+        tags[index] = 'balance';
+      }
       return nextTokenIndex;
     case 'link':
       return skipAttachedTokens(terms, nextTokenIndex);
@@ -212,13 +198,7 @@ function mergeUpiAddress(terms: Terms, atSignIndex: number): void {
   }
   terms.tags.length = terms.tokenIndexes.length = index + 1;
   terms.tags[index] = 'upiAddress';
-  for (const indexes of [
-    terms.numberIndexes,
-    terms.accountIndexes,
-    terms.introducerIndexes,
-    terms.verbIndexes,
-    terms.caveatIndexes,
-  ]) {
+  for (const indexes of [terms.numberIndexes, terms.accountIndexes, terms.introducerIndexes]) {
     while ((indexes.at(-1) ?? 0) >= index) {
       indexes.pop();
     }

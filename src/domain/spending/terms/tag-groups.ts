@@ -36,7 +36,7 @@ export const ACCOUNT_TAGS = new Set<Tag>([
   'loan',
 ]);
 
-/** Prepositions and labels that a counterparty's name can follow. */
+/** Prepositions, labels and verbs that a counterparty's name can follow. */
 export const INTRODUCER_TAGS = new Set<Tag>([
   'at',
   'to',
@@ -46,6 +46,7 @@ export const INTRODUCER_TAGS = new Set<Tag>([
   'with',
   'nameLabel',
   'beneficiary',
+  'youPaid',
   'on',
   'for',
   'of',

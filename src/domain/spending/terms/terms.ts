@@ -1,5 +1,6 @@
 import type { TokenizedText } from '../../text/tokenize-text';
 import type { LEXICON } from './lexicon';
+import type { Keyword } from './vocabulary';
 
 export type Tag = keyof typeof LEXICON | 'amount' | 'date' | 'name' | 'number' | 'upiAddress';
 
@@ -17,8 +18,8 @@ export type Terms = Omit<TokenizedText, 'isPlain'> & {
   numberIndexes: number[];
   accountIndexes: number[];
   introducerIndexes: number[];
-  verbIndexes: number[];
-  caveatIndexes: number[];
+  /** The significant phrases and the dates, in order. */
+  keywords: Keyword[];
 };
 
 /** The terms from `startIndex` up to, but excluding, `endIndex`. */

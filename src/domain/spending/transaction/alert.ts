@@ -10,6 +10,8 @@ export type Direction = 'debit' | 'credit';
 export type Alert = {
   terms: Terms;
   amount: Amount;
+  /** Every amount in the message, including `amount`. */
+  amounts: Amount[];
   /** The sentence that contains `amount`. */
   sentence: TermRange;
   sentenceTags: Tag[];
@@ -68,12 +70,16 @@ export function hasIdentifier({ accounts, messageTags }: Alert): boolean {
   return messageTags.includes('reference') || accounts.some(hasSuffix);
 }
 
+export function isRefund(alert: Alert): boolean {
+  return isReversal(alert) || mentionsTag(alert, 'refund') || mentionsTag(alert, 'failure');
+}
+
 /** True when money has come back, whatever the message says about the original payment. */
 export function isReversal(alert: Alert): boolean {
   const tags = alert.messageTags;
   const verbIndex = tags.indexOf('reversed');
   if (verbIndex === -1) {
-    return alert.terms.caveatIndexes.length > 0 && isReturnedToCard(alert);
+    return isReturnedToCard(alert);
   }
   return tags.lastIndexOf('future', verbIndex) < tags.lastIndexOf('stop', verbIndex);
 }
@@ -81,8 +87,8 @@ export function isReversal(alert: Alert): boolean {
 /** "TARGET returned $54 to card 3318" is a refund, whereas a "returned" payment has bounced. */
 function isReturnedToCard({ terms, accounts, sentenceTags }: Alert): boolean {
   return (
-    terms.tokens.includes('returned') &&
     sentenceTags.includes('failure') &&
+    terms.tokens.includes('returned') &&
     !sentenceTags.some((tag) => NOUN_TAGS.has(tag) || tag === 'mandate') &&
     accounts.some((account) => isCard(account) && account.side === 'destination')
   );

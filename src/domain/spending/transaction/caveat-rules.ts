@@ -282,9 +282,11 @@ function isInitiated(alert: Alert, index: number): boolean {
   const isOnCard = alert.accounts.some(isCard) && (hasName(alert, 'at') || hasName(alert, 'from'));
   const isSuccessfullyStarted =
     alert.messageTags[index - 1] === 'completed' || alert.messageTags[index + 1] === 'completed';
+  const isUnclearedCheque =
+    alert.verbIndex !== null && getFirstToken(alert.terms, alert.verbIndex) === 'deposited';
   return (
     isInSentence(alert, index) &&
-    (!isAsserted(alert) || isSuccessfullyStarted) &&
+    (!isAsserted(alert) || isSuccessfullyStarted || isUnclearedCheque) &&
     !(isOnCard && getFirstToken(alert.terms, index) !== 'initiated')
   );
 }

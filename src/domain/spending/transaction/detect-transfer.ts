@@ -4,15 +4,26 @@ import { hasName, mentionsTag, type Alert } from './alert';
 
 /** Payees that only collect card bills. */
 const CARD_BILL_PAYEE_PATTERN =
-  /^(?:cred(?:$|@|[ .]?(?:club|cc))|sbi ?cards?\b|(?:amex|discover|citi|capital one|chase)(?: \w+)? (?:e-?payment|payment|pmt|autopay|epay))/i;
-
+  /^(?:cred(?:$|@|[ .]?(?:club|cc))|sbi ?cards?\b|(?:amex|discover|citi|capital one|chase)(?: \w+)? (?:e-?payment|payment|\w*pmt|autopay|epay))/i;
+const CARD_BILL_NARRATION_PATTERN = /(?:card|crd) e-?pay|crd autopay|(?:credit card|cc) bill ?pay/;
 const OWN_TRANSFER_PATTERN = /to your linked |your (?:\S+ )?transfer | moved /;
 const FUND_TAGS = new Set<Tag>(['bank', 'balance']);
+
+export function namesCardBill({ terms, accounts }: Alert, merchant: string | null): boolean {
+  return (
+    (merchant !== null && CARD_BILL_PAYEE_PATTERN.test(merchant)) ||
+    (accounts.some(isUnnumberedCard) && CARD_BILL_NARRATION_PATTERN.test(terms.lowerCaseText))
+  );
+}
+
+function isUnnumberedCard(account: Account): boolean {
+  return account.suffix === null && !account.isInstrument && canBeCreditCard(account);
+}
 
 /** True for the paying account's side of a card bill payment. */
 export function isCardBillDebit(alert: Alert, merchant: string | null): boolean {
   const { accounts, sentenceTags } = alert;
-  if (merchant !== null && CARD_BILL_PAYEE_PATTERN.test(merchant)) {
+  if (namesCardBill(alert, merchant)) {
     return true;
   }
   const card = accounts.find(canBeCreditCard);

@@ -5,11 +5,7 @@ import { getFirstToken, isAttached, type Terms } from '../terms/terms';
 import type { Alert } from './alert';
 
 /** Returns the balance in minor units of `currency`, which is negative when overdrawn. */
-export function findBalance(
-  { terms, amount }: Alert,
-  amounts: Amount[],
-  currency: Currency,
-): number | null {
+export function findBalance({ terms, amount, amounts }: Alert, currency: Currency): number | null {
   for (let index = 0; index < amounts.length; index++) {
     const other = amounts[index]!;
     if (

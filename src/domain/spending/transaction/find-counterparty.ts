@@ -16,6 +16,7 @@ import type { Name } from './mark-names';
 import { isInSentence, type Alert, type Direction } from './alert';
 
 const POSSESSIVE_PATTERN = /['’]s$/;
+const LINK_PATTERN = /^[a-z]+\.[a-z.]+\//;
 const MAX_SUBJECT_TERM_COUNT = 8;
 /** In order of preference. */
 const STRONG_INTRODUCERS: Record<Direction, Tag[]> = {
@@ -63,7 +64,9 @@ export function findCounterparty(alert: Alert, direction: Direction): string | n
   const name = findBestName(alert, STRONG_INTRODUCERS[direction], isNearOrProper);
   if (name !== null && !isInRemark(terms, name.startIndex - 1)) {
     const text = getRangeText(terms, name);
-    return terms.tags[name.endIndex] === 'request' ? text.replace(POSSESSIVE_PATTERN, '') : text;
+    if (!LINK_PATTERN.test(text)) {
+      return terms.tags[name.endIndex] === 'request' ? text.replace(POSSESSIVE_PATTERN, '') : text;
+    }
   }
   const narrationName = findNarrationName(terms);
   if (narrationName !== null) {
@@ -139,8 +142,12 @@ function canFollowName(terms: Terms, index: number): boolean {
 
 /** The subject of "ALPINE TIRE charged" is the payee, and that of "Card was charged" is not. */
 function isActiveCharge(terms: Terms, verbIndex: number): boolean {
+  const verb = getFirstToken(terms, verbIndex);
+  const hasDollarObject = getFirstToken(terms, verbIndex + 1) === '$';
   return (
-    ['charged', 'billed', 'withdrew', 'took'].includes(getFirstToken(terms, verbIndex)) &&
+    (hasDollarObject
+      ? verb !== 'spent'
+      : ['charged', 'billed', 'withdrew', 'took'].includes(verb)) &&
     !['is', 'was', 'were', 'been', 'got'].includes(getFirstToken(terms, verbIndex - 1))
   );
 }

@@ -1,5 +1,6 @@
 import { isCard } from '../terms/find-accounts';
-import { findFirstTag, getFirstToken, includesAny, isAttached, type Tag } from '../terms/terms';
+import { hasSign } from '../terms/mark-amounts';
+import { findFirstTag, getFirstToken, includesAny, type Tag } from '../terms/terms';
 import { CAVEAT_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import {
   hasCounterparty,
@@ -13,10 +14,6 @@ import {
 } from './alert';
 import { resolveTwoVerbs } from './resolve-two-verbs';
 
-const DIRECTIONS_BY_SIGN = new Map<string, Direction>([
-  ['-', 'debit'],
-  ['+', 'credit'],
-]);
 const DIRECTION_TAGS = new Set<Tag>(['debit', 'credit']);
 
 /** Returns the direction for the user's own account, or null when the message states none. */
@@ -24,7 +21,7 @@ export function findDirection(alert: Alert): Direction | null {
   if (isReversal(alert)) {
     return 'credit';
   }
-  if (alert.verbTag !== 'debited' && isCharge(alert)) {
+  if (alert.verbTag !== 'debited' && (isCharge(alert) || isPostedPurchase(alert))) {
     return 'debit';
   }
   if (alert.verbTag !== null) {
@@ -56,6 +53,16 @@ function isCharge(alert: Alert): boolean {
   );
 }
 
+/** True for "a purchase was added to your account" and "a charge hit your card". */
+function isPostedPurchase({ terms, sentenceTags, verbIndex }: Alert): boolean {
+  return (
+    verbIndex !== null &&
+    ['added', 'hit'].includes(getFirstToken(terms, verbIndex)) &&
+    sentenceTags.includes('debit') &&
+    !sentenceTags.includes('refund')
+  );
+}
+
 /** For an amount in a sentence of its own: "A deposit posted to account 77. Amount: $9." */
 function getHeadingDirection(alert: Alert): Direction | null {
   const tags = alert.messageTags.slice(0, alert.sentence.endIndex);
@@ -69,12 +76,10 @@ function getHeadingDirection(alert: Alert): Direction | null {
 /** Reads "Checking 4410: -$54.10". */
 function getSignDirection(alert: Alert): Direction | null {
   const { terms, amount } = alert;
-  const direction = DIRECTIONS_BY_SIGN.get(getFirstToken(terms, amount.startIndex - 1));
-  const isSign =
-    direction !== undefined &&
-    isAttached(terms, amount.startIndex) &&
-    !isAttached(terms, amount.startIndex - 1);
-  return isSign && hasIdentifier(alert) ? direction : null;
+  if (!hasSign(terms, amount.startIndex) || !hasIdentifier(alert)) {
+    return null;
+  }
+  return getFirstToken(terms, amount.startIndex - 1) === '-' ? 'debit' : 'credit';
 }
 
 /** With an unknown verb, "Rs 9 ... from A/c 4410 on 4 March. Bal Rs 50" is still an entry. */
@@ -219,7 +224,11 @@ function isUserDestination(alert: Alert): boolean {
   if (destination === undefined) {
     // Hindi puts "in" after the account.
     const isInAccount =
-      accounts.length === 1 && sentenceTags[sentenceTags.indexOf('paid') - 1] === 'in';
+      accounts.length === 1 &&
+      sentenceTags.lastIndexOf('in', sentenceTags.indexOf('paid')) >
+        sentenceTags.indexOf('account') &&
+      sentenceTags.includes('account') &&
+      accounts[0]!.isOwned;
     const isUsersRequest =
       messageTags[amount.startIndex - 1] === 'your' && messageTags[amount.endIndex] === 'request';
     const isProceeds =
@@ -236,6 +245,7 @@ function isUserDestination(alert: Alert): boolean {
     destination.isOwned ||
     sentenceTags.includes('income') ||
     hasName(alert, 'from') ||
+    hasName(alert, 'by') ||
     hasPayerSubject(alert)
   );
 }

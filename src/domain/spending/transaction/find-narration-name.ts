@@ -32,7 +32,7 @@ const NAME_FIELD_PATTERN = /^(?!xx)(?:\d\d? )?\D*[a-z]{2}\D*\d{0,4}\D*$/i;
 const isCodeWord = createWordTest(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom,
   p2a, p2m, p2p, p2v, dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs,
   mb, mob, ib, inb, ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, inw, pay, debit, credit,
-  transfer, payment, cash, wdl, fund, funds, atm, txn, ind, ref, no`);
+  transfer, payment, cash, wdl, fund, funds, atm, txn, ind, ref, no, sal, clg, mbs, for`);
 const isBankCode = createWordTest(`hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb,
   indb, ubin, bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm, jaka, karb,
   kvbl, scbl`);
@@ -92,7 +92,10 @@ function precedesDelimiter(terms: Terms, channelIndex: number): boolean {
   const index = channelIndex + (nextTag === 'debit' || nextTag === 'credit' ? 2 : 1);
   return (
     (DELIMITERS.has(getFirstToken(terms, index)) && isAttached(terms, index)) ||
-    terms.tags[index + 1] === 'slash'
+    terms.tags[index + 1] === 'slash' ||
+    (terms.tags[index] === 'colon' &&
+      terms.tags[index + 1] === 'word' &&
+      isAttached(terms, index + 1))
   );
 }
 

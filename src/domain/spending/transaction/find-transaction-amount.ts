@@ -1,14 +1,7 @@
 import { getAmountRole } from '../terms/get-amount-role';
 import type { Amount } from '../terms/mark-amounts';
 import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
-import {
-  findNextIndex,
-  findSentence,
-  getFirstToken,
-  includesAny,
-  type Tag,
-  type Terms,
-} from '../terms/terms';
+import { findNextIndex, getFirstToken, includesAny, type Tag, type Terms } from '../terms/terms';
 
 const ADDEND_COUNT = 2;
 const ASSERTION_TAGS = new Set<Tag>([...VERB_TAGS, 'completed']);
@@ -22,7 +15,7 @@ export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount |
   }
   const amount = amounts[index];
   if (amount === undefined) {
-    return isPaidDue(terms, amounts[0]!) ? amounts[0]! : null;
+    return amounts.find((other) => isDue(terms, other)) ?? null;
   }
   const nextAmount = amounts[index + 1];
   return nextAmount !== undefined &&
@@ -98,17 +91,8 @@ function isOverdraftFee(terms: Terms, { endIndex }: Amount): boolean {
   return terms.tags[endIndex + 1] === 'fee' && getFirstToken(terms, endIndex) === 'overdraft';
 }
 
-/** True for "Your bill of Rs 1,486 due on 18 June was paid from A/c". */
-function isPaidDue(terms: Terms, amount: Amount): boolean {
-  const { startIndex, endIndex } = findSentence(terms.tags, amount.startIndex);
-  const tags = terms.tags.slice(startIndex, endIndex);
-  const isPaid =
-    tags.includes('debited') ||
-    (tags.includes('paid') && tags.includes('from')) ||
-    (tags.includes('fee') && tags.includes('completed'));
-  if (!isPaid) {
-    return false;
-  }
+/** In "your bill of Rs 1,486 due on 18 June was paid", the amount due is the one that moved. */
+function isDue(terms: Terms, amount: Amount): boolean {
   const role = getAmountRole(terms, amount);
   return amount.amountMinor > 0 && (role === 'due' || role === 'minimum');
 }

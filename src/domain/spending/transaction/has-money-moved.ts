@@ -9,7 +9,6 @@ const MEMO_INTRODUCER_TAGS = new Set<Tag>(['for', 'dash', 'colon']);
 
 /** False for codes, requests, reminders, future debits, declined payments, summaries and offers. */
 export function hasMoneyMoved(alert: Alert): boolean {
-  const { tags, caveatIndexes } = alert.terms;
   if (
     isRhetorical(alert) ||
     isBillDelivery(alert) ||
@@ -18,8 +17,8 @@ export function hasMoneyMoved(alert: Alert): boolean {
     return false;
   }
   // A word that turned out to be a part of a name has lost its tag, and so its rule.
-  return !caveatIndexes.some(
-    (index) => CAVEAT_RULES[tags[index]!]?.(alert, index) && !isInMemo(alert, index),
+  return !alert.messageTags.some(
+    (tag, index) => CAVEAT_RULES[tag]?.(alert, index) && !isInMemo(alert, index),
   );
 }
 

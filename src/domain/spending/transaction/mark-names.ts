@@ -209,6 +209,10 @@ function isNamePart(terms: Terms, index: number, startIndex: number): boolean {
     // The "Merchant" of "Verified Merchant" labels nothing.
     return !LABELLED_VALUE_TAGS.has(tags[index + 1]!);
   }
+  if (tag === 'USD' && index === startIndex) {
+    // A Cash App user name, as in "to $jolene".
+    return true;
+  }
   if (CAPITALIZED_NAME_TAGS.has(tag)) {
     // The change of letter case in "NIMBUS Payment" ends the name.
     const changesCase =

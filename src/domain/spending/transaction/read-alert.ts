@@ -1,6 +1,6 @@
 import { findAccounts } from '../terms/find-accounts';
 import { getAmountRole } from '../terms/get-amount-role';
-import type { Amount } from '../terms/mark-amounts';
+import { markAmounts, type Amount } from '../terms/mark-amounts';
 import { VERB_TAGS } from '../terms/tag-groups';
 import {
   findNextIndex,
@@ -27,9 +27,10 @@ const PROSE_START_TAGS = new Set<Tag>([
 ]);
 const CONTINUATION_TAGS = new Set<Tag>(['conjunction', 'article', 'amountLabel', 'auxiliary']);
 
-/** Returns null when each of `amounts` is a balance, a limit, a threshold or an amount due. */
-export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
+/** Returns null when each amount is a balance, a limit, a threshold or an amount due. */
+export function readAlert(terms: Terms): Alert | null {
   const { tags } = terms;
+  const amounts = markAmounts(terms);
   const names = markNames(terms);
   const amount = findTransactionAmount(terms, amounts);
   if (amount === null || (amounts.length >= MIN_LIST_LENGTH && isEntryList(terms, amounts))) {
@@ -47,6 +48,7 @@ export function readAlert(terms: Terms, amounts: Amount[]): Alert | null {
   return {
     terms,
     amount,
+    amounts,
     sentence,
     sentenceTags: tags.slice(startIndex, endIndex),
     messageTags: tags,
@@ -104,17 +106,9 @@ function markBalanceSigns(terms: Terms, amounts: Amount[], transactionAmount: Am
   }
 }
 
-function findVerbIndex(
-  { tags, verbIndexes }: Terms,
-  { startIndex, endIndex }: TermRange,
-): number | null {
-  for (let position = 0; position < verbIndexes.length; position++) {
-    const index = verbIndexes[position]!;
-    if (index >= startIndex && index < endIndex && VERB_TAGS.has(tags[index]!)) {
-      return index;
-    }
-  }
-  return null;
+function findVerbIndex({ tags }: Terms, { startIndex, endIndex }: TermRange): number | null {
+  const offset = tags.slice(startIndex, endIndex).findIndex(VERB_TAGS.has, VERB_TAGS);
+  return offset === -1 ? null : startIndex + offset;
 }
 
 /** Finds the verb of a next sentence such as "It has been credited" or "Amount debited". */
