@@ -39,12 +39,12 @@ async function composeMessage({ model, services }: Context, choice: number, subm
 async function selectStoredMessage({ model, services }: Context, choice: number, statuses) {
   const rows = await services.database
     .selectFrom('messages')
-    .select(['id', 'body'])
+    .select(['id', 'body', 'subId'])
     .where('status', 'in', statuses)
     .where('body', '!=', '')
     .execute();
   const row = selectItem(rows, choice);
-  return row && { id: row.id, message: model.findMessage(row.body)! };
+  return row && { ...row, message: model.findMessage(row.body)! };
 }
 
 export const COMMANDS: Record<string, Command> = {
@@ -108,6 +108,9 @@ export const COMMANDS: Record<string, Command> = {
     const stored = await selectStoredMessage(context, choice, ['failed']);
     if (stored) {
       stored.message.maxSendCount += 1;
+      if (stored.message.isInBackup && stored.subId === null) {
+        stored.message.subId = undefined; // A backup records no SIM.
+      }
       await retryMessage(context.services, stored.id, null);
     }
   },

@@ -1,6 +1,7 @@
 import { INDIAN_SIM, US_SIM } from '../../../dev/fakes/fake-telephony';
 import { createTestPhone, startProcess } from '../../../test/create-test-phone';
 import {
+  addSystemMessage,
   getNewestMessage,
   listAllMessages,
   PERSON_ADDRESS,
@@ -106,4 +107,16 @@ test('does not duplicate a message whose insert into the system store was interr
   await syncMessages(phone);
 
   expect(await listAllMessages(phone)).toHaveLength(1);
+});
+
+test("retries a message without a SIM on its thread's SIM", async () => {
+  const phone = await createTestPhone();
+  addSystemMessage(phone, { box: 'failed', sender: null, recipients: [PERSON_ADDRESS] });
+  await syncMessages(phone);
+  const { message } = await getNewestMessage(phone);
+  await receiveSms(phone, PERSON_ADDRESS, 'Are you there?', US_SIM.subId);
+
+  await retryMessage(phone, message.id, null);
+
+  expect(phone.telephony.sentMessages).toMatchObject([{ subId: US_SIM.subId }]);
 });
