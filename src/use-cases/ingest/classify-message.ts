@@ -3,6 +3,7 @@ import { analyzeMessage } from '../../domain/analysis/analyze-message';
 import type { MessageAnalysis } from '../../domain/analysis/message-analysis';
 import { containsBlockedPhrase } from '../../domain/blocking/contains-blocked-phrase';
 import type { AddressedMessage } from './addressed-message';
+import { findCachedAnalysis } from './analysis-cache';
 
 export const BLOCKED_PHRASE_ANALYSIS: MessageAnalysis = {
   category: 'spam',
@@ -17,23 +18,22 @@ type Classification = { analysis: MessageAnalysis | null; isBlocked: boolean };
 
 /** Analyzes an incoming message and applies the user's blocks to it. */
 export function classifyMessage(
-  { source: { body, dateMs }, countryCode, sender, participants }: AddressedMessage,
+  { source, countryCode, sender, participants }: AddressedMessage,
   { findRule, isContact, isMovedToTransactions }: SenderContext,
   blockedPhrases: string[],
 ): Classification {
   if (sender === null) {
     return { analysis: null, isBlocked: false };
   }
+  const { body, dateMs } = source;
   if (!isContact(sender.senderKey) && containsBlockedPhrase(body, blockedPhrases)) {
     return { analysis: BLOCKED_PHRASE_ANALYSIS, isBlocked: true };
   }
-  const analysis = analyzeMessage({
-    sender,
-    body,
-    dateMs,
-    countryCode,
-    isMovedToTransactions: isMovedToTransactions(sender.senderKey),
-  });
+  const isMoved = isMovedToTransactions(sender.senderKey);
+  const cachedAnalysis = isMoved ? null : findCachedAnalysis(source);
+  const analysis =
+    cachedAnalysis ??
+    analyzeMessage({ sender, body, dateMs, countryCode, isMovedToTransactions: isMoved });
   const isBlocked =
     findRule(sender.senderKey, analysis.category)?.isBlocked === true ||
     (participants.kind === 'group' &&

@@ -4,8 +4,12 @@ import { createTestPhone, startProcess, TEST_TIME_MS } from '../../../test/creat
 import { addSystemMessage } from '../../../test/messaging-steps';
 import { ingestMessages } from './ingest-messages';
 
-/** Address parsing and analysis each yield once for this many messages. */
+/** Address parsing and analysis each yield once for this many messages, while time is stopped. */
 const MESSAGE_COUNT = 30;
+
+beforeEach(() => {
+  jest.spyOn(performance, 'now').mockReturnValue(0);
+});
 
 /** The phone awaits `beforeIndexing` before each insert into the search index. */
 async function createPhone(beforeIndexing) {

@@ -1,13 +1,12 @@
 import { sumBy } from 'es-toolkit';
 
-import { getImportedChecksums, saveImportedChecksum } from '../../database/imported-ranges';
+import { getImportedChecksums } from '../../database/imported-ranges';
 import { waitUntilIdle } from '../../database/wait-until-idle';
 import type { MessageRange } from '../../services/message-store';
 import type { Services } from '../../services/services';
 import { createProcessLock } from '../concurrency/create-process-lock';
 import { runAllSteps } from '../concurrency/run-all-steps';
-import { runInTransaction } from '../concurrency/run-in-transaction';
-import { importMessages } from './import-messages';
+import { importRange, type PrefetchedRange } from './import-range';
 import { syncStatusAtom } from './sync-status';
 
 /** A range is one transaction, so this bounds how long a send or a screen waits for an import. */
@@ -50,20 +49,14 @@ async function listChangedRanges({ database, messageStore }: Services): Promise<
 function importRanges(services: Services, ranges: MessageRange[]): Promise<void> {
   const totalCount = sumBy(ranges, ({ messageCount }) => messageCount);
   let importedCount = 0;
+  let prefetchedRange: PrefetchedRange | null = null;
   return runAllSteps(
-    ranges.map((range) => async () => {
+    ranges.map((range, index) => async () => {
       services.store.set(syncStatusAtom, { state: 'importing', importedCount, totalCount });
-      await importRange(services, range);
+      const nextRange = ranges[index + 1] ?? null;
+      prefetchedRange = await importRange(services, range, nextRange, prefetchedRange);
       importedCount += range.messageCount;
       await waitUntilIdle(services.database);
     }),
   );
-}
-
-function importRange(services: Services, { rangeKey, checksum }: MessageRange): Promise<void> {
-  return runInTransaction(services, async (transactionServices) => {
-    // Reading inside the transaction keeps a message that the user deletes from coming back.
-    await importMessages(transactionServices, await services.messageStore.listMessages(rangeKey));
-    await saveImportedChecksum(transactionServices.database, rangeKey, checksum);
-  });
 }

@@ -1,0 +1,39 @@
+import { memoize } from 'es-toolkit';
+
+import type { MessageSource } from '../../database/messages/insert-messages';
+import { parseAddress } from '../../domain/addresses/parse-address';
+import { analyzeMessage } from '../../domain/analysis/analyze-message';
+import type { MessageAnalysis } from '../../domain/analysis/message-analysis';
+import type { Services } from '../../services/services';
+import { mapInSteps } from '../concurrency/map-in-steps';
+
+const analysesBySource = new WeakMap<MessageSource, MessageAnalysis>();
+
+/** Analyzes `sources` before they are ingested, until `signal` aborts. It uses no database. */
+export async function cacheAnalyses(
+  { eventLoop, telephony }: Pick<Services, 'eventLoop' | 'telephony'>,
+  sources: MessageSource[],
+  signal: AbortSignal,
+): Promise<void> {
+  const getCountryCode = memoize((subId: number | null) => telephony.getCountryCode(subId));
+  const incomingSources = sources.filter(({ box }) => box === 'inbox');
+  await mapInSteps(eventLoop, incomingSources, (source) => {
+    if (signal.aborted) {
+      return;
+    }
+    const countryCode = getCountryCode(source.subId);
+    const analysis = analyzeMessage({
+      sender: parseAddress(source.sender ?? '', countryCode),
+      body: source.body,
+      dateMs: source.dateMs,
+      countryCode,
+      isMovedToTransactions: false,
+    });
+    analysesBySource.set(source, analysis);
+  });
+}
+
+/** The result does not apply to a sender that the user moved to Transactions. */
+export function findCachedAnalysis(source: MessageSource): MessageAnalysis | null {
+  return analysesBySource.get(source) ?? null;
+}
