@@ -28,7 +28,7 @@ const ONE_TIME_CODE_EVIDENCE: Evidence = {
 };
 /** A fake code is bait for a link or a call, so a code with neither is real. */
 const BARE_CODE_EVIDENCE: Evidence = {
-  scores: { transactions: 6, promotions: 0, spam: 0 },
+  scores: { transactions: 6, promotions: 3, spam: 0 },
   reasons: {},
 };
 const DISGUISED_TEXT_EVIDENCE: Evidence = {

@@ -26,7 +26,7 @@ const TRUSTED_LINK_EVIDENCE: Evidence = {
 };
 /** People and businesses mention sites. A scam needs a page, an invented name or a phone number. */
 const SITE_NAME_EVIDENCE: Evidence = {
-  scores: { transactions: 0, promotions: -1, spam: -1.5 },
+  scores: { transactions: 0, promotions: 0, spam: -1.5 },
   reasons: {},
 };
 

@@ -27,8 +27,7 @@ export type Term = {
 /** Word pairs and word prefixes share these buckets. */
 export const HASH_BUCKET_COUNT = 220_009;
 export const HASH_MULTIPLIER = 3001;
-export const TOPIC_PAIR_OFFSET = HASH_BUCKET_COUNT;
-const WORD_OFFSET = TOPIC_PAIR_OFFSET + TOPICS.length ** 2;
+const WORD_OFFSET = HASH_BUCKET_COUNT + TOPICS.length ** 2;
 
 export const FIRST_TOPIC_CODE = '#'.charCodeAt(0);
 /** A shared prefix relates inflected and misspelled words to known ones. */

@@ -6,7 +6,6 @@ import {
   HASH_BUCKET_COUNT,
   HASH_MULTIPLIER,
   startMessage,
-  TOPIC_PAIR_OFFSET,
   type Vocabulary,
 } from './vocabulary';
 
@@ -16,6 +15,7 @@ export type WordingFeatures = {
   topics: Set<Topic>;
 };
 
+const TOPIC_PAIR_OFFSET = HASH_BUCKET_COUNT;
 /** Pairs of more distant topics add time and no accuracy. */
 const MAX_TOPIC_DISTANCE = 3;
 
