@@ -223,3 +223,15 @@ describe('reasons', () => {
     expect(analysis.reasons).toEqual(['paymentWording', 'knownSender']);
   });
 });
+
+describe('a payment alert with a shortened link', () => {
+  const body = `${DEBIT_BODY}. Not you? https://bit.ly/3xKp9`;
+
+  test('does not count from an ordinary number', () => {
+    expect(analyzeBody(US_NUMBER, body).transaction).toBeNull();
+  });
+
+  test.each(['VM-DCCBNK', '55157', '+18885550147'])('counts from %s', (sender) => {
+    expect(analyzeBody(sender, body).transaction).toMatchObject({ amountMinor: 125_000 });
+  });
+});

@@ -51,7 +51,7 @@ export function analyzeWithModel(model: WordingModel, input: AnalysisInput): Mes
 }
 
 function selectCategoryWithFacts(
-  { scores, topics }: Assessment,
+  { scores, topics, hasRiskyLink }: Assessment,
   facts: MessageFacts,
   sender: Address,
 ): ContentCategory {
@@ -64,7 +64,7 @@ function selectCategoryWithFacts(
   }
   const reportsPayment = facts.transaction !== null || facts.bill?.state === 'paid';
   // In Transactions, a forged alert would look like proof of payment.
-  return reportsPayment && !canReportPayments(sender) ? 'unknown' : 'transactions';
+  return reportsPayment && !canReportPayments(sender, hasRiskyLink) ? 'unknown' : 'transactions';
 }
 
 function isTransactionsWith(scores: Scores, factScores: Scores): boolean {

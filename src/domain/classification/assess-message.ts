@@ -20,6 +20,8 @@ export type Assessment = {
   evidence: Evidence[];
   topics: Set<Topic>;
   oneTimeCode: string | null;
+  /** True when a link gives a reason for Spam. */
+  hasRiskyLink: boolean;
 };
 
 const ONE_TIME_CODE_EVIDENCE: Evidence = {
@@ -45,9 +47,10 @@ export function assessMessage(
   const words = listWords(text, links);
   const { indexes, topics } = extractWordingFeatures(words, model.vocabulary);
   const oneTimeCode = canHaveCode(topics) ? extractOneTimeCode(text) : null;
+  const linkEvidence = getLinkEvidence(words, links, topics);
   const candidates = [
     getScamPatternEvidence(topics),
-    getLinkEvidence(words, links, topics),
+    linkEvidence,
     getSenderEvidence(sender, countryCode, topics),
     text.text !== body && hasDisguisedWord(body) ? DISGUISED_TEXT_EVIDENCE : NO_EVIDENCE,
     getContactPointEvidence(topics),
@@ -63,7 +66,8 @@ export function assessMessage(
       scores = addScores(scores, candidate.scores);
     }
   }
-  return { scores, evidence, topics, oneTimeCode };
+  const hasRiskyLink = Boolean(linkEvidence.reasons.spam?.length);
+  return { scores, evidence, topics, oneTimeCode, hasRiskyLink };
 }
 
 function canHaveCode(topics: Set<Topic>): boolean {

@@ -106,8 +106,14 @@ function hasAlertWording(topics: Set<Topic>): boolean {
 }
 
 /** False for the senders that no bank uses, whose payments must not count whatever the scores are. */
-export function canReportPayments({ senderKey }: Address): boolean {
-  return !senderKey.startsWith('+91') && !WITHHELD_SENDER_KEYS.has(senderKey);
+export function canReportPayments({ kind, senderKey }: Address, hasRiskyLink: boolean): boolean {
+  if (senderKey.startsWith('+91') || WITHHELD_SENDER_KEYS.has(senderKey)) {
+    return false;
+  }
+  // Small US banks do write from such senders, but anyone else can too.
+  const isUnregistered =
+    kind === 'email' || (kind === 'phoneNumber' && !US_TOLL_FREE_PATTERN.test(senderKey));
+  return !(isUnregistered && hasRiskyLink);
 }
 
 function getSenderKind(sender: Address, countryCode: CountryCode): SenderKind {
