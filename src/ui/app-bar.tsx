@@ -49,6 +49,7 @@ export function AppBar({
             adjustsFontSizeToFit={!avatar}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             numberOfLines={1}
+            style={styles.line}
           >
             {title}
           </Text>
@@ -59,6 +60,7 @@ export function AppBar({
             color="onSurfaceVariant"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             numberOfLines={1}
+            style={styles.line}
           >
             {subtitle}
           </Text>
@@ -83,6 +85,8 @@ const styles = StyleSheet.create({
     paddingStart: 4,
   },
   titles: { flex: 1, paddingEnd: 4, paddingStart: 4 },
+  // The padding keeps the dots below Arabic letters inside the text's clipping bounds.
+  line: { marginBottom: -4, paddingBottom: 4 },
   topLevelTitles: { paddingStart: 16 },
   titlesAfterAvatar: { paddingStart: 12 },
 });

@@ -9,6 +9,7 @@ import { formatDateTime } from '../../i18n/format-date';
 import { BottomSheet } from '../../ui/bottom-sheet';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useCurrentMinuteMs } from '../data/use-current-minute';
 import { Calendar } from './calendar';
 import { TimeFields } from './time-fields';
@@ -19,6 +20,8 @@ type Props = { initialTime: Date; onSelect: (timeMs: number) => void; onDismiss:
 /** Selects a time in the future. The keyboard replaces the calendar, so the fields stay visible. */
 export function DateTimeSheet({ initialTime, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
+  const title = t('scheduled.picker.custom');
+  const hasRoomForTitle = !useIsLargeText();
   const nowMs = useCurrentMinuteMs();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [day, setDay] = useState(startOfDay(initialTime));
@@ -28,7 +31,11 @@ export function DateTimeSheet({ initialTime, onSelect, onDismiss }: Props): Reac
   const isInFuture = timeMs !== null && timeMs > nowMs;
 
   return (
-    <BottomSheet title={t('scheduled.picker.custom')} onDismiss={onDismiss}>
+    <BottomSheet
+      title={hasRoomForTitle ? title : undefined}
+      accessibilityLabel={title}
+      onDismiss={onDismiss}
+    >
       {!isKeyboardVisible && <Calendar selectedDay={day} nowMs={nowMs} onSelect={setDay} />}
       <View style={styles.form}>
         <TimeFields

@@ -69,7 +69,9 @@ export function DailySpending({ month }: { month: MonthSpending }): ReactNode {
         onAccessibilityAction={selectAdjacentDay}
         style={styles.chart}
       >
-        <BarCaption month={month} index={highlightedIndex} />
+        <View style={selectedIndex !== null && styles.hidden}>
+          <BarCaption month={month} index={highestIndex} />
+        </View>
         <BarChart values={dailySpentMinor} highlightedIndex={highlightedIndex} height={84} />
         <View aria-hidden style={styles.days}>
           {dailySpentMinor.map((_, index) => (
@@ -137,8 +139,7 @@ function MonthComparison({ month, isHidden }: ComparisonProps): ReactNode {
         variant="bodySmall"
         weight="medium"
         color={color}
-        isCentered
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
         style={styles.comparisonText}
       >
         {t(isCurrentMonth ? `spending.${direction}SoFar` : `spending.${direction}ThanMonth`, {

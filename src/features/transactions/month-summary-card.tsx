@@ -1,4 +1,5 @@
 import chevronIcon from '@iconify-icons/material-symbols/chevron-right-rounded';
+import errorIcon from '@iconify-icons/material-symbols/error-outline-rounded';
 import { router } from 'expo-router';
 import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
@@ -55,7 +56,14 @@ export function MonthSummaryCard(): ReactNode {
           {hasChart && <RecentDaysChart month={monthQuery.data} nowMs={nowMs} />}
         </View>
       )}
-      {monthQuery.isError && <Text color="onPrimaryContainer">{t('spending.loadFailed')}</Text>}
+      {monthQuery.isError && (
+        <View style={styles.error}>
+          <Icon source={errorIcon} color="onPrimaryContainer" />
+          <Text color="onPrimaryContainer" style={styles.errorText}>
+            {t('spending.loadFailed')}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }
@@ -102,6 +110,8 @@ const styles = StyleSheet.create({
   card: { gap: 4, marginHorizontal: 16, minHeight: 124, paddingHorizontal: 20, paddingTop: 18 },
   heading: { alignItems: 'center', flexDirection: 'row', gap: 12 },
   title: { flex: 1 },
+  error: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, gap: 12 },
+  errorText: { flex: 1 },
   skeleton: { marginBottom: 7, opacity: 0.16 },
   figures: { flexShrink: 1 },
   line: {
