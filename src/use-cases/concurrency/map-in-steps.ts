@@ -1,7 +1,7 @@
 import type { EventLoop } from '../../services/event-loop';
 
 /** A step is limited by time, not by an item count, so that it is short on any phone. */
-const STEP_DURATION_MS = 5;
+const DEFAULT_STEP_DURATION_MS = 5;
 /** A shorter list, such as one received message, is mapped without yielding. */
 const MIN_ITEM_COUNT = 20;
 
@@ -10,6 +10,7 @@ export async function mapInSteps<Item, Result>(
   eventLoop: EventLoop,
   items: Item[],
   mapItem: (item: Item) => Result,
+  stepDurationMs: number = DEFAULT_STEP_DURATION_MS,
 ): Promise<Result[]> {
   if (items.length < MIN_ITEM_COUNT) {
     return items.map(mapItem);
@@ -19,7 +20,7 @@ export async function mapInSteps<Item, Result>(
   for (const item of items) {
     if (performance.now() >= stepEndMs) {
       await eventLoop.yieldThread();
-      stepEndMs = performance.now() + STEP_DURATION_MS;
+      stepEndMs = performance.now() + stepDurationMs;
     }
     results.push(mapItem(item));
   }

@@ -7,6 +7,9 @@ import type { MessageAnalysis } from '../../domain/analysis/message-analysis';
 import type { Services } from '../../services/services';
 import { mapInSteps } from '../concurrency/map-in-steps';
 
+/** The result of each concurrent database statement waits for the current step to end. */
+const STEP_DURATION_MS = 0.25;
+
 const analysesBySource = new WeakMap<MessageSource, MessageAnalysis>();
 
 /** Analyzes `sources` before they are ingested, until `signal` aborts. It uses no database. */
@@ -17,7 +20,7 @@ export async function cacheAnalyses(
 ): Promise<void> {
   const getCountryCode = memoize((subId: number | null) => telephony.getCountryCode(subId));
   const incomingSources = sources.filter(({ box }) => box === 'inbox');
-  await mapInSteps(eventLoop, incomingSources, (source) => {
+  const cacheAnalysis = (source: MessageSource): void => {
     if (signal.aborted) {
       return;
     }
@@ -30,7 +33,8 @@ export async function cacheAnalyses(
       isMovedToTransactions: false,
     });
     analysesBySource.set(source, analysis);
-  });
+  };
+  await mapInSteps(eventLoop, incomingSources, cacheAnalysis, STEP_DURATION_MS);
 }
 
 /** The result does not apply to a sender that the user moved to Transactions. */

@@ -16,8 +16,8 @@ export type PrefetchedRange = {
 };
 
 /**
- * Imports `range` in one transaction. It reads `nextRange` meanwhile and analyzes it during the
- * commit, and resolves to the `prefetchedRange` of the next call.
+ * Imports `range` in one transaction. It reads and analyzes `nextRange` while it waits for SQLite,
+ * and resolves to the `prefetchedRange` of the next call.
  */
 export function importRange(
   services: Services,
@@ -32,14 +32,12 @@ export function importRange(
     const messagesPromise =
       nextRange === null ? Promise.resolve([]) : messageStore.listMessages(nextRange.rangeKey);
     // The import of `nextRange` reports a failure of this read or of its analysis.
-    messagesPromise.catch(noop);
-
-    await importMessages(transactionServices, messages);
-    await saveImportedChecksum(transactionServices.database, range.rangeKey, range.checksum);
-
     messagesPromise
       .then((nextMessages) => cacheAnalyses(services, nextMessages, analysisController.signal))
       .catch(noop);
+
+    await importMessages(transactionServices, messages);
+    await saveImportedChecksum(transactionServices.database, range.rangeKey, range.checksum);
     const revision = store.get(databaseRevisionAtom);
     return nextRange && { range: nextRange, messagesPromise, revision };
   }).finally(() => analysisController.abort());
