@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import type { NewSystemMessage } from '../../domain/messages/system-message';
 import { toIndexedText } from '../../domain/search/to-search-text';
 import { insertRows } from '../json-parameters';
@@ -15,8 +13,4 @@ export async function indexMessages(
     text: toIndexedText(message.source),
   }));
   await insertRows(database, 'messageSearch', rows);
-  // A savepoint makes FTS5 write and merge its segments now. It would otherwise do so in the commit,
-  // when JavaScript has nothing left to do but wait.
-  await sql`SAVEPOINT flushSearchIndex`.execute(database);
-  await sql`RELEASE flushSearchIndex`.execute(database);
 }

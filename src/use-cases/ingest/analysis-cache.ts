@@ -37,7 +37,9 @@ export async function cacheAnalyses(
   await mapInSteps(eventLoop, incomingSources, cacheAnalysis, STEP_DURATION_MS);
 }
 
-/** The result does not apply to a sender that the user moved to Transactions. */
-export function findCachedAnalysis(source: MessageSource): MessageAnalysis | null {
-  return analysesBySource.get(source) ?? null;
+/** Removes and returns the analysis. It does not apply to a sender that the user moved to Transactions. */
+export function takeCachedAnalysis(source: MessageSource): MessageAnalysis | null {
+  const analysis = analysesBySource.get(source) ?? null;
+  analysesBySource.delete(source);
+  return analysis;
 }

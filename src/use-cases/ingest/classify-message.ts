@@ -3,7 +3,7 @@ import { analyzeMessage } from '../../domain/analysis/analyze-message';
 import type { MessageAnalysis } from '../../domain/analysis/message-analysis';
 import { containsBlockedPhrase } from '../../domain/blocking/contains-blocked-phrase';
 import type { AddressedMessage } from './addressed-message';
-import { findCachedAnalysis } from './analysis-cache';
+import { takeCachedAnalysis } from './analysis-cache';
 
 export const BLOCKED_PHRASE_ANALYSIS: MessageAnalysis = {
   category: 'spam',
@@ -30,7 +30,7 @@ export function classifyMessage(
     return { analysis: BLOCKED_PHRASE_ANALYSIS, isBlocked: true };
   }
   const isMoved = isMovedToTransactions(sender.senderKey);
-  const cachedAnalysis = isMoved ? null : findCachedAnalysis(source);
+  const cachedAnalysis = isMoved ? null : takeCachedAnalysis(source);
   const analysis =
     cachedAnalysis ??
     analyzeMessage({ sender, body, dateMs, countryCode, isMovedToTransactions: isMoved });

@@ -6,7 +6,7 @@ import {
   PERSON_ADDRESS,
 } from '../../../test/messaging-steps';
 import { saveSenderRule } from '../../database/sender-rules';
-import { cacheAnalyses, findCachedAnalysis } from '../ingest/analysis-cache';
+import { cacheAnalyses, takeCachedAnalysis } from '../ingest/analysis-cache';
 import { deleteMessages } from '../threads/delete-messages';
 import { importMessages } from './import-messages';
 import { importRange } from './import-range';
@@ -34,7 +34,7 @@ test('reads a prefetched range only once', async () => {
 test('analyzes the next range before the transaction ends', async () => {
   const { messagesPromise } = await importRange(phone, ranges[0], ranges[1], null);
 
-  expect((await messagesPromise).map(findCachedAnalysis)).toMatchObject([{ category: 'unknown' }]);
+  expect((await messagesPromise).map(takeCachedAnalysis)).toMatchObject([{ category: 'unknown' }]);
 });
 
 test('does not import a message that was deleted after its range was prefetched', async () => {
