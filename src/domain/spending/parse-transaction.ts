@@ -51,7 +51,7 @@ export function parseTransaction(
     // The "available balance" of a credit card is its unused limit.
     balanceMinor: account?.tag === 'creditCard' ? null : findBalance(alert, currency),
     referenceNumber: findReferenceNumber(terms),
-    purpose: purpose,
+    purpose,
   };
 }
 
