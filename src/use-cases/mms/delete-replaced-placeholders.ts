@@ -25,7 +25,8 @@ export async function deleteReplacedPlaceholders(
   for (const placeholder of await listMessages(database, placeholderIds)) {
     if (
       senderKeys.includes(placeholder.senderKey ?? '') &&
-      !(await isStored(services, placeholder))
+      !(await isStored(services, placeholder)) &&
+      !(await hasQueuedResult(services, placeholder))
     ) {
       await deleteMessageRows(database, [placeholder.id]);
     }
@@ -35,4 +36,11 @@ export async function deleteReplacedPlaceholders(
 async function isStored({ messageStore }: Services, placeholder: Message): Promise<boolean> {
   const storedMessages = await messageStore.listMessagesAt(placeholder.dateMs);
   return storedMessages.some(({ systemId }) => systemId === placeholder.systemId);
+}
+
+/** True when this app downloaded the MMS. The queued result replaces the placeholder and notifies. */
+async function hasQueuedResult({ eventQueue }: Services, { id }: Message): Promise<boolean> {
+  return (await eventQueue.listEvents()).some(
+    (event) => event.type === 'mmsDownloadResult' && event.messageId === id && event.error === null,
+  );
 }
