@@ -1,11 +1,10 @@
 import { memoize } from 'es-toolkit';
 
 import type { MessageSource } from '../../database/messages/insert-messages';
-import { parseAddress } from '../../domain/addresses/parse-address';
-import { analyzeMessage } from '../../domain/analysis/analyze-message';
 import type { MessageAnalysis } from '../../domain/analysis/message-analysis';
 import type { Services } from '../../services/services';
 import { mapInSteps } from '../concurrency/map-in-steps';
+import { analyzeIncomingMessage } from './analyze-incoming-message';
 
 /** The result of each concurrent database statement waits for the current step to end. */
 const STEP_DURATION_MS = 0.25;
@@ -21,18 +20,9 @@ export async function cacheAnalyses(
   const getCountryCode = memoize((subId: number | null) => telephony.getCountryCode(subId));
   const incomingSources = sources.filter(({ box }) => box === 'inbox');
   const cacheAnalysis = (source: MessageSource): void => {
-    if (signal.aborted) {
-      return;
+    if (!signal.aborted) {
+      analysesBySource.set(source, analyzeIncomingMessage(source, getCountryCode(source.subId)));
     }
-    const countryCode = getCountryCode(source.subId);
-    const analysis = analyzeMessage({
-      sender: parseAddress(source.sender ?? '', countryCode),
-      body: source.body,
-      dateMs: source.dateMs,
-      countryCode,
-      isMovedToTransactions: false,
-    });
-    analysesBySource.set(source, analysis);
   };
   await mapInSteps(eventLoop, incomingSources, cacheAnalysis, STEP_DURATION_MS);
 }

@@ -1,9 +1,9 @@
 import type { SenderContext } from '../../database/sender-context';
-import { analyzeMessage } from '../../domain/analysis/analyze-message';
 import type { MessageAnalysis } from '../../domain/analysis/message-analysis';
 import { containsBlockedPhrase } from '../../domain/blocking/contains-blocked-phrase';
 import type { AddressedMessage } from './addressed-message';
 import { takeCachedAnalysis } from './analysis-cache';
+import { analyzeIncomingMessage } from './analyze-incoming-message';
 
 export const BLOCKED_PHRASE_ANALYSIS: MessageAnalysis = {
   category: 'spam',
@@ -25,15 +25,12 @@ export function classifyMessage(
   if (sender === null) {
     return { analysis: null, isBlocked: false };
   }
-  const { body, dateMs } = source;
-  if (!isContact(sender.senderKey) && containsBlockedPhrase(body, blockedPhrases)) {
+  if (!isContact(sender.senderKey) && containsBlockedPhrase(source.body, blockedPhrases)) {
     return { analysis: BLOCKED_PHRASE_ANALYSIS, isBlocked: true };
   }
-  const isMoved = isMovedToTransactions(sender.senderKey);
+  const isMoved = isMovedToTransactions(participants.participantsKey);
   const cachedAnalysis = isMoved ? null : takeCachedAnalysis(source);
-  const analysis =
-    cachedAnalysis ??
-    analyzeMessage({ sender, body, dateMs, countryCode, isMovedToTransactions: isMoved });
+  const analysis = cachedAnalysis ?? analyzeIncomingMessage(source, countryCode, isMoved);
   const isBlocked =
     findRule(sender.senderKey, analysis.category)?.isBlocked === true ||
     (participants.kind === 'group' &&

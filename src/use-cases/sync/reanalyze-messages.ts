@@ -15,11 +15,10 @@ import { deleteMessageFacts, insertMessageFacts } from '../../database/spending/
 import { refreshThreads } from '../../database/threads/refresh-threads';
 import { getOrCreateThreadId, resolveRoute } from '../../database/threads/route-messages';
 import { waitUntilIdle } from '../../database/wait-until-idle';
-import { parseAddress } from '../../domain/addresses/parse-address';
-import { analyzeMessage } from '../../domain/analysis/analyze-message';
 import { ANALYZER_VERSION, type MessageAnalysis } from '../../domain/analysis/message-analysis';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
+import { analyzeIncomingMessage } from '../ingest/analyze-incoming-message';
 
 const BATCH_SIZE = 100;
 
@@ -69,13 +68,8 @@ export function analyzeStoredMessage(
   countryCode: CountryCode,
   senderContext: SenderContext,
 ): MessageAnalysis {
-  return analyzeMessage({
-    sender: parseAddress(senderAddress ?? '', countryCode),
-    body,
-    dateMs,
-    countryCode,
-    isMovedToTransactions: senderContext.isMovedToTransactions(participantsKey),
-  });
+  const isMoved = senderContext.isMovedToTransactions(participantsKey);
+  return analyzeIncomingMessage({ sender: senderAddress, body, dateMs }, countryCode, isMoved);
 }
 
 /** Stores the result of `getAnalysis` for each of `messages`, and moves those whose category changes. */
