@@ -1,6 +1,8 @@
 import { partition } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import type { RuleScope, SenderRule } from '../domain/threads/sender-rule';
+import { toSenderKeys } from '../domain/threads/thread';
 import { toFlag } from './flag';
 import { selectValues } from './json-parameters';
 import type { Database } from './schema';
@@ -16,6 +18,17 @@ export async function listSenderRules(
   }
   const rows = await query.execute();
   return rows.map((row) => ({ ...row, isBlocked: row.isBlocked === 1 }));
+}
+
+/** Lists the keys of the Spam rules for `senderKey` and for the groups that include it. */
+export async function listSpamRuleKeys(database: Database, senderKey: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('senderRules')
+    .select('senderKey')
+    .where('category', '=', 'spam')
+    .where(sql<boolean>`instr(senderKey, ${senderKey})`)
+    .execute();
+  return rows.map((row) => row.senderKey).filter((key) => toSenderKeys(key).includes(senderKey));
 }
 
 /** A rule with the scope 'all' replaces every rule of its sender. */

@@ -1,8 +1,27 @@
-import { createTestPhone } from '../../../test/create-test-phone';
+import { createTestPhone, TEST_TIME_MS } from '../../../test/create-test-phone';
+import { addSystemMessage, listAllMessages } from '../../../test/messaging-steps';
 import { MAYA_ADDRESS, processAllEvents } from '../../../test/mms-steps';
 import { HOUR_MS } from '../../domain/time/durations';
 import { syncMessages } from '../sync/sync-messages';
 import { downloadRetryJob } from './download-retry-job';
+
+test('deletes an imported placeholder after another app downloads it', async () => {
+  const phone = await createTestPhone();
+  const pendingDownload = {
+    contentLocation: 'http://mms.example/1',
+    transactionId: 'N1',
+    expiresAtMs: TEST_TIME_MS,
+    sizeBytes: 1,
+  };
+  const placeholder = addSystemMessage(phone, { isMms: true, body: '', pendingDownload });
+  await syncMessages(phone);
+
+  addSystemMessage(phone, { isMms: true, body: 'Look' });
+  phone.messageStore.removeMessage(placeholder.systemId);
+  await syncMessages(phone);
+
+  expect(await listAllMessages(phone)).toMatchObject([{ body: 'Look' }]);
+});
 
 test('an MMS notifies when it is imported before its interrupted download result is replayed', async () => {
   const phone = await createTestPhone();

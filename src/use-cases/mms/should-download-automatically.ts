@@ -1,9 +1,8 @@
 import { findMessage } from '../../database/messages/get-messages';
 import { hasOnlyPlaceholders } from '../../database/mms/downloads';
 import type { Database } from '../../database/schema';
-import { listSenderRules } from '../../database/sender-rules';
+import { listSpamRuleKeys } from '../../database/sender-rules';
 import { findThread, getThreads, listSenderThreadIds } from '../../database/threads/get-threads';
-import { toSenderKeys } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 
 /**
@@ -33,10 +32,7 @@ async function listSpamParticipantsKeys(database: Database, senderKey: string): 
     .filter(({ category }) => category === 'spam')
     .map(({ participantsKey }) => participantsKey);
   // A rule outlives its thread, and files the next message in Spam again.
-  const ruleKeys = (await listSenderRules(database))
-    .filter((rule) => rule.category === 'spam' && toSenderKeys(rule.senderKey).includes(senderKey))
-    .map((rule) => rule.senderKey);
-  return [...threadKeys, ...ruleKeys];
+  return [...threadKeys, ...(await listSpamRuleKeys(database, senderKey))];
 }
 
 async function isKnownDirectly(database: Database, threadId: number): Promise<boolean> {
