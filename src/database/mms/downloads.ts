@@ -2,6 +2,7 @@ import type { Selectable, Updateable } from 'kysely';
 
 import type { DownloadState } from '../../domain/messages/download';
 import type { PendingDownload } from '../../domain/messages/system-message';
+import { selectValues } from '../json-parameters';
 import type { Database, Schema } from '../schema';
 
 /** The download of a placeholder, with the SIM and the date of its notification. */
@@ -33,6 +34,27 @@ export async function findPlaceholderId(
     .where('transactionId', '=', transactionId)
     .executeTakeFirst();
   return row?.messageId ?? null;
+}
+
+/** Filters `placeholderIds` to those that a downloaded MMS of the same sender and date follows. */
+export async function listSupersededPlaceholderIds(
+  database: Database,
+  placeholderIds: number[],
+): Promise<number[]> {
+  const allPlaceholderIds = database.selectFrom('mmsDownloads').select('messageId');
+  const rows = await database
+    .selectFrom('messages as placeholder')
+    .crossJoin('messages as mms')
+    .select('placeholder.id')
+    .where('placeholder.id', 'in', selectValues(placeholderIds))
+    .where('placeholder.id', 'in', allPlaceholderIds)
+    .where('mms.id', 'not in', allPlaceholderIds)
+    .where('mms.isMms', '=', 1)
+    .whereRef('mms.id', '>', 'placeholder.id')
+    .whereRef('mms.dateMs', '=', 'placeholder.dateMs')
+    .whereRef('mms.senderKey', '=', 'placeholder.senderKey')
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 export async function hasOnlyPlaceholders(database: Database, threadId: number): Promise<boolean> {

@@ -4,7 +4,6 @@ import { createBackupFileName } from '../../domain/backup/backup-file-name';
 import type { LocalBackup } from '../../domain/backup/backup-state';
 import { checkBackupSize } from '../../domain/backup/check-backup-size';
 import type { Services } from '../../services/services';
-import { finishDownloads } from '../mms/finish-downloads';
 import { syncMessages } from '../sync/sync-messages';
 import { requireFreeSpace, startTransfer, type BackupTask } from './backup-task';
 import { createMediaCollector } from './media-collector';
@@ -25,9 +24,6 @@ export async function createLocalBackup(
   task: BackupTask,
 ): Promise<LocalBackup> {
   const { archives, database, files } = services;
-  // An interrupted download would be saved as both its placeholder and its MMS. A failure must not
-  // prevent the backup, and the background task retries it.
-  await finishDownloads(services).catch(() => undefined);
   await syncMessages(services);
   const history = await measureHistory(database);
   const contentBytes = history.mediaBytes + history.messageCount * ESTIMATED_RECORD_BYTES;

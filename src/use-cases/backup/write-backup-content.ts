@@ -3,6 +3,7 @@ import { memoize } from 'es-toolkit';
 import { getPreferences } from '../../database/backup/get-preferences';
 import { listMessagesAfter } from '../../database/backup/stored-messages';
 import { listThreadsAfter } from '../../database/backup/stored-threads';
+import { listSupersededPlaceholderIds } from '../../database/mms/downloads';
 import type { Database } from '../../database/schema';
 import { getCorrections } from '../../database/spending/corrections';
 import {
@@ -18,6 +19,7 @@ import {
 } from '../../domain/backup/backup-format';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
+import { listQueuedDownloadResults } from '../mms/queued-downloads';
 import { reportProgress, type BackupTask } from './backup-task';
 import { writeJson, writeJsonLines, type AppendRecords } from './json-files';
 import type { MediaCollector } from './media-collector';
@@ -62,6 +64,11 @@ async function writeMessages(
   const getCountryCode = memoize((subId: number | null) =>
     services.telephony.getCountryCode(subId),
   );
+  // An interrupted download would otherwise be saved as both its placeholder and its MMS.
+  const supersededIds = await listSupersededPlaceholderIds(
+    services.database,
+    (await listQueuedDownloadResults(services)).map(({ messageId }) => messageId),
+  );
   let messageCount = 0;
   for await (const messages of readPages(services, listMessagesAfter)) {
     const corrections = await getCorrections(
@@ -69,7 +76,7 @@ async function writeMessages(
       messages.map(({ id }) => id),
     );
     const records: MessageRecord[] = [];
-    for (const message of messages) {
+    for (const message of messages.filter(({ id }) => !supersededIds.includes(id))) {
       records.push(
         toMessageRecord(message, await media.copyAttachments(message.attachments), {
           countryCode: getCountryCode(message.subId),

@@ -4,10 +4,11 @@ import { listDownloads } from '../../database/mms/downloads';
 import type { Message } from '../../domain/messages/message';
 import type { Services } from '../../services/services';
 import type { AddressedMessage } from '../ingest/addressed-message';
+import { hasQueuedDownloadResult } from './queued-downloads';
 
 /**
  * Deletes the placeholders that another SMS app has downloaded: their row is gone from the system
- * store, and `newMessages` has an MMS from the same sender.
+ * store, `newMessages` has an MMS from the same sender, and this app did not download it.
  */
 export async function deleteReplacedPlaceholders(
   services: Services,
@@ -26,7 +27,7 @@ export async function deleteReplacedPlaceholders(
     if (
       senderKeys.includes(placeholder.senderKey ?? '') &&
       !(await isStored(services, placeholder)) &&
-      !(await hasQueuedResult(services, placeholder))
+      !(await hasQueuedDownloadResult(services, placeholder.id))
     ) {
       await deleteMessageRows(database, [placeholder.id]);
     }
@@ -36,11 +37,4 @@ export async function deleteReplacedPlaceholders(
 async function isStored({ messageStore }: Services, placeholder: Message): Promise<boolean> {
   const storedMessages = await messageStore.listMessagesAt(placeholder.dateMs);
   return storedMessages.some(({ systemId }) => systemId === placeholder.systemId);
-}
-
-/** True when this app downloaded the MMS. The queued result replaces the placeholder and notifies. */
-async function hasQueuedResult({ eventQueue }: Services, { id }: Message): Promise<boolean> {
-  return (await eventQueue.listEvents()).some(
-    (event) => event.type === 'mmsDownloadResult' && event.messageId === id && event.error === null,
-  );
 }

@@ -12,6 +12,7 @@ import { recordProcessedEvent } from '../../database/processed-events';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { ingestMessages } from '../ingest/ingest-messages';
+import { listQueuedDownloadResults } from '../mms/queued-downloads';
 import { recordDownloadResult } from '../mms/record-download-result';
 import { getFailureAlertKey } from '../notifications/notify-send-failures';
 import { refreshThreadNotifications } from '../notifications/post-notifications';
@@ -93,14 +94,14 @@ async function preventRedelivery(services: Services, messages: MessageReference[
     if (event.type === 'smsReceived' && systemIds.includes(event.systemId ?? '')) {
       await recordProcessedEvent(database, event.eventId);
     }
-    if (event.type === 'mmsDownloadResult') {
-      const placeholder = await findMessage(database, event.messageId);
-      if (
-        messages.some(({ id, dateMs }) => id !== event.messageId && dateMs === placeholder?.dateMs)
-      ) {
-        // Processed instead of skipped, because it may be another MMS of the same second.
-        await recordDownloadResult(services, event);
-      }
+  }
+  for (const result of await listQueuedDownloadResults(services)) {
+    const placeholder = await findMessage(database, result.messageId);
+    if (
+      messages.some(({ id, dateMs }) => id !== result.messageId && dateMs === placeholder?.dateMs)
+    ) {
+      // Processed instead of skipped, because it may be another MMS of the same second.
+      await recordDownloadResult(services, result);
     }
   }
 }
