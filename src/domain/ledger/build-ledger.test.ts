@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { buildTransactionRecord } from '../../../test/build-transaction-record';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import { buildLedger } from './build-ledger';
+import { listAccounts } from './list-accounts';
 import { listMerchantTotals, sumReceived, sumSpent } from './summarize-spending';
 
 const OTHER_ACCOUNT_CREDIT = { type: 'credit', senderKey: 'ICICIB', accountSuffix: '7702' };
@@ -12,6 +13,7 @@ const CARD_RECEIPT = {
   accountKind: 'card',
   purpose: 'cardBillPayment',
 };
+const OUTGOING_TRANSFER = { type: 'transfer', counterpartySuffix: '7702' };
 const CORRECTION = {
   type: 'debit',
   amountMinor: 50_000,
@@ -117,6 +119,89 @@ test.each([
   ],
 ])('counts %s of the same amount as received', (_description, credit) => {
   expect(sumReceived(buildEntries([{ referenceNumber: 'A' }, credit]))).toBe(50_000);
+});
+
+test('pairs a credit with the nearest debit, not with an earlier purchase', () => {
+  const entries = buildEntries([
+    { merchant: 'FreshMart' },
+    { occurredAtMs: HOUR_MS },
+    { ...OTHER_ACCOUNT_CREDIT, counterpartySuffix: '4821', occurredAtMs: HOUR_MS + 1 },
+  ]);
+
+  expect(listMerchantTotals(entries)).toMatchObject([{ name: 'FreshMart' }]);
+});
+
+test.each([
+  [
+    'a card purchase that is then paid off',
+    [
+      { accountSuffix: '7702', accountKind: 'card' },
+      { ...OUTGOING_TRANSFER, purpose: 'cardBillPayment' },
+    ],
+  ],
+  [
+    'a payment from the account that a transfer funded',
+    [OUTGOING_TRANSFER, { accountSuffix: '7702', merchant: 'Ravi Kumar' }],
+  ],
+  [
+    'a withdrawal from the account that a transfer funded',
+    [OUTGOING_TRANSFER, { accountSuffix: '7702', purpose: 'cashWithdrawal' }],
+  ],
+])('counts %s', (_description, records) => {
+  expect(sumSpent(buildEntries(records))).toBe(50_000);
+});
+
+test('excludes the debit of a card bill after a transfer that funded it', () => {
+  const funding = { type: 'transfer', senderKey: 'SBIINB', accountSuffix: '1111' };
+
+  expect(sumSpent(buildEntries([funding, { merchant: 'BILLDESK' }, CARD_RECEIPT]))).toBe(0);
+});
+
+describe("a bank's alert after a payment app's report", () => {
+  const REPORTS = [
+    { senderKey: 'PHONPE', accountSuffix: null, accountKind: null, referenceNumber: 'A' },
+    { referenceNumber: 'A' },
+  ];
+
+  test('gives the payment its account', () => {
+    expect(listAccounts(buildEntries(REPORTS), 0)).toMatchObject([
+      { senderKey: 'HDFCBK', spentMinor: 50_000 },
+    ]);
+  });
+
+  test("lets a card's receipt confirm the payment", () => {
+    expect(sumSpent(buildEntries([...REPORTS, CARD_RECEIPT]))).toBe(0);
+  });
+});
+
+test('files a cash withdrawal at a shop under cash', () => {
+  expect(buildEntries([{ merchant: 'Walmart', purpose: 'cashWithdrawal' }])).toMatchObject([
+    { category: 'cash' },
+  ]);
+});
+
+test('drops the purpose of a transaction whose type the user changed', () => {
+  expect(buildEntries([{ ...CARD_RECEIPT, correction: CORRECTION }])).toMatchObject([
+    { purpose: null },
+  ]);
+});
+
+test('keeps a name that the user typed apart from the known merchant that it starts with', () => {
+  const entries = buildEntries([
+    { merchant: 'Amazon', amountMinor: 100 },
+    { merchant: 'Amazon', correction: { ...CORRECTION, merchantName: 'Amazon gift for Mum' } },
+  ]);
+
+  expect(listMerchantTotals(entries)).toMatchObject([
+    { name: 'Amazon gift for Mum' },
+    { name: 'Amazon' },
+  ]);
+});
+
+test('renaming the collector of a card bill changes no total', () => {
+  const rules = [{ merchantKey: 'billdesk', name: 'My Visa', category: 'bills' }];
+
+  expect(sumSpent(buildEntries([{ merchant: 'BILLDESK' }, CARD_RECEIPT], rules))).toBe(0);
 });
 
 test('counts neither an excluded transaction nor its duplicate', () => {

@@ -1,13 +1,13 @@
 import { memoize } from 'es-toolkit';
 
 import { identifyMerchant } from '../merchants/identify-merchant';
+import { splitName } from '../merchants/split-name';
 import type {
   LedgerEntry,
   MerchantRule,
   TransactionCorrection,
   TransactionRecord,
 } from './ledger-entry';
-import { markCardBillDebits } from './mark-card-bill-debits';
 import { markDuplicates } from './mark-duplicates';
 import { markTransfers } from './mark-transfers';
 
@@ -19,33 +19,42 @@ const identifyMerchantMemoized = memoize(identifyMerchant);
  * the order in which the messages were imported.
  */
 export function buildLedger(records: TransactionRecord[], rules: MerchantRule[]): LedgerEntry[] {
-  const rulesByKey = new Map(rules.map((rule) => [rule.merchantKey, rule]));
+  const rulesByKey = new Map<string | null, MerchantRule>(
+    rules.map((rule) => [rule.merchantKey, rule]),
+  );
   const corrections = new Map(records.map(({ messageId, correction }) => [messageId, correction]));
   const entries = records
-    .map((record) => createEntry(record, rulesByKey))
+    .map(createEntry)
+    .map((entry) => applyRule(entry, rulesByKey.get(entry.sourceMerchantKey)))
     .sort((first, second) => first.messageId - second.messageId);
   const entriesByAmount = Map.groupBy(entries, (entry) => entry.currency + entry.amountMinor);
   return [...entriesByAmount.values()]
-    .flatMap((group) => markCardBillDebits(markTransfers(markDuplicates(group))))
+    .flatMap((group) => markTransfers(markDuplicates(group)))
     .map((entry) => applyCorrection(entry, corrections.get(entry.messageId) ?? null))
     .sort((first, second) => second.messageId - first.messageId);
 }
 
-function createEntry(
-  { merchant: rawMerchant, correction, ...facts }: TransactionRecord,
-  rulesByKey: Map<string, MerchantRule>,
-): LedgerEntry {
+function createEntry({
+  merchant: rawMerchant,
+  correction,
+  ...facts
+}: TransactionRecord): LedgerEntry {
   const merchant = rawMerchant === null ? undefined : identifyMerchantMemoized(rawMerchant);
-  const rule = merchant && rulesByKey.get(merchant.merchantKey);
-  const purposeCategory = facts.purpose === 'cashWithdrawal' ? 'cash' : 'other';
   return {
     ...facts,
     sourceMerchantKey: merchant?.merchantKey ?? null,
-    merchantKey: (rule ? identifyMerchantMemoized(rule.name) : merchant)?.merchantKey ?? null,
-    merchantName: (rule ?? merchant)?.name ?? null,
-    category: (rule ?? merchant)?.category ?? purposeCategory,
+    sourceMerchantName: merchant?.name ?? null,
+    merchantKey: merchant?.merchantKey ?? null,
+    merchantName: merchant?.name ?? null,
+    category: facts.purpose === 'cashWithdrawal' ? 'cash' : (merchant?.category ?? 'other'),
     exclusion: null,
   };
+}
+
+function applyRule(entry: LedgerEntry, rule: MerchantRule | undefined): LedgerEntry {
+  return rule === undefined
+    ? entry
+    : { ...renameMerchant(entry, rule.name), category: rule.category };
 }
 
 function applyCorrection(
@@ -57,16 +66,17 @@ function applyCorrection(
   }
   const { type, amountMinor, currency, merchantName, category, isExcluded } = correction;
   return {
-    ...entry,
+    ...(merchantName === null ? entry : renameMerchant(entry, merchantName)),
     type,
     amountMinor,
     currency,
-    merchantKey:
-      merchantName === null
-        ? entry.merchantKey
-        : identifyMerchantMemoized(merchantName).merchantKey,
-    merchantName: merchantName ?? entry.merchantName,
+    purpose: type === entry.type ? entry.purpose : null,
     category: category ?? entry.category,
-    exclusion: isExcluded ? 'user' : null,
+    exclusion: isExcluded ? (entry.exclusion ?? 'user') : null,
   };
+}
+
+/** The user's name is taken literally: "Shell Beach Cafe" is not Shell. */
+function renameMerchant(entry: LedgerEntry, merchantName: string): LedgerEntry {
+  return { ...entry, merchantName, merchantKey: splitName(merchantName).join('') || merchantName };
 }

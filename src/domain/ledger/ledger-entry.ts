@@ -28,6 +28,7 @@ export type LedgerEntry = Omit<ParsedTransaction, 'merchant'> &
   FactSource & {
     /** Of the merchant that the message names. A `MerchantRule` is stored under it. */
     sourceMerchantKey: string | null;
+    sourceMerchantName: string | null;
     /** Of `merchantName`, so merchants that were renamed alike add up. */
     merchantKey: string | null;
     merchantName: string | null;

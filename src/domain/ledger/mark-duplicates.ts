@@ -44,16 +44,23 @@ function hasSameSender(first: LedgerEntry, second: LedgerEntry): boolean {
   );
 }
 
-/** Often only one of a bank and a payment app names the merchant. */
+/** Often only one of a bank and a payment app names the merchant, or the account. */
 function addMissingDetails(original: LedgerEntry, duplicate: LedgerEntry): LedgerEntry {
-  const { sourceMerchantKey, merchantKey, merchantName, category } =
+  const { sourceMerchantKey, sourceMerchantName, merchantKey, merchantName, category } =
     original.merchantKey === null && duplicate.merchantKey !== null ? duplicate : original;
+  const { senderKey, accountSuffix, accountKind } =
+    original.accountSuffix === null && duplicate.accountSuffix !== null ? duplicate : original;
   return {
     ...original,
+    senderKey,
+    accountSuffix,
+    accountKind,
     sourceMerchantKey,
+    sourceMerchantName,
     merchantKey,
     merchantName,
     category,
+    purpose: original.purpose ?? duplicate.purpose,
     referenceNumber: original.referenceNumber ?? duplicate.referenceNumber,
     counterpartySuffix: original.counterpartySuffix ?? duplicate.counterpartySuffix,
   };
