@@ -17,6 +17,17 @@ export async function getCorrections(
   );
 }
 
+/** Lists the messages on which the user saved a name and category for the whole merchant. */
+export async function listMerchantRuleMessageIds(database: Database): Promise<number[]> {
+  const rows = await database
+    .selectFrom('transactionCorrections')
+    .select('messageId')
+    .where('merchantName', 'is', null)
+    .where('category', 'is', null)
+    .execute();
+  return rows.map(({ messageId }) => messageId);
+}
+
 export async function saveCorrection(
   database: Database,
   messageId: number,

@@ -11,10 +11,13 @@ export type FactFilter = { startMs: number; endMs: number } | number[];
 
 type FactTable = 'transactions' | 'transactionCorrections' | 'bills' | 'parcels';
 
-/** Facts do not count when they come from Spam or from a person. */
+/** Facts do not count when they come from Spam, or from a person not moved to Transactions. */
 const IS_TRUSTED_SOURCE = sql`
   messages.isBlocked = 0 AND threads.category != 'spam' AND (
-    threads.kind IN ('header', 'shortCode') OR threads.categorySource IN ('content', 'moved')
+    threads.kind IN ('header', 'shortCode')
+    OR (threads.categorySource = 'moved' AND threads.category = 'transactions')
+    OR (threads.categorySource IN ('content', 'moved') AND threads.kind != 'group'
+      AND threads.participantsKey NOT IN (SELECT senderKey FROM contacts))
   )`;
 
 /** Lists a table's rows with their messages, oldest first. A correction counts from any source. */

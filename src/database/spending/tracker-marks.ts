@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { selectValues } from '../json-parameters';
 import type { Database } from '../schema';
 import type { TrackerMark } from './spending-schema';
@@ -22,6 +24,17 @@ export async function insertTrackerMark(
   mark: TrackerMark,
 ): Promise<void> {
   await database.insertInto('trackerMarks').orIgnore().values({ trackerKey, mark }).execute();
+}
+
+export async function copyTrackerMarks(
+  database: Database,
+  sourceKey: string,
+  targetKey: string,
+): Promise<void> {
+  await sql`
+    INSERT OR IGNORE INTO trackerMarks (trackerKey, mark)
+    SELECT ${targetKey}, mark FROM trackerMarks WHERE trackerKey = ${sourceKey}
+  `.execute(database);
 }
 
 export async function deleteTrackerMark(

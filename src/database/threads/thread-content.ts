@@ -17,6 +17,16 @@ export async function hasTransactionalMessages(
   return row !== undefined;
 }
 
+export async function hasIncomingMessages(database: Database, threadId: number): Promise<boolean> {
+  const row = await database
+    .selectFrom('contentCounts')
+    .select('category')
+    .where('threadId', '=', threadId)
+    .where('category', '!=', 'outgoing')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** True when deleting `threadIds` would remove an entry from Spending. */
 export async function hasSpendingEntries(
   database: Database,

@@ -20,9 +20,10 @@ export const monthOffsetAtom = atom(0);
 export function useMonthSpending(monthOffset: number): UseQueryResult<MonthSpending> {
   const services = useServices();
   const currency = useAtomValue(selectedCurrencyAtom);
+  const monthStartMs = getMonthStartMs(services, monthOffset);
   return useQuery({
-    queryKey: ['spending', 'month', monthOffset, currency],
-    queryFn: () => loadMonthSpending(services, getMonthStartMs(services, monthOffset), currency),
+    queryKey: ['spending', 'month', monthStartMs, currency],
+    queryFn: () => loadMonthSpending(services, monthStartMs, currency),
     placeholderData: keepPreviousData,
   });
 }

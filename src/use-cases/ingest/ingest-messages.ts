@@ -10,6 +10,7 @@ import { mapInSteps } from '../concurrency/map-in-steps';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { inferOwnNumbers } from '../groups/infer-own-numbers';
 import { deleteReplacedPlaceholders } from '../mms/delete-replaced-placeholders';
+import { skipDueReminders } from '../spending/bill-reminder-job';
 import type { AddressedMessage } from './addressed-message';
 import { insertNewMessages } from './insert-new-messages';
 import { learnOwnSenderKeys } from './learn-own-sender-keys';
@@ -32,6 +33,7 @@ export function ingestMessages(services: Services, sources: MessageSource[]): Pr
     await deleteReplacedPlaceholders(transactionServices, newMessages);
     const messageIds = await insertNewMessages(transactionServices, newMessages);
     await inferOwnNumbers(transactionServices, newMessages);
+    await skipDueReminders(transactionServices, messageIds);
     return messageIds;
   });
 }

@@ -12,7 +12,7 @@ import type { Annotations, MessageRecord } from '../../domain/backup/backup-form
 import { hasThreadPerCategory } from '../../domain/threads/thread';
 import type { Services } from '../../services/services';
 import { BLOCKED_PHRASE_ANALYSIS } from '../ingest/classify-message';
-import { analyzeStoredMessage, replaceAnalyses } from '../sync/reanalyze-messages';
+import { analyzeStoredMessage, replaceAnalyses } from '../sync/replace-analyses';
 import type { RestoreContext } from './restore-context';
 
 /** `wasRead` is the `isRead` of the record. */
@@ -135,12 +135,13 @@ async function restoreTabs(database: Database, messages: AnnotatedMessage[]): Pr
   }
 }
 
-/** A difference that comes from this phone's contacts or from a newer analyzer is correct. */
+/** This phone's contacts can change a tab, and so can a newer analyzer unless the user chose it. */
 function isInWrongTab({ kind, category, tab, annotations }: AnnotatedMessage): boolean {
+  const isChosenByUser = ['moved', 'blocked'].includes(annotations.tab.source);
   return (
     hasThreadPerCategory(kind) &&
     !isEqual(tab, annotations.tab) &&
-    category === annotations.contentCategory &&
+    (isChosenByUser || category === annotations.contentCategory) &&
     tab.source !== 'contact'
   );
 }

@@ -13,6 +13,7 @@ import {
   type BackupTask,
 } from '../backup/backup-task';
 import { configureNotifier } from '../notifications/configure-notifier';
+import { relinkMerchantRules } from '../spending/relink-merchant-rules';
 import { syncMessages } from '../sync/sync-messages';
 import { registerNextAlarm } from '../timed-jobs/register-next-alarm';
 import { deleteSupersededPlaceholders } from './delete-superseded-placeholders';
@@ -95,6 +96,7 @@ async function mergeBackup(
   }
   await deleteSupersededPlaceholders(services);
   await clearClaims(database);
+  await relinkMerchantRules(services);
 
   for await (const { records } of readThreadRecords(files, contentUri)) {
     for (const record of records) {

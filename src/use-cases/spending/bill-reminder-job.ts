@@ -2,8 +2,10 @@ import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 
 import { excludeMarkedTrackers, insertTrackerMark } from '../../database/spending/tracker-marks';
-import { listDueBills } from '../../database/spending/trackers';
+import { hasImminentBill, listDueBills } from '../../database/spending/trackers';
 import { getThreads } from '../../database/threads/get-threads';
+import { isSilentCategory } from '../../domain/threads/inbox-tabs';
+import type { Thread } from '../../domain/threads/thread';
 import type { OpenBill } from '../../domain/trackers/list-open-bills';
 import { formatMoney } from '../../i18n/format-money';
 import { i18n } from '../../i18n/i18n';
@@ -34,6 +36,19 @@ export const billReminderJob: TimedJob = {
     }),
 };
 
+/** Reading history never notifies, so a bill in `messageIds` gets no reminder that is already due. */
+export async function skipDueReminders(services: Services, messageIds: number[]): Promise<void> {
+  const nowMs = services.clock.getTimeMs();
+  if (!(await hasImminentBill(services.database, messageIds, nowMs))) {
+    return;
+  }
+  for (const bill of await listUnremindedBills(services)) {
+    if (messageIds.includes(bill.messageId) && getReminderAtMs(bill) <= nowMs) {
+      await insertTrackerMark(services.database, bill.trackerKey, 'reminded');
+    }
+  }
+}
+
 function getReminderAtMs({ dueAtMs }: OpenBill): number {
   return setHours(addDays(dueAtMs, -1), REMINDER_HOUR).getTime();
 }
@@ -54,8 +69,12 @@ async function listUnremindedBills({ clock, database }: Services): Promise<OpenB
     (bill) =>
       bill.occurredAtMs < getReminderAtMs(bill) &&
       nowMs < addDays(bill.dueAtMs, 1).getTime() &&
-      threads.get(bill.threadId)?.isMuted === false,
+      canNotify(threads.get(bill.threadId)),
   );
+}
+
+function canNotify(thread: Thread | undefined): boolean {
+  return thread !== undefined && !thread.isMuted && !isSilentCategory(thread.category);
 }
 
 async function postReminder(services: Services, bill: OpenBill): Promise<void> {

@@ -6,8 +6,10 @@ import {
   PERSON_ADDRESS,
   receiveSms,
 } from '../../../test/messaging-steps';
+import { MAYA_ADDRESS, OMAR_ADDRESS, receiveMms } from '../../../test/mms-steps';
 import { syncMessages } from '../sync/sync-messages';
 import { moveThread } from '../threads/apply-sender-rule';
+import { createMoveSnapshot, undoMove } from '../threads/undo-move';
 import { correctTransaction } from './correct-transaction';
 import { loadMonthSpending } from './load-month-spending';
 
@@ -70,13 +72,55 @@ test.each([
   expect((await loadJanuary(phone)).spentMinor).toBe(expectedMinor);
 });
 
-test('does not count an alert that a contact forwards', async () => {
+describe('does not count an alert that', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await createTestPhone();
+  });
+
+  test('a contact forwards', async () => {
+    phone.contacts.addContact({ name: 'Maya', address: MAYA_ADDRESS });
+
+    await receiveSms(phone, MAYA_ADDRESS, DEBIT_BODY);
+
+    expect((await loadJanuary(phone)).spentMinor).toBe(0);
+  });
+
+  test('a contact forwarded before a move', async () => {
+    phone.contacts.addContact({ name: 'Maya', address: MAYA_ADDRESS });
+    const { thread } = await receiveSms(phone, MAYA_ADDRESS, DEBIT_BODY);
+
+    await moveThread(phone, thread.id, 'promotions');
+
+    expect((await loadJanuary(phone)).spentMinor).toBe(0);
+  });
+
+  test('someone forwards to a group', async () => {
+    await receiveMms(phone, { otherRecipients: [OMAR_ADDRESS], body: DEBIT_BODY });
+
+    expect((await loadJanuary(phone)).spentMinor).toBe(0);
+  });
+
+  test('a person sent, after a move to Transactions and back', async () => {
+    const { thread } = await receiveSms(phone, PERSON_ADDRESS, DEBIT_BODY);
+    await moveThread(phone, thread.id, 'transactions');
+
+    await moveThread(phone, thread.id, 'people');
+
+    expect((await loadJanuary(phone)).spentMinor).toBe(0);
+  });
+});
+
+test("counts a person's alert again after their move out of Transactions is undone", async () => {
   const phone = await createTestPhone();
-  phone.contacts.addContact({ name: 'Ananya', address: PERSON_ADDRESS });
+  const { thread } = await receiveSms(phone, PERSON_ADDRESS, DEBIT_BODY);
+  await moveThread(phone, thread.id, 'transactions');
+  const snapshot = await createMoveSnapshot(phone, thread);
+  await moveThread(phone, thread.id, 'people');
 
-  await receiveSms(phone, PERSON_ADDRESS, DEBIT_BODY);
+  await undoMove(phone, snapshot);
 
-  expect((await loadJanuary(phone)).spentMinor).toBe(0);
+  expect((await loadJanuary(phone)).spentMinor).toBe(125_000);
 });
 
 test('keeps a correction when re-analysis finds no transaction', async () => {

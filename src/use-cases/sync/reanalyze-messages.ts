@@ -1,24 +1,21 @@
 import { memoize } from 'es-toolkit';
-import type { CountryCode } from 'libphonenumber-js/min';
 
 import {
   listOutdatedMessages,
-  updateAnalyses,
   type OutdatedMessage,
   type OutdatedScope,
 } from '../../database/messages/outdated-messages';
-import { updateMessages } from '../../database/messages/update-messages';
-import type { Database } from '../../database/schema';
-import { loadSenderContext, type SenderContext } from '../../database/sender-context';
 import { getSettings, updateSettings } from '../../database/settings';
-import { deleteMessageFacts, insertMessageFacts } from '../../database/spending/message-facts';
-import { refreshThreads } from '../../database/threads/refresh-threads';
-import { getOrCreateThreadId, resolveRoute } from '../../database/threads/route-messages';
+import { preserveTrackerMarks } from '../../database/spending/trackers';
+import { inheritThreadState } from '../../database/threads/inherit-thread-state';
 import { waitUntilIdle } from '../../database/wait-until-idle';
-import { ANALYZER_VERSION, type MessageAnalysis } from '../../domain/analysis/message-analysis';
+import { ANALYZER_VERSION } from '../../domain/analysis/message-analysis';
+import { BILL_HISTORY_MS } from '../../domain/trackers/list-open-bills';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
-import { analyzeIncomingMessage } from '../ingest/analyze-incoming-message';
+import { skipDueReminders } from '../spending/bill-reminder-job';
+import { relinkMerchantRules } from '../spending/relink-merchant-rules';
+import { analyzeStoredMessage, replaceAnalyses } from './replace-analyses';
 
 const BATCH_SIZE = 100;
 
@@ -28,6 +25,7 @@ export async function reanalyzeMessages(services: Services): Promise<void> {
   const { completedAnalyzerVersion } = await getSettings(services.database);
   if (completedAnalyzerVersion < ANALYZER_VERSION) {
     await reanalyzeScope(services, 'all');
+    await relinkMerchantRules(services);
     await updateSettings(services.database, { completedAnalyzerVersion: ANALYZER_VERSION });
   }
 }
@@ -51,57 +49,33 @@ function reanalyzeBatch(
   scope: OutdatedScope,
   beforeId: number,
 ): Promise<number | undefined> {
-  return runInTransaction(services, async ({ database, telephony }) => {
+  return runInTransaction(services, async (transactionServices) => {
+    const { clock, database } = transactionServices;
     const messages = await listOutdatedMessages(database, scope, beforeId, BATCH_SIZE);
-    if (messages.length > 0) {
-      const getCountryCode = memoize((subId: number | null) => telephony.getCountryCode(subId));
-      await replaceAnalyses(database, messages, (message, senderContext) =>
-        analyzeStoredMessage(message, getCountryCode(message.subId), senderContext),
+    const nowMs = clock.getTimeMs();
+    // Only recent messages have a bill or parcel card.
+    if (messages.some(({ dateMs }) => dateMs >= nowMs - BILL_HISTORY_MS)) {
+      await preserveTrackerMarks(database, nowMs, () =>
+        applyCurrentAnalyzer(transactionServices, messages),
       );
+      await skipDueReminders(
+        transactionServices,
+        messages.map(({ id }) => id),
+      );
+    } else if (messages.length > 0) {
+      await applyCurrentAnalyzer(transactionServices, messages);
     }
     return messages[BATCH_SIZE - 1]?.id;
   });
 }
 
-export function analyzeStoredMessage(
-  { senderAddress, body, dateMs, participantsKey }: OutdatedMessage,
-  countryCode: CountryCode,
-  senderContext: SenderContext,
-): MessageAnalysis {
-  const isMoved = senderContext.isMovedToTransactions(participantsKey);
-  return analyzeIncomingMessage({ sender: senderAddress, body, dateMs }, countryCode, isMoved);
-}
-
-/** Stores the result of `getAnalysis` for each of `messages`, and moves those whose category changes. */
-export async function replaceAnalyses<Message extends OutdatedMessage>(
-  database: Database,
-  messages: Message[],
-  getAnalysis: (message: Message, senderContext: SenderContext) => MessageAnalysis,
+async function applyCurrentAnalyzer(
+  { database, telephony }: Services,
+  messages: OutdatedMessage[],
 ): Promise<void> {
-  const senderContext = await loadSenderContext(
-    database,
-    messages.map(({ participantsKey }) => participantsKey),
+  const getCountryCode = memoize((subId: number | null) => telephony.getCountryCode(subId));
+  const threadChanges = await replaceAnalyses(database, messages, (message, senderContext) =>
+    analyzeStoredMessage(message, getCountryCode(message.subId), senderContext),
   );
-  const results = messages.map((message) => ({
-    message,
-    messageId: message.id,
-    analysis: getAnalysis(message, senderContext),
-  }));
-  await updateAnalyses(database, results);
-  await deleteMessageFacts(
-    database,
-    messages.map(({ id }) => id),
-  );
-  await insertMessageFacts(database, results);
-
-  const threadIds = new Set(messages.map(({ threadId }) => threadId));
-  for (const { message, analysis } of results) {
-    if (analysis.category !== message.category) {
-      const route = resolveRoute(message, analysis.category, senderContext);
-      const threadId = await getOrCreateThreadId(database, route);
-      await updateMessages(database, [message.id], { threadId });
-      threadIds.add(threadId);
-    }
-  }
-  await refreshThreads(database, [...threadIds]);
+  await inheritThreadState(database, threadChanges);
 }

@@ -49,7 +49,10 @@ export function applySenderRule(
     if (!effect.isBlocked) {
       await unblockMessages(database, threadId);
     }
-    if (effect.category === 'transactions') {
+    // Spending is read from every text of a person only while they are moved to Transactions.
+    const isPersonInTransactions =
+      thread.category === 'transactions' && !hasThreadPerCategory(thread.kind);
+    if (effect.category === 'transactions' || isPersonInTransactions) {
       await markThreadOutdated(database, threadId);
     }
     await configureNotifier(transactionServices);

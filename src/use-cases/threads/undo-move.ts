@@ -33,7 +33,7 @@ export async function undoMove(services: Services, snapshot: MoveSnapshot): Prom
     await restoreSenderRules(transactionServices, snapshot.rules);
     await restoreThreadSnapshot(database, snapshot);
     // A move to Transactions reads spending from messages of any category.
-    if (currentRules.some(({ category }) => category === 'transactions')) {
+    if ([...currentRules, ...snapshot.rules].some(({ category }) => category === 'transactions')) {
       for (const thread of snapshot.threads) {
         await markThreadOutdated(database, thread.id);
       }
