@@ -20,6 +20,14 @@ test('logs only through logFailure, which omits exception messages', () => {
   expect(loggingFiles.map(({ filePath }) => path.basename(filePath))).toEqual(['Failures.kt']);
 });
 
+test('marks every clip that Kotlin copies as sensitive', () => {
+  const copyingFiles = kotlinFiles.filter(({ source }) => source.includes('setPrimaryClip('));
+
+  expect(copyingFiles).toMatchObject([
+    { source: expect.stringContaining('putBoolean(ClipDescription.EXTRA_IS_SENSITIVE, true)') },
+  ]);
+});
+
 test('declares every permission that Kotlin uses', () => {
   const usedPermissions = kotlinFiles
     .flatMap(({ source }) => listMatches(source, /Manifest\.permission\.(\w+)/g))

@@ -81,28 +81,24 @@ test.each([
   expect(message).toMatchObject({ status, sendFailure });
 });
 
-test('sends the attachment again on a retry', async () => {
-  const phone = await createTestPhone();
-  phone.mmsTransport.carrier.isMobileDataOn = false;
-  const { message } = await sendPhoto(phone);
-  phone.mmsTransport.carrier.isMobileDataOn = true;
+describe('a retry', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await createTestPhone();
+    phone.mmsTransport.carrier.isMobileDataOn = false;
+    const { message } = await sendPhoto(phone);
+    phone.mmsTransport.carrier.isMobileDataOn = true;
+    await retryMessage(phone, message.id, null);
+    await processAllEvents(phone);
+  });
 
-  await retryMessage(phone, message.id, null);
-  await processAllEvents(phone);
+  test('sends the attachment again', () => {
+    expect(listSentPdus(phone).map(getMessageContent)).toMatchObject([{ attachments: [PHOTO] }]);
+  });
 
-  expect(listSentPdus(phone).map(getMessageContent)).toMatchObject([{ attachments: [PHOTO] }]);
-});
-
-test('updates the status of the failed message on a retry', async () => {
-  const phone = await createTestPhone();
-  phone.mmsTransport.carrier.isMobileDataOn = false;
-  const { message } = await sendPhoto(phone);
-  phone.mmsTransport.carrier.isMobileDataOn = true;
-
-  await retryMessage(phone, message.id, null);
-  await processAllEvents(phone);
-
-  expect(await listAllMessages(phone)).toMatchObject([{ status: 'delivered' }]);
+  test('updates the status of the failed message', async () => {
+    expect(await listAllMessages(phone)).toMatchObject([{ status: 'delivered' }]);
+  });
 });
 
 test('limits a message to 1 MB when the carrier allows more', async () => {
