@@ -1,4 +1,3 @@
-import alarmIcon from '@iconify-icons/material-symbols/alarm-outline-rounded';
 import backupIcon from '@iconify-icons/material-symbols/backup-rounded';
 import backedUpIcon from '@iconify-icons/material-symbols/cloud-done-rounded';
 import offlineIcon from '@iconify-icons/material-symbols/cloud-off-outline-rounded';
@@ -26,8 +25,7 @@ import {
   type BackupResult,
 } from '../../use-cases/backup/run-backup';
 import { useServices } from '../data/services-context';
-import { useAccessActions } from '../data/use-access-actions';
-import { useDeviceAccess } from '../data/use-device-access';
+import { ExactAlarmBanner } from '../scheduled/exact-alarm-banner';
 import { AutomaticBackupGroup } from './automatic-backup-group';
 import { BackupRunView } from './backup-run-view';
 import { LocalBackupGroup } from './local-backup-group';
@@ -62,8 +60,6 @@ function BackupOverview({ onDeliver }: OverviewProps): ReactNode {
   const styles = useStyles();
   const stateQuery = useBackupState();
   const lastBackupLabel = useLastBackupLabel();
-  const { permissions } = useDeviceAccess();
-  const { requestPermission } = useAccessActions();
   if (stateQuery.isPending) {
     return (
       <LoadingState>
@@ -113,15 +109,10 @@ function BackupOverview({ onDeliver }: OverviewProps): ReactNode {
         <LocalBackupGroup backup={localBackup} location={location} onDeliver={onDeliver} />
       )}
       <AutomaticBackupGroup state={stateQuery.data} />
-      {nextDailyAtMs !== null && permissions.exactAlarms !== 'granted' && (
-        <Banner
-          icon={alarmIcon}
+      {nextDailyAtMs !== null && (
+        <ExactAlarmBanner
           title={t('backup.daily.inexactTitle')}
           message={t('backup.daily.inexactMessage')}
-          action={{
-            label: t('permissions.allow'),
-            onPress: () => requestPermission('exactAlarms'),
-          }}
           style={styles.banner}
         />
       )}

@@ -1,4 +1,3 @@
-import alarmIcon from '@iconify-icons/material-symbols/alarm-outline-rounded';
 import pauseIcon from '@iconify-icons/material-symbols/pause-circle-outline-rounded';
 import scheduleIcon from '@iconify-icons/material-symbols/schedule-send-rounded';
 import { LegendList } from '@legendapp/list/react-native';
@@ -17,8 +16,7 @@ import { ErrorState } from '../../ui/error-state';
 import { LoadingState, SkeletonCards } from '../../ui/loading-state';
 import { Screen } from '../../ui/screen';
 import { useServices } from '../data/services-context';
-import { useAccessActions } from '../data/use-access-actions';
-import { useDeviceAccess } from '../data/use-device-access';
+import { ExactAlarmBanner } from './exact-alarm-banner';
 import { ScheduleCard, type ScheduleItem } from './schedule-card';
 
 export function ScheduledScreen(): ReactNode {
@@ -71,22 +69,13 @@ function ScheduleList(): ReactNode {
 
 function Notices({ hasPaused }: { hasPaused: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { permissions } = useDeviceAccess();
-  const { requestPermission } = useAccessActions();
   return (
     <View style={styles.notices}>
-      {permissions.exactAlarms !== 'granted' && (
-        <Banner
-          icon={alarmIcon}
-          title={t('scheduled.exactAlarms.refusedTitle')}
-          message={t('scheduled.exactAlarms.refusedMessage')}
-          action={{
-            label: t('scheduled.exactAlarms.allow'),
-            onPress: () => requestPermission('exactAlarms'),
-          }}
-          style={styles.notice}
-        />
-      )}
+      <ExactAlarmBanner
+        title={t('scheduled.exactAlarms.refusedTitle')}
+        message={t('scheduled.exactAlarms.refusedMessage')}
+        style={styles.notice}
+      />
       {hasPaused && (
         <Banner
           icon={pauseIcon}
