@@ -56,7 +56,7 @@ test('records a video and compresses it to the limit', async ({ app, page }) => 
   await startVideoRecording(page);
   await clickButton(page, 'Stop recording');
   // The duration depends on the machine load, so the limit grows with it.
-  const durationText = await getButton(page, 'Video')
+  const durationText = await getButton(page, /^Video, 0:\d\d$/)
     .getByText(/0:\d\d/)
     .textContent();
   await setMmsLimit(app, (20 + 20 * Number(durationText.slice(-2))) * 1024);

@@ -45,3 +45,22 @@ test('a budget shows what is left', async ({ app, page }) => {
 
   await expect(page.getByText('₹3,750 left of ₹5,000')).toBeVisible();
 });
+
+test('a drag across the daily chart selects the day under the pointer', async ({ app, page }) => {
+  await app.open({ path: '/spending' });
+  const chart = page.getByRole('slider');
+
+  await chart.dragTo(chart, { sourcePosition: { x: 4, y: 60 }, steps: 10 });
+
+  await expect(page.getByText('Spent on Jan 16')).toBeVisible();
+});
+
+test("a second tap on a day shows the month's total again", async ({ app, page }) => {
+  await app.open({ path: '/spending' });
+  await page.getByRole('slider').click();
+  await page.getByText('Spent on Jan 16').waitFor();
+
+  await page.getByRole('slider').click();
+
+  await expect(page.getByText('Spent on Jan 16')).toBeHidden();
+});

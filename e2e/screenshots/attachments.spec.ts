@@ -122,13 +122,13 @@ test('attaching and sending', async ({ app, page }) => {
   await setMmsLimit(app, 150 * 1024);
   await clickButton(page, 'Send');
   await expect(page.getByText('Getting it ready')).toBeHidden({ timeout: 60_000 });
-  await expect(getButton(page, 'Video').locator('img')).toBeVisible();
+  await expect(getButton(page, /^Video/).locator('img')).toBeVisible();
   await app.captureScreenshots('attachments-sent');
-  await clickButton(page, 'Video');
+  await clickButton(page, /^Video/);
   await app.captureScreenshots('attachments-video');
   await clickButton(page, 'Close');
   await deleteStoredFile(app, 'video/webm');
-  await clickButton(page, 'Video');
+  await clickButton(page, /^Video/);
   await expect(page.getByText('Can’t show this here')).toBeVisible();
   await app.captureScreenshots('attachments-viewer-error');
 });

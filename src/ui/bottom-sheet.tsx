@@ -71,6 +71,7 @@ export function BottomSheet({
           </View>
         </GestureDetector>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           onContentSizeChange={(_width, height) => setContentHeight(height)}
           onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}

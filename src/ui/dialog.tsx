@@ -23,6 +23,7 @@ export function Dialog({ title, message, children, actions, onDismiss }: Props):
     <Overlay onDismiss={onDismiss} style={styles.overlay}>
       <View role="dialog" aria-label={title} style={styles.dialog}>
         <ScrollView
+          tabIndex={0}
           persistentScrollbar
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -26,7 +26,11 @@ export function EmptyState({
   secondaryAction,
 }: Props): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <Illustration icon={icon} tone={tone} />
       <Text role="heading" variant="titleLarge" isCentered style={styles.title}>
         {title}

@@ -10,6 +10,7 @@ const FOCUSED_FIELD_MARGIN = 48;
 export function FormScrollView({ children, contentStyle }: Props): ReactNode {
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentStyle]}

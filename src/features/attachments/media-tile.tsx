@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { getAttachmentKind } from '../../domain/messages/attachment';
+import { formatDuration } from '../../i18n/format-duration';
 import { Touchable } from '../../ui/touchable';
 import { useTheme } from '../../ui/use-theme';
 import type { AttachmentBubbleProps } from './attachment-bubble-props';
 import { FileCard } from './file-card';
 import { MediaViewer } from './media-viewer';
 import { Thumbnail } from './thumbnail';
+import { useDurationMs } from './use-attachment-details';
 
 type Props = AttachmentBubbleProps & { height: number };
 
@@ -25,6 +27,8 @@ export function MediaTile({ height, ...bubbleProps }: Props): ReactNode {
   const [aspectRatio, setAspectRatio] = useState(INITIAL_ASPECT_RATIO);
   const [isUndecodable, setIsUndecodable] = useState(false);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const { data: durationMs } = useDurationMs(attachment);
+  const kindLabel = t(`messages.attachmentKinds.${getAttachmentKind(attachment)}`);
   const width = height * clamp(aspectRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 
   function openViewer(): void {
@@ -38,7 +42,9 @@ export function MediaTile({ height, ...bubbleProps }: Props): ReactNode {
   return (
     <>
       <Touchable
-        aria-label={t(`messages.attachmentKinds.${getAttachmentKind(attachment)}`)}
+        aria-label={
+          durationMs === undefined ? kindLabel : `${kindLabel}, ${formatDuration(durationMs)}`
+        }
         onPress={openViewer}
         onLongPress={onLongPress}
         style={[style, { backgroundColor, height, width }]}

@@ -19,11 +19,13 @@ export function useIsFileMissing({ uri }: Attachment): boolean {
   return sizeBytes === null;
 }
 
-export function useDurationMs({ uri }: Attachment): UseQueryResult<number> {
+/** Has no data for a photo. */
+export function useDurationMs(attachment: Attachment): UseQueryResult<number> {
   const { mediaReader } = useServices();
   return useQuery({
-    queryKey: [DEVICE_QUERY_KEY, 'duration', uri],
-    queryFn: () => mediaReader.getDurationMs(uri),
+    queryKey: [DEVICE_QUERY_KEY, 'duration', attachment.uri],
+    queryFn: () => mediaReader.getDurationMs(attachment.uri),
+    enabled: ['audio', 'video'].includes(getAttachmentKind(attachment)),
     staleTime: 'static',
   });
 }

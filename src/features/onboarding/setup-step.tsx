@@ -19,7 +19,7 @@ export function SetupStep(): ReactNode {
 
   return (
     <Screen title={t('onboarding.setup.title')} navigation={null} hasSurface={false}>
-      <ScrollView>
+      <ScrollView tabIndex={0}>
         <ImportCard />
         <DeliveryNotes />
         <OptionalPermissions />

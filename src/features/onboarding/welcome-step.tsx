@@ -52,7 +52,7 @@ export function WelcomeStep({ onContinue }: { onContinue: () => void }): ReactNo
 
   return (
     <Screen header={null} hasSurface={false} hasBottomInset={false}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <ExampleCards />
         <View style={styles.panel}>
           <Text role="heading" variant="display" style={styles.title}>

@@ -4,21 +4,20 @@ import { addDays } from 'date-fns/addDays';
 import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { formatDate, formatMonth } from '../../i18n/format-date';
 import { formatMoney } from '../../i18n/format-money';
-import { formatNumber, formatPercent } from '../../i18n/format-number';
+import { formatPercent } from '../../i18n/format-number';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import type { MonthSpending } from '../../use-cases/spending/load-month-spending';
 import { BarChart } from './bar-chart';
+import { DaySelector } from './day-selector';
 import { formatTotal } from './format-amounts';
 import { SpentTotal } from './spent-total';
 
 type ComparisonProps = { month: MonthSpending; isHidden: boolean };
-
-const LABELLED_DAYS = [1, 8, 16, 24];
 
 /** The month's total above its chart. Touching a bar shows that day's total instead. */
 export function DailySpending({ month }: { month: MonthSpending }): ReactNode {
@@ -69,32 +68,16 @@ export function DailySpending({ month }: { month: MonthSpending }): ReactNode {
         onAccessibilityAction={selectAdjacentDay}
         style={styles.chart}
       >
-        <View style={selectedIndex !== null && styles.hidden}>
-          <BarCaption month={month} index={highestIndex} />
-        </View>
-        <BarChart values={dailySpentMinor} highlightedIndex={highlightedIndex} height={84} />
-        <View aria-hidden style={styles.days}>
-          {dailySpentMinor.map((_, index) => (
-            <Pressable
-              key={index}
-              tabIndex={-1}
-              onPress={() => setSelectedIndex(index === selectedIndex ? null : index)}
-              style={styles.day}
-            >
-              {[...LABELLED_DAYS, dailySpentMinor.length].includes(index + 1) && (
-                <Text
-                  variant="label"
-                  color="onSurfaceVariant"
-                  isCentered
-                  maxFontSizeMultiplier={1.3}
-                  style={styles.dayLabel}
-                >
-                  {formatNumber(index + 1)}
-                </Text>
-              )}
-            </Pressable>
-          ))}
-        </View>
+        <DaySelector
+          dayCount={dailySpentMinor.length}
+          selectedIndex={selectedIndex}
+          onSelect={setSelectedIndex}
+        >
+          <View style={selectedIndex !== null && styles.hidden}>
+            <BarCaption month={month} index={highestIndex} />
+          </View>
+          <BarChart values={dailySpentMinor} highlightedIndex={highlightedIndex} height={84} />
+        </DaySelector>
       </View>
     </View>
   );
@@ -156,9 +139,6 @@ const styles = StyleSheet.create({
   comparison: { alignItems: 'center', flexDirection: 'row', gap: 4, justifyContent: 'center' },
   hidden: { opacity: 0 },
   comparisonText: { flexShrink: 1 },
-  chart: { marginHorizontal: 2, marginTop: 4, paddingBottom: 24 },
+  chart: { marginHorizontal: 2, marginTop: 4 },
   caption: { paddingBottom: 2 },
-  days: { flexDirection: 'row', inset: 0, position: 'absolute' },
-  day: { alignItems: 'center', flex: 1, justifyContent: 'flex-end' },
-  dayLabel: { minWidth: 28 },
 });

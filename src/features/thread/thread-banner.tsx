@@ -45,7 +45,7 @@ export function ThreadBanner({
   }
   return (
     <Card tone={tone} style={styles.card}>
-      <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           <Icon source={icon} tint={color} />
           <Text
