@@ -38,6 +38,8 @@ test.each([
 test.each([
   ['a nearby amount that is not a rounding', { amountMinor: 184_018 }],
   ['groceries of the same amount', { amountMinor: 184_050, merchant: 'FreshMart' }],
+  ['cash of the same amount', { amountMinor: 184_050, purpose: 'cashWithdrawal' }],
+  ['another own account', { amountMinor: 184_050, type: 'transfer', counterpartySuffix: '1111' }],
 ])('keeps a bill open after a debit for %s', (_description, fields) => {
   const payment = buildTransactionRecord({ occurredAtMs: getTimeMs(12), ...fields });
 
@@ -54,6 +56,43 @@ test("closes a bill after the biller's receipt", () => {
   };
 
   expect(listOpenBills([BILL, receipt], [], getTimeMs(15))).toEqual([]);
+});
+
+test('shows equal bills for two accounts of one business', () => {
+  const otherBill = { ...BILL, messageId: 2, accountSuffix: '1111' };
+
+  expect(listOpenBills([BILL, otherBill], [], getTimeMs(15))).toHaveLength(2);
+});
+
+describe('equal bills from two billers', () => {
+  const AIRTEL_BILL = { ...BILL, senderKey: 'AIRTEL' };
+  const JIO_BILL = { ...BILL, senderKey: 'JIOINF', messageId: 2 };
+
+  test('have different keys', () => {
+    const [first, second] = listOpenBills([AIRTEL_BILL, JIO_BILL], [], getTimeMs(15));
+
+    expect(first.trackerKey).not.toBe(second.trackerKey);
+  });
+
+  test('stay open after a payment to the other biller', () => {
+    const payment = buildTransactionRecord({
+      occurredAtMs: getTimeMs(12),
+      amountMinor: 184_050,
+      merchant: 'AIRTEL',
+    });
+
+    expect(listOpenBills([AIRTEL_BILL, JIO_BILL], [payment], getTimeMs(15))).toMatchObject([
+      JIO_BILL,
+    ]);
+  });
+
+  test("stay open after the other biller's receipt", () => {
+    const receipt = { ...AIRTEL_BILL, messageId: 3, state: 'paid', dueDate: null };
+
+    expect(listOpenBills([AIRTEL_BILL, JIO_BILL, receipt], [], getTimeMs(15))).toMatchObject([
+      JIO_BILL,
+    ]);
+  });
 });
 
 test("ignores the payment of the previous month's equal bill", () => {

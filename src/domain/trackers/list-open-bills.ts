@@ -7,6 +7,8 @@ import { isSameSuffix } from '../ledger/is-same-suffix';
 import type { FactSource } from '../ledger/ledger-entry';
 import { identifyMerchant } from '../merchants/identify-merchant';
 import type { SpendingCategory } from '../merchants/spending-category';
+import type { BusinessKind } from '../senders/business';
+import { findBusiness } from '../senders/directory';
 import type { ParsedBill } from '../spending/parsed-bill';
 import type { ParsedTransaction } from '../spending/parsed-transaction';
 import { DAY_MS } from '../time/durations';
@@ -29,41 +31,65 @@ const OVERDUE_DAY_COUNT = 3;
 /** No biller is in one of these. */
 const PURCHASE_CATEGORIES: SpendingCategory[] = ['food', 'groceries', 'travel'];
 
+/** Unlike a bank or a payment app, these send reminders only for their own bills. */
+const BILLER_KINDS: BusinessKind[] = ['insurance', 'operator', 'utility'];
+
 /** Lists the bills that are neither paid nor stale, soonest first. `records` are oldest first. */
 export function listOpenBills(
   records: BillRecord[],
   payments: Payment[],
   nowMs: number,
 ): OpenBill[] {
-  const bills = new Map<string, OpenBill>();
-  for (const record of records) {
-    const trackerKey = `bill:${record.dueDate}:${record.currency}:${record.amountMinor}`;
-    if (record.dueDate !== null && !bills.has(trackerKey)) {
-      bills.set(trackerKey, { ...record, trackerKey, dueAtMs: parseISO(record.dueDate).getTime() });
-    }
-  }
-  return [...bills.values()]
+  const bills = mergeReminders(records);
+  return bills
     .filter((bill) => nowMs < addDays(bill.dueAtMs, OVERDUE_DAY_COUNT + 1).getTime())
     .filter((bill) => !records.some((record) => isReceiptFor(bill, record)))
-    .filter((bill) => !payments.some((payment) => isPaymentFor(bill, payment)))
+    .filter((bill) => !payments.some((payment) => isPaymentFor(bill, payment, bills)))
     .sort((first, second) => first.dueAtMs - second.dueAtMs);
 }
 
-function isReceiptFor(bill: OpenBill, record: BillRecord): boolean {
-  if (record.state !== 'paid' || record.occurredAtMs < bill.occurredAtMs) {
-    return false;
+/** Keeps the first reminder of each bill. */
+function mergeReminders(records: BillRecord[]): OpenBill[] {
+  const billsByKey = new Map<string, OpenBill[]>();
+  for (const record of records) {
+    const key = `bill:${record.dueDate}:${record.currency}:${record.amountMinor}`;
+    const equalBills = billsByKey.get(key) ?? [];
+    if (record.dueDate !== null && equalBills.every((bill) => isOtherBill(bill, record))) {
+      const trackerKey = equalBills.length === 0 ? key : `${key}:${record.occurredAtMs}`;
+      const dueAtMs = parseISO(record.dueDate).getTime();
+      billsByKey.set(key, [...equalBills, { ...record, trackerKey, dueAtMs }]);
+    }
   }
-  const isOtherAccount =
+  return [...billsByKey.values()].flat();
+}
+
+/** True when `record` is from another biller, or for another account with the same business. */
+function isOtherBill(bill: OpenBill, record: BillRecord): boolean {
+  if (!isSameBusiness(bill.senderKey, record.senderKey)) {
+    return findBillerName(bill) !== null && findBillerName(record) !== null;
+  }
+  return (
     bill.accountSuffix !== null &&
     record.accountSuffix !== null &&
-    !isSameSuffix(bill.accountSuffix, record.accountSuffix);
-  return (
-    hasSameAmount(bill, record) ||
-    (!isOtherAccount && isSameBusiness(bill.senderKey, record.senderKey))
+    !isSameSuffix(bill.accountSuffix, record.accountSuffix)
   );
 }
 
-function isPaymentFor(bill: OpenBill, payment: Payment): boolean {
+function findBillerName({ senderKey }: BillRecord): string | null {
+  const business = findBusiness(senderKey);
+  return business !== null && BILLER_KINDS.includes(business.kind) ? business.name : null;
+}
+
+function isReceiptFor(bill: OpenBill, record: BillRecord): boolean {
+  return (
+    record.state === 'paid' &&
+    record.occurredAtMs >= bill.occurredAtMs &&
+    (hasSameAmount(bill, record) || isSameBusiness(bill.senderKey, record.senderKey)) &&
+    !isOtherBill(bill, record)
+  );
+}
+
+function isPaymentFor(bill: OpenBill, payment: Payment, bills: OpenBill[]): boolean {
   if (payment.type === 'credit' || payment.occurredAtMs < bill.occurredAtMs) {
     return false;
   }
@@ -72,11 +98,27 @@ function isPaymentFor(bill: OpenBill, payment: Payment): boolean {
     [payment.accountSuffix, payment.counterpartySuffix].some((suffix) =>
       isSameSuffix(bill.accountSuffix, suffix),
     );
-  return isToBilledCard || (hasSameAmount(bill, payment) && !isPurchase(payment));
+  return isToBilledCard || (hasSameAmount(bill, payment) && !hasOtherPayee(bill, payment, bills));
 }
 
-function isPurchase({ merchant }: Payment): boolean {
-  return merchant !== null && PURCHASE_CATEGORIES.includes(identifyMerchant(merchant).category);
+/** True for cash, a transfer to another own account, a purchase, or the biller of another of `bills`. */
+function hasOtherPayee(bill: OpenBill, payment: Payment, bills: OpenBill[]): boolean {
+  if (payment.purpose === 'cashWithdrawal') {
+    return true;
+  }
+  if (payment.type === 'transfer' && payment.purpose !== 'cardBillPayment') {
+    return !isSameSuffix(bill.accountSuffix, payment.counterpartySuffix);
+  }
+  if (payment.merchant === null) {
+    return false;
+  }
+  const { category, name } = identifyMerchant(payment.merchant);
+  const billerName = findBillerName(bill);
+  const isOtherBiller =
+    billerName !== null &&
+    billerName !== name &&
+    bills.some((other) => findBillerName(other) === name);
+  return PURCHASE_CATEGORIES.includes(category) || isOtherBiller;
 }
 
 /** People round a bill to whole rupees or dollars when they pay it. */
