@@ -1,6 +1,7 @@
-import { maxBy } from 'es-toolkit';
+import { intersection, maxBy, range } from 'es-toolkit';
 
 import { listMessages } from '../../database/messages/get-messages';
+import type { Database } from '../../database/schema';
 import { getCorrections, listMerchantRuleMessageIds } from '../../database/spending/corrections';
 import { getMessageEntries } from '../../database/spending/ledger';
 import { listMerchantRules } from '../../database/spending/merchant-rules';
@@ -10,38 +11,81 @@ import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { correctTransaction } from './correct-transaction';
 
+const MAX_NAME_WORD_COUNT = 8;
+
+// A rule is stored under the merchant that the analyzer read in the message that the user edited.
+// A newer analyzer can read another merchant there, or none.
+
+/** Maps those of `messageIds` on which the user saved a rule to that rule. */
+export async function getLinkedRules(
+  database: Database,
+  messageIds: number[],
+): Promise<Map<number, MerchantRule>> {
+  const editedIds = intersection(messageIds, await listMerchantRuleMessageIds(database));
+  const linkedRules = new Map<number, MerchantRule>();
+  if (editedIds.length === 0) {
+    return linkedRules;
+  }
+  const rules = await listMerchantRules(database);
+  const entries = await getMessageEntries(database, editedIds);
+  for (const messageId of editedIds) {
+    const rule = rules.find(
+      ({ merchantKey }) => merchantKey === entries.get(messageId)?.sourceMerchantKey,
+    );
+    if (rule !== undefined) {
+      linkedRules.set(messageId, rule);
+    }
+  }
+  return linkedRules;
+}
+
 /**
- * A rule is stored under the merchant that the analyzer read in the edited message. Where this
- * analyzer reads another merchant there, or none, the user's edit is saved again.
+ * Saves each rule for the merchant that its message names now. When it names none, or one that has a
+ * rule, the name and category apply to that message alone.
  */
+export async function linkRules(
+  database: Database,
+  rulesByMessageId: Map<number, MerchantRule>,
+): Promise<void> {
+  for (const [messageId, { name, category }] of rulesByMessageId) {
+    const linkedRule = (await getLinkedRules(database, [messageId])).get(messageId);
+    if (linkedRule?.name !== name || linkedRule.category !== category) {
+      const entry = (await getMessageEntries(database, [messageId])).get(messageId)!;
+      const correction = (await getCorrections(database, [messageId])).get(messageId)!;
+      await correctTransaction(
+        { database },
+        messageId,
+        { ...correction, merchantName: name, category },
+        linkedRule === undefined ? entry.sourceMerchantKey : null,
+      );
+    }
+  }
+}
+
+/** Finds rules by the messages' text, for a backup or a changed `merchantKey` that left no link. */
 export function relinkMerchantRules(services: Pick<Services, 'database'>): Promise<void> {
-  return runInTransaction(services, async (transactionServices) => {
-    const { database } = transactionServices;
+  return runInTransaction(services, async ({ database }) => {
     const rules = await listMerchantRules(database);
-    const messageIds = await listMerchantRuleMessageIds(database);
-    const corrections = await getCorrections(database, messageIds);
-    const entries = await getMessageEntries(database, messageIds);
-    for (const { id, body } of await listMessages(database, messageIds)) {
-      const merchantKey = entries.get(id)?.sourceMerchantKey ?? null;
-      const isLinked = rules.some((rule) => rule.merchantKey === merchantKey);
-      const rule = isLinked ? undefined : findMentionedRule(rules, body);
+    const editedIds = await listMerchantRuleMessageIds(database);
+    const linkedRules = await getLinkedRules(database, editedIds);
+    const unlinkedIds = editedIds.filter((id) => !linkedRules.has(id));
+    for (const { id, body } of await listMessages(database, unlinkedIds)) {
+      const rule = findMentionedRule(rules, body);
       if (rule !== undefined) {
-        const correction = {
-          ...corrections.get(id)!,
-          merchantName: rule.name,
-          category: rule.category,
-        };
-        await correctTransaction(transactionServices, id, correction, merchantKey);
+        await linkRules(database, new Map([[id, rule]]));
       }
     }
   });
 }
 
-/** Finds the rule with the longest `merchantKey` that occurs in `body`. */
+/** Finds the rule with the longest `merchantKey` that consecutive whole words of `body` spell. */
 function findMentionedRule(rules: MerchantRule[], body: string): MerchantRule | undefined {
-  const text = splitName(body).join('');
+  const words = splitName(body);
+  const phrases = words.flatMap((_word, index) =>
+    range(1, MAX_NAME_WORD_COUNT + 1).map((count) => words.slice(index, index + count).join('')),
+  );
   return maxBy(
-    rules.filter(({ merchantKey }) => text.includes(merchantKey)),
+    rules.filter(({ merchantKey }) => phrases.includes(merchantKey)),
     ({ merchantKey }) => merchantKey.length,
   );
 }

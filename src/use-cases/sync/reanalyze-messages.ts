@@ -14,7 +14,7 @@ import { BILL_HISTORY_MS } from '../../domain/trackers/list-open-bills';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { skipDueReminders } from '../spending/bill-reminder-job';
-import { relinkMerchantRules } from '../spending/relink-merchant-rules';
+import { getLinkedRules, linkRules, relinkMerchantRules } from '../spending/relink-merchant-rules';
 import { analyzeStoredMessage, replaceAnalyses } from './replace-analyses';
 
 const BATCH_SIZE = 100;
@@ -74,8 +74,13 @@ async function applyCurrentAnalyzer(
   messages: OutdatedMessage[],
 ): Promise<void> {
   const getCountryCode = memoize((subId: number | null) => telephony.getCountryCode(subId));
+  const merchantRules = await getLinkedRules(
+    database,
+    messages.map(({ id }) => id),
+  );
   const threadChanges = await replaceAnalyses(database, messages, (message, senderContext) =>
     analyzeStoredMessage(message, getCountryCode(message.subId), senderContext),
   );
   await inheritThreadState(database, threadChanges);
+  await linkRules(database, merchantRules);
 }

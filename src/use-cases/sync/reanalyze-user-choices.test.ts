@@ -7,6 +7,7 @@ import {
   receiveSms,
 } from '../../../test/messaging-steps';
 import { listLedgerEntries } from '../../database/spending/ledger';
+import { saveMerchantRule } from '../../database/spending/merchant-rules';
 import { insertTrackerMark } from '../../database/spending/tracker-marks';
 import { listArrivingParcels, listDueBills } from '../../database/spending/trackers';
 import { setThreadFlags } from '../../database/threads/set-thread-flags';
@@ -89,6 +90,23 @@ describe.each([
 
     expect(await listAllThreads(phone)).toMatchObject([{ category: 'spam' }]);
   });
+});
+
+test('re-analysis keeps the name of a merchant that the text spells differently', async () => {
+  await renameMerchant('Rs 40.00 debited from A/c XX4821 via UPI', 'Indian Oil');
+
+  await reanalyzeMessages(phone);
+
+  expect(await listEntries()).toMatchObject([{ merchantName: 'Tea stall' }]);
+});
+
+test('a restore links no rule by a part of a word', async () => {
+  await renameMerchant('Rs 40.00 credited to A/c XX4821 via UPI', 'UPI');
+  await saveMerchantRule(phone.database, { merchantKey: 'cred', name: 'Card', category: 'bills' });
+
+  await restoreOnNewPhone();
+
+  expect(await listEntries()).toMatchObject([{ merchantName: 'Tea stall' }]);
 });
 
 test.each(['isArchived', 'isMuted', 'isPinned', 'isStarred'])(
