@@ -15,12 +15,25 @@ export type ClassParameters = { bias: number; weights: Float32Array };
 
 type Dimensions = { classCount: number; featureCount: number };
 
+export type FitSettings = {
+  /** Hiding random features spreads the weight over many words, which carries over to new sources. */
+  dropoutRate: number;
+  epochCount: number;
+  initialLearningRate: number;
+  /** AdaGrad: scales the squared gradients that slow a frequent feature. 0 gives a uniform rate. */
+  adaptivity: number;
+};
+
+type FitState = { classes: ClassParameters[]; squaredGradientSums: Float32Array };
+
+const DEFAULT_SETTINGS: FitSettings = {
+  dropoutRate: 0.4,
+  epochCount: 15,
+  initialLearningRate: 12,
+  adaptivity: 0,
+};
 /** The mean of several fits depends less on the order of the examples. */
 const FIT_COUNT = 4;
-/** Hiding random features spreads the weight over many words, which carries over to new sources. */
-const DROPOUT_RATE = 0.4;
-const EPOCH_COUNT = 15;
-const INITIAL_LEARNING_RATE = 12;
 /** Most examples are soon fitted, and skipping their updates saves training time. */
 const MIN_STEP = 0.001;
 const BIAS_LEARNING_RATE_RATIO = 0.002;
@@ -30,10 +43,11 @@ const WEIGHT_DECAY_PER_EPOCH = 0.003;
 export function fitLogisticRegression(
   examples: Example[],
   dimensions: Dimensions,
+  settings: FitSettings = DEFAULT_SETTINGS,
 ): ClassParameters[] {
   const getRandomInteger = createRandom();
   const fits = Array.from({ length: FIT_COUNT }, () =>
-    fitOnce(examples, dimensions, getRandomInteger),
+    fitOnce(examples, dimensions, { settings, getRandomInteger }),
   );
   return Array.from({ length: dimensions.classCount }, (_value, classIndex) =>
     averageParameters(fits.map((classes) => classes[classIndex]!)),
@@ -52,27 +66,28 @@ function averageParameters(fits: ClassParameters[]): ClassParameters {
 function fitOnce(
   examples: Example[],
   { classCount, featureCount }: Dimensions,
-  getRandomInteger: GetRandomInteger,
+  { settings, getRandomInteger }: { settings: FitSettings; getRandomInteger: GetRandomInteger },
 ): ClassParameters[] {
   const classes = Array.from({ length: classCount }, () => ({
     bias: 0,
     weights: new Float32Array(featureCount),
   }));
+  const state = { classes, squaredGradientSums: new Float32Array(featureCount) };
   const shuffledExamples = examples
     .flatMap(splitImportance)
     .map((example) => ({ example, order: getRandomInteger(2 ** 30) }))
     .sort((first, second) => first.order - second.order)
     .map(({ example }) => example);
-  for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
-    const learningRate = INITIAL_LEARNING_RATE * (1 - epoch / EPOCH_COUNT) ** 2;
+  for (let epoch = 0; epoch < settings.epochCount; epoch += 1) {
+    const learningRate = settings.initialLearningRate * (1 - epoch / settings.epochCount) ** 2;
     for (const parameters of classes) {
       parameters.weights = parameters.weights.map(
         (weight) => weight * (1 - learningRate * WEIGHT_DECAY_PER_EPOCH),
       );
     }
     for (const example of shuffledExamples) {
-      const keptIndexes = applyDropout(example.featureIndexes, getRandomInteger);
-      applyGradient(classes, example, { keptIndexes, learningRate });
+      const keptExample = applyDropout(example, settings.dropoutRate, getRandomInteger);
+      applyGradient(state, keptExample, { learningRate, adaptivity: settings.adaptivity });
     }
   }
   return classes;
@@ -85,36 +100,53 @@ function splitImportance(example: Example): Example[] {
 }
 
 /** A multiplicative hash needs one random number per example instead of one per feature. */
-function applyDropout(featureIndexes: number[], getRandomInteger: GetRandomInteger): number[] {
+function applyDropout(example: Example, rate: number, getRandomInteger: GetRandomInteger): Example {
   const multiplier = 2 * getRandomInteger(2 ** 31) + 1;
-  return featureIndexes.filter(
-    (index) => Math.imul(index, multiplier) >>> 0 >= DROPOUT_RATE * 2 ** 32,
-  );
+  return {
+    ...example,
+    featureIndexes: example.featureIndexes.filter(
+      (index) => Math.imul(index, multiplier) >>> 0 >= rate * 2 ** 32,
+    ),
+    featureValue: example.featureValue / (1 - rate),
+  };
 }
 
 function applyGradient(
-  classes: ClassParameters[],
-  { featureValue, labelLikelihoods, importance }: Example,
-  { keptIndexes, learningRate }: { keptIndexes: number[]; learningRate: number },
+  { classes, squaredGradientSums }: FitState,
+  example: Example,
+  { learningRate, adaptivity }: { learningRate: number; adaptivity: number },
 ): void {
-  const keptValue = featureValue / (1 - DROPOUT_RATE);
+  const { featureIndexes, featureValue, importance } = example;
+  getResiduals(classes, example).forEach((residual, classIndex) => {
+    const parameters = classes[classIndex]!;
+    const step = learningRate * importance * residual;
+    parameters.bias += step * BIAS_LEARNING_RATE_RATIO;
+    if (Math.abs(step) > MIN_STEP) {
+      const squaredGradient = (importance * residual * featureValue) ** 2;
+      for (const index of featureIndexes) {
+        squaredGradientSums[index]! += squaredGradient;
+        parameters.weights[index]! +=
+          (step * featureValue) / Math.sqrt(1 + adaptivity * squaredGradientSums[index]!);
+      }
+    }
+  });
+}
+
+/** Returns, for each class, the target probability minus the predicted one. */
+function getResiduals(
+  classes: ClassParameters[],
+  { featureIndexes, featureValue, labelLikelihoods }: Example,
+): number[] {
   const predicted = normalizeSum(
     classes.map(({ bias, weights }) =>
-      Math.exp(bias + keptValue * sumWeights(weights, keptIndexes)),
+      Math.exp(bias + featureValue * sumWeights(weights, featureIndexes)),
     ),
   );
   // A label can allow several classes, so the target is the prediction conditioned on the label.
   const target = normalizeSum(
     predicted.map((value, index) => value * (labelLikelihoods[index] ?? 0)),
   );
-  classes.forEach((parameters, classIndex) => {
-    const step =
-      learningRate * importance * ((target[classIndex] ?? 0) - (predicted[classIndex] ?? 0));
-    parameters.bias += step * BIAS_LEARNING_RATE_RATIO;
-    if (Math.abs(step) > MIN_STEP) {
-      addToWeights(parameters.weights, keptIndexes, step * keptValue);
-    }
-  });
+  return target.map((value, index) => value - predicted[index]!);
 }
 
 function sumWeights(weights: Float32Array, indexes: number[]): number {
@@ -123,12 +155,6 @@ function sumWeights(weights: Float32Array, indexes: number[]): number {
     total += weights[index] ?? 0;
   }
   return total;
-}
-
-function addToWeights(weights: Float32Array, indexes: number[], increment: number): void {
-  for (const index of indexes) {
-    weights[index] = (weights[index] ?? 0) + increment;
-  }
 }
 
 function normalizeSum(values: number[]): number[] {

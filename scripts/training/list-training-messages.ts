@@ -22,6 +22,8 @@ export type TrainingMessage = {
 const VALIDATION_SOURCE_NAMES = ['indonesian', 'synthetic_inbox'];
 /** The project's messages are the only examples of most kinds of real alerts and offers. */
 const PROJECT_MESSAGE_IMPORTANCE = 3;
+/** An assembled message shares its clauses with many others. */
+const ASSEMBLED_MESSAGE_IMPORTANCE = 1;
 /** One campaign is reported many times, with small edits. */
 const USER_REPORTED_MESSAGE_IMPORTANCE = 0.5;
 /** The only real alerts are those that users reported as scams. */
@@ -33,7 +35,7 @@ const MULTILINGUAL_CHAT_IMPORTANCE = 10;
 /** Many of these scams differ from chat and alerts only in their intent. */
 const MULTILINGUAL_SCAM_IMPORTANCE = 0.5;
 /**
- * Each entry is appended to 1% of chat. The chat corpora predate link sharing and mask their phone
+ * Each entry is appended to 2% of chat. The chat corpora predate link sharing and mask their phone
  * numbers, so any link or phone number would otherwise look like a scam.
  */
 const ADDED_CHAT_WORDS = ['<link>', '<link>', '<phone>'];
@@ -52,7 +54,7 @@ export function listTrainingMessages(sources: Source[]): TrainingMessage[] {
   return messages.map(({ body, label, source }) => {
     const text = tokenizeText(replacePlaceholders(body, getRandomInteger));
     const words = listWords(text, findAssessedLinks(text));
-    const addedWord = label === 'personal' ? ADDED_CHAT_WORDS[getRandomInteger(100)] : undefined;
+    const addedWord = label === 'personal' ? ADDED_CHAT_WORDS[getRandomInteger(50)] : undefined;
     return {
       words: addedWord === undefined ? words : [...words, addedWord],
       label,
@@ -63,6 +65,9 @@ export function listTrainingMessages(sources: Source[]): TrainingMessage[] {
 }
 
 function getImportance(source: Source, label: Label, chatImportance: number): number {
+  if (source.name.startsWith('assembled-')) {
+    return ASSEMBLED_MESSAGE_IMPORTANCE;
+  }
   if (label === 'personal' && isMultilingual(source)) {
     return MULTILINGUAL_CHAT_IMPORTANCE;
   }

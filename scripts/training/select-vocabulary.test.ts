@@ -3,7 +3,7 @@ import { createVocabulary, getTerm } from '../../src/domain/classification/vocab
 import { selectVocabulary } from './select-vocabulary';
 
 function getTopicIndex(word, isFromEnglishSource) {
-  const messages = Array(3).fill({ words: [word], isFromEnglishSource });
+  const messages = Array(6).fill({ words: [word], isFromEnglishSource });
   return getTerm(createVocabulary(selectVocabulary(messages)), word).topicIndex;
 }
 
@@ -13,4 +13,8 @@ test('gives a word the topic of a translation with the same stem', () => {
 
 test('gives an English word no topic by its stem', () => {
   expect(getTopicIndex('actually', true)).toBeNull();
+});
+
+test('gives an ambiguous stem the topic of its shortest translation', () => {
+  expect(getTopicIndex('계좌로', false)).toBe(TOPICS.indexOf('account'));
 });

@@ -1,9 +1,10 @@
 import { NUMBER_SHAPES } from '../../src/domain/classification/get-number-shape';
 import { removeAccents } from '../../src/domain/classification/normalize-words';
-import { findStemTopicIndex } from '../../src/domain/classification/stems';
+import { getStem } from '../../src/domain/classification/stems';
 import {
   listTopicWords,
   listTranslatedTopicWords,
+  PHRASE_SEPARATOR,
   TOPICS,
 } from '../../src/domain/classification/topics';
 import {
@@ -13,7 +14,7 @@ import {
 import { isNumberToken } from '../../src/domain/text/tokenize-text';
 import type { TrainingMessage } from './list-training-messages';
 
-const MIN_MESSAGES_PER_WORD = 3;
+const MIN_MESSAGES_PER_WORD = 6;
 const MIN_MESSAGES_PER_ENGLISH_WORD = 2;
 
 const TOPIC_INDEXES_BY_LISTED_WORD = new Map(
@@ -24,6 +25,23 @@ const TOPIC_INDEXES_BY_LISTED_WORD = new Map(
     ]),
   ),
 );
+/** The shortest translation with a stem decides its topic: German "karte", not "kartennummer". */
+const TOPIC_INDEXES_BY_STEM = new Map(
+  TOPICS.flatMap(listTranslatedTopicWords)
+    .filter((word) => !word.includes(PHRASE_SEPARATOR))
+    .map(removeAccents)
+    .sort((first, second) => second.length - first.length)
+    .map((word) => [getStem(word), TOPIC_INDEXES_BY_LISTED_WORD.get(word)]),
+);
+/** The app finds a phrase through its first word, and an unknown word's topic through its stem. */
+const REQUIRED_WORDS = [
+  ...NUMBER_SHAPES,
+  ...TOPIC_INDEXES_BY_STEM.keys(),
+  ...[...TOPIC_INDEXES_BY_LISTED_WORD.keys()].flatMap((word) => [
+    word,
+    word.split(PHRASE_SEPARATOR)[0]!,
+  ]),
+];
 
 export function selectVocabulary(messages: TrainingMessage[]): SerializedVocabulary {
   const counts = countMessagesByWord(messages);
@@ -33,9 +51,7 @@ export function selectVocabulary(messages: TrainingMessage[]): SerializedVocabul
   const frequentWords = [...counts]
     .filter(([word, count]) => count >= MIN_MESSAGES_PER_WORD && !isNumberToken(word))
     .map(([word]) => word);
-  const words = [
-    ...new Set([...frequentWords, ...NUMBER_SHAPES, ...TOPIC_INDEXES_BY_LISTED_WORD.keys()]),
-  ];
+  const words = [...new Set([...frequentWords, ...REQUIRED_WORDS])];
   words.sort();
   const topicCharacters = words.map((word) => {
     const topicIndex = findTopicIndex(word, englishCounts.get(word) ?? 0);
@@ -55,5 +71,6 @@ function countMessagesByWord(messages: TrainingMessage[]): Map<string, number> {
 function findTopicIndex(word: string, englishMessageCount: number): number | null {
   // English "actually" has the stem of Spanish "actualice", and not its topic.
   const isEnglish = englishMessageCount >= MIN_MESSAGES_PER_ENGLISH_WORD;
-  return TOPIC_INDEXES_BY_LISTED_WORD.get(word) ?? (isEnglish ? null : findStemTopicIndex(word));
+  const stemTopicIndex = isEnglish ? null : TOPIC_INDEXES_BY_STEM.get(getStem(word));
+  return TOPIC_INDEXES_BY_LISTED_WORD.get(word) ?? stemTopicIndex ?? null;
 }

@@ -1,7 +1,7 @@
 import { trainWordingModel } from './train-wording-model';
 
 function buildSource(name, bodies) {
-  const messages = bodies.flatMap((body) => Array(3).fill({ sender: null, body, label: 'spam' }));
+  const messages = bodies.flatMap((body) => Array(6).fill({ sender: null, body, label: 'spam' }));
   return { directory: 'data', name, messages };
 }
 
@@ -12,12 +12,9 @@ test('gives the same model for the same sources', () => {
 });
 
 test.each(['indonesian', 'synthetic_inbox'])('learns no word from %s', (name) => {
-  const model = trainWordingModel([
-    buildSource('first', ['claim']),
-    buildSource(name, ['selamat']),
-  ]);
+  const model = trainWordingModel([buildSource('first', ['claim']), buildSource(name, ['kepada'])]);
 
-  expect(model.words.split(' ')).not.toContain('selamat');
+  expect(model.words.split(' ')).not.toContain('kepada');
 });
 
 test('learns no word from the link placeholder of a corpus', () => {

@@ -14,7 +14,11 @@ import {
 } from '../../src/domain/classification/vocabulary';
 import { extractWordingFeatures } from '../../src/domain/classification/wording-features';
 import type { Label, Source } from '../labelled-messages';
-import { fitLogisticRegression, type ClassParameters } from './fit-logistic-regression';
+import {
+  fitLogisticRegression,
+  type ClassParameters,
+  type FitSettings,
+} from './fit-logistic-regression';
 import { listTrainingMessages } from './list-training-messages';
 import { selectVocabulary } from './select-vocabulary';
 
@@ -28,6 +32,14 @@ const LABEL_LIKELIHOODS: Record<Label, number[]> = {
   promotions_or_spam: [0, 0, 1, 0.3],
   not_spam: [1, 1, 0.1, 0],
 };
+const FIT_SETTINGS: FitSettings = {
+  dropoutRate: 0.6,
+  epochCount: 8,
+  initialLearningRate: 40,
+  adaptivity: 400,
+};
+/** A model fitted with dropout is underconfident about a whole message. */
+const SCORE_SCALE = 1.7;
 const MAX_QUANTIZED_MAGNITUDE = '~'.charCodeAt(0) - ZERO_WEIGHT_BYTE;
 
 export function trainWordingModel(sources: Source[]): SerializedWordingModel {
@@ -48,10 +60,11 @@ export function trainWordingModel(sources: Source[]): SerializedWordingModel {
       importance,
     };
   });
-  const classes = fitLogisticRegression(examples, {
+  const dimensions = {
     classCount: Object.keys(CLASS_INDEXES).length,
     featureCount: countFeatures(vocabulary),
-  });
+  };
+  const classes = fitLogisticRegression(examples, dimensions, FIT_SETTINGS);
   // A word's weight includes that of its prefix, so that the app reads one weight instead of two.
   for (const { weights } of classes) {
     for (const [wordIndex, prefixIndex] of prefixIndexes) {
@@ -82,8 +95,8 @@ function quantizeParameters(
     ),
   );
   return {
-    biases: mapValues(others, ({ bias }) => bias - personal.bias),
-    weightScale,
+    biases: mapValues(others, ({ bias }) => SCORE_SCALE * (bias - personal.bias)),
+    weightScale: SCORE_SCALE * weightScale,
     weights: Buffer.from(bytes).toString('ascii'),
   };
 }

@@ -111,6 +111,51 @@ describe('category', () => {
   });
 });
 
+describe('a message without a link from an ordinary number', () => {
+  test.each([
+    [
+      'a wrong number that carries on',
+      "Is this Gary? Oh, wrong number, sorry. You seem kind though. I'm Tessa, 32. Where are you from?",
+    ],
+    [
+      'a relative on a new number who needs money',
+      'Mum my phone broke, this is my new number. Can you transfer 600 for a bill today?',
+    ],
+    [
+      'a request for a code',
+      'I entered your number by mistake and my verification code went to you, can you send it to me?',
+    ],
+    [
+      'a request for gift cards',
+      "This is your director, I'm in a meeting. Buy 4 Apple gift cards and send me the codes",
+    ],
+    [
+      'a request for card details',
+      'Corner Bank: your card is frozen. Reply with your card number and PIN to restore it',
+    ],
+    [
+      'an invented order with a number to call',
+      'You were charged $849.00 for a laptop. If you did not place this order call 202.555.0183 now',
+    ],
+    [
+      'a change of bank account',
+      "It's your landlord, my bank details have changed. Please send the rent to the new account 48213377",
+    ],
+  ])('is spam for %s', (_name, body) => {
+    expect(analyzeBody(US_NUMBER, body).category).toBe('spam');
+  });
+
+  test.each([
+    'Sorry, wrong number!',
+    'Hi Mom, this is my new number. Love, Sarah',
+    'Sorry, where do you live again? I have your casserole dish',
+    'I sent you a gift card for your birthday, check your email!',
+    'Corner Bank: your card is frozen. If this was not you, call the number on the back of your card',
+  ])('is not spam for %j', (body) => {
+    expect(analyzeBody(US_NUMBER, body).category).not.toBe('spam');
+  });
+});
+
 describe('transaction', () => {
   test.each([
     'VM-HDFCBK-S',

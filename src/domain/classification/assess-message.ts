@@ -56,7 +56,7 @@ export function assessMessage(
     getContactPointEvidence(topics),
     oneTimeCode === null ? NO_EVIDENCE : getCodeEvidence(topics),
   ];
-  candidates.push(getSignatureEvidence(words, candidates));
+  candidates.push(getSignatureEvidence(words, topics, candidates));
   const evidence: Evidence[] = [];
   let scores = scoreWording(model, indexes);
   for (let index = 0; index < candidates.length; index += 1) {

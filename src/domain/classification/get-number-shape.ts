@@ -3,9 +3,12 @@ import { isNumberToken } from '../text/tokenize-text';
 /** Indexed by digit count. */
 const INTEGER_SHAPES = ' <1> <2> <3> <4> <5> <6> <7-9> <7-9> <7-9>'.split(' ');
 const PHONE_NUMBER_SEPARATORS = new Set(['-', '(', ')']);
-const PHONE_NUMBER_PATTERN = /^(?:\d{10,11}|0\d{11,12}|\+\d{10,14})$/;
+const PHONE_NUMBER_PATTERN = /^(?:\d{10,11}|0[1-9]\d{7}|0\d{11,12}|\+\d{10,14})$/;
+const DOTTED_PHONE_NUMBER_PATTERN = /^(?:1\.)?\d{3}\.\d{3}\.\d{4}$/;
 export const US_TOLL_FREE_PATTERN = /^(?:\+?1)?8(?:00|33|44|55|66|77|88)\d{7}$/;
-const MIN_PHONE_NUMBER_LENGTH = 10;
+/** In the US, the UK and France. Omits UK "09", which starts mobile numbers in much of Asia. */
+const PREMIUM_RATE_PATTERN = /^(?:1900\d{7}|087[0-3]\d{7}|0899\d{6})$/;
+const MIN_PHONE_NUMBER_LENGTH = 9;
 /** Dates and times end in a shorter group. */
 const MIN_LAST_GROUP_LENGTH = 3;
 /** "+1 (202) 555-0147" */
@@ -16,6 +19,7 @@ export const NUMBER_SHAPES = [
   '<12+>',
   '<decimal>',
   '<phone>',
+  '<premium-rate>',
   '<toll-free>',
   '<us-toll-free>',
 ];
@@ -23,9 +27,11 @@ export const NUMBER_SHAPES = [
 /** Returns the placeholder for the number at `index`, whose value says nothing about other messages. */
 export function getNumberShape(tokens: string[], index: number): string {
   const token = tokens[index] ?? '';
-  if (token.length >= MIN_LAST_GROUP_LENGTH) {
+  if (token.length >= MIN_LAST_GROUP_LENGTH || endsSpacedGroups(tokens, index)) {
     if (token.includes('.') || token.includes(',')) {
-      return '<decimal>';
+      return token.length > MIN_PHONE_NUMBER_LENGTH && DOTTED_PHONE_NUMBER_PATTERN.test(token)
+        ? getPhoneNumberShape(token.replaceAll('.', ''))
+        : '<decimal>';
     }
     const number = joinDigitGroups(tokens, index);
     if (number.length >= MIN_PHONE_NUMBER_LENGTH && PHONE_NUMBER_PATTERN.test(number)) {
@@ -35,9 +41,22 @@ export function getNumberShape(tokens: string[], index: number): string {
   return INTEGER_SHAPES[token.length] ?? '<12+>';
 }
 
+/** "01 99 00 12 34" is a phone number, unlike the date and hour of "05 03 2026 14:30". */
+function endsSpacedGroups(tokens: string[], index: number): boolean {
+  return (
+    index > 1 &&
+    isNumberToken(tokens[index - 1]!) &&
+    isNumberToken(tokens[index - 2]!) &&
+    tokens[index + 1] !== ':'
+  );
+}
+
 function getPhoneNumberShape(number: string): string {
   if (number.startsWith('1800') || number.startsWith('1860')) {
     return '<toll-free>';
+  }
+  if (PREMIUM_RATE_PATTERN.test(number)) {
+    return '<premium-rate>';
   }
   return US_TOLL_FREE_PATTERN.test(number) ? '<us-toll-free>' : '<phone>';
 }

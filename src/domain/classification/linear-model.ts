@@ -24,7 +24,9 @@ export const BYTES_PER_FEATURE = 3;
 export const ZERO_WEIGHT_BYTE = 79;
 
 /** Keeps one word from deciding a very short message. */
-const LENGTH_SMOOTHING = 70;
+const LENGTH_SMOOTHING = 140;
+/** Gives the feature vector of a typical message a length near 1. */
+const FEATURE_SCALE = 18;
 
 export function parseWordingModel(model: SerializedWordingModel): WordingModel {
   return {
@@ -55,7 +57,7 @@ export function scoreWording(model: WordingModel, featureIndexes: number[]): Sco
   };
 }
 
-/** Scales the feature vector to unit length, so that a long message is not more certain. */
+/** Averages the weights, so that a long message is not more certain. */
 export function getFeatureValue(featureCount: number): number {
-  return 1 / Math.sqrt(featureCount + LENGTH_SMOOTHING);
+  return FEATURE_SCALE / (featureCount + LENGTH_SMOOTHING);
 }

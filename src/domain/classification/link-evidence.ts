@@ -1,34 +1,45 @@
 import type { AssessedLink, LinkKind } from '../links/find-assessed-links';
-import { NO_EVIDENCE, type Evidence, type Scores } from './evidence';
+import { addScores, NO_EVIDENCE, type Evidence, type Scores } from './evidence';
 import { findMismatchedBusiness } from './find-impersonated-business';
 import type { Reason } from './reason';
 import type { Topic } from './topics';
 
-type LinkRisk = { kind: LinkKind; spamScore: number; reasons: Reason[] };
+type LinkRisk = { kind: LinkKind; scores: Scores; reasons: Reason[] };
 
-/** Highest `spamScore` first. Set by hand, because the largest scam corpus has its links removed. */
+const APP_DOWNLOAD_LINK_SCORES: Scores = { transactions: 0, promotions: 0, spam: 16 };
+const DECEPTIVE_LINK_SCORES: Scores = { transactions: 0, promotions: 0, spam: 13 };
+const UNUSUAL_LINK_SCORES: Scores = { transactions: 1.5, promotions: 1.5, spam: 8.5 };
+const CHAT_LINK_SCORES: Scores = { transactions: 0, promotions: 0, spam: 5 };
+/** People also use free services, but the notices of a business rarely do. */
+const FREE_SERVICE_LINK_SCORES: Scores = { transactions: -4, promotions: -2.5, spam: 3.5 };
+const ORDINARY_LINK_SCORES: Scores = { transactions: 0, promotions: 0, spam: 3 };
+
+/** Highest risk first. */
 const LINK_RISKS: LinkRisk[] = [
-  { kind: 'appDownload', spamScore: 12, reasons: ['appDownloadLink'] },
-  { kind: 'ipAddress', spamScore: 10, reasons: ['ipAddressLink'] },
-  { kind: 'lookalike', spamScore: 10, reasons: ['lookalikeLink'] },
-  { kind: 'deceptive', spamScore: 10, reasons: ['unusualLink'] },
-  { kind: 'unusual', spamScore: 4.5, reasons: ['unusualLink'] },
-  { kind: 'chat', spamScore: 4.5, reasons: ['chatLink'] },
-  { kind: 'shortened', spamScore: 4, reasons: ['shortenedLink'] },
+  { kind: 'appDownload', scores: APP_DOWNLOAD_LINK_SCORES, reasons: ['appDownloadLink'] },
+  { kind: 'ipAddress', scores: DECEPTIVE_LINK_SCORES, reasons: ['ipAddressLink'] },
+  { kind: 'lookalike', scores: DECEPTIVE_LINK_SCORES, reasons: ['lookalikeLink'] },
+  { kind: 'deceptive', scores: DECEPTIVE_LINK_SCORES, reasons: ['unusualLink'] },
+  { kind: 'unusual', scores: UNUSUAL_LINK_SCORES, reasons: ['unusualLink'] },
+  { kind: 'chat', scores: CHAT_LINK_SCORES, reasons: ['chatLink'] },
+  { kind: 'shortened', scores: FREE_SERVICE_LINK_SCORES, reasons: ['shortenedLink'] },
+  { kind: 'freeHosting', scores: FREE_SERVICE_LINK_SCORES, reasons: ['unusualLink'] },
   // Includes a link to the sender's own name, because anyone can register one.
-  { kind: 'ordinary', spamScore: 2, reasons: [] },
+  { kind: 'ordinary', scores: ORDINARY_LINK_SCORES, reasons: [] },
 ];
 /** A mismatch is evidence against the named business, not against a person who mentions it. */
-const BRAND_MISMATCH_SCORES: Scores = { transactions: 1.5, promotions: 1, spam: 2.5 };
+const BRAND_MISMATCH_SCORES: Scores = { transactions: 3, promotions: 1, spam: 2.5 };
 const TRUSTED_LINK_EVIDENCE: Evidence = {
   scores: { transactions: -0.5, promotions: 0.5, spam: -4 },
   reasons: {},
 };
-/** People and businesses mention sites. A scam needs a page, an invented name or a phone number. */
-const SITE_NAME_EVIDENCE: Evidence = {
-  scores: { transactions: 0, promotions: 0, spam: -1.5 },
+/** People mention sites and articles. A scam needs its own page, an invented name or a phone number. */
+const SITE_OR_ARTICLE_EVIDENCE: Evidence = {
+  scores: { transactions: 0, promotions: 0, spam: -2 },
   reasons: {},
 };
+/** A title of three or more words, as in "/best-lemon-cake". */
+const ARTICLE_PATH_PATTERN = /\/[a-z]+-[a-z]+-[a-z]/;
 
 /** `words` are the message's tokens with its links masked. */
 export function getLinkEvidence(
@@ -44,18 +55,19 @@ export function getLinkEvidence(
     return TRUSTED_LINK_EVIDENCE;
   }
   const hasMismatch = findMismatchedBusiness(words, links) !== null;
-  if (!hasMismatch && !topics.has('phoneNumber') && links.every(isSiteName)) {
-    return SITE_NAME_EVIDENCE;
+  if (!hasMismatch && !topics.has('phoneNumber') && links.every(isSiteOrArticle)) {
+    return SITE_OR_ARTICLE_EVIDENCE;
   }
-  const { transactions, promotions, spam } = hasMismatch
-    ? BRAND_MISMATCH_SCORES
-    : NO_EVIDENCE.scores;
   return {
-    scores: { transactions, promotions, spam: spam + risk.spamScore },
+    scores: hasMismatch ? addScores(risk.scores, BRAND_MISMATCH_SCORES) : risk.scores,
     reasons: { spam: hasMismatch ? ['brandLinkMismatch', ...risk.reasons] : risk.reasons },
   };
 }
 
-function isSiteName({ kind, hostname, path }: AssessedLink): boolean {
-  return kind === 'ordinary' && path === '' && !hostname.includes('-');
+function isSiteOrArticle({ kind, hostname, path }: AssessedLink): boolean {
+  return (
+    kind === 'ordinary' &&
+    !hostname.includes('-') &&
+    (path === '' || ARTICLE_PATH_PATTERN.test(path))
+  );
 }

@@ -10,6 +10,7 @@ function getLastWord(body) {
 test.each([
   ['spells a name in the message', 'Your bike is ready at Corner Cycle cornercycle.com/a'],
   ['abbreviates the leading name', 'Corner Cycle: your bike is ready crnrcy.com/a'],
+  ['hyphenates the signature', 'Corner Cycle: your bike is ready corner-cycle.com/a'],
   ['is a short form of the leading name', 'Corner Cycle: your bike is ready ccy.to/a'],
 ])('trusts a domain that %s', (_name, body) => {
   expect(getLastWord(body)).toBe('<trusted-link>');
@@ -17,6 +18,7 @@ test.each([
 
 test.each([
   ['is unrelated to the leading name', 'Corner Cycle: your bike is ready pedalpay.com/a'],
+  ['hyphenates other words', 'Corner Cycle: your bike is ready your-bike.com/a'],
   ['is a public shortener', 'Bitter Bean: your order is ready bit.ly/a'],
   ['abbreviates a business in the directory', 'Wells Fargo: review your card wlsfrg.com/a'],
 ])('does not trust a domain that %s', (_name, body) => {

@@ -26,7 +26,7 @@ function isLinkToOwnName({ kind, domain }: AssessedLink, words: string[]): boole
   const canBeOwnDomain =
     kind === 'ordinary' || (kind === 'shortened' && !SHORTENER_DOMAINS.has(domain));
   return (
-    (kind === 'ordinary' && containsName(words, label)) ||
+    (kind === 'ordinary' && (containsName(words, label) || isSignedWith(words, label))) ||
     (canBeOwnDomain && isAbbreviation(label, joinName(words, 0)))
   );
 }
@@ -35,6 +35,11 @@ function containsName(words: string[], name: string): boolean {
   return words.some(
     (word, index) => name.startsWith(word) && joinName(words, index).startsWith(name),
   );
+}
+
+/** Scams join a brand and a word of their text with a hyphen, so only a whole signature counts. */
+function isSignedWith(words: string[], hyphenatedName: string): boolean {
+  return [...hyphenatedName.split('-'), ':'].every((part, index) => part === words[index]);
 }
 
 function joinName(words: string[], startIndex: number): string {

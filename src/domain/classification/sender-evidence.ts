@@ -28,35 +28,35 @@ const WITHHELD_SENDER_KEYS = new Set([
  */
 const SENDER_EVIDENCE = {
   knownBusiness: {
-    scores: { transactions: 12, promotions: 12, spam: 1.5 },
+    scores: { transactions: 13, promotions: 12.5, spam: 1.5 },
     reasons: { transactions: ['knownSender'], promotions: ['knownSender'] },
   },
   governmentHeader: {
-    scores: { transactions: 14, promotions: 9, spam: 1 },
+    scores: { transactions: 15, promotions: 10, spam: 1 },
     reasons: { transactions: ['governmentSender'] },
   },
   serviceHeader: {
-    scores: { transactions: 12, promotions: 11.5, spam: 0.5 },
+    scores: { transactions: 13, promotions: 12, spam: 0.5 },
     reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
   },
   promotionalHeader: {
-    scores: { transactions: 9, promotions: 14, spam: 4 },
+    scores: { transactions: 10, promotions: 15, spam: 4 },
     reasons: { transactions: ['registeredSender'], promotions: ['promotionalSender'] },
   },
   registeredHeader: {
-    scores: { transactions: 12, promotions: 12, spam: 3 },
+    scores: { transactions: 13, promotions: 12.5, spam: 3 },
     reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
   },
   senderName: {
-    scores: { transactions: 8, promotions: 8, spam: 2 },
+    scores: { transactions: 9, promotions: 9, spam: 2 },
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   shortCode: {
-    scores: { transactions: 9, promotions: 9, spam: 0 },
+    scores: { transactions: 10, promotions: 10, spam: 0 },
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   tollFreeNumber: {
-    scores: { transactions: 6.5, promotions: 6.5, spam: 0.5 },
+    scores: { transactions: 7, promotions: 7, spam: 0.5 },
     reasons: { transactions: ['businessSender'], promotions: ['businessSender'] },
   },
   localNumber: NO_EVIDENCE,

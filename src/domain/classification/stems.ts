@@ -1,28 +1,9 @@
-import { once } from 'es-toolkit';
-
-import { removeAccents } from './normalize-words';
-import { listTranslatedTopicWords, TOPICS } from './topics';
-
 // The first characters of Unicode blocks.
 const GREEK_START = '\u0370';
 const HEBREW_START = '\u0590';
 const TAMIL_START = '\u0b80';
 const HANGUL_START = '\uac00';
 const ARABIC_ARTICLE = 'ال';
-
-const getTopicIndexesByStem = once(
-  () =>
-    new Map(
-      TOPICS.flatMap((topic, topicIndex) =>
-        listTranslatedTopicWords(topic).map((word) => [getStem(removeAccents(word)), topicIndex]),
-      ),
-    ),
-);
-
-/** Returns the topic of the translated topic word of which `word` is probably an inflection. */
-export function findStemTopicIndex(word: string): number | null {
-  return getTopicIndexesByStem().get(getStem(word)) ?? null;
-}
 
 /** Returns how many leading characters usually identify a word in the script of `word`. */
 export function getStemLength(word: string): number {
@@ -36,6 +17,6 @@ export function getStemLength(word: string): number {
   return word >= HEBREW_START && word < TAMIL_START ? 4 : 5;
 }
 
-function getStem(word: string): string {
+export function getStem(word: string): string {
   return word.slice(0, getStemLength(word));
 }

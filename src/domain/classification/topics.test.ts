@@ -3,7 +3,7 @@ import { BYTES_PER_FEATURE, parseWordingModel } from './linear-model';
 import { listWords } from './list-words';
 import { removeAccents } from './normalize-words';
 import translations from './topic-translations.json';
-import { listTopicWords, listTranslatedTopicWords, TOPICS } from './topics';
+import { listTopicWords, listTranslatedTopicWords, PHRASE_SEPARATOR, TOPICS } from './topics';
 import { countFeatures } from './vocabulary';
 import serializedModel from './wording-model.json';
 
@@ -20,11 +20,13 @@ test('every translation is of a topic in TOPICS', () => {
   expect(TOPICS).toEqual(expect.arrayContaining(Object.values(translations).flatMap(Object.keys)));
 });
 
-test('every translated topic word is read as one word', () => {
-  const words = TOPICS.flatMap(listTranslatedTopicWords);
+test('every translated topic word or phrase is tokenized as it is listed', () => {
+  const texts = TOPICS.flatMap(listTranslatedTopicWords).map((word) =>
+    word.replace(PHRASE_SEPARATOR, ' '),
+  );
 
-  expect(words.map((word) => listWords(tokenizeText(word), []).join(' '))).toEqual(
-    words.map(removeAccents),
+  expect(texts.map((text) => listWords(tokenizeText(text), []).join(' '))).toEqual(
+    texts.map(removeAccents),
   );
 });
 

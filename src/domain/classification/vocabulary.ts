@@ -1,5 +1,5 @@
-import { findStemTopicIndex, getStemLength } from './stems';
-import { TOPICS } from './topics';
+import { getStem, getStemLength } from './stems';
+import { PHRASE_SEPARATOR, TOPICS } from './topics';
 
 export type SerializedVocabulary = {
   /** Sorted, and separated by spaces. */
@@ -19,13 +19,15 @@ export type Vocabulary = {
 export type Term = {
   featureIndex: number;
   topicIndex: number | null;
+  /** The terms that replace this one at the start of a phrase. */
+  phrasesByNextWord: Map<string | undefined, Term> | null;
   /** Detects a repeated word faster than a Set for each message does. */
   lastMessageId: number;
 };
 
 // The model's features are the hash buckets, then the topic pairs, then the words.
 /** Word pairs and word prefixes share these buckets. */
-export const HASH_BUCKET_COUNT = 220_009;
+export const HASH_BUCKET_COUNT = 225_023;
 export const HASH_MULTIPLIER = 3001;
 const WORD_OFFSET = HASH_BUCKET_COUNT + TOPICS.length ** 2;
 
@@ -54,7 +56,8 @@ export function startMessage(vocabulary: Vocabulary): number {
 export function getTerm(vocabulary: Vocabulary, word: string): Term {
   let term = vocabulary.cachedTerms.get(word);
   if (term === undefined) {
-    term = createTerm(vocabulary, word);
+    // Phones type a curly apostrophe, which the corpora rarely have.
+    term = createTerm(vocabulary, word === '’' ? "'" : word);
     vocabulary.cachedTerms.set(word, term);
   }
   return term;
@@ -74,22 +77,47 @@ export function getPrefixFeatureIndex(word: string): number {
 }
 
 /** An unknown word has the feature of its prefix and the topic of its stem. */
-function createTerm({ sortedWords, wordTopics }: Vocabulary, word: string): Term {
-  const index = findSortedIndex(sortedWords, word);
-  if (sortedWords[index] !== word) {
-    return {
-      featureIndex: getPrefixFeatureIndex(word),
-      topicIndex: findStemTopicIndex(word),
-      lastMessageId: 0,
-    };
+function createTerm(vocabulary: Vocabulary, word: string): Term {
+  const index = findWordIndex(vocabulary, word);
+  if (index !== null) {
+    return createKnownTerm(vocabulary, index);
   }
-  const topicIndex =
-    wordTopics[index] === ' ' ? null : wordTopics.charCodeAt(index) - FIRST_TOPIC_CODE;
-  return { featureIndex: WORD_OFFSET + index, topicIndex, lastMessageId: 0 };
+  const stem = getStem(word);
+  const stemIndex = stem === word ? null : findWordIndex(vocabulary, stem);
+  return {
+    featureIndex: getPrefixFeatureIndex(word),
+    topicIndex: stemIndex === null ? null : getTopicIndex(vocabulary, stemIndex),
+    phrasesByNextWord: null,
+    lastMessageId: 0,
+  };
 }
 
-/** Returns the index of the first entry of `sortedWords` that is not before `word`. */
-function findSortedIndex(sortedWords: string[], word: string): number {
+function createKnownTerm(vocabulary: Vocabulary, index: number): Term {
+  return {
+    featureIndex: WORD_OFFSET + index,
+    topicIndex: getTopicIndex(vocabulary, index),
+    phrasesByNextWord: indexPhrases(vocabulary, index),
+    lastMessageId: 0,
+  };
+}
+
+function getTopicIndex({ wordTopics }: Vocabulary, wordIndex: number): number | null {
+  return wordTopics[wordIndex] === ' ' ? null : wordTopics.charCodeAt(wordIndex) - FIRST_TOPIC_CODE;
+}
+
+/** `PHRASE_SEPARATOR` sorts before every letter, so a word's phrases directly follow the word. */
+function indexPhrases(vocabulary: Vocabulary, wordIndex: number): Term['phrasesByNextWord'] {
+  const { sortedWords } = vocabulary;
+  const prefix = sortedWords[wordIndex] + PHRASE_SEPARATOR;
+  let phrases: Term['phrasesByNextWord'] = null;
+  for (let index = wordIndex + 1; sortedWords[index]?.startsWith(prefix); index += 1) {
+    phrases ??= new Map();
+    phrases.set(sortedWords[index]!.slice(prefix.length), createKnownTerm(vocabulary, index));
+  }
+  return phrases;
+}
+
+function findWordIndex({ sortedWords }: Vocabulary, word: string): number | null {
   let lowIndex = 0;
   let highIndex = sortedWords.length;
   while (lowIndex < highIndex) {
@@ -100,5 +128,5 @@ function findSortedIndex(sortedWords: string[], word: string): number {
       highIndex = middleIndex;
     }
   }
-  return lowIndex;
+  return sortedWords[lowIndex] === word ? lowIndex : null;
 }

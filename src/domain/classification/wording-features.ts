@@ -17,7 +17,9 @@ export type WordingFeatures = {
 
 const TOPIC_PAIR_OFFSET = HASH_BUCKET_COUNT;
 /** Pairs of more distant topics add time and no accuracy. */
-const MAX_TOPIC_DISTANCE = 3;
+const MAX_TOPIC_DISTANCE = 2;
+/** Pairs with the first and the last word of a message. */
+const BOUNDARY_MEANING = TOPICS.length;
 
 /** Only the first occurrence of a word counts, so that a repeated emoticon adds nothing. */
 export function extractWordingFeatures(words: string[], vocabulary: Vocabulary): WordingFeatures {
@@ -26,47 +28,33 @@ export function extractWordingFeatures(words: string[], vocabulary: Vocabulary):
   const indexes: number[] = [];
   const topics = new Set<Topic>();
   const topicIndexes: number[] = [];
-  let previousIndex = 0;
-  let previousMeaning = TOPICS.length;
+  let previousMeaning = BOUNDARY_MEANING;
   for (let wordIndex = 0; wordIndex < words.length; wordIndex += 1) {
     const word = words[wordIndex]!;
     // Some corpora lost their line breaks, so a line break would identify the corpus.
     if (word === '\n') {
       continue;
     }
-    const term =
+    const wordTerm =
       cachedTerms.get(word) ??
       getTerm(vocabulary, isNumberToken(word) ? getNumberShape(words, wordIndex) : word);
+    const term = wordTerm.phrasesByNextWord?.get(words[wordIndex + 1]) ?? wordTerm;
     const { featureIndex, topicIndex } = term;
     // A pair of meanings is one feature for "your account", "your card" and "your wallet".
     const meaning = topicIndex ?? featureIndex;
     if (term.lastMessageId !== messageId) {
       term.lastMessageId = messageId;
-      const wordPair = (previousIndex * HASH_MULTIPLIER + featureIndex) % HASH_BUCKET_COUNT;
-      const meaningPair = (previousMeaning * HASH_MULTIPLIER + meaning) % HASH_BUCKET_COUNT;
-      indexes.push(featureIndex, wordPair);
-      if (meaningPair !== wordPair) {
-        indexes.push(meaningPair);
-      }
-      if (
-        topicIndex !== null &&
-        !topicIndexes.includes(topicIndex) &&
-        !isNegativeContraction(words, wordIndex)
-      ) {
+      indexes.push(featureIndex, (previousMeaning * HASH_MULTIPLIER + meaning) % HASH_BUCKET_COUNT);
+      if (topicIndex !== null && !topicIndexes.includes(topicIndex)) {
         topics.add(TOPICS[topicIndex]!);
         topicIndexes.push(topicIndex);
       }
     }
-    previousIndex = featureIndex;
     previousMeaning = meaning;
   }
+  indexes.push((previousMeaning * HASH_MULTIPLIER + BOUNDARY_MEANING) % HASH_BUCKET_COUNT);
   addTopicPairs(indexes, topicIndexes);
   return { indexes, topics };
-}
-
-/** "won't" is tokenized as `won ' t`, and is not about a prize. */
-function isNegativeContraction(words: string[], wordIndex: number): boolean {
-  return words[wordIndex] === 'won' && words[wordIndex + 2] === 't';
 }
 
 /** The pair of a topic with itself is the feature of that topic alone. */

@@ -5,7 +5,9 @@ export const SHORTENER_DOMAINS = new Set(
   splitWords(`bit.ly bitly.com bitly.ws bit.do j.mp tinyurl.com tiny.cc tiny.one t.co goo.gl goo.su
     ow.ly is.gd v.gd buff.ly rebrand.ly rb.gy cutt.ly cutt.us shorturl.at shorturl.ac short.gy t.ly
     s.id u.to x.co qrco.de lnkd.in linktr.ee surl.li clck.ru shrtco.de soo.gd urlz.fr 2ly.link
-    did.li gg.gg lc.cx tr.ee n9.cl reurl.cc ln.run page.link snip.ly bl.ink ouo.io adf.ly`),
+    did.li gg.gg lc.cx tr.ee n9.cl reurl.cc ln.run page.link snip.ly bl.ink ouo.io adf.ly
+    encurtador.com.br shorturl.asia shorturl.gg shorter.me short.io tinu.be urlr.me han.gl me2.do
+    kutt.it shorte.st qrs.ly me-qr.com taplink.cc`),
 );
 
 /** Services that give each business customer a subdomain, which is therefore not an imitation. */
@@ -28,7 +30,9 @@ export const FREE_HOSTING_DOMAINS = new Set(
     blogspot.com wordpress.com webnode.com godaddysites.com webflow.io azurewebsites.net
     amazonaws.com appspot.com jimdo.com jimdofree.com jimdosite.com webs.com wix.com yolasite.com
     mystrikingly.com site123.me carrd.co surge.sh framer.app tilda.ws ucoz.com altervista.org
-    hopto.org zapto.org serveo.net pantheonsite.io cloudfront.net`),
+    hopto.org zapto.org serveo.net pantheonsite.io cloudfront.net co.vu co.nf eu.org ru.com sa.com
+    za.com us.com uk.com eu.com it.com us.to dynv6.net mooo.com myftp.org sytes.net rf.gd epizy.com
+    infinityfreeapp.com wuaze.com atwebpages.com neocities.org notion.site fly.dev railway.app`),
 );
 
 /** Hosts of a trusted domain whose pages and forms are written by its users. */

@@ -23,6 +23,7 @@ export type LinkKind =
   | 'ordinary'
   | 'shortened'
   | 'chat'
+  | 'freeHosting'
   | 'unusual'
   | 'deceptive'
   | 'lookalike'
@@ -71,7 +72,7 @@ function getLinkKind(link: Link): LinkKind {
   }
   const kind = getCachedHostnameKind(link);
   const isUnlistedShortener =
-    kind === 'ordinary' && link.path !== '' && SHORT_DOMAIN_PATTERN.test(link.domain);
+    kind === 'ordinary' && link.path !== '' && SHORT_DOMAIN_PATTERN.test(link.hostname);
   return isUnlistedShortener ? 'shortened' : kind;
 }
 
@@ -93,6 +94,9 @@ function getHostnameKind(link: Link): LinkKind {
   }
   if (isLookalikeHostname(link)) {
     return 'lookalike';
+  }
+  if (isFreelyHosted(link)) {
+    return 'freeHosting';
   }
   if (!isUnusual(link)) {
     return 'ordinary';
@@ -118,9 +122,13 @@ function hasRestrictedSuffix(hostname: string): boolean {
   );
 }
 
+function isFreelyHosted({ domain }: Link): boolean {
+  // Blogspot has a domain in most countries.
+  return FREE_HOSTING_DOMAINS.has(domain) || domain.startsWith('blogspot.');
+}
+
 function isUnusual({ domain }: Link): boolean {
   return (
-    FREE_HOSTING_DOMAINS.has(domain) ||
     ABUSED_TOP_LEVEL_DOMAINS.has(domain.slice(domain.lastIndexOf('.') + 1)) ||
     GENERATED_DOMAIN_PATTERN.test(domain) ||
     PHISHING_HOSTNAME_WORDS.some((word) => domain.includes(word))

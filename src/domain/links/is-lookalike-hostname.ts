@@ -3,7 +3,8 @@ import { ABUSED_TOP_LEVEL_DOMAINS } from './domain-lists';
 import type { Link } from './find-links';
 
 const INTERNATIONAL_HOSTNAME_PATTERN = /[^ -~]|(?:^|\.)xn--/;
-const FAKE_SUFFIX_PATTERN = /[.-](?:com|gov)-|-gov\./;
+/** A suffix in the middle of a hostname, as in "example.com-pay.top" and "example.co.uk-pay.com". */
+const FAKE_SUFFIX_PATTERN = /[.-](?:com|gov|gouv|gob)-|-gov\.|(?<!^www)\.[a-z]{2}-[^.]+\.com$/;
 const CONFUSABLE_PATTERN = /[0135i]|rn|vv/g;
 const CONFUSABLE_REPLACEMENTS: Record<string, string> = {
   0: 'o',
