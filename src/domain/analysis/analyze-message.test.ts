@@ -37,6 +37,7 @@ describe('category', () => {
       INDIAN_NUMBER,
       'Your appointment with Dr Rao is confirmed for 5 PM. Call 9812345670 to reschedule',
     ],
+    ['transactions', INDIAN_NUMBER, 'Your shipment 7741205893 is out for delivery today'],
     ['promotions', 'VM-SHOEZZ', OFFER_BODY],
     [
       'promotions',

@@ -25,12 +25,12 @@ export type Assessment = {
 };
 
 const ONE_TIME_CODE_EVIDENCE: Evidence = {
-  scores: { transactions: 3.5, promotions: 0, spam: 0 },
+  scores: { transactions: 4.5, promotions: 0, spam: 0 },
   reasons: {},
 };
 /** A fake code is bait for a link or a call, so a code with neither is real. */
 const BARE_CODE_EVIDENCE: Evidence = {
-  scores: { transactions: 6, promotions: 3, spam: 0 },
+  scores: { transactions: 8, promotions: 3, spam: 0 },
   reasons: {},
 };
 const DISGUISED_TEXT_EVIDENCE: Evidence = {

@@ -11,7 +11,7 @@ const SHARED_LINK_EVIDENCE: Evidence = {
   reasons: {},
 };
 const PHONE_NUMBER_EVIDENCE: Evidence = {
-  scores: { transactions: 3, promotions: 0.5, spam: 7.5 },
+  scores: { transactions: 3.5, promotions: 0.5, spam: 7.5 },
   reasons: {},
 };
 const PREMIUM_RATE_NUMBER_EVIDENCE: Evidence = {
@@ -19,7 +19,7 @@ const PREMIUM_RATE_NUMBER_EVIDENCE: Evidence = {
   reasons: {},
 };
 const LINK_AND_PHONE_NUMBER_EVIDENCE: Evidence = {
-  scores: { transactions: 4, promotions: 1.5, spam: 6 },
+  scores: { transactions: 5, promotions: 2, spam: 6 },
   reasons: {},
 };
 const INSTRUCTION_EVIDENCE: Evidence = {

@@ -1,13 +1,20 @@
+import { splitWords } from '../text/split-words';
 import { isNumberToken } from '../text/tokenize-text';
 
 /** Indexed by digit count. */
 const INTEGER_SHAPES = ' <1> <2> <3> <4> <5> <6> <7-9> <7-9> <7-9>'.split(' ');
 const PHONE_NUMBER_SEPARATORS = new Set(['-', '(', ')']);
-const PHONE_NUMBER_PATTERN = /^(?:\d{10,11}|0[1-9]\d{7}|0\d{11,12}|\+\d{10,14})$/;
+const PHONE_NUMBER_PATTERN = /^(?:[018]?\d{10}|0[1-9]\d{7}|0\d{11,12}|\+\d{10,14})$/;
 const DOTTED_PHONE_NUMBER_PATTERN = /^(?:1\.)?\d{3}\.\d{3}\.\d{4}$/;
 export const US_TOLL_FREE_PATTERN = /^(?:\+?1)?8(?:00|33|44|55|66|77|88)\d{7}$/;
 /** In the US, the UK and France. Omits UK "09", which starts mobile numbers in much of Asia. */
 const PREMIUM_RATE_PATTERN = /^(?:1900\d{7}|087[0-3]\d{7}|0899\d{6})$/;
+const IDENTIFIER_NOUNS = new Set(
+  splitWords(`ref refno reference id pnr awb order tracking shipment consignment txn transaction utr
+    rrn policy invoice receipt folio consumer ticket booking confirmation application account acct`),
+);
+const IDENTIFIER_CONNECTORS = new Set(splitWords('no number is . : - #'));
+const MAX_CONNECTOR_COUNT = 3;
 const MIN_PHONE_NUMBER_LENGTH = 9;
 /** Dates and times end in a shorter group. */
 const MIN_LAST_GROUP_LENGTH = 3;
@@ -16,7 +23,7 @@ const MAX_PHONE_NUMBER_TOKEN_COUNT = 8;
 
 export const NUMBER_SHAPES = [
   ...INTEGER_SHAPES.slice(1),
-  '<12+>',
+  '<10+>',
   '<decimal>',
   '<phone>',
   '<premium-rate>',
@@ -34,11 +41,11 @@ export function getNumberShape(tokens: string[], index: number): string {
         : '<decimal>';
     }
     const number = joinDigitGroups(tokens, index);
-    if (number.length >= MIN_PHONE_NUMBER_LENGTH && PHONE_NUMBER_PATTERN.test(number)) {
+    if (isPhoneNumber(number) && !isIdentifier(tokens, index)) {
       return getPhoneNumberShape(number);
     }
   }
-  return INTEGER_SHAPES[token.length] ?? '<12+>';
+  return INTEGER_SHAPES[token.length] ?? '<10+>';
 }
 
 /** "01 99 00 12 34" is a phone number, unlike the date and hour of "05 03 2026 14:30". */
@@ -49,6 +56,18 @@ function endsSpacedGroups(tokens: string[], index: number): boolean {
     isNumberToken(tokens[index - 2]!) &&
     tokens[index + 1] !== ':'
   );
+}
+
+function isPhoneNumber(number: string): boolean {
+  return number.length >= MIN_PHONE_NUMBER_LENGTH && PHONE_NUMBER_PATTERN.test(number);
+}
+
+/** "PNR no. 4412345678" has the form of a phone number. */
+function isIdentifier(tokens: string[], index: number): boolean {
+  const previousWord = tokens
+    .slice(Math.max(0, index - MAX_CONNECTOR_COUNT - 1), index)
+    .findLast((token) => !IDENTIFIER_CONNECTORS.has(token));
+  return IDENTIFIER_NOUNS.has(previousWord ?? '');
 }
 
 function getPhoneNumberShape(number: string): string {

@@ -22,7 +22,7 @@ const STRONG_PATTERNS: ScamPattern[] = [
     allOf: ['family', 'phone', 'novelty'],
     anyOf: ['mishap', 'money', 'repayment', 'payment', 'messenger'],
   },
-  { reason: 'prizeLure', allOf: ['prize', 'currency'], anyOf: ['reply', 'callback'] },
+  { reason: 'prizeLure', allOf: ['prize', 'currency'], anyOf: ['reply', 'claim'] },
   { reason: 'scamWording', allOf: ['pointer'], anyOf: ['navigation', 'verification'] },
   {
     reason: 'scamWording',

@@ -28,7 +28,7 @@ const WITHHELD_SENDER_KEYS = new Set([
  */
 const SENDER_EVIDENCE = {
   knownBusiness: {
-    scores: { transactions: 13, promotions: 12.5, spam: 1.5 },
+    scores: { transactions: 13.5, promotions: 13, spam: 1.5 },
     reasons: { transactions: ['knownSender'], promotions: ['knownSender'] },
   },
   governmentHeader: {
@@ -36,7 +36,7 @@ const SENDER_EVIDENCE = {
     reasons: { transactions: ['governmentSender'] },
   },
   serviceHeader: {
-    scores: { transactions: 13, promotions: 12, spam: 0.5 },
+    scores: { transactions: 13.5, promotions: 12.5, spam: 0.5 },
     reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
   },
   promotionalHeader: {
@@ -44,7 +44,7 @@ const SENDER_EVIDENCE = {
     reasons: { transactions: ['registeredSender'], promotions: ['promotionalSender'] },
   },
   registeredHeader: {
-    scores: { transactions: 13, promotions: 12.5, spam: 3 },
+    scores: { transactions: 13.5, promotions: 13, spam: 2 },
     reasons: { transactions: ['registeredSender'], promotions: ['registeredSender'] },
   },
   senderName: {
