@@ -1,7 +1,9 @@
 /** NFKC sorts a run of combining marks in quadratic time. No language needs more than 30. */
 const LONG_MARK_RUN_PATTERN = /[\p{M}\p{Grapheme_Extend}]{31,}/gu;
+/** A shorter body cannot hold a run that is slow to sort. */
+const MAX_UNCHECKED_LENGTH = 300;
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
-const INDIC_DIGIT_PATTERN = /[\u0966-\u0d6f](?<=\p{Nd})/gu;
+const INDIC_DIGIT_PATTERN = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
 const GREEK_OR_CYRILLIC_PATTERN = /[\u0391-\u04ff]/;
 const WORD_PATTERN = /\S+/g;
 const HOSTNAME_DOT_PATTERN = /\.\p{L}/u;
@@ -18,8 +20,7 @@ const DISGUISE_PATTERN = new RegExp(
 /** Converts styled and look-alike letters and Indic digits to ASCII, and removes invisible characters. */
 export function normalizeText(body: string): string {
   // U+0130 is the only character whose lower case is longer, which would shift offsets.
-  const text = body
-    .replace(LONG_MARK_RUN_PATTERN, '')
+  const text = (body.length > MAX_UNCHECKED_LENGTH ? body.replace(LONG_MARK_RUN_PATTERN, '') : body)
     .normalize('NFKC')
     .replace(INVISIBLE_PATTERN, '')
     .replaceAll('\u0130', 'I')

@@ -44,3 +44,15 @@ test('keeps offsets valid between text and lowerCaseText', () => {
 test('keeps the rupee sign and typographic punctuation as tokens', () => {
   expect(tokenizeText('₹5 – “Jo’s”').tokens.join(' ')).toBe('₹ 5 – “ jo ’ s ”');
 });
+
+test.each([
+  ['Paid ₹', true],
+  ['Paid at the café today', false],
+  ['', true],
+])('isPlain of %j is %s', (body, expected) => {
+  expect(tokenizeText(body).isPlain).toBe(expected);
+});
+
+test('converts the digits of Indian scripts', () => {
+  expect(tokenizeText('५ ৫ ੫ ૫ ୫ ௫ ౫ ೫ ൫').tokens).toEqual(Array(9).fill('5'));
+});
