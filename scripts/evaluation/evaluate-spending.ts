@@ -11,6 +11,7 @@ import {
 } from './spending-figures';
 
 const PROJECT_DATA_DIRECTORY = path.join(__dirname, '../../data/spending');
+const BLIND_SET_PATH = path.join(PROJECT_DATA_DIRECTORY, 'blind/transactions.jsonl');
 
 /** Measures the four files in `data/spending/<setName>`. */
 export async function measureProjectSet(setName: 'development' | 'holdout'): Promise<Figure[]> {
@@ -23,12 +24,13 @@ export async function measureProjectSet(setName: 'development' | 'holdout'): Pro
   ];
 }
 
-/** Prints only totals, so that running it reveals no row of the holdout set. */
+/** Prints only totals, so that running it reveals no row of the holdout or blind set. */
 export async function printSpendingAccuracy(dataDirectory: string): Promise<void> {
   const filePath = path.join(dataDirectory, 'spending/bank-messages.jsonl');
   printFigures('Spending: bank-messages.jsonl', await measureTransactions(filePath));
   printFigures('Spending: development set', await measureProjectSet('development'));
   printFigures('Spending: holdout set', await measureProjectSet('holdout'));
+  printFigures('Spending: blind set', await measureTransactions(BLIND_SET_PATH));
 }
 
 function printFigures(title: string, figures: Figure[]): void {
