@@ -1,22 +1,21 @@
-import {
-  parseMovementModel,
-  scoreMovement,
-} from '../../src/domain/spending/movement/movement-model';
+import { parseMovementModel } from '../../src/domain/spending/movement/movement-model';
+import { unpackScores } from '../../src/domain/spending/movement/movement-scores';
 import { scanTerms } from '../../src/domain/spending/terms/scan-terms';
 import { tokenizeText } from '../../src/domain/text/tokenize-text';
 import { trainMovementModel } from './train-movement-model';
 
-const MESSAGES = Array(20)
+const MESSAGES = Array(60)
   .fill([
     { body: 'Rs 5 zapped', type: 'debit' },
     { body: 'Rs 5 beamed', type: 'credit' },
     { body: 'Rs 5 declined', type: null },
   ])
-  .flat();
+  .flat()
+  .map((message) => ({ ...message, importance: 1 }));
 
 function scoreBody(body) {
   const model = parseMovementModel(trainMovementModel(MESSAGES));
-  return scoreMovement(model, scanTerms(tokenizeText(body), model.vocabulary).keywords);
+  return unpackScores(scanTerms(tokenizeText(body), model).weightSum);
 }
 
 test('learns a word that is not in the lexicon', () => {

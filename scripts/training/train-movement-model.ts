@@ -1,42 +1,70 @@
 import { clamp, mapValues, uniq } from 'es-toolkit';
 
-import {
-  countFeatures,
-  getPhraseFeatureIndex,
-  listFeatureIndexes,
-} from '../../src/domain/spending/movement/movement-features';
-import {
-  SCORE_SCALE,
-  type SerializedMovementModel,
-} from '../../src/domain/spending/movement/movement-model';
+import type { SerializedMovementModel } from '../../src/domain/spending/movement/movement-model';
+import { MAX_WEIGHT, SCORE_SCALE } from '../../src/domain/spending/movement/movement-scores';
 import type { TransactionType } from '../../src/domain/spending/parsed-transaction';
-import { scanTerms } from '../../src/domain/spending/terms/scan-terms';
-import { getFirstToken, isCapitalized } from '../../src/domain/spending/terms/terms';
+import { scanTerms, type TermModel } from '../../src/domain/spending/terms/scan-terms';
+import { getFirstToken, isCapitalized, type Terms } from '../../src/domain/spending/terms/terms';
 import {
-  createVocabulary,
-  KEYWORD_TAGS,
-  type Keyword,
-  type Vocabulary,
+  createVocabularyTrie,
+  MODEL_TAGS,
+  listVocabulary,
+  PAIR_COUNT,
 } from '../../src/domain/spending/terms/vocabulary';
 import { tokenizeText } from '../../src/domain/text/tokenize-text';
-import { fitLogisticRegression, type Example } from './fit-logistic-regression';
+import { fitLogisticRegression } from './fit-logistic-regression';
 
-/** `type` is null when no money moved. */
-export type MovementMessage = { body: string; type: TransactionType | null };
+export type MovementMessage = {
+  body: string;
+  /** Null when no money moved. */
+  type: TransactionType | null;
+  merchant: string | null;
+  importance: number;
+};
 
+/** The features are the pairs of tags, and then the phrases by `phraseId`, which starts at 1. */
+const FIRST_PHRASE_INDEX = PAIR_COUNT + 1;
 const CLASSES = [null, 'debit', 'credit', 'transfer'] as const;
 /** A small value slows the fit, which keeps the weights of rare features small. */
-const FEATURE_VALUE = 0.07;
-const MIN_WORD_MESSAGE_COUNT = 4;
-const MAX_WEIGHT = 127;
+const FEATURE_VALUE = 0.085;
+/** Rarer words add no accuracy, and a larger vocabulary slows the scan. */
+const MIN_WORD_MESSAGE_COUNT = 25;
 
 export function trainMovementModel(messages: MovementMessage[]): SerializedMovementModel {
   const words = listFrequentWords(messages);
-  const vocabulary = createVocabulary(words);
-  const [none, debit, credit, transfer] = fitLogisticRegression(
-    messages.map((message) => createExample(message, vocabulary)),
-    { classCount: CLASSES.length, featureCount: countFeatures(vocabulary) + KEYWORD_TAGS.length },
+  const vocabulary = listVocabulary(words);
+  const trie = createVocabularyTrie(words);
+  const featureCount = FIRST_PHRASE_INDEX + vocabulary.length;
+  // A tag's weight is shared by its phrases, so a phrase that no message contains still counts.
+  const tagFeatureIndexes = new Map(
+    vocabulary.map(({ value }, index) => [
+      FIRST_PHRASE_INDEX + index,
+      featureCount + value.tagIndex,
+    ]),
   );
+  const examples = messages.map(({ body, type, importance }) => {
+    const indexes = scanFeatures(body, trie).featureIndexes;
+    return {
+      featureIndexes: [
+        ...indexes,
+        ...indexes.flatMap((index) => tagFeatureIndexes.get(index) ?? []),
+      ],
+      featureValue: FEATURE_VALUE,
+      labelLikelihoods: CLASSES.map((value) => Number(value === type)),
+      importance,
+    };
+  });
+  const classes = fitLogisticRegression(examples, {
+    classCount: CLASSES.length,
+    featureCount: featureCount + MODEL_TAGS.length,
+  });
+  // A phrase's weight includes that of its tag, so that the app reads one weight instead of two.
+  for (const { weights } of classes) {
+    for (const [phraseFeatureIndex, tagFeatureIndex] of tagFeatureIndexes) {
+      weights[phraseFeatureIndex]! += weights[tagFeatureIndex]!;
+    }
+  }
+  const [none, debit, credit, transfer] = classes;
   const parametersByType = { debit: debit!, credit: credit!, transfer: transfer! };
   return {
     words: words.join(' '),
@@ -45,8 +73,7 @@ export function trainMovementModel(messages: MovementMessage[]): SerializedMovem
     ),
     weights: mapValues(parametersByType, ({ weights }) =>
       encodeWeights(
-        weights.map((weight, index) => weight - none!.weights[index]!),
-        vocabulary,
+        weights.slice(0, featureCount).map((weight, index) => weight - none!.weights[index]!),
       ),
     ),
   };
@@ -54,9 +81,9 @@ export function trainMovementModel(messages: MovementMessage[]): SerializedMovem
 
 /** Returns the words outside the lexicon. One that is capitalized inside a sentence is a name. */
 function listFrequentWords(messages: MovementMessage[]): string[] {
-  const lexicon = createVocabulary([]);
+  const trie = createVocabularyTrie([]);
   const occurrences = messages.flatMap(({ body }) => {
-    const terms = scanTerms(tokenizeText(body), lexicon, 'footer');
+    const { terms } = scanFeatures(body, trie);
     return uniq(
       terms.tags.flatMap((tag, index) =>
         tag === 'word' && (!isCapitalized(terms, index) || terms.tags[index - 1] === 'stop')
@@ -66,38 +93,35 @@ function listFrequentWords(messages: MovementMessage[]): string[] {
     );
   });
   return [...Map.groupBy(occurrences, (word) => word)]
-    .filter(
-      ([word, { length }]) => length >= MIN_WORD_MESSAGE_COUNT && !lexicon.trie.get(word)?.value,
-    )
+    .filter(([word, { length }]) => length >= MIN_WORD_MESSAGE_COUNT && !trie.get(word)?.phraseId)
     .map(([word]) => word)
     .sort();
 }
 
-function createExample({ body, type }: MovementMessage, vocabulary: Vocabulary): Example {
-  const { keywords } = scanTerms(tokenizeText(body), vocabulary, 'footer');
-  const featureIndexes = listFeatureIndexes(keywords);
-  const tagFeatureIndexes = keywords.map((keyword) => getTagFeatureIndex(keyword, vocabulary));
-  return {
-    featureIndexes: [...featureIndexes, ...tagFeatureIndexes],
-    featureValue: FEATURE_VALUE,
-    labelLikelihoods: CLASSES.map((value) => Number(value === type)),
-    importance: 1,
+/** Records which weights `scanTerms` reads, so that training has exactly the app's features. */
+function scanFeatures(
+  body: string,
+  trie: TermModel['trie'],
+): { terms: Terms; featureIndexes: number[] } {
+  const featureIndexes: number[] = [];
+  const createRecorder = (offset: number): number[] =>
+    new Proxy([], {
+      get: (_target, key) => {
+        featureIndexes.push(offset + Number(key));
+        return 0;
+      },
+    });
+  const model = {
+    trie,
+    bias: 0,
+    pairWeights: createRecorder(0),
+    phraseWeights: createRecorder(PAIR_COUNT),
   };
+  return { terms: scanTerms(tokenizeText(body), model, 'footer'), featureIndexes };
 }
 
-/** A tag's weight is shared by its phrases, so a phrase that no message contains still counts. */
-function getTagFeatureIndex({ tagIndex }: Keyword, vocabulary: Vocabulary): number {
-  return countFeatures(vocabulary) + tagIndex;
-}
-
-/** Adds each tag's weight to those of its phrases, which saves the app a lookup. */
-function encodeWeights(weights: Float32Array, vocabulary: Vocabulary): string {
-  const mergedWeights = weights.slice(0, countFeatures(vocabulary));
-  for (const keyword of vocabulary.keywords) {
-    const tagWeight = weights[getTagFeatureIndex(keyword, vocabulary)]!;
-    mergedWeights[getPhraseFeatureIndex(keyword)]! += tagWeight;
-  }
-  const bytes = Int8Array.from(mergedWeights, (weight) =>
+function encodeWeights(weights: Float32Array): string {
+  const bytes = Int8Array.from(weights, (weight) =>
     clamp(Math.round(weight * FEATURE_VALUE * SCORE_SCALE), -MAX_WEIGHT, MAX_WEIGHT),
   );
   return Buffer.from(bytes).toString('base64');

@@ -5,8 +5,9 @@ import { getBillState } from './bill/get-bill-state';
 import { getShippedMovementModel } from './movement/movement-model';
 import type { BillKind, ParsedBill } from './parsed-bill';
 import type { Currency } from './parsed-transaction';
-import { markAmounts, resolveCurrency } from './terms/mark-amounts';
-import { createPhraseTrie, createWordTest, matchPhrases } from './terms/phrase-trie';
+import { inferCurrency } from './terms/infer-currency';
+import { markAmounts } from './terms/mark-amounts';
+import { createPhraseTrie, createWordTest, listPhrases, matchPhrases } from './terms/phrase-trie';
 import { scanTerms } from './terms/scan-terms';
 import { findAccounts } from './terms/find-accounts';
 
@@ -16,7 +17,7 @@ const isBillWord = createWordTest(`due, dues, overdue, payable, bill, ebill, sta
   invoice, premium, emi, payment, pay, paying, payby, autopay, repay, remit, owe, owes, fee, fees,
   settle, unpaid, remitted, charges, rent, instalment, installment, बिल, भुगतान, देय`);
 const KIND_TRIE = createPhraseTrie(
-  {
+  listPhrases<Exclude<BillKind, 'other'>>({
     creditCard:
       'card, creditcard, bobcard, onecard, cardmember, statement balance, minimum payment',
     electricity: `electricity, electric, power, energy, bijli, बिजली, kwh, bescom, msedcl, mahavitaran,
@@ -28,8 +29,8 @@ const KIND_TRIE = createPhraseTrie(
     loan: 'loan, emi, mortgage, instalment, installment',
     phone: 'mobile, postpaid, wireless, phone, landline, t-mobile, verizon, at&t',
     water: 'water, sewer, jal, bwssb',
-  },
-  (kind): BillKind => kind,
+  }),
+  null,
 );
 
 /** Returns the bill that a reminder asks the user to pay, or that a biller's receipt confirms. */
@@ -40,7 +41,7 @@ export function parseBill(
   if (!text.tokens.some(isBillWord)) {
     return null;
   }
-  const terms = scanTerms(text, getShippedMovementModel().vocabulary);
+  const terms = scanTerms(text, getShippedMovementModel());
   const amounts = markAmounts(terms);
   const firstAmount = amounts[0];
   if (firstAmount === undefined) {
@@ -51,8 +52,8 @@ export function parseBill(
   if (state === null || amount === null || amount.amountMinor === 0) {
     return null;
   }
-  const currency = resolveCurrency(terms, amount, amounts, defaultCurrency);
-  if (currency === null) {
+  const currency = amount.currency ?? inferCurrency(terms, amounts, defaultCurrency);
+  if (currency === 'foreignCurrency') {
     return null;
   }
   const dueDate = state === 'due' ? findDueDate(terms, dateMs, currency) : null;

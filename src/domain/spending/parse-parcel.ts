@@ -2,14 +2,14 @@ import type { TokenizedText } from '../text/tokenize-text';
 import { getParcelState } from './parcel/get-parcel-state';
 import { PARCEL_LEXICON } from './parcel/parcel-lexicon';
 import type { ParsedParcel } from './parsed-parcel';
-import { createPhraseTrie, createWordTest, matchPhrases } from './terms/phrase-trie';
+import { createPhraseTrie, createWordTest, listPhrases, matchPhrases } from './terms/phrase-trie';
 
 /** A message without any of these words is skipped, which is faster than matching phrases. */
 const isParcelWord = createWordTest(`order, package, packages, pkg, parcel, shipment, consignment,
   item, items, article, box, courier, awb, track, tracking, usps, ups, fedex, dhl, delivery, deliver,
   delivered, undelivered, shipped, dispatched, despatched, transit, arrived, arrives, arriving,
   arrival, warehouse, post, ऑर्डर, पार्सल, डिलीवरी, डिलीवर`);
-const TRIE = createPhraseTrie(PARCEL_LEXICON, (tag) => tag);
+const TRIE = createPhraseTrie(listPhrases(PARCEL_LEXICON), null);
 const ID_SUFFIX = String.raw`(?: ?(?:id|no|number|is)\b|[ .:#(-]){0,6}([a-z]{0,8}-?\d[a-z\d-]{2,32}[a-z\d])`;
 const ID_PATTERNS = [
   new RegExp(

@@ -48,6 +48,11 @@ test.each([
   ['a noun that no rule knows', 'Debit Card Usage: $250.00, SUNOCO 0441, card 3390'],
   ['an amount after the label of a threshold', 'Card purchase over your $25 alert limit: $250 at CVS'],
   ['an amount after an "or more" threshold', 'Alert for purchases of $25 or more. You spent $250 at REI.'],
+  ['an amount after an alert setting', 'Your $1.00 alert was triggered by a $250 purchase at REI.'],
+  ['an amount after a comparison sign', 'Debit >= $1.00 on acct 6603: $250 at REI'],
+  ['an amount after the time of a balance', 'As of 3:18 PM, a $250 purchase at REI was made on card 2081.'],
+  ['an amount after the digits of a card', 'Card used: 3381. Purchase of $250 at REI'],
+  ['Tamil', 'உங்கள் கணக்கு XX3362 இல் இருந்து ரூ.250 எடுக்கப்பட்டது. இருப்பு ரூ.2,137'],
   ['an authorization code', 'Thank you for using Card 0044 for Rs 250 at LEELA Authorization code:- 044120'],
   ['a cheque', 'A check for $250.00 payable to NIMBUS was drawn from account x4472.'],
   ['Spanish', 'Compra aprobada por $250.00 en LA PLACITA con su tarjeta 7731.'],
@@ -72,6 +77,8 @@ test.each([
   ['an accepted deposit', 'Your mobile deposit of $250.00 was accepted. Account 6620.'],
   ['a terse Cr entry without decimals', 'A/c XX4412 Cr with 250 on 12/03/26. Bal 7500'],
   ['a payer whose name contains "Card"', 'Card Factory has sent Rs.250 to your a/c 4158 by UPI.'],
+  ['a payer that is debited', 'Rs.250 debited from VPA mohan.t@ibl has been credited to your A/c XX2043'],
+  ['a payer as the subject', 'ASHA RANI sent Rs.250 to a/c xx6381 by UPI.'],
 ])('reads a credit from %s', (_kind, body) => {
   expect(parseBody(body)).toMatchObject({ type: 'credit', amountMinor: 25_000 });
 });
@@ -169,6 +176,13 @@ test.each([
   ['$jolene', 'Cash App: You sent $12 to $jolene for pizza.'],
   ['NIMBUS SOFTWARE', 'Ac X3390 Cr INR 900.00 05JAN27 NEFT:NIMBUS SOFTWARE:invoice 4. Bal INR 1,200'],
   ['AIR INDIA', 'Spent INR 900\nCard no. XX3062\nAIR INDIA\nAvl Limit: INR 51\nConvert at bank.in/e2'],
+  ['Zepto', 'Spent INR 174\nCard no. XX6652\n22-02-26 19:04:11 IST\nZepto\nAvl Limit: INR 66504.21'],
+  ['NIMBUS TIRE', 'NIMBUS TIRE charged $30.01 to your card ending in 8863.'],
+  ['NIMBUS MART #0218', 'Card 5512 purchase. $230.00. NIMBUS MART #0218. 01/06/27'],
+  ['Nimbus Fiber', 'Rs.599 debited from A/c XX4410 for Nimbus Fiber on 06 Aug.'],
+  ['nimbus india pvt', 'Your creditcard xxxxx4433 used at nimbus india pvt for INR 1850.00 on 15-04-26.'],
+  ['K.P. OPTICALS', 'Rs.900 spent at K.P. OPTICALS on Card 4419.'],
+  ['ASHA RANI', 'Rs 550 debited from A/c X9911. Info: NEFT/AXMB2411/ASHA RANI. Bal Rs 90'],
   [null, 'Rs.500 debited from Canara Bank A/c XX620 on 19/03/2026 -Canara Bank'],
 ])('reads the merchant %s', (merchant, body) => {
   expect(parseBody(body).merchant).toBe(merchant);
@@ -211,6 +225,8 @@ test.each([
   ['income', 'Salary of Rs 9 credited to A/c XX4410'],
   ['cashWithdrawal', 'ATM WDL of INR 500 on account XXX284'],
   ['fee', 'SMS alert charges of Rs.17.70 recovered from A/c 1095'],
+  ['fee', 'Rs.23.60 debited from A/c X2280 as ATM txn charges'],
+  ['cashWithdrawal', 'You withdrew $80.00 at a no-fee ATM with your debit card ending 4471.'],
   ['cardBillPayment', 'Your payment of $150.00 has posted to your card 4406'],
 ])('reads the purpose %s', (purpose, body) => {
   expect(parseBody(body).purpose).toBe(purpose);

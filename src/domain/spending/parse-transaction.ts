@@ -1,18 +1,19 @@
 import { maxBy } from 'es-toolkit';
 
 import type { TokenizedText } from '../text/tokenize-text';
-import { getShippedMovementModel, scoreMovement } from './movement/movement-model';
+import { getShippedMovementModel } from './movement/movement-model';
+import { unpackScores } from './movement/movement-scores';
 import { canBeMovement, selectMovement } from './movement/select-movement';
 import type { Currency, ParsedTransaction } from './parsed-transaction';
-import { isCard, type Account } from './terms/find-accounts';
-import { resolveCurrency } from './terms/mark-amounts';
+import { readAccount, type AccountMention } from './terms/find-accounts';
+import { inferCurrency } from './terms/infer-currency';
 import { scanTerms } from './terms/scan-terms';
-import type { Direction } from './transaction/alert';
+import type { AlertFields, Direction } from './transaction/alert';
 import { findBalance } from './transaction/find-balance';
-import { findCounterparty } from './transaction/find-counterparty';
+import { findCounterparty, findStatedName } from './counterparty/find-counterparty';
 import { findPurpose } from './transaction/find-purpose';
 import { findReferenceNumber } from './transaction/find-reference-number';
-import { readAlert } from './transaction/read-alert';
+import { readFields } from './transaction/read-fields';
 
 /**
  * Returns the payment that a bank alert reports, or null when no money moved.
@@ -22,56 +23,65 @@ export function parseTransaction(
   text: TokenizedText,
   defaultCurrency: Currency,
 ): ParsedTransaction | null {
-  const model = getShippedMovementModel();
-  const terms = scanTerms(text, model.vocabulary, 'footer');
-  const scores = scoreMovement(model, terms.keywords);
-  const alert = canBeMovement(scores) ? readAlert(terms) : null;
-  if (alert === null) {
+  const terms = scanTerms(text, getShippedMovementModel(), 'footer');
+  const scores = unpackScores(terms.weightSum);
+  const fields = canBeMovement(scores) ? readFields(terms) : null;
+  if (fields === null) {
     return null;
   }
-  const { amount, amounts, accounts } = alert;
-  const movement = selectMovement(alert, scores);
-  const currency = resolveCurrency(terms, amount, amounts, defaultCurrency);
-  if (movement === null || currency === null) {
+  const { amount, amounts, accountMentions } = fields;
+  const movement = selectMovement(fields, scores);
+  const currency = amount.currency ?? inferCurrency(terms, amounts, defaultCurrency);
+  if (movement === null || currency === 'foreignCurrency') {
     return null;
   }
 
-  const { type, direction } = movement;
-  const merchant = findCounterparty(alert, direction);
-  const purpose = findPurpose(alert, movement, merchant);
-  const account = accounts.length > 1 ? selectOwnAccount(accounts, direction) : accounts[0];
+  const findMerchant = movement.type === 'transfer' ? findStatedName : findCounterparty;
+  const merchant = findMerchant(fields, movement.direction);
+  const purpose = findPurpose(fields, movement, merchant);
+  const hasSeveralAccounts = accountMentions.length > 1;
+  const account = hasSeveralAccounts
+    ? selectOwnAccount(fields, movement.direction)
+    : accountMentions[0];
   return {
-    type: purpose === 'cardBillPayment' ? 'transfer' : type,
+    type: purpose === 'cardBillPayment' ? 'transfer' : movement.type,
     amountMinor: amount.amountMinor,
     currency,
     merchant: purpose === 'cashWithdrawal' ? null : merchant,
-    accountSuffix: account?.suffix ?? null,
+    accountSuffix: account === undefined ? null : account.suffix,
     accountKind: account === undefined ? null : getAccountKind(account),
-    counterpartySuffix: accounts.length > 1 ? findCounterpartySuffix(accounts, account) : null,
+    counterpartySuffix: hasSeveralAccounts
+      ? findCounterpartySuffix(accountMentions, account)
+      : null,
     // The "available balance" of a credit card is its unused limit.
-    balanceMinor: account?.tag === 'creditCard' ? null : findBalance(alert, currency),
+    balanceMinor:
+      amounts.length === 1 || account?.tag === 'creditCard' ? null : findBalance(fields, currency),
     referenceNumber: findReferenceNumber(terms),
     purpose,
   };
 }
 
 /** Returns the account that is most certainly the user's side of a payment in `direction`. */
-function selectOwnAccount(accounts: Account[], direction: Direction): Account | undefined {
+function selectOwnAccount(
+  { terms, accountMentions }: AlertFields,
+  direction: Direction,
+): AccountMention | undefined {
   const ownSide = direction === 'debit' ? 'source' : 'destination';
-  return maxBy(
-    accounts,
-    ({ side, suffix, isOwned }) =>
+  return maxBy(accountMentions, (mention) => {
+    const { side, suffix, isOwned } = readAccount(terms.tags, mention);
+    return (
       (suffix === null ? 0 : 6) +
       (side === ownSide ? 4 : 0) +
       (side === null ? 2 : 0) +
-      (isOwned ? 1 : 0),
-  );
+      (isOwned ? 1 : 0)
+    );
+  });
 }
 
 /** A debit card draws on the account that is mentioned with it, so neither is the other side. */
 function findCounterpartySuffix(
-  accounts: Account[],
-  ownAccount: Account | undefined,
+  accounts: AccountMention[],
+  ownAccount: AccountMention | undefined,
 ): string | null {
   if (accounts.some(({ tag }) => tag === 'debitCard')) {
     return null;
@@ -81,9 +91,15 @@ function findCounterpartySuffix(
   );
 }
 
-function getAccountKind(account: Account): ParsedTransaction['accountKind'] {
-  if (isCard(account)) {
-    return 'card';
+function getAccountKind(account: AccountMention): ParsedTransaction['accountKind'] {
+  switch (account.tag) {
+    case 'card':
+    case 'creditCard':
+    case 'debitCard':
+      return 'card';
+    case 'wallet':
+      return 'wallet';
+    default:
+      return 'bankAccount';
   }
-  return account.tag === 'wallet' ? 'wallet' : 'bankAccount';
 }

@@ -1,8 +1,9 @@
-import { countFeatures } from './movement-features';
+import { listVocabulary } from '../terms/vocabulary';
 import { getShippedMovementModel } from './movement-model';
+import serializedModel from './movement-model.json';
 
 test('the shipped model was trained with the current lexicon', () => {
-  const { vocabulary, weights } = getShippedMovementModel();
+  const phraseCount = listVocabulary(serializedModel.words.split(' ')).length;
 
-  expect(weights.debit).toHaveLength(countFeatures(vocabulary));
+  expect(getShippedMovementModel().phraseWeights).toHaveLength(phraseCount + 1);
 });

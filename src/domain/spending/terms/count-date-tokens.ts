@@ -12,17 +12,18 @@ const YEAR_PREFIXES = new Set(['-', '/', ',', "'", '’']);
  */
 export function countDateTokens(tokens: string[], index: number): number {
   const token = tokens[index]!;
-  const nextToken = tokens[index + 1];
+  const nextToken = tokens[index + 1]!;
   if (token.length > 2 && (nextToken !== '-' || !isFullYear(token))) {
-    return token.length >= 8 && token[2] === '.' && token[5] === '.' ? 1 : 0;
+    return token[2] === '.' && token[5] === '.' ? 1 : 0;
   }
-  if (
-    (nextToken === '-' || nextToken === '/' || nextToken === ':') &&
-    isShortNumber(tokens[index + 2])
-  ) {
-    return tokens[index + 3] === nextToken && isNumber(tokens[index + 4]) ? 5 : 3;
+  if (nextToken === '-' || nextToken === '/' || nextToken === ':') {
+    const secondPart = tokens[index + 2];
+    if (isShortNumber(secondPart)) {
+      return tokens[index + 3] === nextToken && isNumber(tokens[index + 4]) ? 5 : 3;
+    }
+    return nextToken !== ':' && MONTHS.has(secondPart!) ? skipYear(tokens, index + 3) - index : 0;
   }
-  let monthIndex = ORDINAL_SUFFIXES.has(nextToken!) ? index + 2 : index + 1;
+  let monthIndex = ORDINAL_SUFFIXES.has(nextToken) ? index + 2 : index + 1;
   if (MONTH_PREFIXES.has(tokens[monthIndex]!)) {
     monthIndex++;
   }

@@ -1,18 +1,10 @@
 import { ACCOUNT_TAGS } from './tag-groups';
-import {
-  findNextIndex,
-  findPreviousIndex,
-  getFirstToken,
-  isAttached,
-  type Tag,
-  type Terms,
-} from './terms';
+import { findNextIndex, findPreviousIndex, isAttached, type Tag, type Terms } from './terms';
 
 /** A mention of an account, card or wallet. */
-export type Account = {
-  index: number;
-  tag: Tag;
-  suffix: string | null;
+export type AccountMention = { index: number; tag: Tag; suffix: string | null };
+
+export type Account = AccountMention & {
   /** True when the message calls it "your" account. */
   isOwned: boolean;
   /** From the preposition before it: "from" a source, and "to" or "in" a destination. */
@@ -54,38 +46,53 @@ const SIDES_BY_TAG = new Map<Tag, Account['side']>([
 ]);
 
 /**
- * Returns the accounts in the order in which the message mentions them. From `footerIndex` on, an
- * account without digits is skipped, because it is advice such as "Keep your card safe".
+ * Returns the accounts in the order in which the message mentions them. After the sentence that has
+ * `amountIndex`, an account without digits is skipped, because it is advice: "Keep your card safe".
  */
-export function findAccounts(terms: Terms, footerIndex: number): Account[] {
+export function findAccounts(terms: Terms, amountIndex: number): AccountMention[] {
   const { tags, accountIndexes } = terms;
-  const accounts: Account[] = [];
+  const accounts: AccountMention[] = [];
   for (let position = 0; position < accountIndexes.length; position++) {
     const index = accountIndexes[position]!;
-    // "Visa Debit Card" is one mention, and "Savings Bank" is none.
-    if (!ACCOUNT_TAGS.has(tags[index - 1]!) && tags[index + 1] !== 'bank') {
-      const nextTag = tags[index + 1]!;
-      const nounIndex = nextTag !== 'account' && ACCOUNT_TAGS.has(nextTag) ? index + 1 : index;
-      const suffix = readSuffix(terms, nounIndex);
-      if (suffix !== null || index < footerIndex) {
-        accounts.push(readAccount(terms, index, tags[nounIndex]!, suffix));
-      }
+    if (position > 0 && ACCOUNT_TAGS.has(tags[index - 1]!)) {
+      continue;
+    }
+    const suffix = readSuffix(terms, index);
+    const account =
+      suffix === null
+        ? readCompoundMention(terms, index, amountIndex)
+        : { index, tag: tags[index]!, suffix };
+    if (account !== null) {
+      accounts.push(account);
     }
   }
 
   // "From x4288" mentions an account without an account noun.
   const maskIndex = tags.indexOf('mask');
-  if (
-    maskIndex !== -1 &&
-    maskIndex < (accounts[0]?.index ?? Infinity) &&
-    MASK_INTRODUCER_TAGS.has(tags[maskIndex - 1]!)
-  ) {
-    accounts.unshift(readAccount(terms, maskIndex, 'account', readSuffix(terms, maskIndex)));
+  const isFirst = maskIndex !== -1 && (accounts.length === 0 || maskIndex < accounts[0]!.index);
+  if (isFirst && MASK_INTRODUCER_TAGS.has(tags[maskIndex - 1]!)) {
+    accounts.unshift({ index: maskIndex, tag: 'account', suffix: readSuffix(terms, maskIndex) });
   }
   return accounts;
 }
 
-function readAccount({ tags }: Terms, index: number, tag: Tag, suffix: string | null): Account {
+/** "Visa Debit Card" is one mention, and "Savings Bank" is none. */
+function readCompoundMention(
+  terms: Terms,
+  index: number,
+  amountIndex: number,
+): AccountMention | null {
+  const { tags } = terms;
+  const nextTag = tags[index + 1]!;
+  const isCompound = nextTag !== 'account' && ACCOUNT_TAGS.has(nextTag);
+  const suffix = isCompound ? readSuffix(terms, index + 1) : null;
+  return nextTag !== 'bank' && (suffix !== null || index < tags.indexOf('stop', amountIndex))
+    ? { index, tag: isCompound ? nextTag : tags[index]!, suffix }
+    : null;
+}
+
+/** Adds what the words before the mention say about the account. */
+export function readAccount(tags: Tag[], { index, tag, suffix }: AccountMention): Account {
   const previousIndex = findPreviousIndex(tags, index, MODIFIER_TAGS);
   const isOwned = tags[previousIndex] === 'your';
   const prepositionTag = tags[isOwned ? previousIndex - 1 : previousIndex]!;
@@ -96,16 +103,23 @@ function readAccount({ tags }: Terms, index: number, tag: Tag, suffix: string | 
 
 function readSuffix(terms: Terms, nounIndex: number): string | null {
   const { tags } = terms;
-  let index = findNextIndex(tags, nounIndex, NUMBER_PREFIX_TAGS);
-  if (tags[index] === 'word' && isAttached(terms, index + 1)) {
-    // A product code, as in "CK3390".
-    index++;
+  let index = nounIndex + 1;
+  let tag = tags[index]!;
+  while (tag !== 'number') {
+    // A word can be a product code, as in "CK3390".
+    if (
+      !NUMBER_PREFIX_TAGS.has(tag) &&
+      !(tag === 'word' && tags[index + 1] === 'number' && isAttached(terms, index + 1))
+    ) {
+      return null;
+    }
+    tag = tags[++index]!;
   }
-  if (tags[index] !== 'number') {
-    return null;
+  const nextTag = tags[index + 1];
+  if (nextTag === 'mask' || nextTag === 'dash') {
+    index = findLastDigitsIndex(terms, index);
   }
-  const hasDigitGroups = DIGIT_GROUP_SEPARATOR_TAGS.has(tags[index + 1]!);
-  const digits = getFirstToken(terms, hasDigitGroups ? findLastDigitsIndex(terms, index) : index);
+  const digits = terms.tokens[terms.tokenIndexes[index]!]!;
   if (digits.length < MIN_SUFFIX_LENGTH || digits.includes('.') || digits.includes(',')) {
     return null;
   }
@@ -122,10 +136,10 @@ function findLastDigitsIndex(terms: Terms, index: number): number {
   return isContinued ? findLastDigitsIndex(terms, nextIndex) : index;
 }
 
-export function isCard({ tag }: Account): boolean {
+export function isCard({ tag }: AccountMention): boolean {
   return tag === 'card' || tag === 'creditCard' || tag === 'debitCard';
 }
 
-export function hasSuffix({ suffix }: Account): boolean {
+export function hasSuffix({ suffix }: AccountMention): boolean {
   return suffix !== null;
 }

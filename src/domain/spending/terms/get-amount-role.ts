@@ -1,5 +1,6 @@
 import type { Amount } from './mark-amounts';
 import { NOUN_TAGS, VERB_TAGS } from './tag-groups';
+import { createTagMask } from './tag-mask';
 import {
   findNextIndex,
   findPreviousIndex,
@@ -27,35 +28,75 @@ const LABEL_TAGS = new Set<Tag>([
   'threshold',
   'after',
   'stop',
+  'lineBreak',
   'amount',
 ]);
+
+const ALERT_SETTING_WORDS = new Set([
+  'alert',
+  'trigger',
+  'threshold',
+  'mark',
+  'setting',
+  'notification',
+]);
+const ROLE_MASK = createTagMask(['balance', 'limit', 'due', 'minimum', 'threshold', 'instruction']);
+/** A term with one of these tags can give a role when it is directly before an amount. */
+const PREFIX_TAGS = new Set<Tag>(['at', 'atSign', 'auxiliary', 'credited', 'separator', 'your']);
 
 /** Decides what `amount` states from the label before it, or else from the label after it. */
 export function getAmountRole(terms: Terms, { startIndex, endIndex }: Amount): AmountRole {
   const { tags } = terms;
-  const previousTag = tags[startIndex - 1];
-  if (previousTag === 'at' || previousTag === 'atSign') {
-    return 'price';
+  const prefixRole = PREFIX_TAGS.has(tags[startIndex - 1]!)
+    ? getPrefixRole(terms, startIndex - 1, endIndex)
+    : null;
+  if (prefixRole === null && (terms.tagMask & ROLE_MASK) === 0) {
+    return 'transaction';
   }
-  if (
-    (previousTag === 'credited' && getFirstToken(terms, startIndex - 1) === 'reached') ||
-    (previousTag === 'separator' && getFirstToken(terms, startIndex - 1) === '>') ||
-    (tags[endIndex] === 'instruction' && getFirstToken(terms, endIndex) === 'or')
-  ) {
+  const role = prefixRole ?? getPrecedingRole(tags, startIndex);
+  const nextTag = tags[endIndex];
+  if (nextTag === 'stop') {
+    return role ?? 'transaction';
+  }
+  if (nextTag === 'instruction' && getFirstToken(terms, endIndex) === 'or') {
     return 'threshold';
   }
   const nextIndex = findNextIndex(tags, endIndex - 1, LABEL_FILLER_TAGS);
-  // "Your A/c has Rs 310 Cr".
-  const isHeld = previousTag === 'auxiliary' && getLastToken(terms, startIndex - 1) === 'has';
-  const role =
-    isHeld && tags[nextIndex] !== 'debit' ? 'balance' : getPrecedingRole(tags, startIndex);
   if (role === null) {
     return getFollowingRole(tags, nextIndex) ?? 'transaction';
   }
-  // "Balance of Rs 230 used at" is a payment. A capitalized verb starts another statement.
-  const isSubject = VERB_TAGS.has(tags[nextIndex]!) && !isCapitalized(terms, nextIndex);
-  const isRaisedLimit = role === 'limit' && tags[nextIndex] === 'credited';
-  return isSubject && role !== 'threshold' && !isRaisedLimit ? 'transaction' : role;
+  return VERB_TAGS.has(tags[nextIndex]!) && isSubject(terms, role, nextIndex)
+    ? 'transaction'
+    : role;
+}
+
+/** Reads "at $3.10", "reached $50", "> $50", "your $1 alert" and "Your A/c has Rs 310". */
+function getPrefixRole(terms: Terms, index: number, amountEndIndex: number): AmountRole | null {
+  switch (getLastToken(terms, index)) {
+    case 'at':
+    case '@':
+      return 'price';
+    case 'reached':
+    case '>':
+      return 'threshold';
+    case 'your':
+      return ALERT_SETTING_WORDS.has(getFirstToken(terms, amountEndIndex)) ||
+        getFirstToken(terms, amountEndIndex + 1) === 'alert'
+        ? 'threshold'
+        : null;
+    case 'has':
+      return terms.tags[amountEndIndex] === 'debit' ? null : 'balance';
+    default:
+      return null;
+  }
+}
+
+/** "Balance of Rs 230 used at" is a payment. A capitalized verb starts another statement. */
+function isSubject(terms: Terms, role: AmountRole, verbIndex: number): boolean {
+  const isRaisedLimit = role === 'limit' && terms.tags[verbIndex] === 'credited';
+  return (
+    role !== 'threshold' && role !== 'price' && !isRaisedLimit && !isCapitalized(terms, verbIndex)
+  );
 }
 
 function getPrecedingRole(tags: Tag[], amountIndex: number): AmountRole | null {
@@ -65,18 +106,28 @@ function getPrecedingRole(tags: Tag[], amountIndex: number): AmountRole | null {
   }
   const tag = tags[index];
   switch (tag) {
-    case 'limit':
-      return labelsPreviousAmount(tags, index) ? null : tag;
-    case 'minimum':
-    case 'threshold':
-      return amountIndex - index <= MAX_QUALIFIER_DISTANCE ? tag : getPrecedingRole(tags, index);
     case 'balance':
     case 'due':
     case 'payment':
-      if (tags[findPreviousIndex(tags, index, MINIMUM_FILLER_TAGS)] === 'minimum') {
+      // In "As of today, a $44 charge", the noun after the amount is its label.
+      if (tags[amountIndex - 1] === 'article') {
+        return null;
+      }
+      if (
+        tags[index - 1] !== 'stop' &&
+        tags[findPreviousIndex(tags, index, MINIMUM_FILLER_TAGS)] === 'minimum'
+      ) {
         return 'minimum';
       }
       return tag === 'payment' ? null : tag;
+    case 'limit':
+      return labelsPreviousAmount(tags, index) ? null : tag;
+    case 'lineBreak':
+      // A label on an earlier line applies only to an amount that starts its line.
+      return index === amountIndex - 1 ? getPrecedingRole(tags, index) : null;
+    case 'minimum':
+    case 'threshold':
+      return amountIndex - index <= MAX_QUALIFIER_DISTANCE ? tag : getPrecedingRole(tags, index);
     default:
       return null;
   }
@@ -84,12 +135,11 @@ function getPrecedingRole(tags: Tag[], amountIndex: number): AmountRole | null {
 
 /** Reads "$10.12 bal", "$25 alert limit", "$41 is due" and "$80 of your $100 limit". */
 function getFollowingRole(tags: Tag[], nextIndex: number): AmountRole | null {
-  const isShareOfLimit =
-    tags[nextIndex] === 'your' && tags[nextIndex + 1] === 'amount' && tags.includes('limit');
-  if (isShareOfLimit) {
+  const nextTag = tags[nextIndex]!;
+  if (nextTag === 'your' && tags[nextIndex + 1] === 'amount' && tags.includes('limit')) {
     return 'limit';
   }
-  const labelIndex = LABEL_MODIFIER_TAGS.has(tags[nextIndex]!) ? nextIndex + 1 : nextIndex;
+  const labelIndex = LABEL_MODIFIER_TAGS.has(nextTag) ? nextIndex + 1 : nextIndex;
   const tag = tags[labelIndex]!;
   if (!ROLE_TAGS.has(tag)) {
     return null;

@@ -1,5 +1,5 @@
 import type { Currency } from '../parsed-transaction';
-import { createWordTest } from './phrase-trie';
+import type { AmountRole } from './get-amount-role';
 import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from './tag-groups';
 import {
   findNextIndex,
@@ -12,20 +12,26 @@ import {
   type Terms,
 } from './terms';
 
-type CurrencyTag = Currency | 'foreignCurrency';
+export type CurrencyTag = Currency | 'foreignCurrency';
 
 export type Amount = TermRange & {
   amountMinor: number;
   /** Null when no currency mark is beside the number. */
   currency: CurrencyTag | null;
+  /** 'transaction' until `findTransactionAmount` has read the amount's labels. */
+  role: AmountRole;
 };
 
+const MINOR_UNIT_COUNT = 100;
 const LAKH = 100_000;
+/** A comparison with it also rejects NaN, which a version or an IP address gives. */
 const MAX_AMOUNT_MINOR = 1e13;
 const MAX_UNMARKED_INTEGER_LENGTH = 6;
 /** "S$", "C$" and "R$" are other countries' currencies. */
 const FOREIGN_DOLLAR_PREFIXES = new Set(['a', 'c', 'r', 's']);
 const CURRENCY_TAGS = new Set<Tag>(['INR', 'USD', 'foreignCurrency']);
+/** The terms that can continue an amount after its number. */
+const AMOUNT_SUFFIX_TAGS = new Set<Tag>([...CURRENCY_TAGS, 'amountSuffix', 'lakh', 'separator']);
 const INTEGER_CUE_TAGS = new Set<Tag>(['debited', 'credited', 'amountLabel', 'balance']);
 const DECIMAL_CUE_TAGS = new Set<Tag>([
   ...VERB_TAGS,
@@ -40,33 +46,72 @@ const DECIMAL_CUE_TAGS = new Set<Tag>([
 ]);
 const PREPOSITION_TAGS = new Set<Tag>(['by', 'with', 'for', 'of']);
 const CUE_FILLER_TAGS = new Set<Tag>([...PREPOSITION_TAGS, 'colon', 'dash', 'auxiliary']);
+/** Without a suffix, an integer can be an amount only after one of these. */
+const INTEGER_PREFIX_TAGS = new Set<Tag>([
+  ...CURRENCY_TAGS,
+  ...CUE_FILLER_TAGS,
+  ...INTEGER_CUE_TAGS,
+  'stop',
+  'debit',
+  'credit',
+]);
 const GROUPED_NUMBER_PATTERN = /^\d\d?(?:,\d\d)*,\d{3}\.\d\d$/;
-const isIndianBankingWord = createWordTest(
-  'upi, neft, imps, rtgs, nach, vpa, utr, rrn, cr, dt, avl, wdl, tfr, sb',
-);
 
 /** Returns every amount of money, and changes the tags of its terms to 'amount'. */
 export function markAmounts(terms: Terms): Amount[] {
-  const { tags, numberIndexes } = terms;
+  const { tags, tokens, tokenIndexes, numberIndexes } = terms;
   const amounts: Amount[] = [];
   for (let position = 0; position < numberIndexes.length; position++) {
-    const amount = readAmount(terms, numberIndexes[position]!);
-    // The comparison also rejects NaN, which a version or an IP address gives.
-    if (amount !== null && amount.amountMinor < MAX_AMOUNT_MINOR) {
-      amounts.push(amount);
-      setTags(tags, amount, 'amount');
+    const index = numberIndexes[position]!;
+    const token = tokens[tokenIndexes[index]!]!;
+    const previousTag = tags[index - 1]!;
+    const canHaveSuffix = AMOUNT_SUFFIX_TAGS.has(tags[index + 1]!) && !endsClause(tags, index + 1);
+    if (
+      !canHaveSuffix &&
+      (previousTag === 'INR' || (previousTag === 'USD' && !isForeignDollar(terms, index - 1)))
+    ) {
+      const amountMinor = parseAmountMinor(token, MINOR_UNIT_COUNT);
+      if (amountMinor < MAX_AMOUNT_MINOR) {
+        amounts.push({
+          startIndex: index - 1,
+          endIndex: index + 1,
+          amountMinor,
+          currency: previousTag,
+          role: 'transaction',
+        });
+        tags[index - 1] = tags[index] = 'amount';
+      }
+    } else if (canHaveSuffix || INTEGER_PREFIX_TAGS.has(previousTag) || token.includes('.')) {
+      const amount = readIrregularAmount(terms, index);
+      if (amount !== null && amount.amountMinor < MAX_AMOUNT_MINOR) {
+        amounts.push(amount);
+        setTags(tags, amount, 'amount');
+      }
     }
   }
   return amounts;
 }
 
-function readAmount(terms: Terms, numberIndex: number): Amount | null {
+function endsClause(tags: Tag[], index: number): boolean {
+  return tags[index] === 'separator' && tags[index + 1] !== 'number';
+}
+
+function parseAmountMinor(token: string, multiplier: number): number {
+  let digits = token;
+  while (digits.includes(',')) {
+    digits = digits.replace(',', '');
+  }
+  return Math.round(+digits * multiplier);
+}
+
+/** Reads every form but the usual one, which is a currency mark directly before a number. */
+function readIrregularAmount(terms: Terms, numberIndex: number): Amount | null {
   const { tags } = terms;
   const previousTag = tags[numberIndex - 1]!;
   const nextTag = tags[numberIndex + 1]!;
   const hasPunctuation =
     previousTag === 'colon' || previousTag === 'stop' || previousTag === 'dash';
-  const prefixIndex = numberIndex - (hasPunctuation ? 2 : 1);
+  const prefixIndex = numberIndex - (hasPunctuation && numberIndex > 1 ? 2 : 1);
   const prefix = readCurrencyPrefix(terms, prefixIndex);
   // The "RS" of "$75 RS TRADERS" starts a name.
   const suffix =
@@ -79,15 +124,15 @@ function readAmount(terms: Terms, numberIndex: number): Amount | null {
 
   const splitNumber = nextTag === 'separator' ? readSplitNumber(terms, numberIndex) : null;
   const token = splitNumber ?? getFirstToken(terms, numberIndex);
-  const digits = token.includes(',') ? token.replaceAll(',', '') : token;
-  const isFraction = previousTag === 'stop' && prefix !== null && !digits.includes('.');
+  const isFraction = previousTag === 'stop' && prefix !== null && !token.includes('.');
   const hasSuffix = suffix !== null || nextTag === 'amountSuffix' || nextTag === 'lakh';
-  const value = Number(isFraction ? `.${digits}` : digits) * (nextTag === 'lakh' ? LAKH : 1);
+  const multiplier = MINOR_UNIT_COUNT * (nextTag === 'lakh' ? LAKH : 1);
   return {
     startIndex: prefix === null ? numberIndex : prefixIndex,
     endIndex: numberIndex + (splitNumber === null ? 1 : 3) + (hasSuffix ? 1 : 0),
-    amountMinor: Math.round(value * 100),
+    amountMinor: parseAmountMinor(isFraction ? `.${token}` : token, multiplier),
     currency: suffix ?? prefix,
+    role: 'transaction',
   };
 }
 
@@ -106,9 +151,11 @@ function readCurrencyPrefix(terms: Terms, index: number): CurrencyTag | null {
   if (tag !== 'USD') {
     return null;
   }
-  const isForeign =
-    FOREIGN_DOLLAR_PREFIXES.has(getFirstToken(terms, index - 1)) && isAttached(terms, index);
-  return isForeign ? 'foreignCurrency' : tag;
+  return isForeignDollar(terms, index) ? 'foreignCurrency' : tag;
+}
+
+function isForeignDollar(terms: Terms, index: number): boolean {
+  return FOREIGN_DOLLAR_PREFIXES.has(getFirstToken(terms, index - 1)) && isAttached(terms, index);
 }
 
 /** Returns null when the mark at `index` is the prefix of the next amount. */
@@ -155,21 +202,4 @@ export function hasSign(terms: Terms, index: number): boolean {
   return (
     (token === '-' || token === '+') && isAttached(terms, index) && !isAttached(terms, index - 1)
   );
-}
-
-/**
- * An amount without a currency mark takes that of another amount. Otherwise it is in rupees beside
- * a word that only Indian banks use, and else in `defaultCurrency`.
- */
-export function resolveCurrency(
-  terms: Terms,
-  amount: Amount,
-  amounts: Amount[],
-  defaultCurrency: Currency,
-): Currency | null {
-  const currency =
-    amount.currency ??
-    amounts.find((other) => other.currency !== null)?.currency ??
-    (terms.tokens.some(isIndianBankingWord) ? 'INR' : defaultCurrency);
-  return currency === 'foreignCurrency' ? null : currency;
 }

@@ -1,4 +1,4 @@
-import { CAVEATS } from './lexicon';
+import { CAVEATS } from './caveats';
 import { type Tag } from './terms';
 
 /** Past-tense verbs of movement. */
@@ -47,9 +47,6 @@ export const INTRODUCER_TAGS = new Set<Tag>([
   'nameLabel',
   'beneficiary',
   'youPaid',
-  'on',
-  'for',
-  'of',
 ]);
 
 export const AUXILIARY_TAGS = new Set<Tag>(['auxiliary']);

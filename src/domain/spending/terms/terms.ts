@@ -1,6 +1,5 @@
 import type { TokenizedText } from '../../text/tokenize-text';
 import type { LEXICON } from './lexicon';
-import type { Keyword } from './vocabulary';
 
 export type Tag = keyof typeof LEXICON | 'amount' | 'date' | 'name' | 'number' | 'upiAddress';
 
@@ -10,16 +9,18 @@ export type Tag = keyof typeof LEXICON | 'amount' | 'date' | 'name' | 'number' |
  */
 export type Terms = Omit<TokenizedText, 'isPlain'> & {
   tags: Tag[];
+  /** Has the bit of each scanned tag, also when a later step replaces that tag. */
+  tagMask: number;
   /** The index in `tokens` of each term's first token. */
   tokenIndexes: number[];
   /** Caches the offset in `text` of tokens that occur more than once. */
-  tokenOffsets: number[];
+  tokenOffsets: number[] | null;
   /** The indexes of the terms that each reader starts from, so that none visits every term. */
   numberIndexes: number[];
   accountIndexes: number[];
   introducerIndexes: number[];
-  /** The significant phrases and the dates, in order. */
-  keywords: Keyword[];
+  /** The sum of the movement model's weights for the terms. */
+  weightSum: number;
 };
 
 /** The terms from `startIndex` up to, but excluding, `endIndex`. */
@@ -34,7 +35,7 @@ export function getLastToken(terms: Terms, index: number): string {
 }
 
 function getTokenOffset(terms: Terms, tokenIndex: number): number {
-  const { lowerCaseText, tokens, tokenOffsets } = terms;
+  const { lowerCaseText, tokens } = terms;
   const token = tokens[tokenIndex];
   if (token === undefined) {
     return lowerCaseText.length;
@@ -43,7 +44,8 @@ function getTokenOffset(terms: Terms, tokenIndex: number): number {
   if (!lowerCaseText.includes(token, firstOffset + 1)) {
     return firstOffset;
   }
-  return (tokenOffsets[tokenIndex] ??= lowerCaseText.indexOf(
+  terms.tokenOffsets ??= [];
+  return (terms.tokenOffsets[tokenIndex] ??= lowerCaseText.indexOf(
     token,
     getTokenEndOffset(terms, tokenIndex - 1),
   ));
@@ -63,11 +65,16 @@ function getEndOffset(terms: Terms, index: number): number {
 
 /** Returns the terms as the message writes them. */
 export function getRangeText(terms: Terms, { startIndex, endIndex }: TermRange): string {
-  const { text, tokenIndexes } = terms;
-  return text.slice(
-    getTokenOffset(terms, tokenIndexes[startIndex]!),
-    getTokenEndOffset(terms, tokenIndexes[endIndex]! - 1),
-  );
+  const { text, lowerCaseText, tokens, tokenIndexes } = terms;
+  const firstTokenIndex = tokenIndexes[startIndex]!;
+  const endTokenIndex = tokenIndexes[endIndex]!;
+  const startOffset = getTokenOffset(terms, firstTokenIndex);
+  let endOffset = startOffset;
+  for (let tokenIndex = firstTokenIndex; tokenIndex < endTokenIndex; tokenIndex++) {
+    const token = tokens[tokenIndex]!;
+    endOffset = lowerCaseText.indexOf(token, endOffset) + token.length;
+  }
+  return text.slice(startOffset, endOffset);
 }
 
 /** True when no white space separates the token at `tokenIndex` from the previous token. */
@@ -90,7 +97,7 @@ export function isAttached(terms: Terms, index: number): boolean {
 }
 
 export function isCapitalized(terms: Terms, index: number): boolean {
-  const offset = getStartOffset(terms, index);
+  const offset = getTokenOffset(terms, terms.tokenIndexes[index]!);
   return terms.text[offset] !== terms.lowerCaseText[offset];
 }
 

@@ -1,39 +1,31 @@
+import { memoize } from 'es-toolkit';
+
 import { LEXICON } from './lexicon';
-import { createPhraseTrie, insertPhrase, type PhraseTrie } from './phrase-trie';
-import { ACCOUNT_TAGS, CAVEAT_TAGS, INTRODUCER_TAGS, NOUN_TAGS, VERB_TAGS } from './tag-groups';
+import { createPhraseTrie, listPhrases, type Phrase, type PhraseTrie } from './phrase-trie';
+import { ACCOUNT_TAGS, INTRODUCER_TAGS } from './tag-groups';
+import { getTagBit } from './tag-mask';
 import type { Tag } from './terms';
 
-/** A known phrase. Its flags follow from its tag, and are stored so that no loop looks them up. */
-export type Keyword = {
+/** What `scanTerms` does after it has tagged a term. */
+type ScanAction = 'readNumber' | 'listIntroducer' | 'listAccount' | 'resolve';
+
+/** Everything that `scanTerms` needs about a tag, so that it looks nothing up. */
+export type TagProperties = {
   tag: Tag;
-  /** The index of `tag` in `KEYWORD_TAGS`. */
-  tagIndex: number;
-  /** The index of this keyword in `Vocabulary.keywords`. */
-  phraseIndex: number;
-  /** False for separators and for the parts of an account's label, which state nothing. */
-  isSignificant: boolean;
-  /** True for terms that may separate two related keywords, as in "from your savings". */
   isFiller: boolean;
-  /** True for a verb, noun or caveat that changes the meaning of the keywords after it. */
-  isHead: boolean;
-  /** True when the neighbouring tokens can change the tag or extend the term. */
-  isContextual: boolean;
-  indexListName: 'accountIndexes' | 'introducerIndexes' | null;
+  action: ScanAction | null;
+  /** The index of `tag` in `MODEL_TAGS`. */
+  tagIndex: number;
+  /** Added to the next tag's `tagIndex`, gives the index of that pair's weight. */
+  pairOffset: number;
+  tagBit: number;
+  isCurrency: boolean;
 };
 
-export type Vocabulary = { trie: PhraseTrie<Keyword>; keywords: Keyword[] };
+export const MODEL_TAGS = [...Object.keys(LEXICON), 'date', 'name'] as Tag[];
+export const PAIR_COUNT = MODEL_TAGS.length ** 2;
 
-export const KEYWORD_TAGS = [...Object.keys(LEXICON), 'date'] as Tag[];
-
-const INSIGNIFICANT_TAGS = new Set<Tag>([
-  'separator',
-  'colon',
-  'slash',
-  'lineBreak',
-  'bank',
-  'mask',
-  'numberLabel',
-]);
+/** Terms that may separate two related keywords, as in "from the savings". */
 const FILLER_TAGS = new Set<Tag>([
   'word',
   'article',
@@ -42,50 +34,55 @@ const FILLER_TAGS = new Set<Tag>([
   'conjunction',
   'dash',
   'symbol',
+  'separator',
+  'colon',
+  'initial',
+  'bank',
+  'mask',
+  'numberLabel',
 ]);
-const HEAD_TAGS = new Set<Tag>([
-  ...VERB_TAGS,
-  ...NOUN_TAGS,
-  ...CAVEAT_TAGS,
-  'mandate',
-  'bill',
-  'stop',
-]);
-const CONTEXTUAL_TAGS = new Set<Tag>(['stop', 'month', 'link', 'atSign', 'footer', 'offer']);
+/** A number after one of these starts no date, and is an amount only after a currency mark. */
+const NUMBER_PREFIX_TAGS = new Set<Tag>(['INR', 'USD', 'mask', 'numberLabel', 'reference']);
+/** The neighbouring tokens can change these tags or extend their terms. */
+const CONTEXTUAL_TAGS = new Set<Tag>(['initial', 'month', 'link', 'atSign', 'footer', 'avail']);
 
-export const DATE_KEYWORD = createKeyword('date', 0);
-
-/** Returns the phrases of the lexicon, followed by `words`, which get the tag 'word'. */
-export function createVocabulary(words: string[]): Vocabulary {
-  const keywords = [DATE_KEYWORD];
-  const addKeyword = (tag: Tag): Keyword => {
-    const keyword = createKeyword(tag, keywords.length);
-    keywords.push(keyword);
-    return keyword;
-  };
-  const trie = createPhraseTrie<keyof typeof LEXICON, Keyword>(LEXICON, addKeyword);
-  for (const word of words) {
-    insertPhrase(trie, [word], addKeyword('word'));
-  }
-  return { trie, keywords };
-}
-
-function createKeyword(tag: Tag, phraseIndex: number): Keyword {
+export const getTagProperties = memoize((tag: Tag): TagProperties => {
+  const tagIndex = MODEL_TAGS.indexOf(tag);
   return {
     tag,
-    tagIndex: KEYWORD_TAGS.indexOf(tag),
-    phraseIndex,
-    isSignificant: !INSIGNIFICANT_TAGS.has(tag),
     isFiller: FILLER_TAGS.has(tag),
-    isHead: HEAD_TAGS.has(tag),
-    isContextual: CONTEXTUAL_TAGS.has(tag),
-    indexListName: getIndexListName(tag),
+    action: getScanAction(tag),
+    tagIndex,
+    pairOffset: tagIndex * MODEL_TAGS.length,
+    tagBit: getTagBit(tag),
+    isCurrency: tag === 'INR' || tag === 'USD',
   };
+});
+
+/** Returns the phrases of the lexicon, followed by `words`, which get the tag 'word'. */
+export function listVocabulary(words: string[]): Phrase<TagProperties>[] {
+  return [
+    ...listPhrases(LEXICON).map(({ tokens, value }) => ({
+      tokens,
+      value: getTagProperties(value),
+    })),
+    ...words.map((word) => ({ tokens: [word], value: getTagProperties('word') })),
+  ];
 }
 
-function getIndexListName(tag: Tag): Keyword['indexListName'] {
-  if (ACCOUNT_TAGS.has(tag)) {
-    return 'accountIndexes';
+export function createVocabularyTrie(words: string[]): PhraseTrie<TagProperties> {
+  return createPhraseTrie(listVocabulary(words), getTagProperties('word'));
+}
+
+function getScanAction(tag: Tag): ScanAction | null {
+  if (NUMBER_PREFIX_TAGS.has(tag)) {
+    return 'readNumber';
   }
-  return INTRODUCER_TAGS.has(tag) ? 'introducerIndexes' : null;
+  if (INTRODUCER_TAGS.has(tag)) {
+    return 'listIntroducer';
+  }
+  if (ACCOUNT_TAGS.has(tag)) {
+    return 'listAccount';
+  }
+  return CONTEXTUAL_TAGS.has(tag) ? 'resolve' : null;
 }

@@ -1,17 +1,36 @@
-import { hasSuffix, isCard, type Account } from '../terms/find-accounts';
+import {
+  hasSuffix,
+  isCard,
+  readAccount,
+  type Account,
+  type AccountMention,
+} from '../terms/find-accounts';
 import type { Amount } from '../terms/mark-amounts';
 import { NOUN_TAGS } from '../terms/tag-groups';
-import { findNextIndex, includesAny, type Tag, type TermRange, type Terms } from '../terms/terms';
-import type { Name } from './mark-names';
+import {
+  findNextIndex,
+  findSentence,
+  includesAny,
+  type Tag,
+  type TermRange,
+  type Terms,
+} from '../terms/terms';
+import type { Name } from '../counterparty/mark-names';
 
 export type Direction = 'debit' | 'credit';
 
-/** A message that has a transaction amount, with everything that the rules read from it. */
-export type Alert = {
+/** The amounts, accounts and names of a message that has a transaction amount. */
+export type AlertFields = {
   terms: Terms;
   amount: Amount;
   /** Every amount in the message, including `amount`. */
   amounts: Amount[];
+  accountMentions: AccountMention[];
+  names: Name[];
+};
+
+/** Adds the sentence structure, which only the rules read. */
+export type Alert = AlertFields & {
   /** The sentence that contains `amount`. */
   sentence: TermRange;
   sentenceTags: Tag[];
@@ -20,7 +39,6 @@ export type Alert = {
   verbTag: Tag | null;
   verbIndex: number | null;
   accounts: Account[];
-  names: Name[];
   /** The prepositions and labels that introduce a name, outside the footer. */
   introducerTags: Tag[];
 };
@@ -48,11 +66,12 @@ export function isInSentence({ sentence }: Alert, index: number): boolean {
 }
 
 /** True when `tag` is in the amount's sentence, a heading or a narration, but not in a footer. */
-export function mentionsTag({ messageTags: tags, sentence }: Alert, tag: Tag): boolean {
+export function mentionsTag({ terms, amount }: AlertFields, tag: Tag): boolean {
+  const { tags } = terms;
   const index = tags.indexOf(tag);
   return (
     index !== -1 &&
-    (index < sentence.endIndex ||
+    (index < tags.indexOf('stop', amount.startIndex) ||
       tags.lastIndexOf('narrationLabel', index) > tags.lastIndexOf('stop', index))
   );
 }
@@ -70,33 +89,37 @@ export function hasIdentifier({ accounts, messageTags }: Alert): boolean {
   return messageTags.includes('reference') || accounts.some(hasSuffix);
 }
 
-export function isRefund(alert: Alert): boolean {
+export function isRefund(alert: AlertFields): boolean {
   return isReversal(alert) || mentionsTag(alert, 'refund') || mentionsTag(alert, 'failure');
 }
 
 /** True when money has come back, whatever the message says about the original payment. */
-export function isReversal(alert: Alert): boolean {
-  const tags = alert.messageTags;
+export function isReversal(alert: AlertFields): boolean {
+  const { tags } = alert.terms;
   const verbIndex = tags.indexOf('reversed');
   if (verbIndex === -1) {
-    return isReturnedToCard(alert);
+    return alert.terms.tokens.includes('returned') && isReturnedToCard(alert);
   }
   return tags.lastIndexOf('future', verbIndex) < tags.lastIndexOf('stop', verbIndex);
 }
 
 /** "TARGET returned $54 to card 3318" is a refund, whereas a "returned" payment has bounced. */
-function isReturnedToCard({ terms, accounts, sentenceTags }: Alert): boolean {
+function isReturnedToCard({ terms, accountMentions, amount }: AlertFields): boolean {
+  const sentence = findSentence(terms.tags, amount.startIndex);
+  const sentenceTags = terms.tags.slice(sentence.startIndex, sentence.endIndex);
   return (
     sentenceTags.includes('failure') &&
-    terms.tokens.includes('returned') &&
     !sentenceTags.some((tag) => NOUN_TAGS.has(tag) || tag === 'mandate') &&
-    accounts.some((account) => isCard(account) && account.side === 'destination')
+    accountMentions
+      .filter(isCard)
+      .some((card) => readAccount(terms.tags, card).side === 'destination')
   );
 }
 
 /** True when the amount itself is a fee, as in "late fee of $29" and "$35 overdraft fee". */
-export function isFee({ messageTags: tags, sentenceTags, amount }: Alert): boolean {
-  if (!sentenceTags.includes('fee')) {
+export function isFee({ terms, amount }: AlertFields): boolean {
+  const { tags } = terms;
+  if (!tags.includes('fee')) {
     return false;
   }
   const labelTag = tags.slice(0, amount.startIndex).findLast((tag) => FEE_LABEL_TAGS.has(tag));

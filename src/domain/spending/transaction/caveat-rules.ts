@@ -1,5 +1,5 @@
+import type { CAVEATS } from '../terms/caveats';
 import { isCard } from '../terms/find-accounts';
-import type { CAVEATS } from '../terms/lexicon';
 import { NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import {
   findNextIndex,

@@ -7,7 +7,7 @@ import {
   isStoreCredit,
 } from './detect-receipt';
 import { isCardBillCredit, isCardBillDebit, isOwnAccountTransfer } from './detect-transfer';
-import { findCounterparty } from './find-counterparty';
+import { findCounterparty } from '../counterparty/find-counterparty';
 import { findDirection } from './find-direction';
 import { hasMoneyMoved } from './has-money-moved';
 
@@ -17,18 +17,18 @@ export function classifyByRules(alert: Alert): TransactionType | null {
   if (direction === null) {
     return null;
   }
-  const merchant = findCounterparty(alert, direction);
-  return direction === 'debit' ? classifyDebit(alert, merchant) : classifyCredit(alert, merchant);
+  return direction === 'debit' ? classifyDebit(alert) : classifyCredit(alert);
 }
 
-function classifyDebit(alert: Alert, merchant: string | null): TransactionType | null {
+function classifyDebit(alert: Alert): TransactionType | null {
+  const merchant = findCounterparty(alert, 'debit');
   if (isCardBillDebit(alert, merchant) || isOwnAccountTransfer(alert)) {
     return 'transfer';
   }
   return isPayeeConfirmation(alert, merchant) ? null : 'debit';
 }
 
-function classifyCredit(alert: Alert, merchant: string | null): TransactionType | null {
+function classifyCredit(alert: Alert): TransactionType | null {
   if (isRefund(alert)) {
     return 'credit';
   }
@@ -38,6 +38,6 @@ function classifyCredit(alert: Alert, merchant: string | null): TransactionType 
   const isReceipt =
     isBeneficiaryReceipt(alert) ||
     isBillerReceipt(alert) ||
-    (merchant === null && isStoreCredit(alert));
+    (isStoreCredit(alert) && findCounterparty(alert, 'credit') === null);
   return isReceipt ? null : 'credit';
 }

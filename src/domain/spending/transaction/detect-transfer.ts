@@ -1,23 +1,34 @@
-import { isCard, type Account } from '../terms/find-accounts';
+import { isCard, readAccount, type Account, type AccountMention } from '../terms/find-accounts';
+import { createTagMask } from '../terms/tag-mask';
 import { includesAny, type Tag } from '../terms/terms';
-import { hasName, mentionsTag, type Alert } from './alert';
+import { hasName, mentionsTag, type Alert, type AlertFields } from './alert';
 
 /** Payees that only collect card bills. */
 const CARD_BILL_PAYEE_PATTERN =
   /^(?:cred(?:$|@|[ .]?(?:club|cc))|sbi ?cards?\b|(?:amex|discover|citi|capital one|chase)(?: \w+)? (?:e-?payment|payment|\w*pmt|autopay|epay))/i;
 const CARD_BILL_NARRATION_PATTERN = /(?:card|crd) e-?pay|crd autopay|(?:credit card|cc) bill ?pay/;
 const OWN_TRANSFER_PATTERN = /to your linked |your (?:\S+ )?transfer | moved /;
+const CREDIT_CARD_MASK = createTagMask(['card', 'creditCard']);
 const FUND_TAGS = new Set<Tag>(['bank', 'balance']);
 
-export function namesCardBill({ terms, accounts }: Alert, merchant: string | null): boolean {
+export function namesCardBill(
+  { terms, accountMentions }: AlertFields,
+  merchant: string | null,
+): boolean {
+  if (merchant !== null && CARD_BILL_PAYEE_PATTERN.test(merchant)) {
+    return true;
+  }
+  const card =
+    terms.tagMask & CREDIT_CARD_MASK ? accountMentions.find(isUnnumberedCard) : undefined;
   return (
-    (merchant !== null && CARD_BILL_PAYEE_PATTERN.test(merchant)) ||
-    (accounts.some(isUnnumberedCard) && CARD_BILL_NARRATION_PATTERN.test(terms.lowerCaseText))
+    card !== undefined &&
+    !readAccount(terms.tags, card).isInstrument &&
+    CARD_BILL_NARRATION_PATTERN.test(terms.lowerCaseText)
   );
 }
 
-function isUnnumberedCard(account: Account): boolean {
-  return account.suffix === null && !account.isInstrument && canBeCreditCard(account);
+function isUnnumberedCard(account: AccountMention): boolean {
+  return account.suffix === null && canBeCreditCard(account);
 }
 
 /** True for the paying account's side of a card bill payment. */
@@ -87,7 +98,7 @@ function isNumberedBankAccount({ tag, suffix }: Account): boolean {
   return tag === 'account' && suffix !== null;
 }
 
-function canBeCreditCard({ tag }: Account): boolean {
+function canBeCreditCard({ tag }: AccountMention): boolean {
   return tag === 'creditCard' || tag === 'card';
 }
 

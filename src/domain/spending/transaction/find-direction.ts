@@ -1,7 +1,13 @@
 import { isCard } from '../terms/find-accounts';
 import { hasSign } from '../terms/mark-amounts';
-import { findFirstTag, getFirstToken, includesAny, type Tag } from '../terms/terms';
-import { CAVEAT_TAGS, VERB_TAGS } from '../terms/tag-groups';
+import {
+  findFirstTag,
+  findPreviousIndex,
+  getFirstToken,
+  includesAny,
+  type Tag,
+} from '../terms/terms';
+import { AUXILIARY_TAGS, CAVEAT_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import {
   hasCounterparty,
   hasFractionalAmount,
@@ -250,12 +256,11 @@ function isUserDestination(alert: Alert): boolean {
   );
 }
 
-/** True for "GEETA has sent Rs 800". */
+/** True for "GEETA sent Rs 800" and "GEETA has sent Rs 800". */
 function hasPayerSubject({ messageTags: tags, verbIndex }: Alert): boolean {
   return (
     verbIndex !== null &&
-    tags[verbIndex - 2] === 'word' &&
-    tags[verbIndex - 1] === 'auxiliary' &&
+    tags[findPreviousIndex(tags, verbIndex, AUXILIARY_TAGS)] === 'word' &&
     tags[verbIndex + 1] === 'amount'
   );
 }

@@ -1,45 +1,54 @@
 import type { Movement } from '../movement/select-movement';
 import type { ParsedTransaction } from '../parsed-transaction';
-import { isCard } from '../terms/find-accounts';
-import { isRefund, mentionsTag, type Alert } from './alert';
+import { createTagMask } from '../terms/tag-mask';
+import { isFee, isRefund, mentionsTag, type AlertFields } from './alert';
 import { isCardBillCredit, isCardBillDebit, namesCardBill } from './detect-transfer';
 
 type Purpose = ParsedTransaction['purpose'];
 
+/** Cash machines dispense multiples of 10 dollars or rupees. */
+const SMALLEST_BANKNOTE_MINOR = 1000;
+const FEE_MASK = createTagMask(['fee']);
+const CARD_MASK = createTagMask(['card', 'creditCard', 'debitCard']);
+const CASH_MASK = createTagMask(['cash']);
+const REFUND_MASK = createTagMask(['refund', 'reversed', 'failure']);
+
 export function findPurpose(
-  alert: Alert,
-  { type, direction }: Movement,
+  fields: AlertFields,
+  movement: Movement,
   merchant: string | null,
 ): Purpose {
-  if (type === 'transfer') {
-    const isCardBill =
-      direction === 'debit' ? isCardBillDebit(alert, merchant) : isCardBillCredit(alert);
-    return isCardBill ? 'cardBillPayment' : null;
+  if (movement.type !== 'transfer') {
+    return movement.type === 'debit'
+      ? findDebitPurpose(fields, merchant)
+      : findCreditPurpose(fields);
   }
-  return type === 'debit' ? findDebitPurpose(alert, merchant) : findCreditPurpose(alert);
+  const { alert, direction } = movement;
+  const isCardBill =
+    direction === 'debit' ? isCardBillDebit(alert, merchant) : isCardBillCredit(alert);
+  return isCardBill ? 'cardBillPayment' : null;
 }
 
-function findDebitPurpose(alert: Alert, merchant: string | null): Purpose {
+function findDebitPurpose(alert: AlertFields, merchant: string | null): Purpose {
   // The movement model reads no names, so it takes a payment to such a payee for spending.
   if (namesCardBill(alert, merchant)) {
     return 'cardBillPayment';
   }
-  if (merchant === null && alert.sentenceTags.includes('fee')) {
-    return 'fee';
+  const { tagMask, lowerCaseText } = alert.terms;
+  const involvesCash =
+    (tagMask & CASH_MASK && mentionsTag(alert, 'cash')) ||
+    (tagMask & CARD_MASK && lowerCaseText.includes('withdrawn'));
+  const mentionsFee = tagMask & FEE_MASK && mentionsTag(alert, 'fee');
+  if (!involvesCash) {
+    return mentionsFee && merchant === null ? 'fee' : null;
   }
-  return isCashWithdrawal(alert) ? 'cashWithdrawal' : null;
+  const isInBanknotes = alert.amount.amountMinor % SMALLEST_BANKNOTE_MINOR === 0;
+  return mentionsFee && (!isInBanknotes || isFee(alert)) ? 'fee' : 'cashWithdrawal';
 }
 
-function findCreditPurpose(alert: Alert): Purpose {
-  if (isRefund(alert)) {
+function findCreditPurpose(alert: AlertFields): Purpose {
+  if (alert.terms.tagMask & REFUND_MASK && isRefund(alert)) {
     return 'refund';
   }
   return mentionsTag(alert, 'income') ? 'income' : null;
-}
-
-function isCashWithdrawal(alert: Alert): boolean {
-  return (
-    mentionsTag(alert, 'cash') ||
-    (alert.terms.tokens.includes('withdrawn') && alert.accounts.some(isCard))
-  );
 }

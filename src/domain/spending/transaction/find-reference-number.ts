@@ -1,8 +1,10 @@
+import { createTagMask } from '../terms/tag-mask';
 import { findNextIndex, getFirstToken, getStartOffset, type Tag, type Terms } from '../terms/terms';
 
 const UPI_REFERENCE_LENGTH = 12;
 const MIN_LABELLED_LENGTH = 4;
 const MIN_UNLABELLED_LENGTH = 9;
+const LABEL_MASK = createTagMask(['reference', 'channel', 'slash']);
 const LABEL_FILLER_TAGS = new Set<Tag>([
   'colon',
   'dash',
@@ -21,6 +23,9 @@ const IDENTIFIER_PATTERN = /(?:id[ :.-]+)?([a-z]{0,12}\d[a-z\d]{0,34})/y;
 
 /** Returns the UPI reference, UTR, RRN or confirmation number, in upper case. */
 export function findReferenceNumber(terms: Terms): string | null {
+  if ((terms.tagMask & LABEL_MASK) === 0) {
+    return null;
+  }
   return (
     findIdentifierAfter(terms, 'reference', MIN_LABELLED_LENGTH) ??
     findIdentifierAfter(terms, 'channel', MIN_UNLABELLED_LENGTH) ??

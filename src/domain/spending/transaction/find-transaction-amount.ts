@@ -7,19 +7,34 @@ const ADDEND_COUNT = 2;
 const ASSERTION_TAGS = new Set<Tag>([...VERB_TAGS, 'completed']);
 const MOVEMENT_TAGS = new Set<Tag>([...ASSERTION_TAGS, ...NOUN_TAGS, 'name', 'channel']);
 
-/** Returns the first amount that has no other role, unless the amount after it supersedes it. */
+/** Sets the `role` of each of `amounts`, and returns the one that moved. */
 export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount | null {
+  let firstCandidate: Amount | null = null;
+  let candidateCount = 0;
+  for (let index = 0; index < amounts.length; index++) {
+    const amount = amounts[index]!;
+    amount.role = getAmountRole(terms, amount);
+    if (amount.role === 'transaction' && amount.amountMinor > 0) {
+      firstCandidate ??= amount;
+      candidateCount++;
+    }
+  }
+  return candidateCount === 1 ? firstCandidate : selectAmount(terms, amounts);
+}
+
+/** Returns the first amount that has no other role, unless the amount after it supersedes it. */
+function selectAmount(terms: Terms, amounts: Amount[]): Amount | null {
   let index = amounts.length > ADDEND_COUNT ? countAddends(terms, amounts) : 0;
-  while (index < amounts.length && !isCandidate(terms, amounts[index]!)) {
+  while (index < amounts.length && !isCandidate(amounts[index]!)) {
     index++;
   }
   const amount = amounts[index];
   if (amount === undefined) {
-    return amounts.find((other) => isDue(terms, other)) ?? null;
+    return amounts.find(isDue) ?? null;
   }
   const nextAmount = amounts[index + 1];
   return nextAmount !== undefined &&
-    isCandidate(terms, nextAmount) &&
+    isCandidate(nextAmount) &&
     (isSuperseded(terms.tags, amount, nextAmount) ||
       isTotalWithTax(terms, nextAmount) ||
       isOverdraftFee(terms, nextAmount))
@@ -27,8 +42,8 @@ export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount |
     : amount;
 }
 
-function isCandidate(terms: Terms, amount: Amount): boolean {
-  return amount.amountMinor > 0 && getAmountRole(terms, amount) === 'transaction';
+function isCandidate({ amountMinor, role }: Amount): boolean {
+  return amountMinor > 0 && role === 'transaction';
 }
 
 /** Returns 2 for "Rs 150 + GST Rs 27 = Rs 177", and 0 when the message has no sum. */
@@ -40,6 +55,10 @@ function countAddends(terms: Terms, amounts: Amount[]): number {
 }
 
 function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean {
+  // "Card used: 3381. Cost: $70".
+  if (amount.currency === null && amount.amountMinor % 100 === 0 && nextAmount.currency === 'USD') {
+    return true;
+  }
   const stopIndex = tags.indexOf('stop', amount.endIndex);
   const isSameSentence = stopIndex > nextAmount.startIndex;
   if (
@@ -48,7 +67,7 @@ function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean 
   ) {
     // "EUR 42 (billed as INR 3,918)".
     const startIndex = Math.max(amount.endIndex, tags.lastIndexOf('stop', nextAmount.startIndex));
-    const tagsBetween = tags.slice(startIndex, nextAmount.endIndex + 1);
+    const tagsBetween = tags.slice(startIndex, nextAmount.endIndex + 2);
     const isEquivalent =
       isSameSentence || tagsBetween.includes('amountLabel') || tagsBetween.includes('debited');
     return isEquivalent && !tagsBetween.includes('fee');
@@ -92,7 +111,6 @@ function isOverdraftFee(terms: Terms, { endIndex }: Amount): boolean {
 }
 
 /** In "your bill of Rs 1,486 due on 18 June was paid", the amount due is the one that moved. */
-function isDue(terms: Terms, amount: Amount): boolean {
-  const role = getAmountRole(terms, amount);
-  return amount.amountMinor > 0 && (role === 'due' || role === 'minimum');
+function isDue({ amountMinor, role }: Amount): boolean {
+  return amountMinor > 0 && (role === 'due' || role === 'minimum');
 }

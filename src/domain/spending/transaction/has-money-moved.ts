@@ -2,7 +2,7 @@ import { getFirstToken, getLastToken, type Tag } from '../terms/terms';
 import { hasCounterparty, hasEntryDetails, isInSentence, type Alert } from './alert';
 import { CAVEAT_RULES } from './caveat-rules';
 import { isOtherStatement } from './detect-other-statement';
-import { isInRemark } from './find-narration-name';
+import { isInRemark } from '../counterparty/find-narration-name';
 
 const STATUS_TAGS = new Set<Tag>(['failure', 'future', 'negation', 'initiated']);
 const MEMO_INTRODUCER_TAGS = new Set<Tag>(['for', 'dash', 'colon']);

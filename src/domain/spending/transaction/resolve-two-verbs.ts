@@ -40,9 +40,11 @@ function findVerbAccount(
       ? prepositionTag === 'from'
       : prepositionTag === 'to' || prepositionTag === 'in';
   if (hasObject || prepositionTag === 'account') {
-    return accounts.find(
-      ({ index }) => index >= prepositionIndex && index <= prepositionIndex + MAX_OBJECT_DISTANCE,
+    const maxIndex = Math.min(
+      prepositionIndex + MAX_OBJECT_DISTANCE,
+      otherVerbIndex > verbIndex ? otherVerbIndex : Infinity,
     );
+    return accounts.find(({ index }) => index >= prepositionIndex && index <= maxIndex);
   }
   const subject = accounts.findLast(({ index }) => index < verbIndex);
   const belongsToOtherVerb =

@@ -1,13 +1,16 @@
+import { isNumberToken } from '../../text/tokenize-text';
 import { createWordTest } from '../terms/phrase-trie';
+import { createTagMask } from '../terms/tag-mask';
 import {
   getFirstToken,
-  getRangeText,
   includesAny,
   isAttached,
   type Tag,
+  type TermRange,
   type Terms,
 } from '../terms/terms';
 
+const LABEL_MASK = createTagMask(['narrationLabel', 'channel', 'slash']);
 const DELIMITERS = new Set(['/', '-', '*', '_']);
 const END_TAGS = new Set<Tag>([
   'stop',
@@ -25,39 +28,72 @@ const END_TAGS = new Set<Tag>([
   'conjunction',
   'reference',
 ]);
-const LONG_NUMBER_PATTERN = /^\d{9}/;
-const FIELD_DELIMITER_PATTERN = /[-/*:_]/;
-const NAME_FIELD_PATTERN = /^(?!xx)(?:\d\d? )?\D*[a-z]{2}\D*\d{0,4}\D*$/i;
+const FIELD_DELIMITERS = new Set([...DELIMITERS, ':']);
+const MIN_REFERENCE_LENGTH = 9;
+const MAX_STORE_NUMBER_LENGTH = 4;
 /** Words that name a payment rail or a direction. */
 const isCodeWord = createWordTest(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom,
   p2a, p2m, p2p, p2v, dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs,
   mb, mob, ib, inb, ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, inw, pay, debit, credit,
-  transfer, payment, cash, wdl, fund, funds, atm, txn, ind, ref, no, sal, clg, mbs, for`);
+  transfer, payment, cash, wdl, fund, funds, atm, txn, ind, ref, no, sal, clg, mbs, for, na, trn,
+  iin, ift, upiout, remit, refund, salary, web`);
 const isBankCode = createWordTest(`hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb,
   indb, ubin, bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm, jaka, karb,
   kvbl, scbl`);
 
 /** Reads the name from a narration such as "UPI/P2M/6070/NIMBUS" or "Info: ACH D- SURYA-12". */
-export function findNarrationName(terms: Terms): string | null {
-  const labelIndex = findLabelIndex(terms);
+export function findNarrationName(terms: Terms): TermRange | null {
+  const labelIndex = terms.tagMask & LABEL_MASK ? findLabelIndex(terms) : -1;
   if (labelIndex === -1) {
     return null;
   }
-
-  let endIndex = labelIndex + 1;
-  while (!endsNarration(terms, endIndex, labelIndex)) {
-    endIndex++;
-  }
-  const narration = getRangeText(terms, { startIndex: labelIndex + 1, endIndex });
-  for (const field of narration.split(FIELD_DELIMITER_PATTERN)) {
-    const words = field.trim().split(' ');
-    const nameIndex = words.findIndex((word) => !isCodeWord(word.toLowerCase()));
-    const name = nameIndex === -1 ? '' : words.slice(nameIndex).join(' ');
-    if (name.includes('@') || (NAME_FIELD_PATTERN.test(name) && !isBankCode(name.toLowerCase()))) {
-      return name;
+  const { tags } = terms;
+  let startIndex = labelIndex + 1;
+  for (let index = startIndex; ; index++) {
+    const tag = tags[index]!;
+    if (tag === 'word' || tag === 'number') {
+      continue;
+    }
+    const isEnd = tag !== 'slash' && endsNarration(terms, index, labelIndex);
+    if (isEnd || tag === 'slash' || FIELD_DELIMITERS.has(getFirstToken(terms, index))) {
+      const name = index > startIndex ? readNameField(terms, startIndex, index) : null;
+      if (isEnd || name !== null) {
+        return name;
+      }
+      startIndex = index + 1;
     }
   }
-  return null;
+}
+
+/** Returns null for a field of code words, an identifier or a bank's code. */
+function readNameField(terms: Terms, fieldIndex: number, endIndex: number): TermRange | null {
+  const { tags, tokens, tokenIndexes } = terms;
+  let startIndex = fieldIndex;
+  let hasWord = false;
+  let hasNumber = false;
+  for (let index = fieldIndex; index < endIndex; index++) {
+    const tag = tags[index];
+    const token = tokens[tokenIndexes[index]!]!;
+    if (tag === 'upiAddress') {
+      return { startIndex, endIndex };
+    }
+    if (isNumberToken(token)) {
+      if (hasNumber || token.length > (hasWord ? MAX_STORE_NUMBER_LENGTH : 2)) {
+        return null;
+      }
+      hasNumber = hasWord;
+    } else if (index === startIndex && (tag === 'channel' || isCodeWord(token))) {
+      startIndex++;
+    } else {
+      hasWord ||= token.length > 1 && tag !== 'mask';
+    }
+  }
+  const isCode = hasNumber
+    ? endIndex === startIndex + 2 &&
+      isAttached(terms, startIndex + 1) &&
+      getFirstToken(terms, startIndex + 1).length === MAX_STORE_NUMBER_LENGTH
+    : endIndex === startIndex + 1 && isBankCode(getFirstToken(terms, startIndex));
+  return hasWord && !isCode ? { startIndex, endIndex } : null;
 }
 
 function findLabelIndex(terms: Terms): number {
@@ -77,13 +113,18 @@ function findLabelIndex(terms: Terms): number {
 function findNumberFieldIndex(terms: Terms): number {
   const { tags } = terms;
   for (let index = tags.indexOf('slash'); index !== -1; index = tags.indexOf('slash', index + 1)) {
-    const followsIdentifier =
-      tags[index - 2] === 'mask' || LONG_NUMBER_PATTERN.test(getFirstToken(terms, index - 1));
-    if (followsIdentifier && (tags[index + 1] === 'word' || tags[index + 1] === 'bank')) {
+    const precedesName = tags[index + 1] === 'word' || tags[index + 1] === 'bank';
+    if (precedesName && (tags[index - 2] === 'mask' || isReference(terms, index - 1))) {
       return index - 1;
     }
   }
   return -1;
+}
+
+function isReference(terms: Terms, index: number): boolean {
+  return (
+    terms.tags[index] === 'number' && getFirstToken(terms, index).length >= MIN_REFERENCE_LENGTH
+  );
 }
 
 /** True for "UPI/" and "NEFT Cr-". */
@@ -91,6 +132,7 @@ function precedesDelimiter(terms: Terms, channelIndex: number): boolean {
   const nextTag = terms.tags[channelIndex + 1];
   const index = channelIndex + (nextTag === 'debit' || nextTag === 'credit' ? 2 : 1);
   return (
+    terms.tags[index] === 'slash' ||
     (DELIMITERS.has(getFirstToken(terms, index)) && isAttached(terms, index)) ||
     terms.tags[index + 1] === 'slash' ||
     (terms.tags[index] === 'colon' &&
@@ -111,11 +153,14 @@ function endsNarration(terms: Terms, index: number, labelIndex: number): boolean
 /** True in the payer's own words, which follow the reference, as in "UPI/607042918835/Pay to me". */
 export function isInRemark(terms: Terms, index: number): boolean {
   const { tags } = terms;
+  if ((terms.tagMask & LABEL_MASK) === 0) {
+    return false;
+  }
   const numberIndex = tags.lastIndexOf('number', index);
   const delimiterTag = tags[numberIndex + 1];
   return (
     (delimiterTag === 'slash' || delimiterTag === 'dash') &&
-    LONG_NUMBER_PATTERN.test(getFirstToken(terms, numberIndex)) &&
+    isReference(terms, numberIndex) &&
     tags[numberIndex - 1] === delimiterTag &&
     !includesAny(tags.slice(numberIndex, index), END_TAGS)
   );
