@@ -151,6 +151,30 @@ test.each([
   expect(sumSpent(buildEntries(records))).toBe(50_000);
 });
 
+describe.each([
+  ['target', { senderKey: 'ICICIB', accountSuffix: '7702' }, OTHER_ACCOUNT_CREDIT],
+  ['source', {}, { ...OTHER_ACCOUNT_CREDIT, counterpartySuffix: '4821' }],
+])("an unnamed debit from a transfer's %s account", (_description, debit, credit) => {
+  test.each([
+    ['before', 10],
+    ['after', 40],
+  ])('counts when it is reported %s the credit', (_order, debitMinute) => {
+    const entries = buildEntries([
+      OUTGOING_TRANSFER,
+      { ...debit, occurredAtMs: debitMinute * MINUTE_MS },
+      { ...credit, occurredAtMs: 30 * MINUTE_MS },
+    ]);
+
+    expect([sumSpent(entries), sumReceived(entries)]).toEqual([50_000, 0]);
+  });
+});
+
+test('excludes an unnamed debit from the account that an incoming transfer names', () => {
+  const transfer = { ...OTHER_ACCOUNT_CREDIT, type: 'transfer', counterpartySuffix: '4821' };
+
+  expect(sumSpent(buildEntries([{}, transfer]))).toBe(0);
+});
+
 test('excludes the debit of a card bill after a transfer that funded it', () => {
   const funding = { type: 'transfer', senderKey: 'SBIINB', accountSuffix: '1111' };
 
@@ -169,6 +193,12 @@ describe("a bank's alert after a payment app's report", () => {
     ]);
   });
 
+  test("does not give the account the app's wallet balance", () => {
+    const entries = buildEntries([{ ...REPORTS[0], balanceMinor: 1200 }, REPORTS[1]]);
+
+    expect(listAccounts(entries, 0)).toMatchObject([{ accountSuffix: '4821', balance: null }]);
+  });
+
   test("lets a card's receipt confirm the payment", () => {
     expect(sumSpent(buildEntries([...REPORTS, CARD_RECEIPT]))).toBe(0);
   });
@@ -177,6 +207,21 @@ describe("a bank's alert after a payment app's report", () => {
 test('files a cash withdrawal at a shop under cash', () => {
   expect(buildEntries([{ merchant: 'Walmart', purpose: 'cashWithdrawal' }])).toMatchObject([
     { category: 'cash' },
+  ]);
+});
+
+test.each([
+  ['states the purpose', [{}, { purpose: 'cashWithdrawal' }]],
+  ['names a shop', [{ purpose: 'cashWithdrawal' }, { merchant: 'Walmart' }]],
+])('files a cash withdrawal under cash when its duplicate %s', (_description, records) => {
+  expect(buildEntries(records).at(-1)).toMatchObject({ category: 'cash', exclusion: null });
+});
+
+test("gives a cash withdrawal the category of its merchant's rule", () => {
+  const rules = [{ merchantKey: 'walmart', name: 'Walmart', category: 'groceries' }];
+
+  expect(buildEntries([{ merchant: 'Walmart', purpose: 'cashWithdrawal' }], rules)).toMatchObject([
+    { category: 'groceries' },
   ]);
 });
 

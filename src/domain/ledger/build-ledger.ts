@@ -1,7 +1,6 @@
 import { memoize } from 'es-toolkit';
 
-import { identifyMerchant } from '../merchants/identify-merchant';
-import { splitName } from '../merchants/split-name';
+import { identifyMerchant, toMerchantKey } from '../merchants/identify-merchant';
 import type {
   LedgerEntry,
   MerchantRule,
@@ -30,6 +29,7 @@ export function buildLedger(records: TransactionRecord[], rules: MerchantRule[])
   const entriesByAmount = Map.groupBy(entries, (entry) => entry.currency + entry.amountMinor);
   return [...entriesByAmount.values()]
     .flatMap((group) => markTransfers(markDuplicates(group)))
+    .map((entry) => (rulesByKey.has(entry.sourceMerchantKey) ? entry : applyCashCategory(entry)))
     .map((entry) => applyCorrection(entry, corrections.get(entry.messageId) ?? null))
     .sort((first, second) => second.messageId - first.messageId);
 }
@@ -46,7 +46,7 @@ function createEntry({
     sourceMerchantName: merchant?.name ?? null,
     merchantKey: merchant?.merchantKey ?? null,
     merchantName: merchant?.name ?? null,
-    category: facts.purpose === 'cashWithdrawal' ? 'cash' : (merchant?.category ?? 'other'),
+    category: merchant?.category ?? 'other',
     exclusion: null,
   };
 }
@@ -55,6 +55,11 @@ function applyRule(entry: LedgerEntry, rule: MerchantRule | undefined): LedgerEn
   return rule === undefined
     ? entry
     : { ...renameMerchant(entry, rule.name), category: rule.category };
+}
+
+/** Call it after `markDuplicates`, which can take `purpose` from a duplicate. */
+function applyCashCategory(entry: LedgerEntry): LedgerEntry {
+  return entry.purpose === 'cashWithdrawal' ? { ...entry, category: 'cash' } : entry;
 }
 
 function applyCorrection(
@@ -78,5 +83,5 @@ function applyCorrection(
 
 /** The user's name is taken literally: "Shell Beach Cafe" is not Shell. */
 function renameMerchant(entry: LedgerEntry, merchantName: string): LedgerEntry {
-  return { ...entry, merchantName, merchantKey: splitName(merchantName).join('') || merchantName };
+  return { ...entry, merchantName, merchantKey: toMerchantKey(merchantName) };
 }

@@ -48,13 +48,14 @@ function hasSameSender(first: LedgerEntry, second: LedgerEntry): boolean {
 function addMissingDetails(original: LedgerEntry, duplicate: LedgerEntry): LedgerEntry {
   const { sourceMerchantKey, sourceMerchantName, merchantKey, merchantName, category } =
     original.merchantKey === null && duplicate.merchantKey !== null ? duplicate : original;
-  const { senderKey, accountSuffix, accountKind } =
+  const { senderKey, accountSuffix, accountKind, balanceMinor } =
     original.accountSuffix === null && duplicate.accountSuffix !== null ? duplicate : original;
   return {
     ...original,
     senderKey,
     accountSuffix,
     accountKind,
+    balanceMinor,
     sourceMerchantKey,
     sourceMerchantName,
     merchantKey,

@@ -10,7 +10,9 @@ type Match = { sides: LedgerEntry[]; rank: number; intervalMs: number };
 /** Strongest first. Each is tried with its arguments in both orders. */
 const TRANSFER_PREDICATES = [
   hasSameReference,
-  namesAccountOf,
+  haveMutualSuffixes,
+  namesCounterpart,
+  namesUnexplainedDebit,
   confirmsCardBillPayment,
   confirmsUnexplainedDebit,
 ];
@@ -76,15 +78,19 @@ function hasSameReference(entry: LedgerEntry, other: LedgerEntry): boolean {
   );
 }
 
-/** People often transfer the exact amount of a purchase to the account or card that pays for it. */
-function namesAccountOf(entry: LedgerEntry, other: LedgerEntry): boolean {
-  const isFundedPurchase =
-    entry.type === 'transfer' && other.type === 'debit' && !isUnexplainedDebit(other);
-  return (
-    isSameSuffix(entry.counterpartySuffix, other.accountSuffix) &&
-    !isSameAccount(entry, other) &&
-    !isFundedPurchase
-  );
+function haveMutualSuffixes(entry: LedgerEntry, other: LedgerEntry): boolean {
+  return namesAccountOf(entry, other) && namesAccountOf(other, entry);
+}
+
+/** People often transfer the exact amount of a payment to the account or card that makes it. */
+function namesCounterpart(entry: LedgerEntry, other: LedgerEntry): boolean {
+  const canBeFundedPayment = entry.type === 'transfer' && other.type === 'debit';
+  return namesAccountOf(entry, other) && !canBeFundedPayment;
+}
+
+/** A 'transfer' has no direction, so `debit` can be its source. */
+function namesUnexplainedDebit(entry: LedgerEntry, debit: LedgerEntry): boolean {
+  return namesAccountOf(entry, debit) && isUnexplainedDebit(debit);
 }
 
 function confirmsCardBillPayment(receipt: LedgerEntry, payment: LedgerEntry): boolean {
@@ -94,6 +100,12 @@ function confirmsCardBillPayment(receipt: LedgerEntry, payment: LedgerEntry): bo
 /** Only the card's receipt says what the money was for. */
 function confirmsUnexplainedDebit(receipt: LedgerEntry, debit: LedgerEntry): boolean {
   return isCardReceipt(receipt) && isUnexplainedDebit(debit);
+}
+
+function namesAccountOf(entry: LedgerEntry, other: LedgerEntry): boolean {
+  return (
+    isSameSuffix(entry.counterpartySuffix, other.accountSuffix) && !isSameAccount(entry, other)
+  );
 }
 
 function isCardReceipt({ accountKind, purpose }: LedgerEntry): boolean {

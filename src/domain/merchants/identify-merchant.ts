@@ -32,6 +32,10 @@ export function identifyMerchant(rawMerchant: string): Merchant {
     : createMerchant(knownMerchant.name, knownMerchant.category);
 }
 
+export function toMerchantKey(name: string): string {
+  return splitName(name).join('') || name.toLowerCase();
+}
+
 function createMerchant(name: string, category: SpendingCategory): Merchant {
-  return { merchantKey: splitName(name).join('') || name.toLowerCase(), name, category };
+  return { merchantKey: toMerchantKey(name), name, category };
 }

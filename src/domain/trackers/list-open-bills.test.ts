@@ -29,6 +29,14 @@ test.each([
     'a part payment to the card',
     { type: 'transfer', purpose: 'cardBillPayment', accountSuffix: '7702' },
   ],
+  [
+    'a transfer on the billed account',
+    { amountMinor: 184_050, type: 'transfer', accountSuffix: '7702' },
+  ],
+  [
+    "the issuer's transfer that names no account",
+    { amountMinor: 184_050, type: 'transfer', senderKey: 'ICICIB', accountSuffix: null },
+  ],
 ])('closes a bill after %s', (_description, fields) => {
   const payment = buildTransactionRecord({ occurredAtMs: getTimeMs(12), ...fields });
 
@@ -40,6 +48,10 @@ test.each([
   ['groceries of the same amount', { amountMinor: 184_050, merchant: 'FreshMart' }],
   ['cash of the same amount', { amountMinor: 184_050, purpose: 'cashWithdrawal' }],
   ['another own account', { amountMinor: 184_050, type: 'transfer', counterpartySuffix: '1111' }],
+  [
+    'another account with the issuer',
+    { amountMinor: 184_050, type: 'transfer', senderKey: 'ICICIB' },
+  ],
 ])('keeps a bill open after a debit for %s', (_description, fields) => {
   const payment = buildTransactionRecord({ occurredAtMs: getTimeMs(12), ...fields });
 

@@ -68,11 +68,7 @@ function isOtherBill(bill: OpenBill, record: BillRecord): boolean {
   if (!isSameBusiness(bill.senderKey, record.senderKey)) {
     return findBillerName(bill) !== null && findBillerName(record) !== null;
   }
-  return (
-    bill.accountSuffix !== null &&
-    record.accountSuffix !== null &&
-    !isSameSuffix(bill.accountSuffix, record.accountSuffix)
-  );
+  return hasOtherSuffix(bill, record);
 }
 
 function findBillerName({ senderKey }: BillRecord): string | null {
@@ -93,11 +89,7 @@ function isPaymentFor(bill: OpenBill, payment: Payment, bills: OpenBill[]): bool
   if (payment.type === 'credit' || payment.occurredAtMs < bill.occurredAtMs) {
     return false;
   }
-  const isToBilledCard =
-    payment.purpose === 'cardBillPayment' &&
-    [payment.accountSuffix, payment.counterpartySuffix].some((suffix) =>
-      isSameSuffix(bill.accountSuffix, suffix),
-    );
+  const isToBilledCard = payment.purpose === 'cardBillPayment' && namesBilledAccount(bill, payment);
   return isToBilledCard || (hasSameAmount(bill, payment) && !hasOtherPayee(bill, payment, bills));
 }
 
@@ -107,7 +99,7 @@ function hasOtherPayee(bill: OpenBill, payment: Payment, bills: OpenBill[]): boo
     return true;
   }
   if (payment.type === 'transfer' && payment.purpose !== 'cardBillPayment') {
-    return !isSameSuffix(bill.accountSuffix, payment.counterpartySuffix);
+    return !namesBilledAccount(bill, payment) && !isIssuerReceipt(bill, payment);
   }
   if (payment.merchant === null) {
     return false;
@@ -119,6 +111,32 @@ function hasOtherPayee(bill: OpenBill, payment: Payment, bills: OpenBill[]): boo
     billerName !== name &&
     bills.some((other) => findBillerName(other) === name);
   return PURCHASE_CATEGORIES.includes(category) || isOtherBiller;
+}
+
+/** The billed account is `accountSuffix` in the issuer's message, and `counterpartySuffix` in the bank's. */
+function namesBilledAccount(bill: OpenBill, payment: Payment): boolean {
+  return (
+    isSameSuffix(bill.accountSuffix, payment.accountSuffix) ||
+    isSameSuffix(bill.accountSuffix, payment.counterpartySuffix)
+  );
+}
+
+/** True when the issuer of a billed card reports `transfer`, and names no other account. */
+function isIssuerReceipt(bill: OpenBill, transfer: Payment): boolean {
+  return (
+    bill.kind === 'creditCard' &&
+    isSameBusiness(bill.senderKey, transfer.senderKey) &&
+    transfer.counterpartySuffix === null &&
+    !hasOtherSuffix(bill, transfer)
+  );
+}
+
+function hasOtherSuffix(bill: OpenBill, other: BillRecord | Payment): boolean {
+  return (
+    bill.accountSuffix !== null &&
+    other.accountSuffix !== null &&
+    !isSameSuffix(bill.accountSuffix, other.accountSuffix)
+  );
 }
 
 /** People round a bill to whole rupees or dollars when they pay it. */
