@@ -19,6 +19,18 @@ export type OutdatedMessage = Participants & {
   category: ContentCategory | null;
 };
 
+export const OUTDATED_MESSAGE_COLUMNS = [
+  'messages.id',
+  'messages.subId',
+  'messages.category',
+  'threadId',
+  'senderAddress',
+  'body',
+  'dateMs',
+  'participantsKey',
+  'kind',
+] as const;
+
 /** The index `markedMessages` holds the messages with this `analyzerVersion`. */
 const MARKED_VERSION = 0;
 
@@ -32,8 +44,7 @@ export function listOutdatedMessages(
   return database
     .selectFrom('messages')
     .innerJoin('threads', 'threads.id', 'messages.threadId')
-    .select(['messages.id', 'messages.subId', 'messages.category', 'threadId', 'senderAddress'])
-    .select(['body', 'dateMs', 'participantsKey', 'kind'])
+    .select(OUTDATED_MESSAGE_COLUMNS)
     .where('messages.id', '<', beforeId)
     .where('analyzerVersion', '<', ANALYZER_VERSION)
     .$if(scope === 'marked', (query) =>

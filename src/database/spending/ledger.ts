@@ -64,7 +64,10 @@ export async function findMainCurrency(database: Database): Promise<Currency | n
 }
 
 /** Lists the transactions that can be a duplicate or a transfer counterpart of one of `messageIds`. */
-async function listSameAmountIds(database: Database, messageIds: number[]): Promise<number[]> {
+export async function listSameAmountIds(
+  database: Database,
+  messageIds: number[],
+): Promise<number[]> {
   const idRange = getFirstMessageId(REFERENCE_WINDOW_MS);
   const { rows } = await sql<{ messageId: number }>`
     SELECT other.messageId

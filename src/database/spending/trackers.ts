@@ -51,19 +51,20 @@ export async function hasImminentBill(
 }
 
 /** Runs `changeFacts`, and copies the marks of each bill and parcel whose `trackerKey` it changes. */
-export async function preserveTrackerMarks(
+export async function preserveTrackerMarks<Result>(
   database: Database,
   nowMs: number,
-  changeFacts: () => Promise<void>,
-): Promise<void> {
+  changeFacts: () => Promise<Result>,
+): Promise<Result> {
   const previousKeys = await getTrackerKeys(database, nowMs);
-  await changeFacts();
+  const result = await changeFacts();
   for (const [source, trackerKey] of await getTrackerKeys(database, nowMs)) {
     const previousKey = previousKeys.get(source);
     if (previousKey !== undefined && previousKey !== trackerKey) {
       await copyTrackerMarks(database, previousKey, trackerKey);
     }
   }
+  return result;
 }
 
 /** Maps `<table>:<messageId>` to the `trackerKey` of the card that shows that fact. */

@@ -11,22 +11,34 @@ import { hasIncomingMessages } from './thread-content';
 export type ThreadChange = { sourceId: number; targetId: number; isTargetNew: boolean };
 
 /**
- * A new target is archived or muted as its source was. A source that has no incoming message left
- * merges into its target, with its pin, star, replies and draft, unless that would put them in Spam.
+ * A source that `changes` left with no incoming message passes its flags to the targets that were
+ * created for it, also by the `earlierChanges` of previous batches. It then merges into its target,
+ * with its pin, star, replies and draft, unless that would put them in Spam.
  */
 export async function inheritThreadState(
   database: Database,
   changes: ThreadChange[],
+  earlierChanges: ThreadChange[],
 ): Promise<void> {
-  for (const { sourceId, targetId } of changes.filter(({ isTargetNew }) => isTargetNew)) {
-    const { isArchived, isMuted } = (await findThread(database, sourceId))!;
-    await setThreadFlags(database, [targetId], { isArchived, isMuted });
-  }
   for (const { sourceId, targetId } of uniqBy(changes, (change) => change.sourceId)) {
-    const target = await findThread(database, targetId);
-    if (target?.category !== 'spam' && !(await hasIncomingMessages(database, sourceId))) {
+    if (await hasIncomingMessages(database, sourceId)) {
+      continue;
+    }
+    const newTargetIds = [...earlierChanges, ...changes]
+      .filter((change) => change.sourceId === sourceId && change.isTargetNew)
+      .map((change) => change.targetId);
+    await copyFlags(database, sourceId, newTargetIds);
+    if ((await findThread(database, targetId))?.category !== 'spam') {
       await mergeThreads(database, sourceId, targetId);
       await refreshThreads(database, [targetId]);
     }
+  }
+}
+
+async function copyFlags(database: Database, sourceId: number, targetIds: number[]): Promise<void> {
+  const { category, isArchived, isMuted } = (await findThread(database, sourceId))!;
+  // Muting a sender's offers must not mute its payment alerts.
+  if (category !== 'promotions' && category !== 'spam') {
+    await setThreadFlags(database, targetIds, { isArchived, isMuted });
   }
 }

@@ -2,14 +2,22 @@ import { intersection, maxBy, range } from 'es-toolkit';
 
 import { listMessages } from '../../database/messages/get-messages';
 import type { Database } from '../../database/schema';
-import { getCorrections, listMerchantRuleMessageIds } from '../../database/spending/corrections';
+import {
+  getCorrections,
+  listMerchantRuleMessageIds,
+  saveCorrection,
+} from '../../database/spending/corrections';
 import { getMessageEntries } from '../../database/spending/ledger';
-import { listMerchantRules } from '../../database/spending/merchant-rules';
+import { listMerchantMessages } from '../../database/spending/list-merchant-messages';
+import {
+  hasMerchantRule,
+  listMerchantRules,
+  saveMerchantRule,
+} from '../../database/spending/merchant-rules';
 import type { MerchantRule } from '../../domain/ledger/ledger-entry';
 import { splitName } from '../../domain/merchants/split-name';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
-import { correctTransaction } from './correct-transaction';
 
 const MAX_NAME_WORD_COUNT = 8;
 
@@ -39,25 +47,16 @@ export async function getLinkedRules(
   return linkedRules;
 }
 
-/**
- * Saves each rule for the merchant that its message names now. When it names none, or one that has a
- * rule, the name and category apply to that message alone.
- */
-export async function linkRules(
+/** Saves a rule's name and category on its message alone, when the rule no longer applies to it. */
+export async function preserveRuleValues(
   database: Database,
   rulesByMessageId: Map<number, MerchantRule>,
 ): Promise<void> {
   for (const [messageId, { name, category }] of rulesByMessageId) {
     const linkedRule = (await getLinkedRules(database, [messageId])).get(messageId);
     if (linkedRule?.name !== name || linkedRule.category !== category) {
-      const entry = (await getMessageEntries(database, [messageId])).get(messageId)!;
       const correction = (await getCorrections(database, [messageId])).get(messageId)!;
-      await correctTransaction(
-        { database },
-        messageId,
-        { ...correction, merchantName: name, category },
-        linkedRule === undefined ? entry.sourceMerchantKey : null,
-      );
+      await saveCorrection(database, messageId, { ...correction, merchantName: name, category });
     }
   }
 }
@@ -69,23 +68,41 @@ export function relinkMerchantRules(services: Pick<Services, 'database'>): Promi
     const editedIds = await listMerchantRuleMessageIds(database);
     const linkedRules = await getLinkedRules(database, editedIds);
     const unlinkedIds = editedIds.filter((id) => !linkedRules.has(id));
+    if (unlinkedIds.length === 0) {
+      return;
+    }
+    const entries = await getMessageEntries(database, unlinkedIds);
+    const merchantMessages = await listMerchantMessages(database);
     for (const { id, body } of await listMessages(database, unlinkedIds)) {
       const rule = findMentionedRule(rules, body);
-      if (rule !== undefined) {
-        await linkRules(database, new Map([[id, rule]]));
+      if (rule === undefined) {
+        continue;
       }
+      const newKey = entries.get(id)!.sourceMerchantKey;
+      const isSameMerchant = merchantMessages
+        .filter(({ merchantKey }) => merchantKey === newKey)
+        .every((message) => listPhraseKeys(message.body).includes(rule.merchantKey));
+      if (newKey !== null && isSameMerchant && !(await hasMerchantRule(database, newKey))) {
+        await saveMerchantRule(database, { ...rule, merchantKey: newKey });
+      }
+      await preserveRuleValues(database, new Map([[id, rule]]));
     }
   });
 }
 
-/** Finds the rule with the longest `merchantKey` that consecutive whole words of `body` spell. */
+/** Finds the rule with the longest `merchantKey` that `body` spells. */
 function findMentionedRule(rules: MerchantRule[], body: string): MerchantRule | undefined {
-  const words = splitName(body);
-  const phrases = words.flatMap((_word, index) =>
-    range(1, MAX_NAME_WORD_COUNT + 1).map((count) => words.slice(index, index + count).join('')),
-  );
+  const phraseKeys = listPhraseKeys(body);
   return maxBy(
-    rules.filter(({ merchantKey }) => phrases.includes(merchantKey)),
+    rules.filter(({ merchantKey }) => phraseKeys.includes(merchantKey)),
     ({ merchantKey }) => merchantKey.length,
+  );
+}
+
+/** Lists each `merchantKey` that consecutive whole words of `body` spell. */
+function listPhraseKeys(body: string): string[] {
+  const words = splitName(body);
+  return words.flatMap((_word, index) =>
+    range(1, MAX_NAME_WORD_COUNT + 1).map((count) => words.slice(index, index + count).join('')),
   );
 }

@@ -7,15 +7,23 @@ import {
 } from '../../database/messages/outdated-messages';
 import { getSettings, updateSettings } from '../../database/settings';
 import { preserveTrackerMarks } from '../../database/spending/trackers';
-import { inheritThreadState } from '../../database/threads/inherit-thread-state';
+import { inheritThreadState, type ThreadChange } from '../../database/threads/inherit-thread-state';
 import { waitUntilIdle } from '../../database/wait-until-idle';
 import { ANALYZER_VERSION } from '../../domain/analysis/message-analysis';
 import { BILL_HISTORY_MS } from '../../domain/trackers/list-open-bills';
 import type { Services } from '../../services/services';
 import { runInTransaction } from '../concurrency/run-in-transaction';
 import { skipDueReminders } from '../spending/bill-reminder-job';
-import { getLinkedRules, linkRules, relinkMerchantRules } from '../spending/relink-merchant-rules';
+import {
+  getLinkedRules,
+  preserveRuleValues,
+  relinkMerchantRules,
+} from '../spending/relink-merchant-rules';
+import { copyMerchantRules } from './copy-merchant-rules';
 import { analyzeStoredMessage, replaceAnalyses } from './replace-analyses';
+
+/** The cursor of the next batch, and the changes of the previous ones. */
+type Progress = { beforeId: number; threadChanges: ThreadChange[] };
 
 const BATCH_SIZE = 100;
 
@@ -24,6 +32,7 @@ export async function reanalyzeMessages(services: Services): Promise<void> {
   await reanalyzeMarkedMessages(services);
   const { completedAnalyzerVersion } = await getSettings(services.database);
   if (completedAnalyzerVersion < ANALYZER_VERSION) {
+    await copyMerchantRules(services);
     await reanalyzeScope(services, 'all');
     await relinkMerchantRules(services);
     await updateSettings(services.database, { completedAnalyzerVersion: ANALYZER_VERSION });
@@ -36,43 +45,54 @@ export function reanalyzeMarkedMessages(services: Services): Promise<void> {
 }
 
 async function reanalyzeScope(services: Services, scope: OutdatedScope): Promise<void> {
-  let cursor: number | undefined = Number.MAX_SAFE_INTEGER;
-  while (cursor !== undefined) {
-    cursor = await reanalyzeBatch(services, scope, cursor);
+  let progress: Progress | null = { beforeId: Number.MAX_SAFE_INTEGER, threadChanges: [] };
+  while (progress !== null) {
+    progress = await reanalyzeBatch(services, scope, progress);
     await waitUntilIdle(services.database);
   }
 }
 
-/** Resolves to the next `beforeId`, or to undefined when no message is left. */
+/** Resolves to null when no message is left. */
 function reanalyzeBatch(
   services: Services,
   scope: OutdatedScope,
-  beforeId: number,
-): Promise<number | undefined> {
+  { beforeId, threadChanges }: Progress,
+): Promise<Progress | null> {
   return runInTransaction(services, async (transactionServices) => {
-    const { clock, database } = transactionServices;
+    const { database } = transactionServices;
     const messages = await listOutdatedMessages(database, scope, beforeId, BATCH_SIZE);
-    const nowMs = clock.getTimeMs();
-    // Only recent messages have a bill or parcel card.
-    if (messages.some(({ dateMs }) => dateMs >= nowMs - BILL_HISTORY_MS)) {
-      await preserveTrackerMarks(database, nowMs, () =>
-        applyCurrentAnalyzer(transactionServices, messages),
-      );
-      await skipDueReminders(
-        transactionServices,
-        messages.map(({ id }) => id),
-      );
-    } else if (messages.length > 0) {
-      await applyCurrentAnalyzer(transactionServices, messages);
+    if (messages.length === 0) {
+      return null;
     }
-    return messages[BATCH_SIZE - 1]?.id;
+    const batchChanges = await reanalyzeWithTrackers(transactionServices, messages);
+    await inheritThreadState(database, batchChanges, threadChanges);
+    return { beforeId: messages.at(-1)!.id, threadChanges: [...threadChanges, ...batchChanges] };
   });
+}
+
+async function reanalyzeWithTrackers(
+  services: Services,
+  messages: OutdatedMessage[],
+): Promise<ThreadChange[]> {
+  const nowMs = services.clock.getTimeMs();
+  // Only recent messages have a bill or parcel card.
+  if (messages.every(({ dateMs }) => dateMs < nowMs - BILL_HISTORY_MS)) {
+    return applyCurrentAnalyzer(services, messages);
+  }
+  const threadChanges = await preserveTrackerMarks(services.database, nowMs, () =>
+    applyCurrentAnalyzer(services, messages),
+  );
+  await skipDueReminders(
+    services,
+    messages.map(({ id }) => id),
+  );
+  return threadChanges;
 }
 
 async function applyCurrentAnalyzer(
   { database, telephony }: Services,
   messages: OutdatedMessage[],
-): Promise<void> {
+): Promise<ThreadChange[]> {
   const getCountryCode = memoize((subId: number | null) => telephony.getCountryCode(subId));
   const merchantRules = await getLinkedRules(
     database,
@@ -81,6 +101,6 @@ async function applyCurrentAnalyzer(
   const threadChanges = await replaceAnalyses(database, messages, (message, senderContext) =>
     analyzeStoredMessage(message, getCountryCode(message.subId), senderContext),
   );
-  await inheritThreadState(database, threadChanges);
-  await linkRules(database, merchantRules);
+  await preserveRuleValues(database, merchantRules);
+  return threadChanges;
 }

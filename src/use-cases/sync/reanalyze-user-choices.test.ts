@@ -1,7 +1,10 @@
+import { range } from 'es-toolkit';
+
 import { transferBackup } from '../../../test/backup-steps';
 import { createTestPhone } from '../../../test/create-test-phone';
 import {
   BANK_ADDRESS,
+  DEBIT_BODY,
   listAllThreads,
   OFFER_BODY,
   receiveSms,
@@ -18,6 +21,7 @@ import { reanalyzeMessages } from './reanalyze-messages';
 
 /** Below every `ANALYZER_VERSION`, and not the 0 that marks a message. */
 const OLDER_VERSION = -1;
+const BATCH_SIZE = 100;
 const BILL_BODY = 'Your electricity bill of Rs 1,250.00 is due on 20-Jan-27.';
 
 let phone;
@@ -59,6 +63,31 @@ async function receiveOfferAsUnknown() {
   return thread.id;
 }
 
+async function receiveBatchOfOffers() {
+  for (const index of range(BATCH_SIZE)) {
+    await receiveSms(phone, BANK_ADDRESS, `${OFFER_BODY} ${index}`);
+  }
+}
+
+async function receiveDebit(body, olderMerchant) {
+  const { message } = await receiveSms(phone, BANK_ADDRESS, body);
+  await phone.database
+    .updateTable('transactions')
+    .set({ merchant: olderMerchant })
+    .where('messageId', '=', message.id)
+    .execute();
+  await phone.database.updateTable('messages').set({ analyzerVersion: OLDER_VERSION }).execute();
+}
+
+async function storeMutedArchivedThread(category) {
+  await storeOlderResult('messages', { category });
+  await storeOlderResult('threads', { category, isArchived: 1, isMuted: 1 });
+}
+
+async function findThreadIn(category) {
+  return (await listAllThreads(phone)).find((thread) => thread.category === category);
+}
+
 describe.each([
   ['re-analysis', () => reanalyzeMessages(phone)],
   ["restoring an older analyzer's backup", restoreOnNewPhone],
@@ -73,6 +102,31 @@ describe.each([
       { merchantName: 'Tea stall' },
       { merchantName: 'Tea stall' },
     ]);
+  });
+
+  test('renames only the edited message when it reads one key for two merchants', async () => {
+    await renameMerchant('Rs 40.00 debited from A/c XX4821 to RAVI KUMAR. Note: tea', 'TEA');
+    await receiveBatchOfOffers();
+    await receiveDebit('Rs 60.00 debited from A/c XX4821 to RAVI KUMAR. Note: rent', 'RENT');
+
+    await applyNewAnalyzer();
+
+    expect(await listEntries()).toMatchObject([
+      { merchantName: 'Ravi Kumar' },
+      { merchantName: 'Tea stall' },
+    ]);
+  });
+
+  test("keeps a merchant's name on its other payments when it reads another key", async () => {
+    await renameMerchant('Rs 40.00 debited from A/c XX4821 to RAVI KUMAR', 'RAVI');
+    await receiveDebit('Rs 60.00 debited from A/c XX4821 to RAVI KUMAR', 'RAVI');
+
+    await applyNewAnalyzer();
+
+    expect((await listEntries())[0]).toMatchObject({
+      amountMinor: 6000,
+      merchantName: 'Tea stall',
+    });
   });
 
   test("keeps a merchant's name when it reads no merchant", async () => {
@@ -100,6 +154,17 @@ test('re-analysis keeps the name of a merchant that the text spells differently'
   expect(await listEntries()).toMatchObject([{ merchantName: 'Tea stall' }]);
 });
 
+test('re-analysis copies a rule whose edited message takes its merchant from a duplicate', async () => {
+  await renameMerchant('Rs 40.00 debited from A/c XX4821 via UPI', 'RAVI');
+  await storeOlderResult('transactions', { merchant: null });
+  await receiveDebit('Rs 40.00 debited from A/c XX4821 to RAVI KUMAR', 'RAVI');
+
+  await reanalyzeMessages(phone);
+  await receiveSms(phone, BANK_ADDRESS, 'Rs 60.00 debited from A/c XX4821 to RAVI KUMAR');
+
+  expect((await listEntries())[0]).toMatchObject({ amountMinor: 6000, merchantName: 'Tea stall' });
+});
+
 test('a restore links no rule by a part of a word', async () => {
   await renameMerchant('Rs 40.00 credited to A/c XX4821 via UPI', 'UPI');
   await saveMerchantRule(phone.database, { merchantKey: 'cred', name: 'Card', category: 'bills' });
@@ -119,6 +184,43 @@ test.each(['isArchived', 'isMuted', 'isPinned', 'isStarred'])(
     expect(await listAllThreads(phone)).toMatchObject([{ category: 'promotions', [flag]: true }]);
   },
 );
+
+test('a thread that changes tabs over two batches stays muted and archived', async () => {
+  await receiveSms(phone, BANK_ADDRESS, OFFER_BODY);
+  await receiveBatchOfOffers();
+  await storeMutedArchivedThread('unknown');
+
+  await reanalyzeMessages(phone);
+
+  expect(await findThreadIn('promotions')).toMatchObject({ isArchived: true, isMuted: true });
+});
+
+test.each(['promotions', 'spam'])(
+  'a thread that leaves %s is unmuted and unarchived',
+  async (category) => {
+    await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
+    await storeMutedArchivedThread(category);
+
+    await reanalyzeMessages(phone);
+
+    expect(await findThreadIn('transactions')).toMatchObject({ isArchived: false, isMuted: false });
+  },
+);
+
+test('a thread that keeps a message passes no flags to a new thread', async () => {
+  await receiveSms(phone, BANK_ADDRESS, DEBIT_BODY);
+  const { message } = await receiveSms(phone, BANK_ADDRESS, BILL_BODY);
+  await phone.database
+    .updateTable('messages')
+    .set({ body: OFFER_BODY })
+    .where('id', '=', message.id)
+    .execute();
+  await storeMutedArchivedThread('transactions');
+
+  await reanalyzeMessages(phone);
+
+  expect(await findThreadIn('promotions')).toMatchObject({ isArchived: false, isMuted: false });
+});
 
 test('a dismissed bill stays dismissed when its amount changes', async () => {
   await receiveSms(phone, 'VM-BESCOM-S', BILL_BODY);
