@@ -82,3 +82,13 @@ test.each([
 ])('returns null for %s', (_kind, body) => {
   expect(parseBody(body)).toBeNull();
 });
+
+// prettier-ignore
+test.each([
+  ['7733', 'Your Acct XX821 will be debited on 20-Apr-26 for Total Amount Due of Rs 12,500 on Credit Card XX7733.'],
+  [null, 'EMI of Rs 4,200 is due on 20-Apr-26. Please maintain sufficient balance in A/c XX4821.'],
+  [null, 'Your bill of $85.20 is due on 04/20 and will be paid from your card ending in 1111.'],
+  ['5512', 'Your bill of $85.20 for account 5512 is due on 04/20.'],
+])('reads the suffix %s of the billed account, not of the paying one', (suffix, body) => {
+  expect(parseBody(body).accountSuffix).toBe(suffix);
+});

@@ -1,5 +1,6 @@
 import type { TokenizedText } from '../text/tokenize-text';
 import { findBillAmount } from './bill/find-bill-amount';
+import { findBilledSuffix } from './bill/find-billed-suffix';
 import { findDueDate } from './bill/find-due-date';
 import { getBillState } from './bill/get-bill-state';
 import { getShippedMovementModel } from './movement/movement-model';
@@ -9,7 +10,6 @@ import { inferCurrency } from './terms/infer-currency';
 import { markAmounts } from './terms/mark-amounts';
 import { createPhraseTrie, createWordTest, listPhrases, matchPhrases } from './terms/phrase-trie';
 import { scanTerms } from './terms/scan-terms';
-import { findAccounts } from './terms/find-accounts';
 
 type BillContext = { dateMs: number; defaultCurrency: Currency };
 
@@ -66,6 +66,6 @@ export function parseBill(
     amountMinor: amount.amountMinor,
     currency,
     dueDate,
-    accountSuffix: findAccounts(terms, 0)[0]?.suffix ?? null,
+    accountSuffix: findBilledSuffix(terms),
   };
 }

@@ -53,6 +53,7 @@ test.each([
   ['an amount after the time of a balance', 'As of 3:18 PM, a $250 purchase at REI was made on card 2081.'],
   ['an amount after the digits of a card', 'Card used: 3381. Purchase of $250 at REI'],
   ['Tamil', 'உங்கள் கணக்கு XX3362 இல் இருந்து ரூ.250 எடுக்கப்பட்டது. இருப்பு ரூ.2,137'],
+  ['an unmarked amount before its fee', 'Withdrawal of 250.00 from acct 4821. ATM fee $3.00'],
   ['an authorization code', 'Thank you for using Card 0044 for Rs 250 at LEELA Authorization code:- 044120'],
   ['a cheque', 'A check for $250.00 payable to NIMBUS was drawn from account x4472.'],
   ['Spanish', 'Compra aprobada por $250.00 en LA PLACITA con su tarjeta 7731.'],
@@ -128,6 +129,7 @@ test.each([
   ['a refund in transit', 'Refund of Rs.250 is transferred and will be credited to your account.'],
   ['a cheque in clearing', 'Cheque of Rs.250 deposited in A/c XX1182 is under clearing.'],
   ['safety advice', 'Got an SMS saying Rs.250 credited from a mobile number? Check your balance.'],
+  ["a biller's receipt that names the paying card", 'We received your payment of $85.20 from your credit card ending in 1111.'],
   ['an empty message', ''],
 ])('returns null for %s', (_kind, body) => {
   expect(parseBody(body)).toBeNull();
@@ -183,6 +185,11 @@ test.each([
   ['nimbus india pvt', 'Your creditcard xxxxx4433 used at nimbus india pvt for INR 1850.00 on 15-04-26.'],
   ['K.P. OPTICALS', 'Rs.900 spent at K.P. OPTICALS on Card 4419.'],
   ['ASHA RANI', 'Rs 550 debited from A/c X9911. Info: NEFT/AXMB2411/ASHA RANI. Bal Rs 90'],
+  ['D MART', 'INR 450.00 spent using ICICI Bank Card XX7733 on 04-Jan-27 on D MART. Avl Limit: INR 9,000.'],
+  ["KOHL'S #0457", "Debit card purchase on x8126: KOHL'S #0457, $31.79, 1/7/27."],
+  ['U-HAUL', 'BofA: Credit card charge $45.10, credit card - 4821, U-HAUL, 01/04/27.'],
+  ['The Nimbus Store', 'INR 450.00 spent using Card XX7733 on 04-Jan-27 on The Nimbus Store. Avl Limit: INR 9.'],
+  ['SURESH M', 'Rs.900 credited to A/c XX4410 from SURESH M. Earn 7% interest on savings.'],
   [null, 'Rs.500 debited from Canara Bank A/c XX620 on 19/03/2026 -Canara Bank'],
 ])('reads the merchant %s', (merchant, body) => {
   expect(parseBody(body).merchant).toBe(merchant);
@@ -206,6 +213,7 @@ test.each([
   ['Avl Bal:9020.55', 902_055],
   ['Available balance: -$52.17', -5217],
   ['Bal $52.17 Dr', -5217],
+  ['Your account is overdrawn: $52.17', -5217],
   ['Avl Limit: $5,000.00', null],
 ])('reads the balance from "%s"', (balance, balanceMinor) => {
   expect(parseBody(`$9 debited from account 4410. ${balance}`).balanceMinor).toBe(balanceMinor);
@@ -227,6 +235,8 @@ test.each([
   ['fee', 'SMS alert charges of Rs.17.70 recovered from A/c 1095'],
   ['fee', 'Rs.23.60 debited from A/c X2280 as ATM txn charges'],
   ['cashWithdrawal', 'You withdrew $80.00 at a no-fee ATM with your debit card ending 4471.'],
+  ['fee', 'Rs.20.00 debited from A/c XX4821 on 04-01-27 towards ATM WDL charges'],
+  ['cashWithdrawal', 'ATM withdrawal of $103.00 (includes $3.00 fee) from account 4821'],
   ['cardBillPayment', 'Your payment of $150.00 has posted to your card 4406'],
 ])('reads the purpose %s', (purpose, body) => {
   expect(parseBody(body).purpose).toBe(purpose);

@@ -10,7 +10,7 @@ import {
 
 const MAX_NAME_TERM_COUNT = 16;
 const MAX_STORE_NUMBER_LENGTH = 5;
-const MIN_REFERENCE_LENGTH = 9;
+export const MIN_REFERENCE_LENGTH = 9;
 export const NAME_PREFIX_TAGS = new Set<Tag>([
   'colon',
   'dash',
@@ -44,17 +44,15 @@ const CAPITALIZED_NAME_TAGS = new Set<Tag>([
   'minimum',
   'foreignCurrency',
   'INR',
-  'USD',
 ]);
 /** Terms that end a name in any letter case. */
 const TERMINATOR_TAGS = new Set<Tag>([
   ...VERB_TAGS,
-  ...ACCOUNT_TAGS,
+  ...[...ACCOUNT_TAGS].filter((tag) => tag !== 'loan'),
   'amount',
   'date',
   'upiAddress',
   'link',
-  'stop',
   'lineBreak',
   'separator',
   'colon',
@@ -92,20 +90,21 @@ export function findNameEndIndex(terms: Terms, startIndex: number): number {
       endIndex = index + 1;
       continue;
     }
-    const isPart = NAME_PART_RULES.get(tag) ?? isNameKeyword;
-    if (!isPart(terms, index, startIndex)) {
-      if (tag === 'upiAddress' && index === startIndex) {
-        return index + 1;
+    if (CONNECTOR_TAGS.has(tag)) {
+      if (!joinsName(terms, index)) {
+        break;
       }
+    } else if ((NAME_PART_RULES.get(tag) ?? isNameKeyword)(terms, index, startIndex)) {
+      // Whatever follows "at" is a name, even when each of its words is a keyword.
+      hasWord ||= tag === 'nameLabel' || (tag !== 'number' && tags[startIndex - 1] === 'at');
+      endIndex = index + 1;
+    } else if (index === startIndex) {
+      return tag === 'upiAddress' ? index + 1 : index;
+    } else {
       if (tag === 'number' && index > startIndex + 1 && startsReference(terms, index - 1)) {
         endIndex = index - 1;
       }
       break;
-    }
-    if (isPart !== joinsName) {
-      // Whatever follows "at" is a name, even when each of its words is a keyword.
-      hasWord ||= tag === 'nameLabel' || (tag !== 'number' && tags[startIndex - 1] === 'at');
-      endIndex = index + 1;
     }
   }
   return hasWord ? endIndex : startIndex;
@@ -122,10 +121,10 @@ function startsReference(terms: Terms, index: number): boolean {
 
 type NamePartRule = (terms: Terms, index: number, startIndex: number) => boolean;
 
+/** Whether a keyword is a part of the name that starts at `startIndex`. */
 const NAME_PART_RULES = new Map<Tag, NamePartRule>([
   ...[...CAPITALIZED_NAME_TAGS].map((tag) => [tag, isCapitalizedPart] as const),
-  ...[...TERMINATOR_TAGS].map((tag) => [tag, isTitle] as const),
-  ...[...CONNECTOR_TAGS].map((tag) => [tag, joinsName] as const),
+  ...[...TERMINATOR_TAGS].map((tag) => [tag, isLeadingKeyword] as const),
   ['loan', isLenderPart],
   ['number', isStoreNumber],
   // The "Merchant" of "Verified Merchant" labels nothing.
@@ -136,7 +135,7 @@ const NAME_PART_RULES = new Map<Tag, NamePartRule>([
 ]);
 
 /** The title of "Dr. Rao" and the first word of "at Visa Services". */
-function isTitle(terms: Terms, index: number, startIndex: number): boolean {
+function isLeadingKeyword(terms: Terms, index: number, startIndex: number): boolean {
   if (index > startIndex) {
     return false;
   }
@@ -154,7 +153,7 @@ function isLenderPart(terms: Terms, index: number, startIndex: number): boolean 
   const { tags } = terms;
   return tags[index - 1] === 'word'
     ? endsInUpperCase(terms, index) && tags[index + 1] !== 'mask' && tags[index + 1] !== 'number'
-    : isTitle(terms, index, startIndex);
+    : isLeadingKeyword(terms, index, startIndex);
 }
 
 function isStoreNumber(terms: Terms, index: number, startIndex: number): boolean {
@@ -189,11 +188,11 @@ function isNameSuffix(terms: Terms, index: number, startIndex: number): boolean 
 }
 
 function isNameKeyword(terms: Terms, index: number, startIndex: number): boolean {
-  return !VALUE_TAGS.has(terms.tags[index + 1]!) && standsOut(terms, index, startIndex);
+  return !VALUE_TAGS.has(terms.tags[index + 1]!) && hasNameCase(terms, index, startIndex);
 }
 
 /** True for a keyword that is written like a name: "at IN-N-OUT" and "To Success Xerox". */
-function standsOut(terms: Terms, index: number, startIndex: number): boolean {
+function hasNameCase(terms: Terms, index: number, startIndex: number): boolean {
   if (!isCapitalized(terms, index) || endsInUpperCase(terms, startIndex - 1)) {
     return false;
   }

@@ -9,6 +9,7 @@ import {
   type TermRange,
   type Terms,
 } from '../terms/terms';
+import { MIN_REFERENCE_LENGTH } from './find-name-end';
 
 const LABEL_MASK = createTagMask(['narrationLabel', 'channel', 'slash']);
 const DELIMITERS = new Set(['/', '-', '*', '_']);
@@ -29,14 +30,13 @@ const END_TAGS = new Set<Tag>([
   'reference',
 ]);
 const FIELD_DELIMITERS = new Set([...DELIMITERS, ':']);
-const MIN_REFERENCE_LENGTH = 9;
-const MAX_STORE_NUMBER_LENGTH = 4;
+const MAX_NAME_DIGIT_COUNT = 4;
 /** Words that name a payment rail or a direction. */
 const isCodeWord = createWordTest(`upi, upiar, upiab, neft, imps, rtgs, ach, nach, ecs, pos, ecom,
   p2a, p2m, p2p, p2v, dr, cr, d, c, db, in, out, bil, inft, inf, mmt, vps, vin, ips, onl, tpt, nfs,
   mb, mob, ib, inb, ft, tp, trf, tfr, to, by, from, rev, pur, bpay, cms, inw, pay, debit, credit,
   transfer, payment, cash, wdl, fund, funds, atm, txn, ind, ref, no, sal, clg, mbs, for, na, trn,
-  iin, ift, upiout, remit, refund, salary, web`);
+  iin, ift, upiout, remit, refund, salary, web, raz, pyu`);
 const isBankCode = createWordTest(`hdfc, icic, sbin, utib, kkbk, yesb, punb, barb, cnrb, fdrl, idfb,
   indb, ubin, bkid, idib, ioba, cbin, mahb, ucba, ibkl, sibl, ratn, aubl, airp, pytm, jaka, karb,
   kvbl, scbl`);
@@ -78,7 +78,7 @@ function readNameField(terms: Terms, fieldIndex: number, endIndex: number): Term
       return { startIndex, endIndex };
     }
     if (isNumberToken(token)) {
-      if (hasNumber || token.length > (hasWord ? MAX_STORE_NUMBER_LENGTH : 2)) {
+      if (hasNumber || token.length > (hasWord ? MAX_NAME_DIGIT_COUNT : 2)) {
         return null;
       }
       hasNumber = hasWord;
@@ -91,7 +91,7 @@ function readNameField(terms: Terms, fieldIndex: number, endIndex: number): Term
   const isCode = hasNumber
     ? endIndex === startIndex + 2 &&
       isAttached(terms, startIndex + 1) &&
-      getFirstToken(terms, startIndex + 1).length === MAX_STORE_NUMBER_LENGTH
+      getFirstToken(terms, startIndex + 1).length === MAX_NAME_DIGIT_COUNT
     : endIndex === startIndex + 1 && isBankCode(getFirstToken(terms, startIndex));
   return hasWord && !isCode ? { startIndex, endIndex } : null;
 }

@@ -7,7 +7,7 @@ import {
   type TermRange,
   type Terms,
 } from '../terms/terms';
-import { findNameEndIndex, NAME_PREFIX_TAGS } from '../counterparty/find-name-end';
+import { findNameEndIndex, NAME_PREFIX_TAGS } from './find-name-end';
 
 /** A possible counterparty, and the preposition or label before it. */
 export type Name = TermRange & { introducerTag: Tag };

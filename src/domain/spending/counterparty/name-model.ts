@@ -1,6 +1,6 @@
 import { mapValues, once } from 'es-toolkit';
 
-import type { TermRange, Terms } from '../terms/terms';
+import { endsInUpperCase, isCapitalized, type TermRange, type Terms } from '../terms/terms';
 import type { AlertFields, Direction } from '../transaction/alert';
 import { getCandidateText, listNameCandidates } from './name-candidates';
 import serializedModel from './name-model.json';
@@ -48,15 +48,12 @@ export function findLikeliestName(fields: AlertFields, direction: Direction): st
   return bestCandidate === null ? null : getCandidateText(fields.terms, bestCandidate);
 }
 
-export function scoreCandidate(
-  weights: NameWeights,
-  terms: Terms,
-  { startIndex, endIndex }: TermRange,
-): number {
-  const { text, tags, tokens, tokenIndexes } = terms;
+export function scoreCandidate(weights: NameWeights, terms: Terms, candidate: TermRange): number {
+  const { startIndex, endIndex } = candidate;
+  const { tags, tokens, tokenIndexes } = terms;
   const firstToken = tokens[tokenIndexes[startIndex]!]!;
   return (
-    (weights.shape.get(getShape(text, firstToken, endIndex - startIndex)) ?? 0) +
+    (weights.shape.get(getShape(terms, candidate, firstToken)) ?? 0) +
     (weights.secondPreviousTag.get(startIndex > 1 ? tags[startIndex - 2]! : '') ?? 0) +
     (weights.previousTag.get(tags[startIndex - 1]!) ?? 0) +
     (weights.nextTag.get(tags[endIndex]!) ?? 0) +
@@ -65,13 +62,14 @@ export function scoreCandidate(
   );
 }
 
-/** Searches all of `text` for a spelling of `firstToken`, which is faster than locating the token. */
-function getShape(text: string, firstToken: string, termCount: number): string {
-  if (text.includes(firstToken)) {
+function getShape(terms: Terms, { startIndex, endIndex }: TermRange, firstToken: string): string {
+  const hasSeveralTerms = endIndex > startIndex + 1;
+  // The first test is faster, and decides for most words in upper case.
+  if (!terms.text.includes(firstToken.slice(1)) || endsInUpperCase(terms, startIndex)) {
+    return hasSeveralTerms ? 'upperCaseWords' : 'upperCaseWord';
+  }
+  if (terms.tags[startIndex] === 'name' && !isCapitalized(terms, startIndex)) {
     return 'lowerCase';
   }
-  if (!text.includes(firstToken.slice(1))) {
-    return termCount > 1 ? 'upperCaseWords' : 'upperCaseWord';
-  }
-  return termCount > 1 ? 'capitalizedWords' : 'capitalizedWord';
+  return hasSeveralTerms ? 'capitalizedWords' : 'capitalizedWord';
 }

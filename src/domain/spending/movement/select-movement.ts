@@ -1,6 +1,7 @@
 import type { TransactionType } from '../parsed-transaction';
 import type { Alert, AlertFields, Direction } from '../transaction/alert';
 import { classifyByRules } from '../transaction/classify-by-rules';
+import { isCardPaymentReceipt } from '../transaction/detect-receipt';
 import { findDirection } from '../transaction/find-direction';
 import { readAlert } from '../transaction/read-alert';
 import { SCORE_SCALE, type MovementScores } from './movement-scores';
@@ -42,6 +43,9 @@ function selectWithRules(alert: Alert, modelScores: MovementScores): Movement | 
     : addRuleScore(modelScores, classifyByRules(alert));
   if (!hasTransferLead(scores, 0)) {
     return findLeadingPayment(scores, MIN_LEAD);
+  }
+  if (isCardPaymentReceipt(alert)) {
+    return null;
   }
   const direction = findDirection(alert) ?? (scores.debit > scores.credit ? 'debit' : 'credit');
   return { type: 'transfer', direction, alert };

@@ -5,7 +5,7 @@ export const CAVEATS = {
     nothing, neither`,
   due: `due, dues, overdue, payable, outstanding, o/s, total due, amount due, amt due, past due,
     balance due, statement balance, pay by, paid by date, must be paid, pay before, देय, tad, pdd,
-    owed, अंतिम तिथि, बकाया, bakaya, payby`,
+    owed, अंतिम तिथि, बकाया, bakaya, payby, amount to be paid`,
   failure: `declined, decline, failed, failure, unsuccessful, rejected, denied, bounced,
     dishonoured, dishonored, returned, unpaid, cancelled, canceled, revoked, expired, insufficient,
     could not, couldn't, couldn’t, unable to, did not go, didn't go, didn’t go, timed out, stopped,

@@ -106,11 +106,7 @@ function readSuffix(terms: Terms, nounIndex: number): string | null {
   let index = nounIndex + 1;
   let tag = tags[index]!;
   while (tag !== 'number') {
-    // A word can be a product code, as in "CK3390".
-    if (
-      !NUMBER_PREFIX_TAGS.has(tag) &&
-      !(tag === 'word' && tags[index + 1] === 'number' && isAttached(terms, index + 1))
-    ) {
+    if (!NUMBER_PREFIX_TAGS.has(tag) && !precedesDigits(terms, index)) {
       return null;
     }
     tag = tags[++index]!;
@@ -126,6 +122,14 @@ function readSuffix(terms: Terms, nounIndex: number): string | null {
   return digits.length > MAX_SUFFIX_LENGTH ? digits.slice(-FULL_NUMBER_SUFFIX_LENGTH) : digits;
 }
 
+/** True for the product code of "CK3390" and the noun of "card purchase x4821". */
+function precedesDigits(terms: Terms, index: number): boolean {
+  const { tags } = terms;
+  return tags[index] === 'word'
+    ? tags[index + 1] === 'number' && isAttached(terms, index + 1)
+    : tags[index] === 'debit' && tags[index + 1] === 'mask';
+}
+
 /** Skips the leading digits of "159***8802" and "074-260***-789". */
 function findLastDigitsIndex(terms: Terms, index: number): number {
   const nextIndex = findNextIndex(terms.tags, index, DIGIT_GROUP_SEPARATOR_TAGS);
@@ -138,6 +142,10 @@ function findLastDigitsIndex(terms: Terms, index: number): number {
 
 export function isCard({ tag }: AccountMention): boolean {
   return tag === 'card' || tag === 'creditCard' || tag === 'debitCard';
+}
+
+export function isSource({ side, isInstrument }: Account): boolean {
+  return side === 'source' || isInstrument;
 }
 
 export function hasSuffix({ suffix }: AccountMention): boolean {

@@ -123,8 +123,8 @@ function getPrecedingRole(tags: Tag[], amountIndex: number): AmountRole | null {
     case 'limit':
       return labelsPreviousAmount(tags, index) ? null : tag;
     case 'lineBreak':
-      // A label on an earlier line applies only to an amount that starts its line.
-      return index === amountIndex - 1 ? getPrecedingRole(tags, index) : null;
+      // The line "Amount: $164" has a label of its own.
+      return tags[index + 1] === 'amountLabel' ? null : getPrecedingRole(tags, index);
     case 'minimum':
     case 'threshold':
       return amountIndex - index <= MAX_QUALIFIER_DISTANCE ? tag : getPrecedingRole(tags, index);

@@ -1,3 +1,4 @@
+import { MINOR_UNITS_PER_UNIT } from '../../ledger/amount-text';
 import type { Currency } from '../parsed-transaction';
 import type { AmountRole } from './get-amount-role';
 import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from './tag-groups';
@@ -22,7 +23,6 @@ export type Amount = TermRange & {
   role: AmountRole;
 };
 
-const MINOR_UNIT_COUNT = 100;
 const LAKH = 100_000;
 /** A comparison with it also rejects NaN, which a version or an IP address gives. */
 const MAX_AMOUNT_MINOR = 1e13;
@@ -70,7 +70,7 @@ export function markAmounts(terms: Terms): Amount[] {
       !canHaveSuffix &&
       (previousTag === 'INR' || (previousTag === 'USD' && !isForeignDollar(terms, index - 1)))
     ) {
-      const amountMinor = parseAmountMinor(token, MINOR_UNIT_COUNT);
+      const amountMinor = parseAmountMinor(token, MINOR_UNITS_PER_UNIT);
       if (amountMinor < MAX_AMOUNT_MINOR) {
         amounts.push({
           startIndex: index - 1,
@@ -97,11 +97,7 @@ function endsClause(tags: Tag[], index: number): boolean {
 }
 
 function parseAmountMinor(token: string, multiplier: number): number {
-  let digits = token;
-  while (digits.includes(',')) {
-    digits = digits.replace(',', '');
-  }
-  return Math.round(+digits * multiplier);
+  return Math.round(+(token.includes(',') ? token.replaceAll(',', '') : token) * multiplier);
 }
 
 /** Reads every form but the usual one, which is a currency mark directly before a number. */
@@ -126,7 +122,7 @@ function readIrregularAmount(terms: Terms, numberIndex: number): Amount | null {
   const token = splitNumber ?? getFirstToken(terms, numberIndex);
   const isFraction = previousTag === 'stop' && prefix !== null && !token.includes('.');
   const hasSuffix = suffix !== null || nextTag === 'amountSuffix' || nextTag === 'lakh';
-  const multiplier = MINOR_UNIT_COUNT * (nextTag === 'lakh' ? LAKH : 1);
+  const multiplier = MINOR_UNITS_PER_UNIT * (nextTag === 'lakh' ? LAKH : 1);
   return {
     startIndex: prefix === null ? numberIndex : prefixIndex,
     endIndex: numberIndex + (splitNumber === null ? 1 : 3) + (hasSuffix ? 1 : 0),

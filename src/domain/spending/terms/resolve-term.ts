@@ -6,6 +6,7 @@ import {
   getLastToken,
   isAttached,
   isTokenAttached,
+  isTokenCapitalized,
   type Tag,
   type Terms,
 } from './terms';
@@ -34,7 +35,7 @@ export function resolveLastTerm(terms: Terms, nextTokenIndex: number): number {
   switch (tags[index]) {
     case 'initial':
       tags[index] = 'word';
-      return isInitial(terms, index) ? nextTokenIndex : tokenIndex;
+      return isInitial(terms, index, nextTokenIndex) ? nextTokenIndex : tokenIndex;
     case 'month': {
       const dateTokenCount = countMonthFirstDateTokens(tokens, tokenIndex);
       tags[index] = dateTokenCount === 0 ? 'month' : 'date';
@@ -59,9 +60,17 @@ export function resolveLastTerm(terms: Terms, nextTokenIndex: number): number {
   }
 }
 
-/** The full stop in "K.P. OPTICALS" or "U.S. Bank" does not end a sentence. */
-function isInitial(terms: Terms, index: number): boolean {
-  return !isAttached(terms, index) || getLastToken(terms, index - 1) === '.';
+/** The full stop in "K.P. OPTICALS" ends no sentence, and that in "to RAMESH K. Use the app" does. */
+function isInitial(terms: Terms, index: number, nextTokenIndex: number): boolean {
+  const previousToken = index > 1 ? getLastToken(terms, index - 1) : '';
+  if (previousToken === '.') {
+    return true;
+  }
+  const nextToken = terms.tokens[nextTokenIndex] ?? '';
+  const endsName =
+    terms.tags[index - 1] === 'word' &&
+    (nextToken === '' || (nextToken.length > 1 && isTokenCapitalized(terms, nextTokenIndex)));
+  return !endsName && !isAttached(terms, index);
 }
 
 function skipAttachedTokens(terms: Terms, startTokenIndex: number): number {

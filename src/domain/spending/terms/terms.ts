@@ -97,8 +97,17 @@ export function isAttached(terms: Terms, index: number): boolean {
 }
 
 export function isCapitalized(terms: Terms, index: number): boolean {
-  const offset = getTokenOffset(terms, terms.tokenIndexes[index]!);
-  return terms.text[offset] !== terms.lowerCaseText[offset];
+  return isTokenCapitalized(terms, terms.tokenIndexes[index]!);
+}
+
+/** Also true for "iPhone", because a token that `text` lacks needs no offset. */
+export function isTokenCapitalized(terms: Terms, tokenIndex: number): boolean {
+  const { text } = terms;
+  if (!text.includes(terms.tokens[tokenIndex] ?? '')) {
+    return true;
+  }
+  const offset = getTokenOffset(terms, tokenIndex);
+  return text[offset] !== terms.lowerCaseText[offset];
 }
 
 export function endsInUpperCase(terms: Terms, index: number): boolean {

@@ -89,16 +89,16 @@ export function hasIdentifier({ accounts, messageTags }: Alert): boolean {
   return messageTags.includes('reference') || accounts.some(hasSuffix);
 }
 
-export function isRefund(alert: AlertFields): boolean {
-  return isReversal(alert) || mentionsTag(alert, 'refund') || mentionsTag(alert, 'failure');
+export function isRefund(fields: AlertFields): boolean {
+  return isReversal(fields) || mentionsTag(fields, 'refund') || mentionsTag(fields, 'failure');
 }
 
 /** True when money has come back, whatever the message says about the original payment. */
-export function isReversal(alert: AlertFields): boolean {
-  const { tags } = alert.terms;
+export function isReversal(fields: AlertFields): boolean {
+  const { tags } = fields.terms;
   const verbIndex = tags.indexOf('reversed');
   if (verbIndex === -1) {
-    return alert.terms.tokens.includes('returned') && isReturnedToCard(alert);
+    return fields.terms.tokens.includes('returned') && isReturnedToCard(fields);
   }
   return tags.lastIndexOf('future', verbIndex) < tags.lastIndexOf('stop', verbIndex);
 }

@@ -1,4 +1,4 @@
-import { hasSuffix, type Account } from '../terms/find-accounts';
+import { hasSuffix, isCard, isSource, type Account } from '../terms/find-accounts';
 import { includesAny, type Tag } from '../terms/terms';
 import { hasIdentifier, hasName, mentionsTag, type Alert } from './alert';
 
@@ -105,6 +105,16 @@ export function isBillerReceipt(alert: Alert): boolean {
     verbTag === 'received' && (sentenceTags.includes('we') || sentenceTags.includes('towards'));
   return (
     isAcknowledgement || messageTags.includes('receipt') || includesAny(sentenceTags, BILLER_TAGS)
+  );
+}
+
+/** In "We received your payment from your card", the card paid the biller and was not paid. */
+export function isCardPaymentReceipt({ accounts, verbTag }: Alert): boolean {
+  return (
+    verbTag === 'received' &&
+    accounts.length === 1 &&
+    isCard(accounts[0]!) &&
+    isSource(accounts[0]!)
   );
 }
 

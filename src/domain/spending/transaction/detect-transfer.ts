@@ -1,4 +1,10 @@
-import { isCard, readAccount, type Account, type AccountMention } from '../terms/find-accounts';
+import {
+  isCard,
+  isSource,
+  readAccount,
+  type Account,
+  type AccountMention,
+} from '../terms/find-accounts';
 import { createTagMask } from '../terms/tag-mask';
 import { includesAny, type Tag } from '../terms/terms';
 import { hasName, mentionsTag, type Alert, type AlertFields } from './alert';
@@ -77,7 +83,7 @@ function isPayingCard(alert: Alert, card: Account): boolean {
 
 /** True for the card's side of a card bill payment. */
 export function isCardBillCredit({ accounts, sentenceTags, messageTags, verbTag }: Alert): boolean {
-  const card = accounts.find(canBeCreditCard);
+  const card = accounts.find((account) => canBeCreditCard(account) && !isSource(account));
   if (card === undefined || sentenceTags.includes('income')) {
     return false;
   }

@@ -21,12 +21,14 @@ function isNegative(terms: Terms, { startIndex, endIndex, currency }: Amount): b
   if (nextTag === 'debit' || nextTag === 'debited') {
     return getFirstToken(terms, endIndex).startsWith('dr');
   }
+  const hasInnerSign = endIndex - startIndex > 2 && getFirstToken(terms, startIndex + 1) === '-';
   switch (tags[startIndex - 1]) {
     case 'dash':
       return currency === 'USD' && isAttached(terms, startIndex);
     case 'by':
-      return getFirstToken(terms, startIndex - 2) === 'overdrawn';
+    case 'colon':
+      return getFirstToken(terms, startIndex - 2) === 'overdrawn' || hasInnerSign;
     default:
-      return endIndex - startIndex > 2 && getFirstToken(terms, startIndex + 1) === '-';
+      return hasInnerSign;
   }
 }

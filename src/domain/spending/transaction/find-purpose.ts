@@ -6,8 +6,7 @@ import { isCardBillCredit, isCardBillDebit, namesCardBill } from './detect-trans
 
 type Purpose = ParsedTransaction['purpose'];
 
-/** Cash machines dispense multiples of 10 dollars or rupees. */
-const SMALLEST_BANKNOTE_MINOR = 1000;
+const HUNDRED_MINOR = 10_000;
 const FEE_MASK = createTagMask(['fee']);
 const CARD_MASK = createTagMask(['card', 'creditCard', 'debitCard']);
 const CASH_MASK = createTagMask(['cash']);
@@ -29,26 +28,32 @@ export function findPurpose(
   return isCardBill ? 'cardBillPayment' : null;
 }
 
-function findDebitPurpose(alert: AlertFields, merchant: string | null): Purpose {
+function findDebitPurpose(fields: AlertFields, merchant: string | null): Purpose {
   // The movement model reads no names, so it takes a payment to such a payee for spending.
-  if (namesCardBill(alert, merchant)) {
+  if (namesCardBill(fields, merchant)) {
     return 'cardBillPayment';
   }
-  const { tagMask, lowerCaseText } = alert.terms;
+  const { tagMask, lowerCaseText } = fields.terms;
   const involvesCash =
-    (tagMask & CASH_MASK && mentionsTag(alert, 'cash')) ||
+    (tagMask & CASH_MASK && mentionsTag(fields, 'cash')) ||
     (tagMask & CARD_MASK && lowerCaseText.includes('withdrawn'));
-  const mentionsFee = tagMask & FEE_MASK && mentionsTag(alert, 'fee');
+  const mentionsFee = tagMask & FEE_MASK && mentionsTag(fields, 'fee');
   if (!involvesCash) {
     return mentionsFee && merchant === null ? 'fee' : null;
   }
-  const isInBanknotes = alert.amount.amountMinor % SMALLEST_BANKNOTE_MINOR === 0;
-  return mentionsFee && (!isInBanknotes || isFee(alert)) ? 'fee' : 'cashWithdrawal';
+  return mentionsFee && isCashFee(fields) ? 'fee' : 'cashWithdrawal';
 }
 
-function findCreditPurpose(alert: AlertFields): Purpose {
-  if (alert.terms.tagMask & REFUND_MASK && isRefund(alert)) {
+/** False for whole hundreds, and when the message states the fee as another amount. */
+function isCashFee(fields: AlertFields): boolean {
+  const { amount, amounts } = fields;
+  const hasOtherAmount = amounts.some((other) => other !== amount && other.role === 'transaction');
+  return isFee(fields) || (!hasOtherAmount && amount.amountMinor % HUNDRED_MINOR !== 0);
+}
+
+function findCreditPurpose(fields: AlertFields): Purpose {
+  if (fields.terms.tagMask & REFUND_MASK && isRefund(fields)) {
     return 'refund';
   }
-  return mentionsTag(alert, 'income') ? 'income' : null;
+  return mentionsTag(fields, 'income') ? 'income' : null;
 }

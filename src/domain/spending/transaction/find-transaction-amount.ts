@@ -4,6 +4,7 @@ import { AUXILIARY_TAGS, NOUN_TAGS, VERB_TAGS } from '../terms/tag-groups';
 import { findNextIndex, getFirstToken, includesAny, type Tag, type Terms } from '../terms/terms';
 
 const ADDEND_COUNT = 2;
+const CARD_DIGITS_PATTERN = /^\d{4}$/;
 const ASSERTION_TAGS = new Set<Tag>([...VERB_TAGS, 'completed']);
 const MOVEMENT_TAGS = new Set<Tag>([...ASSERTION_TAGS, ...NOUN_TAGS, 'name', 'channel']);
 
@@ -36,6 +37,7 @@ function selectAmount(terms: Terms, amounts: Amount[]): Amount | null {
   return nextAmount !== undefined &&
     isCandidate(nextAmount) &&
     (isSuperseded(terms.tags, amount, nextAmount) ||
+      isCardNumber(terms, amount, nextAmount) ||
       isTotalWithTax(terms, nextAmount) ||
       isOverdraftFee(terms, nextAmount))
     ? nextAmount
@@ -55,10 +57,6 @@ function countAddends(terms: Terms, amounts: Amount[]): number {
 }
 
 function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean {
-  // "Card used: 3381. Cost: $70".
-  if (amount.currency === null && amount.amountMinor % 100 === 0 && nextAmount.currency === 'USD') {
-    return true;
-  }
   const stopIndex = tags.indexOf('stop', amount.endIndex);
   const isSameSentence = stopIndex > nextAmount.startIndex;
   if (
@@ -94,6 +92,15 @@ function isSuperseded(tags: Tag[], amount: Amount, nextAmount: Amount): boolean 
   // "For your order of Rs 900, a refund of Rs 300" and "..., Rs 300 was refunded".
   const verbTag = tags[findNextIndex(tags, nextAmount.endIndex - 1, AUXILIARY_TAGS)];
   return verbTag === 'reversed' || tags.indexOf('refund') === nextAmount.startIndex - 2;
+}
+
+/** True for the first number of "Card used: 3381. Cost: $70". */
+function isCardNumber(terms: Terms, { currency, startIndex }: Amount, nextAmount: Amount): boolean {
+  return (
+    currency === null &&
+    nextAmount.currency === 'USD' &&
+    CARD_DIGITS_PATTERN.test(getFirstToken(terms, startIndex))
+  );
 }
 
 /** True for the second amount of "Rs 499 plus GST, total Rs 588.82". */
