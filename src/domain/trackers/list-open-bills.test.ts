@@ -22,6 +22,15 @@ test('shows several reminders as one bill', () => {
   expect(listOpenBills([BILL, reminder], [], getTimeMs(15))).toHaveLength(1);
 });
 
+test('takes the account from a later reminder when the first names none', () => {
+  const records = [
+    { ...BILL, accountSuffix: null },
+    { ...BILL, messageId: 2 },
+  ];
+
+  expect(listOpenBills(records, [], getTimeMs(15))).toMatchObject([{ accountSuffix: '7702' }]);
+});
+
 test.each([
   ['a debit to the biller', { amountMinor: 184_050, merchant: 'BESCOM' }],
   ['a debit of the rounded amount', { amountMinor: 184_100 }],

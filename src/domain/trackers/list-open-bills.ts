@@ -48,16 +48,22 @@ export function listOpenBills(
     .sort((first, second) => first.dueAtMs - second.dueAtMs);
 }
 
-/** Keeps the first reminder of each bill. */
+/** Keeps the first reminder of each bill, with the first `accountSuffix` that its sender states. */
 function mergeReminders(records: BillRecord[]): OpenBill[] {
   const billsByKey = new Map<string, OpenBill[]>();
   for (const record of records) {
+    if (record.dueDate === null) {
+      continue;
+    }
     const key = `bill:${record.dueDate}:${record.currency}:${record.amountMinor}`;
     const equalBills = billsByKey.get(key) ?? [];
-    if (record.dueDate !== null && equalBills.every((bill) => isOtherBill(bill, record))) {
+    const bill = equalBills.find((equalBill) => !isOtherBill(equalBill, record));
+    if (bill === undefined) {
       const trackerKey = equalBills.length === 0 ? key : `${key}:${record.occurredAtMs}`;
       const dueAtMs = parseISO(record.dueDate).getTime();
       billsByKey.set(key, [...equalBills, { ...record, trackerKey, dueAtMs }]);
+    } else if (isSameBusiness(bill.senderKey, record.senderKey)) {
+      bill.accountSuffix ??= record.accountSuffix;
     }
   }
   return [...billsByKey.values()].flat();
