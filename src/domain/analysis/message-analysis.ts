@@ -8,7 +8,7 @@ import type { ParsedParcel } from '../spending/parsed-parcel';
 import type { ParsedTransaction } from '../spending/parsed-transaction';
 
 /** Increment when `analyzeMessage` gives other results, so that stored messages are re-analyzed. */
-export const ANALYZER_VERSION = 2;
+export const ANALYZER_VERSION = 3;
 
 export type AnalysisInput = {
   sender: Address;

@@ -187,6 +187,7 @@ test.each([
   ['ASHA RANI', 'Rs 550 debited from A/c X9911. Info: NEFT/AXMB2411/ASHA RANI. Bal Rs 90'],
   ['D MART', 'INR 450.00 spent using ICICI Bank Card XX7733 on 04-Jan-27 on D MART. Avl Limit: INR 9,000.'],
   ["KOHL'S #0457", "Debit card purchase on x8126: KOHL'S #0457, $31.79, 1/7/27."],
+  ['H AND M', 'Card XX4821 was used for INR 450.00 at H AND M. Call 1800 for help.'],
   ['U-HAUL', 'BofA: Credit card charge $45.10, credit card - 4821, U-HAUL, 01/04/27.'],
   ['The Nimbus Store', 'INR 450.00 spent using Card XX7733 on 04-Jan-27 on The Nimbus Store. Avl Limit: INR 9.'],
   ['SURESH M', 'Rs.900 credited to A/c XX4410 from SURESH M. Earn 7% interest on savings.'],

@@ -155,7 +155,7 @@ const MOVEMENTS = {
     you've transferred, you successfully transferred, you have successfully transferred,
     you successfully sent, you have successfully sent, you successfully paid,
     you have successfully paid, you zelled, you donated, you tipped, you gifted, you contributed,
-    enviaste`,
+    enviaste, you authorized`,
   paidYou: `paid you, sent you, paid your request, completed your request, accepted your request,
     completed your charge request, issued you, gave you, ने आपको, ne aapko, zelled you, tipped you,
     gifted you, paid your business profile, te envió, le envió, to send you, accepted your charge,

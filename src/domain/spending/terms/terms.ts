@@ -63,11 +63,14 @@ function getEndOffset(terms: Terms, index: number): number {
   return getTokenEndOffset(terms, (terms.tokenIndexes[index + 1] ?? terms.tokens.length) - 1);
 }
 
-/** Returns the terms as the message writes them. */
+/** Returns the terms as the message writes them, without a final full stop. */
 export function getRangeText(terms: Terms, { startIndex, endIndex }: TermRange): string {
   const { text, lowerCaseText, tokens, tokenIndexes } = terms;
   const firstTokenIndex = tokenIndexes[startIndex]!;
-  const endTokenIndex = tokenIndexes[endIndex]!;
+  let endTokenIndex = tokenIndexes[endIndex]!;
+  if (tokens[endTokenIndex - 1] === '.') {
+    endTokenIndex--;
+  }
   const startOffset = getTokenOffset(terms, firstTokenIndex);
   let endOffset = startOffset;
   for (let tokenIndex = firstTokenIndex; tokenIndex < endTokenIndex; tokenIndex++) {
