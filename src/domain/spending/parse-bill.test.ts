@@ -92,3 +92,9 @@ test.each([
 ])('reads the suffix %s of the billed account, not of the paying one', (suffix, body) => {
   expect(parseBody(body).accountSuffix).toBe(suffix);
 });
+
+test.each(['3-5 days', '5-7 working days'])('does not read "%s" as a due date', (duration) => {
+  const body = `Your payment of Rs.399 to Jio has failed. It will be refunded within ${duration}.`;
+
+  expect(parseBody(body)).toBeNull();
+});

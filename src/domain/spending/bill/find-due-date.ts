@@ -3,7 +3,15 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { maxBy } from 'es-toolkit';
 
 import type { Currency } from '../parsed-transaction';
-import { findPreviousIndex, getRangeText, includesAny, type Tag, type Terms } from '../terms/terms';
+import { createWordTest } from '../terms/phrase-trie';
+import {
+  findPreviousIndex,
+  getFirstToken,
+  getRangeText,
+  includesAny,
+  type Tag,
+  type Terms,
+} from '../terms/terms';
 import { findImpliedDate, parseDate } from './parse-date';
 
 const CUE_FILLER_TAGS = new Set<Tag>([
@@ -23,6 +31,8 @@ const CUE_FILLER_TAGS = new Set<Tag>([
   'amount',
 ]);
 const OBLIGATION_TAGS = new Set<Tag>(['due', 'deadline', 'future']);
+/** "3-5 working days" is a duration, and not the third of May. */
+const isDurationWord = createWordTest('days, working, business, hours, hrs, weeks');
 const DUE_SCORE = 4;
 const DEADLINE_SCORE = 3;
 const FUTURE_SCORE = 2;
@@ -34,7 +44,10 @@ const UNLABELLED_SCORE = 1;
  */
 export function findDueDate(terms: Terms, dateMs: number, currency: Currency): string | null {
   const candidates = terms.tags.flatMap((tag, index) => {
-    if (tag !== 'date' && tag !== 'relativeDate') {
+    if (
+      (tag !== 'date' && tag !== 'relativeDate') ||
+      isDurationWord(getFirstToken(terms, index + 1))
+    ) {
       return [];
     }
     const text = getRangeText(terms, { startIndex: index, endIndex: index + 1 }).toLowerCase();

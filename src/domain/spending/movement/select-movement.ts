@@ -18,7 +18,7 @@ const RULE_SCORE = 2 * SCORE_SCALE;
 /** A false entry distorts a total more than a missing one, so a close decision gives none. */
 const MIN_LEAD = SCORE_SCALE;
 /** A wrong direction distorts two totals, so a direction must lead its opposite by this much more. */
-const DIRECTION_MARGIN = 0.75 * SCORE_SCALE;
+const DIRECTION_MARGIN = 1.25 * SCORE_SCALE;
 /** The rules are slow, and cannot change a result with this lead. */
 const CERTAIN_LEAD = RULE_SCORE + MIN_LEAD;
 const MIN_POSSIBLE_SCORE = MIN_LEAD - RULE_SCORE;
