@@ -35,10 +35,11 @@ const MULTILINGUAL_CHAT_IMPORTANCE = 10;
 /** Many of these scams differ from chat and alerts only in their intent. */
 const MULTILINGUAL_SCAM_IMPORTANCE = 0.5;
 /**
- * Each entry is appended to 2% of chat. The chat corpora predate link sharing and mask their phone
- * numbers, so any link or phone number would otherwise look like a scam.
+ * Each entry is appended to one chat in `ADDED_WORD_INTERVAL`. The chat corpora predate link sharing
+ * and mask their phone numbers, so any link or phone number would otherwise look like a scam.
  */
 const ADDED_CHAT_WORDS = ['<link>', '<link>', '<phone>'];
+const ADDED_WORD_INTERVAL = 50;
 
 export function isTrainingSource(source: Source): boolean {
   return !VALIDATION_SOURCE_NAMES.includes(source.name);
@@ -54,7 +55,8 @@ export function listTrainingMessages(sources: Source[]): TrainingMessage[] {
   return messages.map(({ body, label, source }) => {
     const text = tokenizeText(replacePlaceholders(body, getRandomInteger));
     const words = listWords(text, findAssessedLinks(text));
-    const addedWord = label === 'personal' ? ADDED_CHAT_WORDS[getRandomInteger(50)] : undefined;
+    const addedWord =
+      label === 'personal' ? ADDED_CHAT_WORDS[getRandomInteger(ADDED_WORD_INTERVAL)] : undefined;
     return {
       words: addedWord === undefined ? words : [...words, addedWord],
       label,

@@ -25,7 +25,7 @@ const MONEY_TOPICS: Topic[] = [
 ];
 
 /** A mass mailing does not know the user's account digits. */
-const IDENTIFIED_PAYMENT_SCORES: Scores = { transactions: 0, promotions: -12, spam: -6 };
+const IDENTIFIED_PAYMENT_SCORES: Scores = { transactions: 0, promotions: -12, spam: -3 };
 /** Scams invent debits, bills and parcels; advertisements do not. */
 const OTHER_FACT_SCORES: Scores = { transactions: 0, promotions: -4, spam: 0 };
 /** An invented fact is of no use to a scammer without a link or a number to respond to. */

@@ -33,6 +33,11 @@ const BARE_CODE_EVIDENCE: Evidence = {
   scores: { transactions: 8, promotions: 3, spam: 0 },
   reasons: {},
 };
+/** "If you did not request this code, call" is a scam when the number is not toll-free. */
+const CALLBACK_CODE_EVIDENCE: Evidence = {
+  scores: { transactions: 0, promotions: 0, spam: 5 },
+  reasons: { spam: ['scamWording'] },
+};
 const DISGUISED_TEXT_EVIDENCE: Evidence = {
   scores: { transactions: 0, promotions: 0, spam: 3 },
   reasons: { spam: ['disguisedText'] },
@@ -56,7 +61,7 @@ export function assessMessage(
     getContactPointEvidence(topics),
     oneTimeCode === null ? NO_EVIDENCE : getCodeEvidence(topics),
   ];
-  candidates.push(getSignatureEvidence(words, topics, candidates));
+  candidates.push(getSignatureEvidence(words, candidates));
   const evidence: Evidence[] = [];
   let scores = scoreWording(model, indexes);
   for (let index = 0; index < candidates.length; index += 1) {
@@ -80,5 +85,8 @@ function canHaveCode(topics: Set<Topic>): boolean {
 }
 
 function getCodeEvidence(topics: Set<Topic>): Evidence {
+  if (topics.has('denial') && topics.has('phoneNumber')) {
+    return CALLBACK_CODE_EVIDENCE;
+  }
   return hasContactPoint(topics) ? ONE_TIME_CODE_EVIDENCE : BARE_CODE_EVIDENCE;
 }

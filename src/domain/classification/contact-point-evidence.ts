@@ -2,7 +2,7 @@ import { NO_EVIDENCE, type Evidence } from './evidence';
 import type { Topic } from './topics';
 
 const UNTRUSTED_LINK_EVIDENCE: Evidence = {
-  scores: { transactions: 1.5, promotions: 2.5, spam: 2.5 },
+  scores: { transactions: 2.5, promotions: 1.5, spam: 4 },
   reasons: {},
 };
 /** People share links with a remark that has no topic of a business or a scam. */
@@ -11,15 +11,11 @@ const SHARED_LINK_EVIDENCE: Evidence = {
   reasons: {},
 };
 const PHONE_NUMBER_EVIDENCE: Evidence = {
-  scores: { transactions: 3.5, promotions: 0.5, spam: 7.5 },
-  reasons: {},
-};
-const PREMIUM_RATE_NUMBER_EVIDENCE: Evidence = {
-  scores: { transactions: 0.5, promotions: 0, spam: 11 },
+  scores: { transactions: 1, promotions: 0, spam: 4 },
   reasons: {},
 };
 const LINK_AND_PHONE_NUMBER_EVIDENCE: Evidence = {
-  scores: { transactions: 5, promotions: 2, spam: 6 },
+  scores: { transactions: 1, promotions: 1.5, spam: 5 },
   reasons: {},
 };
 const INSTRUCTION_EVIDENCE: Evidence = {
@@ -28,14 +24,11 @@ const INSTRUCTION_EVIDENCE: Evidence = {
 };
 
 export function hasContactPoint(topics: Set<Topic>): boolean {
-  return topics.has('link') || topics.has('phoneNumber') || topics.has('premiumRateNumber');
+  return topics.has('link') || topics.has('phoneNumber');
 }
 
 /** A scam needs a link or a number for its victim to use, and few personal messages have one. */
 export function getContactPointEvidence(topics: Set<Topic>): Evidence {
-  if (topics.has('premiumRateNumber')) {
-    return PREMIUM_RATE_NUMBER_EVIDENCE;
-  }
   if (topics.has('phoneNumber')) {
     return topics.has('link') ? LINK_AND_PHONE_NUMBER_EVIDENCE : PHONE_NUMBER_EVIDENCE;
   }

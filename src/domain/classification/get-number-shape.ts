@@ -7,11 +7,9 @@ const PHONE_NUMBER_SEPARATORS = new Set(['-', '(', ')']);
 const PHONE_NUMBER_PATTERN = /^(?:[018]?\d{10}|0[1-9]\d{7}|0\d{11,12}|\+\d{10,14})$/;
 const DOTTED_PHONE_NUMBER_PATTERN = /^(?:1\.)?\d{3}\.\d{3}\.\d{4}$/;
 export const US_TOLL_FREE_PATTERN = /^(?:\+?1)?8(?:00|33|44|55|66|77|88)\d{7}$/;
-/** In the US, the UK and France. Omits UK "09", which starts mobile numbers in much of Asia. */
-const PREMIUM_RATE_PATTERN = /^(?:1900\d{7}|087[0-3]\d{7}|0899\d{6})$/;
 const IDENTIFIER_NOUNS = new Set(
   splitWords(`ref refno reference id pnr awb order tracking shipment consignment txn transaction utr
-    rrn policy invoice receipt folio consumer ticket booking confirmation application account acct`),
+    rrn policy invoice receipt folio consumer ticket booking application account acct`),
 );
 const IDENTIFIER_CONNECTORS = new Set(splitWords('no number is . : - #'));
 const MAX_CONNECTOR_COUNT = 3;
@@ -26,7 +24,6 @@ export const NUMBER_SHAPES = [
   '<10+>',
   '<decimal>',
   '<phone>',
-  '<premium-rate>',
   '<toll-free>',
   '<us-toll-free>',
 ];
@@ -73,9 +70,6 @@ function isIdentifier(tokens: string[], index: number): boolean {
 function getPhoneNumberShape(number: string): string {
   if (number.startsWith('1800') || number.startsWith('1860')) {
     return '<toll-free>';
-  }
-  if (PREMIUM_RATE_PATTERN.test(number)) {
-    return '<premium-rate>';
   }
   return US_TOLL_FREE_PATTERN.test(number) ? '<us-toll-free>' : '<phone>';
 }

@@ -8,11 +8,11 @@ type LinkRisk = { kind: LinkKind; scores: Scores; reasons: Reason[] };
 
 const APP_DOWNLOAD_LINK_SCORES: Scores = { transactions: 0, promotions: 0, spam: 16 };
 const DECEPTIVE_LINK_SCORES: Scores = { transactions: 0, promotions: 0, spam: 13 };
-const UNUSUAL_LINK_SCORES: Scores = { transactions: 1.5, promotions: 1.5, spam: 8.5 };
-const CHAT_LINK_SCORES: Scores = { transactions: 0, promotions: 0, spam: 5 };
+const UNUSUAL_LINK_SCORES: Scores = { transactions: 1.5, promotions: 1, spam: 7.5 };
+const CHAT_LINK_SCORES: Scores = { transactions: 0, promotions: 0, spam: 4.5 };
 /** People also use free services, but the notices of a business rarely do. */
-const FREE_SERVICE_LINK_SCORES: Scores = { transactions: -4, promotions: -2.5, spam: 3.5 };
-const ORDINARY_LINK_SCORES: Scores = { transactions: 0, promotions: 0, spam: 3 };
+const FREE_SERVICE_LINK_SCORES: Scores = { transactions: -1.5, promotions: -0.5, spam: 3.5 };
+const ORDINARY_LINK_SCORES: Scores = { transactions: 0.5, promotions: 0.5, spam: 2 };
 
 /** Highest risk first. */
 const LINK_RISKS: LinkRisk[] = [
@@ -28,18 +28,16 @@ const LINK_RISKS: LinkRisk[] = [
   { kind: 'ordinary', scores: ORDINARY_LINK_SCORES, reasons: [] },
 ];
 /** A mismatch is evidence against the named business, not against a person who mentions it. */
-const BRAND_MISMATCH_SCORES: Scores = { transactions: 3, promotions: 1, spam: 2.5 };
+const BRAND_MISMATCH_SCORES: Scores = { transactions: 0, promotions: 0, spam: 2.5 };
 const TRUSTED_LINK_EVIDENCE: Evidence = {
   scores: { transactions: -0.5, promotions: 0.5, spam: -4 },
   reasons: {},
 };
-/** People mention sites and articles. A scam needs its own page, an invented name or a phone number. */
-const SITE_OR_ARTICLE_EVIDENCE: Evidence = {
-  scores: { transactions: 0, promotions: 0, spam: -2 },
+/** People and businesses mention sites. A scam needs a page, an invented name or a phone number. */
+const SITE_NAME_EVIDENCE: Evidence = {
+  scores: { transactions: 0, promotions: 0, spam: -2.5 },
   reasons: {},
 };
-/** A title of three or more words, as in "/best-lemon-cake". */
-const ARTICLE_PATH_PATTERN = /\/[a-z]+-[a-z]+-[a-z]/;
 
 /** `words` are the message's tokens with its links masked. */
 export function getLinkEvidence(
@@ -55,8 +53,8 @@ export function getLinkEvidence(
     return TRUSTED_LINK_EVIDENCE;
   }
   const hasMismatch = findMismatchedBusiness(words, links) !== null;
-  if (!hasMismatch && !topics.has('phoneNumber') && links.every(isSiteOrArticle)) {
-    return SITE_OR_ARTICLE_EVIDENCE;
+  if (!hasMismatch && !topics.has('phoneNumber') && links.every(isSiteName)) {
+    return SITE_NAME_EVIDENCE;
   }
   return {
     scores: hasMismatch ? addScores(risk.scores, BRAND_MISMATCH_SCORES) : risk.scores,
@@ -64,10 +62,6 @@ export function getLinkEvidence(
   };
 }
 
-function isSiteOrArticle({ kind, hostname, path }: AssessedLink): boolean {
-  return (
-    kind === 'ordinary' &&
-    !hostname.includes('-') &&
-    (path === '' || ARTICLE_PATH_PATTERN.test(path))
-  );
+function isSiteName({ kind, hostname, path }: AssessedLink): boolean {
+  return kind === 'ordinary' && path === '' && !hostname.includes('-');
 }

@@ -23,7 +23,7 @@ test('a fraud warning with an unfamiliar link still matches a pattern', () => {
 });
 
 test('gives the reason of the weak pattern when a strong one also matches', () => {
-  const topics = new Set(['refund', 'navigation', 'pointer', 'link']);
+  const topics = new Set(['refund', 'credentials', 'reply', 'link']);
 
   expect(getScamPatternEvidence(topics).reasons).toEqual({ spam: ['refundLure'] });
 });

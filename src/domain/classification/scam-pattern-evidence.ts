@@ -1,3 +1,4 @@
+import { hasContactPoint } from './contact-point-evidence';
 import { NO_EVIDENCE, type Evidence, type Scores } from './evidence';
 import type { Reason } from './reason';
 import type { Topic } from './topics';
@@ -23,7 +24,6 @@ const STRONG_PATTERNS: ScamPattern[] = [
     anyOf: ['mishap', 'money', 'repayment', 'payment', 'messenger'],
   },
   { reason: 'prizeLure', allOf: ['prize', 'currency'], anyOf: ['reply', 'claim'] },
-  { reason: 'scamWording', allOf: ['pointer'], anyOf: ['navigation', 'verification'] },
   {
     reason: 'scamWording',
     allOf: ['wrongNumber'],
@@ -58,7 +58,7 @@ const WEAK_PATTERNS: ScamPattern[] = [
   {
     reason: 'prizeLure',
     allOf: ['prize'],
-    anyOf: ['link', 'phoneNumber', 'premiumRateNumber', 'webmail'],
+    anyOf: ['link', 'phoneNumber', 'webmail'],
   },
   { reason: 'refundLure', allOf: ['fortune'], anyOf: ['webmail'] },
   { reason: 'scamWording', allOf: ['premiumRate'], anyOf: ['phoneNumber'] },
@@ -66,11 +66,11 @@ const WEAK_PATTERNS: ScamPattern[] = [
   { reason: 'scamWording', allOf: ['adult'], anyOf: ['link', 'phoneNumber'] },
 ];
 const MIN_PATTERN_TOPIC_COUNT = 2;
-const STRONG_PATTERN_SCORES: Scores = { transactions: -3, promotions: -2, spam: 2 };
-const WEAK_PATTERN_SCORES: Scores = { transactions: 0.5, promotions: 0, spam: 2 };
+const STRONG_PATTERN_SCORES: Scores = { transactions: -1.5, promotions: -1, spam: 2 };
+const WEAK_PATTERN_SCORES: Scores = { transactions: 0.5, promotions: -0.5, spam: 2.5 };
 /** A warning about fraud repeats the wording of the scams that it describes. */
 const FRAUD_WARNING_EVIDENCE: Evidence = {
-  scores: { transactions: 0, promotions: 0, spam: -2.5 },
+  scores: { transactions: 0, promotions: 0, spam: -1.5 },
   reasons: {},
 };
 
@@ -78,7 +78,7 @@ export function getScamPatternEvidence(topics: Set<Topic>): Evidence {
   if (topics.size < MIN_PATTERN_TOPIC_COUNT) {
     return NO_EVIDENCE;
   }
-  if (topics.has('warning') && !topics.has('link')) {
+  if (topics.has('warning') && !hasContactPoint(topics)) {
     return FRAUD_WARNING_EVIDENCE;
   }
   const strongReason = hasSafeAdvice(topics) ? null : findReason(topics, STRONG_PATTERNS);

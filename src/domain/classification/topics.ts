@@ -91,8 +91,9 @@ const TOPIC_WORDS = {
     steam_cards apple_cards visa_cards western_union`,
   premiumRate: `ppm landline landlines pobox freemsg ringtone ringtones tones polyphonic sae tscs
     /_min /_msg /_wk per_min per_msg`,
-  warning: `beware never fraudsters scammers fake caution vigilant not_share t_share dont_share
-    not_disclose not_give t_give with_anyone to_anyone`,
+  warning: `beware fraudsters scammers fake caution vigilant not_share t_share dont_share
+    not_disclose not_give t_give with_anyone to_anyone never_share never_ask never_asks never_call
+    never_calls never_give never_disclose`,
   // "won't" is tokenized as `won ' t`, and is not about a prize.
   refusal: `won_' won_’ wont`,
   completion: 'successfully successful confirmed completed resolved ignore disregard no_action',
@@ -124,7 +125,6 @@ const TOPIC_WORDS = {
   link: '<link> http https hxxp hxxps www',
   trustedLink: '<trusted-link>',
   phoneNumber: '<phone> <us-toll-free>',
-  premiumRateNumber: '<premium-rate>',
   helplineNumber: '<toll-free>',
 };
 

@@ -29,7 +29,7 @@ test.each([
   ['usps-redeliver.example/pay', 'lookalike'],
   ['https://usps.com.track.example.com', 'lookalike'],
   ['https://cornerbank.co.uk-check.com', 'lookalike'],
-  ['https://www.my-bakery.com', 'ordinary'],
+  ['https://shop.my-bakery.com', 'ordinary'],
   ['https://paypa1.com', 'lookalike'],
   ['https://xn--pypal-4ve.com', 'lookalike'],
   ['https://p\u0430ypal.com/signin', 'lookalike'],

@@ -4,7 +4,7 @@ import type { Link } from './find-links';
 
 const INTERNATIONAL_HOSTNAME_PATTERN = /[^ -~]|(?:^|\.)xn--/;
 /** A suffix in the middle of a hostname, as in "example.com-pay.top" and "example.co.uk-pay.com". */
-const FAKE_SUFFIX_PATTERN = /[.-](?:com|gov|gouv|gob)-|-gov\.|(?<!^www)\.[a-z]{2}-[^.]+\.com$/;
+const FAKE_SUFFIX_PATTERN = /[.-](?:com|gov|gouv|gob)-|-gov\.|\.(?:co|org|gov)\.[a-z]{2}-/;
 const CONFUSABLE_PATTERN = /[0135i]|rn|vv/g;
 const CONFUSABLE_REPLACEMENTS: Record<string, string> = {
   0: 'o',
