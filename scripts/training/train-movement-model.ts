@@ -13,6 +13,7 @@ import {
 } from '../../src/domain/spending/terms/vocabulary';
 import { tokenizeText } from '../../src/domain/text/tokenize-text';
 import { fitLogisticRegression } from './fit-logistic-regression';
+import { appendSharedFeatures, mergeSharedWeights } from './shared-features';
 
 export type MovementMessage = {
   body: string;
@@ -45,10 +46,7 @@ export function trainMovementModel(messages: MovementMessage[]): SerializedMovem
   const examples = messages.map(({ body, type, importance }) => {
     const indexes = scanFeatures(body, trie).featureIndexes;
     return {
-      featureIndexes: [
-        ...indexes,
-        ...indexes.flatMap((index) => tagFeatureIndexes.get(index) ?? []),
-      ],
+      featureIndexes: appendSharedFeatures(indexes, tagFeatureIndexes),
       featureValue: FEATURE_VALUE,
       labelLikelihoods: CLASSES.map((value) => Number(value === type)),
       importance,
@@ -58,12 +56,7 @@ export function trainMovementModel(messages: MovementMessage[]): SerializedMovem
     classCount: CLASSES.length,
     featureCount: featureCount + MODEL_TAGS.length,
   });
-  // A phrase's weight includes that of its tag, so that the app reads one weight instead of two.
-  for (const { weights } of classes) {
-    for (const [phraseFeatureIndex, tagFeatureIndex] of tagFeatureIndexes) {
-      weights[phraseFeatureIndex]! += weights[tagFeatureIndex]!;
-    }
-  }
+  mergeSharedWeights(classes, tagFeatureIndexes);
   const [none, debit, credit, transfer] = classes;
   const parametersByType = { debit: debit!, credit: credit!, transfer: transfer! };
   return {

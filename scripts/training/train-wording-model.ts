@@ -21,6 +21,7 @@ import {
 } from './fit-logistic-regression';
 import { listTrainingMessages } from './list-training-messages';
 import { selectVocabulary } from './select-vocabulary';
+import { appendSharedFeatures, mergeSharedWeights } from './shared-features';
 
 const CLASS_INDEXES = { personal: 0, transactions: 1, promotions: 2, spam: 3 };
 /** In the order of CLASS_INDEXES. People also report some real alerts and offers as scams. */
@@ -54,7 +55,7 @@ export function trainWordingModel(sources: Source[]): SerializedWordingModel {
   const examples = messages.map(({ words, label, importance }) => {
     const { indexes } = extractWordingFeatures(words, vocabulary);
     return {
-      featureIndexes: [...indexes, ...indexes.flatMap((index) => prefixIndexes.get(index) ?? [])],
+      featureIndexes: appendSharedFeatures(indexes, prefixIndexes),
       featureValue: getFeatureValue(indexes.length),
       labelLikelihoods: LABEL_LIKELIHOODS[label],
       importance,
@@ -65,12 +66,7 @@ export function trainWordingModel(sources: Source[]): SerializedWordingModel {
     featureCount: countFeatures(vocabulary),
   };
   const classes = fitLogisticRegression(examples, dimensions, FIT_SETTINGS);
-  // A word's weight includes that of its prefix, so that the app reads one weight instead of two.
-  for (const { weights } of classes) {
-    for (const [wordIndex, prefixIndex] of prefixIndexes) {
-      weights[wordIndex]! += weights[prefixIndex]!;
-    }
-  }
+  mergeSharedWeights(classes, prefixIndexes);
   return { ...serializedVocabulary, ...quantizeParameters(classes) };
 }
 

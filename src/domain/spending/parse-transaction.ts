@@ -5,7 +5,7 @@ import { getShippedMovementModel } from './movement/movement-model';
 import { unpackScores } from './movement/movement-scores';
 import { canBeMovement, selectMovement } from './movement/select-movement';
 import type { Currency, ParsedTransaction } from './parsed-transaction';
-import { readAccount, type AccountMention } from './terms/find-accounts';
+import { isCard, readAccount, type AccountMention } from './terms/find-accounts';
 import { inferCurrency } from './terms/infer-currency';
 import { scanTerms } from './terms/scan-terms';
 import type { AlertFields, Direction } from './transaction/alert';
@@ -92,14 +92,8 @@ function findCounterpartySuffix(
 }
 
 function getAccountKind(account: AccountMention): ParsedTransaction['accountKind'] {
-  switch (account.tag) {
-    case 'card':
-    case 'creditCard':
-    case 'debitCard':
-      return 'card';
-    case 'wallet':
-      return 'wallet';
-    default:
-      return 'bankAccount';
+  if (isCard(account)) {
+    return 'card';
   }
+  return account.tag === 'wallet' ? 'wallet' : 'bankAccount';
 }

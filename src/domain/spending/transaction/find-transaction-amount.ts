@@ -15,7 +15,7 @@ export function findTransactionAmount(terms: Terms, amounts: Amount[]): Amount |
   for (let index = 0; index < amounts.length; index++) {
     const amount = amounts[index]!;
     amount.role = getAmountRole(terms, amount);
-    if (amount.role === 'transaction' && amount.amountMinor > 0) {
+    if (isCandidate(amount)) {
       firstCandidate ??= amount;
       candidateCount++;
     }
